@@ -1,0 +1,64 @@
+import type { Role } from "../records/choices";
+
+const ADMIN = ["admin"] as const;
+const PLANNERS = ["admin", "project_manager"] as const;
+const REGISTRARS = ["admin", "coordinator"] as const;
+const ORGANIZERS = ["admin", "project_manager", "coordinator"] as const;
+
+/** What each role may do. Scope then decides to which records. Menus and commands both read this. */
+const PERMISSIONS = {
+  "members.browse": ADMIN,
+  "members.create": ADMIN,
+  "members.update": ADMIN,
+  "members.delete": ADMIN,
+  "projects.browse": ["admin", "project_manager", "viewer"],
+  "projects.create": ADMIN,
+  "projects.update": ADMIN,
+  "projects.link": PLANNERS,
+  "projects.delete": ADMIN,
+  "centers.browse": ["admin", "coordinator", "viewer"],
+  "centers.create": ADMIN,
+  "centers.update": ADMIN,
+  "centers.delete": ADMIN,
+  "departments.create": REGISTRARS,
+  "departments.update": REGISTRARS,
+  "departments.delete": REGISTRARS,
+  "groups.browse": [...ORGANIZERS, "teacher", "viewer"],
+  "groups.create": ORGANIZERS,
+  "groups.update": ORGANIZERS,
+  "groups.delete": ORGANIZERS,
+  "staff.browse": REGISTRARS,
+  "staff.create": REGISTRARS,
+  "staff.update": REGISTRARS,
+  "staff.delete": REGISTRARS,
+  "beneficiaries.browse": [...REGISTRARS, "viewer"],
+  "beneficiaries.create": REGISTRARS,
+  "beneficiaries.update": REGISTRARS,
+  "beneficiaries.delete": ADMIN,
+  "enrollments.create": ORGANIZERS,
+  "enrollments.update": ORGANIZERS,
+  "enrollments.delete": ORGANIZERS,
+  "programs.browse": PLANNERS,
+  "programs.create": PLANNERS,
+  "programs.update": PLANNERS,
+  "programs.delete": PLANNERS,
+  "activities.create": PLANNERS,
+  "activities.update": PLANNERS,
+  "activities.delete": PLANNERS,
+  "sessions.browse": [...ORGANIZERS, "teacher", "viewer"],
+  "sessions.create": ORGANIZERS,
+  "sessions.update": ORGANIZERS,
+  "sessions.delete": PLANNERS,
+  "sessions.changeHeld": ADMIN,
+  "attendance.take": [...ORGANIZERS, "teacher"],
+  "attendance.editLate": ADMIN,
+  // Each record of a batch also needs the permission of its own collection.
+  "records.saveBatch": ORGANIZERS,
+  "reports.browse": [...ORGANIZERS, "viewer"],
+} as const satisfies Record<string, readonly Role[]>;
+
+export type Permission = keyof typeof PERMISSIONS;
+
+export function can({ role }: { role: Role }, permission: Permission): boolean {
+  return (PERMISSIONS[permission] as readonly Role[]).includes(role);
+}

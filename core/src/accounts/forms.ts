@@ -1,0 +1,26 @@
+import { email, type Kind, signInName, text } from "../records/field";
+import { type } from "../records/schema";
+
+export interface User {
+  id: string;
+  email: string;
+  name: string;
+}
+
+export interface SignInReply {
+  accessToken: string;
+  /** Absent in a browser, where it is an HttpOnly cookie. */
+  refreshToken?: string;
+  user: User;
+}
+
+/** A request with this header, set to "cookie", keeps its refresh token out of the page's reach. */
+export const TOKEN_MODE_HEADER = "x-refresh-token-mode";
+
+const password: Kind<string> = { schema: type("string <= 256"), error: "not-text" };
+export const newPassword: Kind<string> = { schema: type("10 <= string <= 256"), error: "short-password" };
+const name: Kind<string> = { ...text(80), blank: "", initial: "" };
+
+export const REGISTER_FORM = { name, email, password: newPassword };
+export const LOGIN_FORM = { name, email: signInName, password };
+export const ACCEPT_FORM = { name, email: signInName, code: text(40), password };

@@ -1,0 +1,38 @@
+import { spans } from "../calendar/days";
+import { checkCenterIsLinked } from "../projects/center-links";
+import { is } from "../records/filter";
+import { deleteCommand, saveCommand } from "../records/record-commands";
+import { changedFields, type RecordRules } from "../records/rules";
+import { hasMarks } from "../sessions/session";
+
+const PLACEMENT = ["programId", "centerId", "groupId"] as const;
+
+const rules: RecordRules<"activities"> = {
+  collection: "activities",
+  async suggest({ transaction, draft, errors }) {
+    const group = await transaction.get("groups", draft.groupId);
+    if (group && !errors.has("centerId")) draft.centerId ??= group.centerId;
+  },
+  async check(edit) {
+    const { transaction, id, draft, errors } = edit;
+    const program = await transaction.get("programs", draft.programId);
+    if (program) draft.projectId = program.projectId;
+    const group = await transaction.get("groups", draft.groupId);
+    if (group && program && group.projectId !== program.projectId) errors.add("groupId", "other-project");
+    if (group && draft.centerId && group.centerId !== draft.centerId) errors.add("groupId", "other-center");
+    if (!errors.has("groupId")) await checkCenterIsLinked(transaction, draft, errors);
+
+    const moved = changedFields(edit, ...PLACEMENT);
+    const sessions = moved.length > 0 ? await transaction.find("sessions", is("activityId", id)) : [];
+    if (sessions.some(hasMarks)) for (const field of moved) errors.add(field, "has-history");
+    if (program && sessions.some(({ date }) => !spans(program, date))) errors.add("programId", "sessions-outside");
+  },
+  async afterSave(transaction, { id, projectId, centerId, groupId }, edit) {
+    if (changedFields(edit, ...PLACEMENT).length === 0) return;
+    for (const session of await transaction.find("sessions", is("activityId", id))) {
+      await transaction.update("sessions", session, { projectId, centerId, groupId });
+    }
+  },
+};
+
+export const activityCommands = { "activities.save": saveCommand(rules), "activities.delete": deleteCommand(rules) };

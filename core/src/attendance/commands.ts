@@ -1,0 +1,101 @@
+import { defineCommand } from "../commands/command";
+import type { Change } from "../commands/tables";
+import type { Transaction } from "../commands/transaction";
+import { Problem } from "../problems/problem";
+import { MARK_STATUSES, type MarkStatus } from "../records/choices";
+import { joinedId, type Row } from "../records/entities";
+import { idSchema, plainText } from "../records/field";
+import { is } from "../records/filter";
+import { type } from "../records/schema";
+import { countMarks, startsAt, statusByMarks } from "../sessions/session";
+import { admitPeople } from "./admit-people";
+import { sheetLock } from "./edit-window";
+import { differs, type MarkInput, noteAfter, outranks } from "./merge-mark";
+
+const MAX_MARKS_PER_SHEET = 5000;
+
+export interface SheetInput {
+  sessionId: string;
+  records: MarkInput[];
+}
+
+type MarkValues = { status: MarkStatus; note: string | null } | null;
+
+/** One audit entry holds a whole sheet, by person. `lost` is a write that a later one had outranked. */
+export type SheetAudit = Record<string, { before: MarkValues; after: MarkValues; lost?: true }>;
+
+// Other keys pass, so that the rows of a sheet that was read can be sent back as they are.
+export const markList = type({
+  beneficiaryId: idSchema,
+  status: type.enumerated(...MARK_STATUSES, null),
+  "note?": plainText.atMostLength(500).or("null"),
+  "byDefault?": "boolean",
+})
+  .array()
+  .atMostLength(MAX_MARKS_PER_SHEET);
+
+/** Whether the sheet arrives after its window, having been made inside it. */
+function checkTiming({ actor, occasion }: Transaction, session: Row<"sessions">): { syncedLate: boolean } {
+  const lockAt = (instant: number) => sheetLock(session, actor.member, instant, actor.organization.timeZone);
+  const lock = lockAt(actor.now);
+  if (!lock) return { syncedLate: false };
+  if (lock === "edit-window-closed" && lockAt(occasion.madeAt) !== lock) return { syncedLate: true };
+  throw new Problem(lock);
+}
+
+async function saveSheet(transaction: Transaction, { sessionId, records: sent }: SheetInput): Promise<void> {
+  const session = await transaction.target("sessions", sessionId);
+  const { syncedLate } = checkTiming(transaction, session);
+  const stored = await transaction.find("attendance", is("sessionId", sessionId));
+  const marks = new Map(stored.map((mark) => [mark.beneficiaryId, mark]));
+  const { records, newcomers } = await admitPeople(transaction, session, sent, marks.keys());
+
+  const { timestamp: recordedAt, userId: recordedBy } = transaction;
+  const shared = { version: 0, sessionId, startsAt: startsAt(session), syncedLate, recordedBy, recordedAt };
+  const changes: Change<"attendance">[] = [];
+  const audit: SheetAudit = {};
+  for (const record of records) {
+    const { beneficiaryId, status, byDefault = false } = record;
+    const before = marks.get(beneficiaryId);
+    const values = status && { status, note: noteAfter(record, before) };
+    const wins = outranks(record, recordedAt, before);
+    if (differs(record, before)) {
+      if (wins && before && syncedLate) throw new Problem("edit-window-closed");
+      const was = before ? { status: before.status, note: before.note } : null;
+      audit[beneficiaryId] = { before: was, after: values, ...(!wins && { lost: true }) };
+    }
+    // An unchanged mark is written too: its newer time must outrank an older write still on its way.
+    if (!wins || !(before || values)) continue;
+    const after = values
+      ? { id: joinedId(sessionId, beneficiaryId), beneficiaryId, byDefault, ...shared, ...values }
+      : undefined;
+    changes.push({ before, after });
+    if (after) marks.set(beneficiaryId, after);
+    else marks.delete(beneficiaryId);
+  }
+
+  const { tables } = transaction;
+  if (Object.keys(audit).length > 0) {
+    const action = stored.length > 0 ? "update" : "create";
+    await tables.audit({ entity: "attendance", entityId: sessionId, action, changes: audit });
+  }
+  if (changes.length === 0) return;
+  await tables.apply("attendance", changes);
+  const counts = countMarks([...marks.values()].map((mark) => mark.status));
+  await tables.apply("sessions", [
+    { before: session, after: { ...session, ...counts, status: statusByMarks(counts) } },
+  ]);
+  // A mark brings a person into the scope of all who see the session; a new version sends them there.
+  await tables.apply(
+    "beneficiaries",
+    newcomers.map((person) => ({ before: person, after: person })),
+  );
+}
+
+export const attendanceCommands = {
+  "attendance.save": defineCommand<SheetInput>({
+    input: type({ sessionId: idSchema, records: markList }),
+    permission: "attendance.take",
+    effect: saveSheet,
+  }),
+};

@@ -1,0 +1,28 @@
+import type { MarkStatus } from "../records/choices";
+import type { Row } from "../records/entities";
+
+export interface MarkInput {
+  beneficiaryId: string;
+  /** Null takes the mark away. */
+  status: MarkStatus | null;
+  note?: string | null;
+  /** Set by "mark the rest present". */
+  byDefault?: boolean;
+}
+
+type Mark = Row<"attendance">;
+
+/** Whether a write made at `recordedAt` replaces the stored mark. The order of arrival plays no part. */
+export function outranks(input: MarkInput, recordedAt: string, stored: Mark | undefined): boolean {
+  if (!stored) return true;
+  if (input.byDefault) return false;
+  return stored.byDefault || recordedAt >= stored.recordedAt;
+}
+
+export function noteAfter(input: MarkInput, stored: Mark | undefined): string | null {
+  return input.note === undefined ? (stored?.note ?? null) : input.note?.trim() || null;
+}
+
+export function differs(input: MarkInput, stored: Mark | undefined): boolean {
+  return input.status !== (stored?.status ?? null) || noteAfter(input, stored) !== (stored?.note ?? null);
+}

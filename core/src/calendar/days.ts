@@ -1,0 +1,41 @@
+import { DateTime, IANAZone } from "luxon";
+
+/** `YYYY-MM-DD`. Never an instant, so it reads the same in every zone and sorts as text. */
+export type Day = string;
+
+export function isDay(text: string): boolean {
+  return /^(19|2\d)\d\d-\d\d-\d\d$/.test(text) && parseDay(text).isValid;
+}
+
+export function isTimeZone(name: string): boolean {
+  // Newer engines also take "+03:00", which would ignore clock changes.
+  return /^[A-Z]/.test(name) && IANAZone.isValidZone(name);
+}
+
+/** The day that it is in `timeZone` at an instant given in epoch milliseconds. */
+export function dayAt(instant: number, timeZone: string): Day {
+  return toDay(DateTime.fromMillis(instant, { zone: timeZone }));
+}
+
+export function addDays(day: Day, days: number): Day {
+  return toDay(parseDay(day).plus({ days }));
+}
+
+export function laterOf(day: Day, other: Day): Day {
+  return day.localeCompare(other) > 0 ? day : other;
+}
+
+export function parseDay(day: Day): DateTime {
+  return DateTime.fromISO(day, { zone: "utc" });
+}
+
+export function toDay(dateTime: DateTime): Day {
+  const day = dateTime.toISODate();
+  if (day === null) throw new RangeError(`Not a day: ${dateTime.invalidReason}`);
+  return day;
+}
+
+/** Both ends are inclusive, and a missing end is open. */
+export function spans(period: { startDate: Day; endDate?: Day | null }, day: Day): boolean {
+  return period.startDate <= day && (!period.endDate || day <= period.endDate);
+}

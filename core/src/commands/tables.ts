@@ -1,0 +1,28 @@
+import type { EntityName, Row } from "../records/entities";
+import type { Where } from "../records/filter";
+
+/** `before` is absent when a row is created, and `after` when it is removed. */
+export interface Change<E extends EntityName> {
+  before?: Row<E> | undefined;
+  after?: Row<E> | undefined;
+}
+
+export interface AuditEntry {
+  entity: EntityName;
+  entityId: string;
+  action: "create" | "update" | "delete";
+  /** For a record, `[before, after]` by field. For a sheet, see `SheetAudit`. */
+  changes: Record<string, unknown>;
+}
+
+export interface RowSource {
+  find<E extends EntityName>(entity: E, filter: Where<E>, limit?: number): Promise<Row<E>[]>;
+}
+
+/** One organization's rows, within one transaction: SQL on the server, maps on a device. */
+export interface Tables extends RowSource {
+  apply<E extends EntityName>(entity: E, changes: Change<E>[]): Promise<void>;
+  audit(entry: AuditEntry): Promise<void>;
+  /** Null on a device, which cannot know which numbers are free. */
+  nextBeneficiaryNumber(): Promise<number | null>;
+}

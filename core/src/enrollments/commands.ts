@@ -1,0 +1,64 @@
+import { addDays, dayAt } from "../calendar/days";
+import type { Transaction } from "../commands/transaction";
+import { Problem } from "../problems/problem";
+import { all, atMost, EVERYTHING, is, not } from "../records/filter";
+import { deleteCommand, saveCommand } from "../records/record-commands";
+import { changedFields, checkPeriod, type Edit, type RecordRules } from "../records/rules";
+import { currentOn } from "./periods";
+
+/** The day of the write itself, which for a queued one is not the day of its arrival. */
+function dayOfWrite({ occasion, actor }: Transaction): string {
+  return dayAt(occasion.madeAt, actor.organization.timeZone);
+}
+
+async function checkOverlap({ transaction, id, draft, errors }: Edit<"enrollments">): Promise<void> {
+  const { beneficiaryId, groupId, startDate, endDate } = draft;
+  if (!beneficiaryId || !groupId || !startDate || errors.has("endDate")) return;
+  const others = all(is("beneficiaryId", beneficiaryId), is("groupId", groupId), not(is("id", id)));
+  const overlapping = all(others, currentOn(startDate), endDate ? atMost("startDate", endDate) : EVERYTHING);
+  if (await transaction.exists("enrollments", overlapping)) errors.add("startDate", "enrollment-overlap");
+}
+
+const rules: RecordRules<"enrollments"> = {
+  collection: "enrollments",
+  async suggest({ transaction, draft }) {
+    draft.startDate ??= dayOfWrite(transaction);
+  },
+  async check(edit) {
+    const { transaction, before, draft, errors } = edit;
+    for (const field of changedFields(edit, "beneficiaryId", "groupId")) errors.add(field, "has-history");
+    const group = await transaction.get("groups", draft.groupId);
+    if (group) Object.assign(draft, { projectId: group.projectId, centerId: group.centerId });
+    if (!before && (await transaction.get("beneficiaries", draft.beneficiaryId))?.deleted) {
+      throw new Problem("person-deleted");
+    }
+    checkPeriod(draft, errors);
+    await checkOverlap(edit);
+  },
+};
+
+/** Enrolls a person from today in the groups they lack, and ends their other enrollments within scope. */
+export async function setGroups(transaction: Transaction, beneficiaryId: string, groupIds: string[]): Promise<void> {
+  const today = dayOfWrite(transaction);
+  const own = all(is("beneficiaryId", beneficiaryId), currentOn(today));
+  const current = await transaction.find("enrollments", transaction.writable("enrollments", own));
+  for (const groupId of groupIds.filter((id) => !current.some((enrollment) => enrollment.groupId === id))) {
+    const group = await transaction.target("groups", groupId);
+    const { projectId, centerId } = group;
+    const period = { startDate: today, endDate: null, endReason: null };
+    const id = transaction.idFor(`enrollment ${beneficiaryId} ${groupId}`);
+    await transaction.write("enrollments", {
+      after: { id, version: 0, beneficiaryId, groupId, projectId, centerId, ...period },
+    });
+  }
+  for (const before of current.filter(({ groupId }) => !groupIds.includes(groupId))) {
+    // One that has not run for a day yet has no period left to keep.
+    const after = before.startDate < today ? { ...before, endDate: addDays(today, -1) } : undefined;
+    await transaction.write("enrollments", { before, after });
+  }
+}
+
+export const enrollmentCommands = {
+  "enrollments.save": saveCommand(rules),
+  "enrollments.delete": deleteCommand(rules),
+};

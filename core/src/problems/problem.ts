@@ -1,0 +1,67 @@
+import { FIELD_ERRORS, type FieldErrorCode, PROBLEMS, type ProblemCode } from "./catalogue";
+
+export type MessageParams = Record<string, string | number>;
+
+export interface FieldError {
+  field: string;
+  message: string;
+  /** With `params`, lets the app show the message in the user's language. */
+  code: FieldErrorCode;
+  params?: MessageParams;
+}
+
+/** An RFC 9457 problem document. */
+export interface ProblemDocument {
+  title: string;
+  status: number;
+  code: ProblemCode;
+  errors?: FieldError[];
+}
+
+/** A refusal that the user is meant to see. Anything else that is thrown is a fault. */
+export class Problem extends Error {
+  readonly status: number;
+
+  constructor(
+    readonly code: ProblemCode,
+    readonly errors: FieldError[] = [],
+  ) {
+    super(PROBLEMS[code].message);
+    this.status = PROBLEMS[code].status;
+  }
+
+  toJSON(): ProblemDocument {
+    const { message: title, status, code, errors } = this;
+    return { title, status, code, ...(errors.length > 0 && { errors }) };
+  }
+}
+
+export function isProblem(error: unknown, ...codes: ProblemCode[]): error is Problem {
+  return error instanceof Problem && (codes.length === 0 || codes.includes(error.code));
+}
+
+export function fieldError(field: string, code: FieldErrorCode, params?: MessageParams): FieldError {
+  const message = FIELD_ERRORS[code].replace(/{{(\w+)}}/g, (_, name: string) => String(params?.[name]));
+  return { field, message, code, ...(params && { params }) };
+}
+
+export function invalid(field: string, code: FieldErrorCode, params?: MessageParams): Problem {
+  return new Problem("invalid", [fieldError(field, code, params)]);
+}
+
+/** Gathers the first error of each field, so that a form can show all of its mistakes at once. */
+export class FieldErrors {
+  private readonly byField = new Map<string, FieldError>();
+
+  add(field: string, code: FieldErrorCode, params?: MessageParams): void {
+    if (!this.byField.has(field)) this.byField.set(field, fieldError(field, code, params));
+  }
+
+  has(field: string): boolean {
+    return this.byField.has(field);
+  }
+
+  throwIfAny(): void {
+    if (this.byField.size > 0) throw new Problem("invalid", [...this.byField.values()]);
+  }
+}

@@ -1,0 +1,37 @@
+import type { Transaction } from "../commands/transaction";
+import { Problem } from "../problems/problem";
+import type { Collection } from "./collections";
+import { ENTITY_NAMES, type EntityName, fieldsOf } from "./entities";
+import { is, type Where } from "./filter";
+import type { RecordRules } from "./rules";
+
+/** Rows that only join two records, and go with either of them. */
+const JOINS: EntityName[] = ["projectCenters", "staffCenters", "groupTeachers"];
+
+function referencesTo(collection: Collection): { entity: EntityName; field: string }[] {
+  return ENTITY_NAMES.flatMap((entity) =>
+    Object.entries(fieldsOf(entity))
+      .filter(([, field]) => field.references === collection && field.encoding !== "json")
+      .map(([field]) => ({ entity, field })),
+  );
+}
+
+/** Deletes a record that nothing depends on. What has history is archived instead. */
+export async function deleteRecord<C extends Collection>(
+  transaction: Transaction,
+  rules: RecordRules<C>,
+  id: string,
+): Promise<void> {
+  const row = await transaction.target(rules.collection, id);
+  await rules.beforeDelete?.(transaction, row);
+  for (const { entity, field } of referencesTo(rules.collection)) {
+    const dependents = is(field, id) as Where<EntityName>;
+    if (JOINS.includes(entity)) {
+      for (const join of await transaction.find(entity, transaction.writable(entity, dependents))) {
+        await transaction.write(entity, { before: join });
+      }
+    }
+    if (await transaction.exists(entity, dependents)) throw new Problem("in-use");
+  }
+  await transaction.write(rules.collection, { before: row });
+}

@@ -1,0 +1,145 @@
+import type { AuditEntry, Change, Tables } from "../commands/tables";
+import type { AnyRow, EntityName, Row } from "../records/entities";
+import { type Filter, narrowestTerm, type Scalar, type Where } from "../records/filter";
+
+type Term = ReturnType<typeof narrowestTerm>;
+
+/** One entity's rows. An index is built on first use and kept up from then on. */
+class Table {
+  /** Null hides the row of that id in the layer below. */
+  readonly rows = new Map<string, AnyRow | null>();
+  private readonly indexes = new Map<string, Map<unknown, Set<AnyRow>>>();
+
+  set(id: string, row: AnyRow | null | undefined): void {
+    const previous = this.rows.get(id);
+    for (const [field, index] of this.indexes) {
+      if (previous) index.get(previous[field])?.delete(previous);
+      if (row) addTo(index, row[field], row);
+    }
+    if (row === undefined) this.rows.delete(id);
+    else this.rows.set(id, row);
+  }
+
+  candidates(term: Term): AnyRow[] {
+    if (!term) return [...this.rows.values()].filter((row) => row !== null);
+    const values = [...new Set(term.values)];
+    if (term.field === "id") return values.flatMap((id) => this.rows.get(id as string) ?? []);
+    const index = this.indexBy(term.field);
+    return values.flatMap((value) => [...(index.get(value) ?? [])]);
+  }
+
+  private indexBy(field: string): Map<unknown, Set<AnyRow>> {
+    let index = this.indexes.get(field);
+    if (!index) {
+      index = new Map();
+      for (const row of this.rows.values()) if (row) addTo(index, row[field], row);
+      this.indexes.set(field, index);
+    }
+    return index;
+  }
+}
+
+function addTo(index: Map<unknown, Set<AnyRow>>, value: unknown, row: AnyRow): void {
+  index.set(value, (index.get(value) ?? new Set()).add(row));
+}
+
+/**
+ * Rows in memory. A layer reads through to the one below and keeps its own changes apart,
+ * which gives both transactions and the replay of a queue on top of confirmed rows.
+ */
+export class MemoryTables implements Tables {
+  private readonly tables = new Map<EntityName, Table>();
+
+  constructor(
+    private readonly below?: MemoryTables,
+    readonly nextBeneficiaryNumber: () => Promise<number | null> = async () => null,
+  ) {}
+
+  put(entity: EntityName, row: AnyRow): void {
+    this.table(entity).set(row.id, row);
+  }
+
+  remove(entity: EntityName, id: string): void {
+    this.table(entity).set(id, this.below ? null : undefined);
+  }
+
+  select(entity: EntityName, filter: Filter): AnyRow[] {
+    return this.candidates(entity, narrowestTerm(filter)).filter(this.predicate(filter));
+  }
+
+  predicate(filter: Filter): (row: AnyRow) => boolean {
+    switch (filter.op) {
+      case "in": {
+        const values = new Set(filter.values);
+        return (row) => values.has(row[filter.field] as Scalar);
+      }
+      case "null":
+        return (row) => row[filter.field] == null;
+      case ">=":
+      case "<=":
+        return (row) => {
+          const value = row[filter.field] as string | number | null | undefined;
+          return value != null && (filter.op === ">=" ? value >= filter.value : value <= filter.value);
+        };
+      case "all":
+      case "any": {
+        const parts = filter.filters.map((part) => this.predicate(part));
+        return filter.op === "all"
+          ? (row) => parts.every((part) => part(row))
+          : (row) => parts.some((part) => part(row));
+      }
+      case "not": {
+        const inner = this.predicate(filter.filter);
+        return (row) => !inner(row);
+      }
+      case "related": {
+        const theirs = this.predicate(filter.filter);
+        return (row) => {
+          const value = row[filter.field] as Scalar | null | undefined;
+          return (
+            value != null && this.candidates(filter.entity, { field: filter.theirField, values: [value] }).some(theirs)
+          );
+        };
+      }
+    }
+  }
+
+  /** Runs `work` on a layer of its own, and returns that layer for `commit`. */
+  async transaction(work: (tables: MemoryTables) => Promise<void>): Promise<MemoryTables> {
+    const layer = new MemoryTables(this, this.nextBeneficiaryNumber);
+    await work(layer);
+    return layer;
+  }
+
+  commit(layer: MemoryTables): void {
+    for (const [entity, table] of layer.tables) {
+      for (const [id, row] of table.rows) row ? this.put(entity, row) : this.remove(entity, id);
+    }
+  }
+
+  async find<E extends EntityName>(entity: E, filter: Where<E>, limit?: number): Promise<Row<E>[]> {
+    return this.select(entity, filter).slice(0, limit) as Row<E>[];
+  }
+
+  async apply<E extends EntityName>(entity: E, changes: Change<E>[]): Promise<void> {
+    for (const { before, after } of changes) {
+      if (after) this.put(entity, after as AnyRow);
+      else if (before) this.remove(entity, before.id);
+    }
+  }
+
+  /** Only the server keeps history. */
+  async audit(_entry: AuditEntry): Promise<void> {}
+
+  private table(entity: EntityName): Table {
+    const table = this.tables.get(entity) ?? new Table();
+    this.tables.set(entity, table);
+    return table;
+  }
+
+  private candidates(entity: EntityName, term: Term): AnyRow[] {
+    const own = this.tables.get(entity);
+    const inherited = this.below?.candidates(entity, term) ?? [];
+    return own ? inherited.filter((row) => !own.rows.has(row.id)).concat(own.candidates(term)) : inherited;
+  }
+}

@@ -1,0 +1,109 @@
+import { type SignInReply, TOKEN_MODE_HEADER } from "../accounts/forms";
+import { PROBLEMS } from "../problems/catalogue";
+import { isProblem, Problem, type ProblemDocument } from "../problems/problem";
+import { type Schema, type } from "../records/schema";
+
+/** Generous, because a first sync on a weak signal is slow but worth finishing. */
+const TIMEOUT_MS = 60_000;
+
+export interface TokenVault {
+  /** `cookie` leaves the refresh token to the browser, where no script can read it. */
+  mode: "cookie" | "body";
+  load(): Promise<SignInReply | undefined>;
+  save(tokens: SignInReply | undefined): Promise<void>;
+}
+
+export interface Request {
+  method?: "GET" | "POST";
+  path: string;
+  query?: Record<string, string | null | undefined>;
+  body?: unknown;
+  /** Refuses to go under another name, as it otherwise could after a sign-in in another tab. */
+  asUser?: string | null;
+  /** What a genuine reply looks like. */
+  frame: Schema<unknown>;
+}
+
+const problemFrame = type({ code: "string", status: "number" });
+const signInFrame = type({ accessToken: "string", user: { id: "string", email: "string", name: "string" } });
+
+/** Speaks to the server as one signed-in user. All that is not a Rollbook answer is `unreachable`. */
+export class ApiClient {
+  private refreshing: Promise<SignInReply> | undefined;
+
+  constructor(
+    readonly baseUrl: string,
+    private readonly vault: TokenVault,
+    private readonly send: typeof fetch = (...request) => fetch(...request),
+  ) {}
+
+  async anonymous<Reply>(request: Request, accessToken?: string): Promise<Reply> {
+    const { status, reply } = await this.exchange(request, accessToken);
+    if (status < 300 && !(request.frame(reply) instanceof type.errors)) return reply as Reply;
+    const problem = reply as ProblemDocument;
+    if (problemFrame.allows(reply) && Object.hasOwn(PROBLEMS, problem.code))
+      throw new Problem(problem.code, problem.errors);
+    throw new Problem("unreachable");
+  }
+
+  async authorized<Reply>(request: Request): Promise<Reply> {
+    const sendAs = ({ accessToken, user }: SignInReply): Promise<Reply> => {
+      if (request.asUser && request.asUser !== user.id) throw new Problem("signed-out");
+      return this.anonymous(request, accessToken);
+    };
+    const stored = await this.vault.load();
+    try {
+      if (stored) return await sendAs(stored);
+    } catch (error) {
+      if (!isProblem(error, "signed-out")) throw error;
+    }
+    return sendAs(await this.refresh());
+  }
+
+  async accessToken(): Promise<string | undefined> {
+    return (await this.vault.load())?.accessToken;
+  }
+
+  async signIn(path: string, body: unknown): Promise<SignInReply> {
+    const reply = await this.anonymous<SignInReply>({ method: "POST", path, body, frame: signInFrame });
+    await this.vault.save(reply);
+    return reply;
+  }
+
+  /** The tokens go even if the server cannot be told. */
+  async signOut(): Promise<void> {
+    const body = { refreshToken: (await this.vault.load())?.refreshToken };
+    await this.vault.save(undefined);
+    await this.anonymous({ method: "POST", path: "/auth/logout", body, frame: type.object });
+  }
+
+  /** One refresh at a time: a second one with the same token would look like a theft. */
+  private refresh(): Promise<SignInReply> {
+    this.refreshing ??= this.vault
+      .load()
+      .then((tokens) => this.signIn("/auth/refresh", { refreshToken: tokens?.refreshToken }))
+      .finally(() => {
+        this.refreshing = undefined;
+      });
+    return this.refreshing;
+  }
+
+  private async exchange(request: Request, accessToken?: string): Promise<{ status: number; reply: unknown }> {
+    const { method = "GET", path, query = {}, body } = request;
+    const search = new URLSearchParams(Object.entries(query).filter((entry): entry is [string, string] => !!entry[1]));
+    const headers: Record<string, string> = { [TOKEN_MODE_HEADER]: this.vault.mode };
+    if (accessToken) headers.authorization = `Bearer ${accessToken}`;
+    if (body !== undefined) headers["content-type"] = "application/json";
+    const abort = new AbortController();
+    const timer = setTimeout(() => abort.abort(), TIMEOUT_MS);
+    try {
+      const url = `${this.baseUrl}${path}?${search}`.replace(/\?$/, "");
+      const response = await this.send(url, { method, headers, body: JSON.stringify(body), signal: abort.signal });
+      return { status: response.status, reply: await response.json() };
+    } catch {
+      throw new Problem("unreachable");
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+}

@@ -1,0 +1,77 @@
+import type { User } from "../accounts/forms";
+import type { Membership, Organization } from "../organizations/organization";
+import { Problem } from "../problems/problem";
+import { type } from "../records/schema";
+import { type AttendanceReport, attendanceReport, type ReportFilter } from "../reports/attendance";
+import type { Backend, ServerInfo, SignInRequest } from "../store/backend";
+import type { DataStore } from "../store/data-store";
+import type { ApiClient } from "./api-client";
+import { COPY_PREFIX, type DeviceStorage } from "./device-storage";
+import { HttpStore } from "./http-store";
+import { Queue } from "./queue";
+import type { OpenSocket } from "./sync-triggers";
+
+export interface Device {
+  /** Opens the storage of that name, creating it if need be. */
+  openStorage(name: string): Promise<DeviceStorage>;
+  openSocket?: OpenSocket | undefined;
+}
+
+const infoFrame = type({ signUpOpen: "boolean", demoRoles: "string[]" });
+const membershipsFrame = type({ items: type({ organization: { id: "string" }, member: { id: "string" } }).array() });
+
+export class HttpBackend implements Backend {
+  constructor(
+    private readonly api: ApiClient,
+    private readonly device: Device,
+  ) {}
+
+  describe(): Promise<ServerInfo> {
+    return this.api.anonymous({ path: "/auth/options", frame: infoFrame });
+  }
+
+  async signIn({ way, values }: SignInRequest): Promise<User> {
+    return (await this.api.signIn(`/auth/${way}`, values)).user;
+  }
+
+  signOut(): Promise<void> {
+    return this.api.signOut();
+  }
+
+  async listMemberships(): Promise<Membership[]> {
+    return (await this.api.authorized<{ items: Membership[] }>({ path: "/orgs", frame: membershipsFrame })).items;
+  }
+
+  async createOrganization(body: object): Promise<Membership> {
+    const { id } = await this.api.authorized<Organization>({
+      method: "POST",
+      path: "/orgs",
+      body,
+      frame: type({ id: "string" }),
+    });
+    const membership = (await this.listMemberships()).find(({ organization }) => organization.id === id);
+    if (!membership) throw new Problem("not-a-member");
+    return membership;
+  }
+
+  async openStore(membership: Membership): Promise<DataStore> {
+    const storage = await this.storageOf(membership);
+    return HttpStore.open({ api: this.api, storage, membership, openSocket: this.device.openSocket });
+  }
+
+  async forgetStore(membership: Membership): Promise<void> {
+    const storage = await this.storageOf(membership);
+    await storage.clear(COPY_PREFIX);
+    await new Queue(storage, await storage.load()).dropAcknowledged();
+    await storage.close();
+  }
+
+  attendanceReport(organizationId: string, query: Partial<ReportFilter>): Promise<AttendanceReport> {
+    return this.api.authorized({ path: `/orgs/${organizationId}/reports/attendance`, query, frame: attendanceReport });
+  }
+
+  /** One per user and organization, so that nobody sees or sends another's work. */
+  private storageOf({ organization, member }: Membership): Promise<DeviceStorage> {
+    return this.device.openStorage(`rollbook-${member.userId}-${organization.id}`);
+  }
+}
