@@ -1,0 +1,116 @@
+import {
+  ACCEPT_FORM,
+  LOGIN_FORM,
+  REGISTER_FORM,
+  type SignInReply,
+  TOKEN_MODE_HEADER,
+  type User,
+} from "@rollbook/core/accounts/forms";
+import { isProblem, Problem } from "@rollbook/core/problems/problem";
+import { ROLES, type Role } from "@rollbook/core/records/choices";
+import { choice, type Kinds, optional, text } from "@rollbook/core/records/field";
+import { parseFields } from "@rollbook/core/records/parse-fields";
+import type { ServerInfo } from "@rollbook/core/store/backend";
+import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
+import { documented, formSchema, listOf, objectOf, TEXT } from "../http/openapi";
+import { acceptInvitation } from "../members/invitations";
+import type { Services } from "../services";
+import { endSignIn, type Issued, REFRESH_SECONDS, refreshSignIn, startSignIn } from "./sign-ins";
+import { logIn, register } from "./users";
+
+export interface AccountOptions {
+  signUpOpen: boolean;
+  /** Where users reach the server. */
+  publicUrl?: string | undefined;
+  /** Accounts that open without a password. Only `rollbook demo` passes any. */
+  demoUsers?: Record<Role, User>;
+}
+
+const COOKIE = "rollbook_refresh";
+const REFRESH_FORM = { refreshToken: optional(text(1000)) };
+const SIGN_IN_REPLY = objectOf({
+  accessToken: TEXT,
+  refreshToken: TEXT,
+  user: objectOf({ id: TEXT, email: TEXT, name: TEXT }),
+});
+
+/** Another site's page cannot set this header, so it also keeps the cookie from being used against its owner. */
+function usesCookie(request: FastifyRequest): boolean {
+  return request.headers[TOKEN_MODE_HEADER] === "cookie";
+}
+
+function refreshTokenOf(request: FastifyRequest): string | undefined {
+  return usesCookie(request)
+    ? request.cookies[COOKIE]
+    : (parseFields(REFRESH_FORM, request.body).refreshToken ?? undefined);
+}
+
+export function accountRoutes(
+  app: FastifyInstance,
+  services: Services,
+  { signUpOpen, publicUrl, demoUsers }: AccountOptions,
+): void {
+  const deliver = (request: FastifyRequest, reply: FastifyReply, issued: Issued): SignInReply => {
+    if (!usesCookie(request)) return issued;
+    const secure = [publicUrl, request.headers.origin].some((url) => url?.startsWith("https:"));
+    reply.setCookie(COOKIE, issued.refreshToken, {
+      path: "/auth",
+      httpOnly: true,
+      sameSite: "strict",
+      secure,
+      maxAge: REFRESH_SECONDS,
+    });
+    return { accessToken: issued.accessToken, user: issued.user };
+  };
+  const signInRoute = (
+    way: string,
+    summary: string,
+    form: Kinds,
+    signIn: (request: FastifyRequest) => Promise<Issued>,
+  ): void => {
+    const documentation = documented(() => ({ summary, body: formSchema(form), reply: SIGN_IN_REPLY, public: true }));
+    app.post(`/auth/${way}`, documentation, async (request, reply) => deliver(request, reply, await signIn(request)));
+  };
+
+  signInRoute("register", "Create an account", REGISTER_FORM, async ({ body }) => {
+    if (!signUpOpen) throw new Problem("sign-up-closed");
+    return startSignIn(services, await register(services, body));
+  });
+  signInRoute("login", "Sign in", LOGIN_FORM, async ({ body }) => startSignIn(services, await logIn(services, body)));
+  signInRoute("accept", "Accept an invitation and sign in", ACCEPT_FORM, async ({ body }) =>
+    startSignIn(services, await acceptInvitation(services, body)),
+  );
+  signInRoute("refresh", "Trade a refresh token for new tokens", REFRESH_FORM, (request) =>
+    refreshSignIn(services, refreshTokenOf(request)),
+  );
+  if (demoUsers) {
+    const form = { role: choice(ROLES) };
+    signInRoute("demo", "Sign in to the demo", form, ({ body }) =>
+      startSignIn(services, demoUsers[parseFields(form, body).role]),
+    );
+  }
+
+  const logout = documented(() => ({
+    summary: "End this device's sign-in",
+    body: formSchema(REFRESH_FORM),
+    reply: objectOf({}),
+    public: true,
+  }));
+  app.post("/auth/logout", logout, async (request, reply) => {
+    await endSignIn(services, refreshTokenOf(request)).catch((error: unknown) => {
+      if (!isProblem(error, "signed-out")) throw error;
+    });
+    reply.clearCookie(COOKIE, { path: "/auth" });
+    return {};
+  });
+
+  const info = objectOf({ signUpOpen: { type: "boolean" }, demoRoles: listOf(TEXT) });
+  app.get(
+    "/auth/options",
+    documented(() => ({ summary: "The ways to sign in here", reply: info, public: true })),
+    async (): Promise<ServerInfo> => ({
+      signUpOpen,
+      demoRoles: demoUsers ? [...ROLES] : [],
+    }),
+  );
+}

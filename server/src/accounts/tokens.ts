@@ -1,0 +1,70 @@
+import { randomBytes, subtle } from "node:crypto";
+import { Problem } from "@rollbook/core/problems/problem";
+import { errors, type JWTPayload, jwtVerify, SignJWT } from "jose";
+import type { Sql } from "../database/database";
+
+export interface AccessClaims {
+  sub: string;
+  /** The device's sign-in. The token dies with it. */
+  sid: string;
+  email: string;
+  name: string;
+}
+
+export interface RefreshClaims {
+  sid: string;
+  generation: number;
+}
+
+interface Claims {
+  access: AccessClaims;
+  refresh: RefreshClaims;
+}
+
+const ACCESS_SECONDS = 60 * 60;
+
+export interface Tokens {
+  sign<Kind extends keyof Claims>(kind: Kind, claims: Claims[Kind]): Promise<string>;
+  verify<Kind extends keyof Claims>(kind: Kind, token: string | undefined): Promise<Claims[Kind]>;
+}
+
+/** Made at first start and kept in the database, so that every server process has the same one. */
+async function loadSigningKey(sql: Sql): Promise<Uint8Array<ArrayBuffer>> {
+  const fresh = { name: "signingKey", value: randomBytes(32).toString("base64") };
+  await sql
+    .insertInto("settings")
+    .values(fresh)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  const { value } = await sql
+    .selectFrom("settings")
+    .select("value")
+    .where("name", "=", fresh.name)
+    .executeTakeFirstOrThrow();
+  return Buffer.from(value, "base64");
+}
+
+export async function createTokens(sql: Sql, now: () => number): Promise<Tokens> {
+  const key = await subtle.importKey("raw", await loadSigningKey(sql), { name: "HMAC", hash: "SHA-256" }, false, [
+    "sign",
+    "verify",
+  ]);
+  return {
+    sign(kind, claims) {
+      const token = new SignJWT({ ...claims } as JWTPayload).setProtectedHeader({ alg: "HS256" }).setAudience(kind);
+      const seconds = Math.floor(now() / 1000);
+      // A refresh token's life is kept in its sign-in row, because it runs from the last use.
+      return (kind === "access" ? token.setIssuedAt(seconds).setExpirationTime(seconds + ACCESS_SECONDS) : token).sign(
+        key,
+      );
+    },
+    async verify(kind, token) {
+      try {
+        const options = { algorithms: ["HS256"], audience: kind, currentDate: new Date(now()) };
+        return (await jwtVerify<Claims[typeof kind]>(token ?? "", key, options)).payload;
+      } catch (error) {
+        throw error instanceof errors.JOSEError ? new Problem("signed-out") : error;
+      }
+    },
+  };
+}

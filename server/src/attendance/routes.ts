@@ -1,0 +1,81 @@
+import { markList, type SheetInput } from "@rollbook/core/attendance/commands";
+import { rollFilter, sheetLines } from "@rollbook/core/attendance/sheet";
+import { MARK_STATUSES } from "@rollbook/core/records/choices";
+import { joinedId } from "@rollbook/core/records/entities";
+import { is, isIn } from "@rollbook/core/records/filter";
+import { asObject } from "@rollbook/core/records/parse-fields";
+import { pick } from "es-toolkit";
+import type { FastifyInstance } from "fastify";
+import { readAs } from "../access/caller";
+import type { ScopedReader } from "../access/scoped-reader";
+import { writeAs } from "../commands/write";
+import { documented, jsonSchema, listOf, objectOf, TEXT } from "../http/openapi";
+import { callerOf, recordId } from "../http/route";
+import type { Services } from "../services";
+
+const TEXT_OR_NULL = { type: ["string", "null"] };
+const LINE = objectOf(
+  {
+    ...{ id: TEXT, beneficiaryId: TEXT, code: TEXT, firstName: TEXT, lastName: TEXT },
+    status: { enum: [...MARK_STATUSES, null] },
+    ...{ note: TEXT_OR_NULL, recordedBy: TEXT_OR_NULL, recordedAt: TEXT_OR_NULL, syncedLate: { type: "boolean" } },
+  },
+  ["id", "beneficiaryId", "status"],
+);
+const SHEET = objectOf({
+  sessionId: TEXT,
+  status: TEXT,
+  projectId: TEXT,
+  centerId: TEXT,
+  groupId: TEXT_OR_NULL,
+  records: listOf(LINE),
+});
+
+async function readSheet(reader: ScopedReader, sessionId: string): Promise<object> {
+  const session = await reader.get("sessions", sessionId);
+  const marks = await reader.find("attendance", is("sessionId", sessionId));
+  const roll = await reader.find("enrollments", rollFilter(session));
+  const people = await reader.find(
+    "beneficiaries",
+    isIn(
+      "id",
+      [...roll, ...marks].map((row) => row.beneficiaryId),
+    ),
+  );
+  const records = sheetLines(people, marks).map(({ person, mark }) => ({
+    id: joinedId(sessionId, person.id),
+    beneficiaryId: person.id,
+    ...pick(person, ["code", "firstName", "lastName"]),
+    ...(mark ? pick(mark, ["status", "note", "recordedBy", "recordedAt", "syncedLate"]) : { status: null }),
+  }));
+  return { sessionId, ...pick(session, ["status", "projectId", "centerId", "groupId"]), records };
+}
+
+export function attendanceRoutes(app: FastifyInstance, services: Services): void {
+  const path = "/orgs/:org/sessions/:id/attendance";
+
+  app.get(
+    path,
+    documented(() => ({ summary: "Read a whole sheet", reply: SHEET })),
+    async (request) => {
+      const { reader } = await readAs(services, await callerOf(services, request));
+      return readSheet(reader, recordId(request));
+    },
+  );
+
+  const save = documented(() => ({
+    summary: "Save marks, all or none",
+    body: objectOf({ records: jsonSchema(markList) }),
+    reply: SHEET,
+  }));
+  app.put(path, save, async (request) => {
+    const caller = await callerOf(services, request);
+    const input = { ...asObject(request.body), sessionId: recordId(request) } as SheetInput;
+    const reader = await writeAs(services, caller, async (writer) => {
+      await writer.run("attendance.save", input);
+      return writer.reader;
+    });
+    // Read after the commit, so that other writes do not wait for it.
+    return readSheet(reader.on(services.database.sql), input.sessionId);
+  });
+}

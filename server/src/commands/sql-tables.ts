@@ -1,0 +1,91 @@
+import type { AuditEntry, Change, Tables } from "@rollbook/core/commands/tables";
+import type { AnyRow, EntityName } from "@rollbook/core/records/entities";
+import { all, type Filter, is, isIn } from "@rollbook/core/records/filter";
+import { chunk, compact, pickBy } from "es-toolkit";
+import type { Kysely } from "kysely";
+import { v7 as orderedId } from "uuid";
+import type { Connection, StoredRow } from "../database/database";
+import { encodeFields, keyColumns, upsertRows } from "../database/rows";
+import { SqlRows } from "../database/sql-rows";
+import { OPENS, tombstoneOf } from "../sync/tombstones";
+
+export interface Stamp {
+  orgId: string;
+  version: number;
+  userId: string;
+  at: string;
+}
+
+function byKey(entity: EntityName, row: AnyRow): Filter {
+  return all(...keyColumns(entity).map((column) => is(column, String(row[column]))));
+}
+
+/** Writes rows within one transaction, and leaves the versions and tombstones that sync needs. */
+export class SqlTables extends SqlRows implements Tables {
+  constructor(
+    connection: Connection,
+    private readonly stamp: Stamp,
+  ) {
+    super(connection, stamp.orgId);
+  }
+
+  async apply<E extends EntityName>(entity: E, typedChanges: Change<E>[]): Promise<void> {
+    const changes = typedChanges as { before?: AnyRow; after?: AnyRow }[];
+    const { sql } = this.connection;
+    const { orgId, version } = this.stamp;
+    const [{ before, after } = {}] = changes;
+    if (changes.length === 1 && before && after) {
+      // Naming only the changed columns spares the indexes of the others.
+      const changed = pickBy(encodeFields(entity, after), (_, name) => before[name] !== after[name]);
+      await this.update(entity, byKey(entity, after), changed);
+    } else await upsertRows(sql, entity, compact(changes.map((change) => change.after)), { orgId, version });
+
+    for (const removed of compact(changes.map((change) => !change.after && change.before))) {
+      await (sql as unknown as Kysely<Record<string, StoredRow>>)
+        .deleteFrom(entity as string)
+        .where(this.condition(entity, byKey(entity, removed), "probe"))
+        .execute();
+    }
+    for (const tombstones of chunk(
+      compact(changes.map((change) => tombstoneOf(entity, change.before, change.after))),
+      500,
+    )) {
+      const values = tombstones.map((tombstone) => ({ ...tombstone, orgId, version }));
+      await sql
+        .insertInto("tombstones")
+        .values(values)
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+    }
+
+    // A sheet raises its own newcomers' versions, which spares everyone who was on its roll already.
+    const opened = entity === "attendance" ? undefined : OPENS[entity];
+    if (!opened) return;
+    const ids = changes.map((change) => String((change.after ?? change.before)?.[opened.field]));
+    await this.update(opened.entity, isIn("id", ids), {});
+  }
+
+  async audit({ changes, ...entry }: AuditEntry): Promise<void> {
+    const { orgId, userId, at } = this.stamp;
+    const row = { ...entry, orgId, userId, at, id: orderedId(), changes: JSON.stringify(changes) };
+    await this.connection.sql.insertInto("audit").values(row).execute();
+  }
+
+  async nextBeneficiaryNumber(): Promise<number> {
+    const { lastBeneficiaryNumber } = await this.connection.sql
+      .updateTable("organizations")
+      .set((row) => ({ lastBeneficiaryNumber: row("lastBeneficiaryNumber", "+", 1) }))
+      .where("id", "=", this.orgId)
+      .returning("lastBeneficiaryNumber")
+      .executeTakeFirstOrThrow();
+    return lastBeneficiaryNumber;
+  }
+
+  private async update(entity: EntityName, filter: Filter, values: StoredRow): Promise<void> {
+    await this.connection.sql
+      .updateTable(entity)
+      .set({ ...values, version: this.stamp.version })
+      .where(this.condition(entity, filter, "probe"))
+      .execute();
+  }
+}

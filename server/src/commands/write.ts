@@ -1,0 +1,70 @@
+import { randomUUID } from "node:crypto";
+import type { CommandInput, CommandName } from "@rollbook/core/commands/registry";
+import { COMMANDS } from "@rollbook/core/commands/registry";
+import { type Occasion, Transaction } from "@rollbook/core/commands/transaction";
+import { Problem } from "@rollbook/core/problems/problem";
+import { actorIn, type Caller } from "../access/caller";
+import { ScopedReader } from "../access/scoped-reader";
+import type { OrganizationRow, Sql } from "../database/database";
+import type { Services } from "../services";
+import { SqlTables } from "./sql-tables";
+
+export interface LockedOrganization {
+  sql: Sql;
+  tables: SqlTables;
+  /** Its `version` is that of this write. */
+  organization: OrganizationRow;
+  now: number;
+}
+
+/** One SQL transaction that holds the organization's version counter from its first statement on. */
+export async function withOrganizationLocked<Result>(
+  { database, changeFeed, now: clock }: Services,
+  { orgId, userId }: Caller,
+  work: (locked: LockedOrganization) => Promise<Result>,
+): Promise<Result> {
+  const result = await database.sql.transaction().execute(async (sql) => {
+    const organization = await sql
+      .updateTable("organizations")
+      .set((row) => ({ version: row("version", "+", 1) }))
+      .where("id", "=", orgId)
+      .returningAll()
+      .executeTakeFirst();
+    if (!organization) throw new Problem("not-a-member");
+    const now = clock();
+    const stamp = { orgId, version: organization.version, userId, at: new Date(now).toISOString() };
+    return work({ sql, tables: new SqlTables({ engine: database.engine, sql }, stamp), organization, now });
+  });
+  changeFeed.announce(orgId);
+  return result;
+}
+
+export interface Writer extends Omit<LockedOrganization, "tables"> {
+  reader: ScopedReader;
+  /** Resolves to the command's notice, if it left one. */
+  run<Name extends CommandName>(
+    name: Name,
+    input: CommandInput<Name>,
+    occasion?: Occasion,
+  ): Promise<Problem | undefined>;
+}
+
+/** The one way in which a member changes anything. Their role and scope are read under the lock. */
+export function writeAs<Result>(
+  services: Services,
+  caller: Caller,
+  work: (writer: Writer) => Promise<Result>,
+): Promise<Result> {
+  return withOrganizationLocked(services, caller, async ({ tables, ...locked }) => {
+    const actor = await actorIn(tables, locked.organization, caller.userId, locked.now);
+    return work({
+      ...locked,
+      reader: new ScopedReader(tables, actor),
+      async run(name, input, occasion = { commandId: randomUUID(), madeAt: locked.now, origin: "direct" }) {
+        const transaction = new Transaction(tables, actor, occasion);
+        await COMMANDS[name].run(transaction, input);
+        return transaction.notice;
+      },
+    });
+  });
+}

@@ -1,0 +1,48 @@
+import type { AuditEntry } from "@rollbook/core/commands/tables";
+import type { Organization } from "@rollbook/core/organizations/organization";
+import type { EntityName } from "@rollbook/core/records/entities";
+import type { Kysely } from "kysely";
+
+export type Engine = "sqlite" | "postgres";
+
+/** A row of an entity's table. Its columns are declared in core, and checked against the migrations by a test. */
+export type StoredRow = Record<string, unknown>;
+
+export interface OrganizationRow extends Organization {
+  /** Raised by every write while it holds this row's lock, so versions commit in order. */
+  version: number;
+  /** Changes when versions stop meaning what they meant, as after a restore. Cursors carry it. */
+  epoch: string;
+  lastBeneficiaryNumber: number;
+}
+
+/** The tables that only the server has. */
+interface ServerTables {
+  settings: { name: string; value: string };
+  users: { id: string; email: string; name: string; passwordHash: string | null; createdAt: string };
+  signIns: { id: string; userId: string; generation: number; lastUsedAt: string };
+  signInAttempts: { nameHash: string; attempts: number; firstAt: string };
+  organizations: OrganizationRow;
+  invitations: { orgId: string; memberId: string; codeHash: string; expiresAt: string };
+  receipts: { orgId: string; id: string; userId: string; outcome: string };
+  audit: Omit<AuditEntry, "changes"> & { orgId: string; id: string; userId: string; at: string; changes: string };
+  tombstones: StoredRow;
+}
+
+export type Sql = Kysely<ServerTables & Record<EntityName, StoredRow>>;
+
+export interface Connection {
+  engine: Engine;
+  sql: Sql;
+}
+
+export interface Database extends Connection {
+  /** Runs long reads on one snapshot, without holding up the event loop or any write. */
+  report<Result>(read: (sql: Sql) => Promise<Result>): Promise<Result>;
+  /** Tells every server process that an organization has changed. */
+  publish(organizationId: string): Promise<void>;
+  subscribe(listener: (organizationId: string) => void): void;
+  /** Updates the planner's statistics, as is due after loading many rows. */
+  analyze(): Promise<void>;
+  close(): Promise<void>;
+}

@@ -1,0 +1,235 @@
+import type { Kysely } from "kysely";
+import type { Engine } from "../database";
+import { defineTable, type TableDefinition } from "./define-table";
+
+type Columns = TableDefinition["columns"];
+
+const PARENTS: Record<string, string> = {
+  memberId: "members",
+  projectId: "projects",
+  centerId: "centers",
+  departmentId: "departments",
+  staffId: "staff",
+  facilitatorStaffId: "staff",
+  groupId: "groups",
+  beneficiaryId: "beneficiaries",
+  programId: "programs",
+  activityId: "activities",
+  sessionId: "sessions",
+};
+
+const TO_ORGANIZATION = { columns: ["orgId"], table: "organizations", theirs: ["id"] };
+
+/** A table of one organization's rows. Every key starts with `orgId`, so no row can point into another. */
+function owned(
+  columns: Columns,
+  key: string[],
+  extras: Pick<TableDefinition, "unique" | "indexes"> = {},
+): TableDefinition {
+  const parents = Object.entries(PARENTS)
+    .filter(([column]) => column in columns)
+    .map(([column, table]) => ({ columns: ["orgId", column], table, theirs: ["orgId", "id"] }));
+  return {
+    columns: { orgId: "uuid", ...columns },
+    key: ["orgId", ...key],
+    references: parents.length > 0 ? parents : [TO_ORGANIZATION],
+    unique: (extras.unique ?? []).map((index) => ["orgId", ...index]),
+    indexes: (extras.indexes ?? []).map((index) => ["orgId", ...index]),
+  };
+}
+
+/** An entity that devices pull in the order of its versions. */
+function entity(
+  columns: Columns,
+  { unique = [], indexes = [] }: Pick<TableDefinition, "unique" | "indexes"> = {},
+): TableDefinition {
+  return owned({ id: "uuid", version: "bigint", ...columns }, ["id"], {
+    unique,
+    indexes: [["version"], ...indexes],
+  });
+}
+
+function alsoIndexed(table: TableDefinition, index: string[]): TableDefinition {
+  return { ...table, indexes: [...(table.indexes ?? []), index] };
+}
+
+const place: Columns = { projectId: "uuid", centerId: "uuid" };
+const period: Columns = { startDate: "text", endDate: "text?" };
+
+const TABLES: Record<string, TableDefinition> = {
+  settings: { columns: { name: "text", value: "text" }, key: ["name"] },
+  users: {
+    columns: { id: "uuid", email: "text", name: "text", passwordHash: "text?", createdAt: "text" },
+    key: ["id"],
+    unique: [["email"]],
+  },
+  signIns: {
+    columns: { id: "uuid", userId: "uuid", generation: "integer", lastUsedAt: "text" },
+    key: ["id"],
+    references: [{ columns: ["userId"], table: "users", theirs: ["id"] }],
+  },
+  signInAttempts: {
+    columns: { nameHash: "text", attempts: "integer", firstAt: "text" },
+    key: ["nameHash"],
+    indexes: [["firstAt"]],
+  },
+  organizations: {
+    columns: {
+      id: "uuid",
+      name: "text",
+      country: "text",
+      timeZone: "text",
+      createdAt: "text",
+      version: "bigint",
+      epoch: "uuid",
+      lastBeneficiaryNumber: "integer",
+    },
+    key: ["id"],
+  },
+  members: alsoIndexed(
+    entity(
+      {
+        userId: "uuid?",
+        email: "text",
+        displayName: "text",
+        phone: "text?",
+        role: "text",
+        wholeOrganization: "boolean",
+        projectIds: "text",
+        centerIds: "text",
+        seesPersonalDetails: "boolean",
+        status: "text",
+        invitedAt: "text",
+      },
+      { unique: [["email"]] },
+    ),
+    ["userId", "orgId"],
+  ),
+  invitations: alsoIndexed(owned({ memberId: "uuid", codeHash: "text", expiresAt: "text" }, ["memberId"]), [
+    "codeHash",
+  ]),
+  projects: entity(
+    { name: "text", code: "text", description: "text?", ...period, status: "text" },
+    { unique: [["code"]] },
+  ),
+  centers: entity({ name: "text", addressText: "text?", archived: "boolean" }),
+  projectCenters: entity({ id: "text", ...place }),
+  departments: entity({ centerId: "uuid", name: "text" }),
+  staff: entity(
+    { fullName: "text", jobRole: "text", phone: "text?", email: "text?", memberId: "uuid?", active: "boolean" },
+    { unique: [["memberId"]] },
+  ),
+  staffCenters: entity({ id: "text", staffId: "uuid", centerId: "uuid" }),
+  groups: entity({ ...place, departmentId: "uuid?", name: "text", capacity: "integer?", archived: "boolean" }),
+  groupTeachers: entity({ id: "text", groupId: "uuid", staffId: "uuid", ...place }),
+  beneficiaries: entity(
+    {
+      code: "text",
+      firstName: "text",
+      lastName: "text",
+      birthDate: "text?",
+      gender: "text",
+      externalId: "text?",
+      centerId: "uuid?",
+      phone: "text?",
+      guardianName: "text?",
+      guardianPhone: "text?",
+      notes: "text?",
+      photoPath: "text?",
+      consent: "boolean",
+      consentBy: "uuid",
+      consentAt: "text",
+      deleted: "boolean",
+      updatedAt: "text",
+    },
+    { unique: [["code"]] },
+  ),
+  enrollments: entity({ beneficiaryId: "uuid", groupId: "uuid", ...place, ...period, endReason: "text?" }),
+  programs: entity({ projectId: "uuid", name: "text", ...period, archived: "boolean" }),
+  activities: entity({
+    programId: "uuid",
+    ...place,
+    name: "text",
+    type: "text",
+    groupId: "uuid?",
+    facilitatorStaffId: "uuid?",
+    archived: "boolean",
+  }),
+  sessions: entity(
+    {
+      activityId: "uuid",
+      ...place,
+      groupId: "uuid?",
+      date: "text",
+      startTime: "text",
+      endTime: "text",
+      location: "text?",
+      status: "text",
+      present: "integer",
+      absent: "integer",
+      late: "integer",
+      excused: "integer",
+    },
+    { indexes: [["date"], ["projectId", "date"], ["centerId", "date"], ["groupId", "date"]] },
+  ),
+  attendance: owned(
+    {
+      sessionId: "uuid",
+      beneficiaryId: "uuid",
+      version: "bigint",
+      startsAt: "text",
+      status: "text",
+      note: "text?",
+      byDefault: "boolean",
+      syncedLate: "boolean",
+      recordedBy: "uuid",
+      recordedAt: "text",
+    },
+    ["sessionId", "beneficiaryId"],
+    // Finds a person's last marks without reading the table.
+    { indexes: [["beneficiaryId", "startsAt", "sessionId", "status"]] },
+  ),
+  staffAttendance: entity(
+    {
+      id: "text",
+      date: "text",
+      staffId: "uuid",
+      centerId: "uuid",
+      status: "text",
+      checkIn: "text?",
+      checkOut: "text?",
+    },
+    { indexes: [["centerId", "date"]] },
+  ),
+  audit: owned(
+    { id: "uuid", userId: "uuid", entity: "text", entityId: "text", action: "text", at: "text", changes: "text" },
+    ["id"],
+    { indexes: [["entityId"]] },
+  ),
+  receipts: owned({ userId: "uuid", id: "uuid", outcome: "text" }, ["userId", "id"]),
+  // Says where a row used to be, so its columns outlive the records that they name.
+  tombstones: {
+    columns: {
+      orgId: "uuid",
+      version: "bigint",
+      entity: "text",
+      rowId: "text",
+      id: "uuid?",
+      projectId: "uuid?",
+      centerId: "uuid?",
+      groupId: "uuid?",
+      activityId: "uuid?",
+      sessionId: "uuid?",
+      beneficiaryId: "uuid?",
+      staffId: "uuid?",
+      memberId: "uuid?",
+      date: "text?",
+    },
+    key: ["orgId", "version", "entity", "rowId"],
+    references: [TO_ORGANIZATION],
+  },
+};
+
+export async function createSchema(database: Kysely<unknown>, engine: Engine): Promise<void> {
+  for (const [name, definition] of Object.entries(TABLES)) await defineTable(database, engine, name, definition);
+}

@@ -1,0 +1,69 @@
+import { once } from "node:events";
+import { Worker } from "node:worker_threads";
+import {
+  CompiledQuery,
+  type DatabaseConnection,
+  type Dialect,
+  type Driver,
+  type QueryResult,
+  SqliteAdapter,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+} from "kysely";
+
+/** A read-only connection on a thread of its own. Kysely's SQLite adapter lends it to one caller at a time. */
+class ThreadDriver implements Driver, DatabaseConnection {
+  private worker: Worker | undefined;
+
+  constructor(private readonly path: string) {}
+
+  async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
+    this.worker ??= new Worker(new URL("./sqlite-thread.mjs", import.meta.url), { workerData: this.path }).on(
+      "error",
+      () => {
+        this.worker = undefined;
+      },
+    );
+    this.worker.postMessage({ sql, parameters });
+    const [{ rows, failure }] = (await once(this.worker, "message")) as [{ rows: Row[]; failure?: string }];
+    if (failure) throw new Error(failure);
+    return { rows };
+  }
+
+  streamQuery(): never {
+    throw new Error("The reader thread does not stream");
+  }
+
+  async init(): Promise<void> {}
+
+  async acquireConnection(): Promise<DatabaseConnection> {
+    return this;
+  }
+
+  async beginTransaction(): Promise<void> {
+    await this.executeQuery(CompiledQuery.raw("begin"));
+  }
+
+  async commitTransaction(): Promise<void> {
+    await this.executeQuery(CompiledQuery.raw("commit"));
+  }
+
+  async rollbackTransaction(): Promise<void> {
+    await this.executeQuery(CompiledQuery.raw("rollback"));
+  }
+
+  async releaseConnection(): Promise<void> {}
+
+  async destroy(): Promise<void> {
+    await this.worker?.terminate();
+  }
+}
+
+export function threadDialect(path: string): Dialect {
+  return {
+    createDriver: () => new ThreadDriver(path),
+    createAdapter: () => new SqliteAdapter(),
+    createQueryCompiler: () => new SqliteQueryCompiler(),
+    createIntrospector: (database) => new SqliteIntrospector(database),
+  };
+}

@@ -1,0 +1,15 @@
+// JavaScript, because Node 20 starts a worker from its file and cannot run TypeScript.
+import { parentPort, workerData } from "node:worker_threads";
+import Sqlite from "better-sqlite3";
+
+const file = new Sqlite(workerData, { readonly: true });
+
+parentPort?.on("message", (/** @type {{ sql: string, parameters: unknown[] }} */ { sql, parameters }) => {
+  try {
+    const statement = file.prepare(sql);
+    if (!statement.reader) statement.run(parameters);
+    parentPort?.postMessage({ rows: statement.reader ? statement.all(parameters) : [] });
+  } catch (error) {
+    parentPort?.postMessage({ failure: String(error) });
+  }
+});

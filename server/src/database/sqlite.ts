@@ -1,0 +1,55 @@
+import { EventEmitter } from "node:events";
+import Sqlite from "better-sqlite3";
+import { Kysely, SqliteAdapter, type SqliteDatabase, SqliteDialect } from "kysely";
+import { LRUCache } from "lru-cache";
+import type { Database, Sql } from "./database";
+import { threadDialect } from "./sqlite-thread-dialect";
+
+const OPTIMIZE_EVERY_MS = 10 * 60 * 1000;
+
+/** Preparing a statement costs more than running most of them. */
+function withStatementCache(file: Sqlite.Database): SqliteDatabase {
+  const statements = new LRUCache<string, Sqlite.Statement>({ max: 300, memoMethod: (text) => file.prepare(text) });
+  return { prepare: (text) => statements.memo(text), close: () => file.close() };
+}
+
+/** SQLite can roll a migration back, which Kysely does not assume. Half a schema would never open again. */
+class AtomicMigrationDialect extends SqliteDialect {
+  override createAdapter(): SqliteAdapter {
+    return Object.defineProperty(new SqliteAdapter(), "supportsTransactionalDdl", { value: true });
+  }
+}
+
+export function openSqlite(path: string): Database {
+  const file = new Sqlite(path);
+  file.pragma("journal_mode = WAL");
+  file.pragma("synchronous = FULL");
+  file.pragma("foreign_keys = ON");
+  // Every index starts with the organization's id, so without statistics the planner cannot tell them apart.
+  const optimize = (): void => void file.pragma("optimize = 0x10002");
+  optimize();
+
+  const sql: Sql = new Kysely({ dialect: new AtomicMigrationDialect({ database: withStatementCache(file) }) });
+  const reader: Sql = new Kysely({ dialect: threadDialect(path) });
+  const changes = new EventEmitter();
+  const optimizer = setInterval(() => {
+    // Statistics can wait for the next round if the disk is full or busy now.
+    sql
+      .connection()
+      .execute(async () => optimize())
+      .catch(() => {});
+  }, OPTIMIZE_EVERY_MS).unref();
+  return {
+    engine: "sqlite",
+    sql,
+    report: (read) => reader.transaction().execute(read),
+    publish: async (organizationId) => void changes.emit("change", organizationId),
+    subscribe: (listener) => void changes.on("change", listener),
+    analyze: async () => void file.exec("analyze"),
+    async close() {
+      clearInterval(optimizer);
+      await reader.destroy();
+      await sql.destroy();
+    },
+  };
+}

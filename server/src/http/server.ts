@@ -1,0 +1,77 @@
+import compress from "@fastify/compress";
+import cookie from "@fastify/cookie";
+import websocket from "@fastify/websocket";
+import Fastify, { type FastifyInstance } from "fastify";
+import { type AccountOptions, accountRoutes } from "../accounts/routes";
+import { createTokens } from "../accounts/tokens";
+import { attendanceRoutes } from "../attendance/routes";
+import type { Database } from "../database/database";
+import { memberRoutes } from "../members/routes";
+import { organizationRoutes } from "../organizations/routes";
+import { recordRoutes } from "../records/routes";
+import { reportRoutes } from "../reports/routes";
+import type { Services } from "../services";
+import { ChangeFeed } from "../sync/change-feed";
+import { syncRoutes } from "../sync/routes";
+import { describeFault, replyWithProblem } from "./errors";
+import { documented, objectOf, registerOpenApi, TEXT } from "./openapi";
+import { registerWebApp } from "./web-app";
+
+const MAX_REQUEST_BYTES = 2 * 1024 * 1024;
+
+export interface ServerOptions extends AccountOptions {
+  database: Database;
+  /** The folder of the built web app. Without it, only the API is served. */
+  webFolder?: string;
+  now?: () => number;
+}
+
+/** Many clients declare JSON on every request, even on one without a body. */
+function acceptOnlyJson(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser("error", "error");
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser("application/json", { parseAs: "string" }, (request, body: string, done) =>
+    body === "" ? done(null, undefined) : parseJson(request, body, done),
+  );
+}
+
+/** Closing the server closes the database too. */
+export async function createServer(options: ServerOptions): Promise<FastifyInstance> {
+  const { database, now = Date.now } = options;
+  // Requests are not logged, and at this level only faults are.
+  const app = Fastify({
+    bodyLimit: MAX_REQUEST_BYTES,
+    logger: { level: "warn", stream: process.stderr },
+    frameworkErrors: replyWithProblem,
+  });
+  const changeFeed = new ChangeFeed(database, (error) =>
+    app.log.error({ fault: describeFault(error) }, "change feed failed"),
+  );
+  const services: Services = { database, changeFeed, now, tokens: await createTokens(database.sql, now) };
+  app.setErrorHandler(replyWithProblem);
+  app.addHook("onClose", async () => {
+    changeFeed.close();
+    await database.close();
+  });
+
+  acceptOnlyJson(app);
+  await app.register(cookie);
+  await app.register(compress, { encodings: ["br", "gzip"], globalDecompression: false });
+  await app.register(websocket, { options: { maxPayload: 4096 } });
+  await registerWebApp(app, options.webFolder);
+  await registerOpenApi(app);
+
+  const health = documented(() => ({
+    summary: "Whether the server can reach its database",
+    reply: objectOf({ status: TEXT }),
+    public: true,
+  }));
+  app.get("/health", health, async () => {
+    await database.sql.selectFrom("settings").select("name").limit(1).execute();
+    return { status: "ok" };
+  });
+  accountRoutes(app, services, options);
+  for (const routes of [organizationRoutes, recordRoutes, memberRoutes, attendanceRoutes, reportRoutes, syncRoutes])
+    routes(app, services);
+  return app;
+}

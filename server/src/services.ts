@@ -1,0 +1,12 @@
+import type { Tokens } from "./accounts/tokens";
+import type { Database } from "./database/database";
+import type { ChangeFeed } from "./sync/change-feed";
+
+/** What every route works with. One set per server, so tests can run many servers side by side. */
+export interface Services {
+  database: Database;
+  tokens: Tokens;
+  changeFeed: ChangeFeed;
+  /** Epoch milliseconds. */
+  now(): number;
+}

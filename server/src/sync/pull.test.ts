@@ -1,0 +1,112 @@
+import { inventOrganization } from "@rollbook/core/demo/generate";
+import { seededRandom } from "@rollbook/core/demo/random";
+import { ENTITY_NAMES } from "@rollbook/core/records/entities";
+import { EVERYTHING, related } from "@rollbook/core/records/filter";
+import { MemoryOrganization } from "@rollbook/core/store/memory-store";
+import { sortBy } from "es-toolkit";
+import { expect, test } from "vitest";
+import { SqlRows } from "../database/sql-rows";
+import { openDevice } from "../testing/device";
+import { loadWithClients } from "../testing/invented";
+import { randomEdit } from "../testing/random-edits";
+import { DAY, testServer } from "../testing/test-server";
+import { windowOn } from "./departures";
+
+const server = testServer();
+const SHAPE = { centers: 3, projects: 3, groupsPerCenter: 2, peoplePerGroup: 2, heldSessionsPerGroup: 5 };
+const SEEDS = Array.from({ length: Number(process.env.SYNC_SEEDS ?? 4) }, (_, index) => index + 1);
+const HELD = ENTITY_NAMES.filter((entity) => entity !== "members");
+
+const contentsOf = (store, windowOf = () => EVERYTHING) =>
+  Object.fromEntries(HELD.map((entity) => [entity, sortBy(store.list(entity, windowOf(entity)), ["id"])]));
+
+/** What a member's device should hold, by the scope evaluated in memory over every stored row. */
+async function expectedFor(organization, memberId) {
+  const source = new SqlRows(server.database, organization.id);
+  const rows = {};
+  for (const entity of ENTITY_NAMES)
+    rows[entity] = (await source.find(entity, EVERYTHING)).map(({ orgId: _, ...row }) => row);
+  const inMemory = new MemoryOrganization(organization, () => server.now, rows);
+  const { today } = await inMemory.actorFor(memberId);
+  const windowOf = (entity) =>
+    entity === "attendance"
+      ? related("sessionId", "sessions", "id", windowOn("sessions", today))
+      : windowOn(entity, today);
+  return contentsOf(await inMemory.openStore(memberId), windowOf);
+}
+
+test.each(SEEDS)("after any edits and days, each device holds exactly its member's scope (seed %i)", async (seed) => {
+  const random = seededRandom(seed + 500);
+  const invented = inventOrganization(SHAPE, seed, server.now);
+  const clients = await loadWithClients(server, invented);
+  const { admin, ...scoped } = clients;
+  const devices = await Promise.all(Object.values(clients).map((client) => openDevice(client)));
+  let applied = 0;
+  for (let round = 0; round < 20; round++) {
+    for (let edits = random.between(1, 6); edits > 0; edits--) {
+      const { status } = await randomEdit(
+        admin,
+        random,
+        server.now,
+        Object.values(scoped).map(({ member }) => member.id),
+      );
+      expect(status).toBeLessThan(500);
+      if (status === 200) applied++;
+    }
+    if (random.fraction() < 0.4) await server.travel(server.now + random.between(1, 5) * DAY, admin);
+    for (const device of devices.filter(() => random.fraction() < 0.7)) {
+      if (random.fraction() < 0.3) await device.restart();
+      await device.store.sync();
+      expect(device.store.status.connection).toBe("online");
+      expect(contentsOf(device.store)).toEqual(
+        await expectedFor(invented.organization, device.store.membership.member.id),
+      );
+    }
+  }
+  expect(applied).toBeGreaterThan(25);
+});
+
+test("a first download that is cut resumes, with edits in between, and misses or doubles nothing", async () => {
+  const invented = inventOrganization(
+    { ...SHAPE, groupsPerCenter: 20, peoplePerGroup: 30, heldSessionsPerGroup: 4 },
+    9001,
+    server.now,
+  );
+  const { admin } = await loadWithClients(server, invented);
+  const device = await openDevice(admin);
+  await device.storage.clear("copy/");
+  await device.restart();
+  const random = seededRandom(1);
+  let pages = 0;
+  while (!device.store.status.complete) {
+    device.network = (...request) => {
+      device.goOffline();
+      pages++;
+      return fetch(...request);
+    };
+    await device.store.sync();
+    await device.restart();
+    await randomEdit(admin, random, server.now, [admin.member.id]);
+  }
+  await device.goOnline();
+  expect(pages).toBe(3);
+  expect(contentsOf(device.store)).toEqual(await expectedFor(invented.organization, admin.member.id));
+});
+
+test("a member hears nothing of changes outside their scope, not even ids", async () => {
+  const invented = inventOrganization(SHAPE, 9002, server.now);
+  const { admin, teacher } = await loadWithClients(server, invented);
+  const { cursor } = await teacher.get("sync/pull");
+  const elsewhere = (await admin.get("enrollments")).items.find(
+    ({ groupId }) => groupId === invented.structure.groups.at(-1).id,
+  );
+  await admin.ok("PATCH", `beneficiaries/${elsewhere.beneficiaryId}`, { centerId: null });
+  await admin.ok("DELETE", `enrollments/${elsewhere.id}`);
+  const { rows, removed } = await teacher.get(`sync/pull?cursor=${cursor}`);
+  expect({ rows, removed }).toEqual({ rows: {}, removed: {} });
+});
+
+test("a cursor that cannot be read gives a snapshot", async () => {
+  const { teacher } = await loadWithClients(server, inventOrganization(SHAPE, 9003, server.now));
+  expect((await teacher.get("sync/pull?cursor=rubbish")).snapshot).toBe(true);
+});

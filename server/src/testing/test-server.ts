@@ -1,0 +1,44 @@
+import { afterAll, beforeAll, beforeEach } from "vitest";
+import { openDatabase } from "../database/open";
+import { createServer } from "../http/server";
+import { scratchDatabase } from "./scratch-database";
+
+export const TODAY = "2027-03-10";
+export const MINUTE = 60_000;
+export const DAY = 24 * 60 * MINUTE;
+const START = Date.parse(`${TODAY}T09:00:00Z`);
+
+/** A real server on a real database for one test file, with a clock that each test may set. */
+export function testServer(options = {}) {
+  const server = {
+    now: START,
+    url: "",
+    database: undefined,
+    app: undefined,
+    location: undefined,
+    /** Moves the clock, and gives the clients access tokens that are valid then. */
+    async travel(instant, ...clients) {
+      server.now = typeof instant === "string" ? Date.parse(instant) : instant;
+      for (const client of clients) {
+        const { refreshToken } = client.session;
+        Object.assign(client.session, await client.ok("POST", "/auth/refresh", { refreshToken }));
+      }
+    },
+  };
+  let scratch;
+  beforeAll(async () => {
+    scratch = await scratchDatabase(process.env.TEST_ENGINE === "postgres" ? process.env.TEST_DATABASE_URL : undefined);
+    server.location = scratch.location;
+    server.database = await openDatabase(scratch.location);
+    server.app = await createServer({ database: server.database, signUpOpen: true, now: () => server.now, ...options });
+    server.url = await server.app.listen({ host: "127.0.0.1", port: 0 });
+  });
+  beforeEach(() => {
+    server.now = START;
+  });
+  afterAll(async () => {
+    await server.app.close();
+    await scratch.remove();
+  });
+  return server;
+}
