@@ -1,0 +1,46 @@
+import { fullName } from "@rollbook/core/beneficiaries/person";
+import { MARK_STATUSES } from "@rollbook/core/records/choices";
+import type { ReactNode } from "react";
+import { Button } from "../kit/button";
+import { ChoiceField } from "../kit/choice-field";
+import { Dialog } from "../kit/dialog";
+import { TextField } from "../kit/text-field";
+import { t } from "../messages/i18n";
+import type { Entry, RollCall } from "./use-roll-call";
+
+interface Props {
+  entry: Entry;
+  onMark: RollCall["mark"];
+  onClose(): void;
+}
+
+/** A note belongs to a mark, so the status comes first. */
+export function NoteDialog({ entry: { person, status, note }, onMark, onClose }: Props): ReactNode {
+  const removeMark = (): void => {
+    onMark(person.id, { status: null, note: null });
+    onClose();
+  };
+  return (
+    <Dialog title={fullName(person)} onClose={onClose}>
+      <ChoiceField
+        label={t("fields.status")}
+        value={status}
+        choices={MARK_STATUSES}
+        labelOf={(choice) => t(`attendance.statuses.${choice}`)}
+        hint={status ? undefined : t("attendance.noteNeedsMark")}
+        onChange={(chosen) => onMark(person.id, { status: chosen ?? null })}
+      />
+      {status && (
+        <TextField
+          label={t("fields.note")}
+          optional
+          maxLength={500}
+          value={note}
+          onChange={(typed) => onMark(person.id, { status, note: typed || null })}
+        />
+      )}
+      <Button kind="primary" label={t("common.done")} onPress={onClose} />
+      {status && <Button kind="quiet" destructive label={t("attendance.removeMark")} onPress={removeMark} />}
+    </Dialog>
+  );
+}

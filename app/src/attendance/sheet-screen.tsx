@@ -1,0 +1,123 @@
+import { sheetLock } from "@rollbook/core/attendance/edit-window";
+import { idSchema } from "@rollbook/core/records/field";
+import { type ReactNode, useState } from "react";
+import { useHistory, useIsBeyondDevice } from "../data/use-history";
+import { useMembership, useQuery, useRecord, useStore } from "../data/use-store";
+import { Badge } from "../kit/badge";
+import { Banner } from "../kit/banner";
+import { Button } from "../kit/button";
+import { EmptyState, Loading } from "../kit/empty-state";
+import { ListCard } from "../kit/list-card";
+import { Page } from "../kit/page";
+import { Row } from "../kit/stack";
+import { space, TOUCH_TARGET } from "../kit/tokens";
+import { formatDay, joinParts } from "../messages/format";
+import { t } from "../messages/i18n";
+import { useParams } from "../navigation/routes";
+import { MissingRecord } from "../records/missing-record";
+import { useRecordActions } from "../records/use-record-actions";
+import { CancelledBanner } from "../sessions/cancellation";
+import { linesOf, type Session } from "../sessions/queries";
+import { sessionTime, sessionTitle } from "../sessions/session-row";
+import { AttentionBanner } from "../sync/attention-banner";
+import { pendingStatus, useIsPending } from "../sync/pending";
+import { EmptyRoll } from "./empty-roll";
+import { MarkRow, ReadOnlyMarkRow } from "./mark-row";
+import { NoteDialog } from "./note-dialog";
+import { FinishButton, RunningCount } from "./sheet-footer";
+import { type RollCall, useRollCall } from "./use-roll-call";
+
+function Toolbar({ session, rollCall }: { session: Session; rollCall: RollCall }): ReactNode {
+  const { entries, unsaved, undoAllPresent, markAllPresent, save } = rollCall;
+  const pending = useIsPending(session.id);
+  const incomplete = entries.some(({ status }) => status === null);
+  const offersAll = entries.some(({ status }) => status !== "present");
+  return (
+    <Row wrap style={{ justifyContent: "space-between", minHeight: TOUCH_TARGET, paddingHorizontal: space(1) }}>
+      <Row>
+        {undoAllPresent && <Button kind="quiet" label={t("attendance.undoAllPresent")} onPress={undoAllPresent} />}
+        {!undoAllPresent && offersAll && (
+          <Button kind="quiet" label={t("attendance.allPresent")} onPress={markAllPresent} />
+        )}
+      </Row>
+      {unsaved && incomplete ? (
+        <Button kind="quiet" label={t("attendance.savePartial")} onPress={() => save({ restPresent: false })} />
+      ) : (
+        <Row style={{ paddingHorizontal: space(2) }}>
+          {unsaved && <Badge icon="edit" tone="warning" label={t("attendance.unsaved")} />}
+          {!unsaved && pending && <Badge {...pendingStatus()} />}
+          {!unsaved && !pending && session.status === "held" && (
+            <Badge icon="done" tone="accent" label={t("attendance.held")} />
+          )}
+        </Row>
+      )}
+    </Row>
+  );
+}
+
+function Sheet({ session }: { session: Session }): ReactNode {
+  const store = useStore();
+  const { member, organization } = useMembership();
+  const edit = useRecordActions().edit("sessions", session.id);
+  const lines = useQuery(linesOf, session);
+  const rollCall = useRollCall(session.id, lines);
+  const [noteForId, setNoteForId] = useState<string>();
+  const lock = sheetLock(session, member, store.now(), organization.timeZone);
+  // A locked sheet shows what is saved, not marks that can no longer be.
+  const entries = lock
+    ? lines.map(({ person, mark }) => ({ person, status: mark?.status ?? null, note: mark?.note ?? null }))
+    : rollCall.entries;
+  const noteFor = entries.find(({ person }) => person.id === noteForId);
+  const footer = entries.length > 0 && (
+    <>
+      <RunningCount entries={entries} />
+      {!lock && <FinishButton {...rollCall} />}
+    </>
+  );
+  return (
+    <Page
+      fixed
+      title={sessionTitle(store, session)}
+      subtitle={joinParts(formatDay(session.date, "weekday"), sessionTime(session), session.location)}
+      action={edit}
+      footer={footer}
+    >
+      <AttentionBanner about={session.id} />
+      {lock === "session-cancelled" && <CancelledBanner session={session} />}
+      {(lock === "session-in-future" || lock === "edit-window-closed") && (
+        <Banner tone="info" icon="late" label={t(`problems.${lock}`)} />
+      )}
+      {entries.length === 0 ? (
+        <EmptyRoll session={session} />
+      ) : (
+        <ListCard
+          bleed
+          header={!lock && <Toolbar session={session} rollCall={rollCall} />}
+          data={entries}
+          keyExtractor={({ person }) => person.id}
+          renderItem={({ item }) =>
+            lock ? (
+              <ReadOnlyMarkRow {...item} />
+            ) : (
+              <MarkRow {...item} onMark={rollCall.mark} onOpenNote={setNoteForId} />
+            )
+          }
+        />
+      )}
+      {noteFor && <NoteDialog entry={noteFor} onMark={rollCall.mark} onClose={() => setNoteForId(undefined)} />}
+    </Page>
+  );
+}
+
+export function SheetScreen(): ReactNode {
+  const { id } = useParams();
+  const session = useRecord("sessions", id);
+  const history = useHistory("sessionId", id, useIsBeyondDevice(session?.date) && idSchema.allows(id));
+  if (session) return <Sheet key={id} session={session} />;
+  if (history === "ready") return <MissingRecord />;
+  return (
+    <Page title={t("sessions.session")}>
+      {history === "loading" ? <Loading /> : <EmptyState icon="offline" title={t("sessions.needsConnection")} />}
+    </Page>
+  );
+}

@@ -1,0 +1,65 @@
+import { fullName } from "@rollbook/core/beneficiaries/person";
+import { isIn } from "@rollbook/core/records/filter";
+import type { ReactNode } from "react";
+import { nameOf } from "../data/labels";
+import { linkedIds } from "../data/links";
+import { useCan, useRecord, useStore } from "../data/use-store";
+import { Banner } from "../kit/banner";
+import { Facts } from "../kit/facts";
+import { Page } from "../kit/page";
+import { formatBirthDate } from "../messages/format";
+import { t } from "../messages/i18n";
+import { attempt } from "../messages/problems";
+import { useParams } from "../navigation/routes";
+import { MissingRecord } from "../records/missing-record";
+import { RelatedSection } from "../records/related-section";
+import { useRecordActions } from "../records/use-record-actions";
+
+export function BeneficiaryScreen(): ReactNode {
+  const { id } = useParams();
+  const store = useStore();
+  const can = useCan();
+  const actions = useRecordActions();
+  const person = useRecord("beneficiaries", id);
+  if (!person) return <MissingRecord />;
+  const restore = {
+    label: t("beneficiaries.restore"),
+    onPress: () => attempt(store.run("beneficiaries.restore", { id })),
+  };
+  // Someone who has left the scope comes with a name and code alone, and cannot be edited.
+  const editable = !person.deleted && person.consent !== undefined;
+  return (
+    <Page
+      title={fullName(person)}
+      tabTitle={t("fields.beneficiaryId")}
+      subtitle={person.code ?? t("beneficiaries.codePending")}
+      action={editable ? actions.edit("beneficiaries", id) : undefined}
+    >
+      {person.deleted && (
+        <Banner
+          tone="warning"
+          icon="alert"
+          label={t("problems.person-deleted")}
+          action={can("beneficiaries.delete") ? restore : undefined}
+        />
+      )}
+      <Facts
+        facts={[
+          [t("fields.birthDate"), formatBirthDate(person.birthDate)],
+          [t("fields.gender"), person.gender && t(`beneficiaries.genders.${person.gender}`)],
+          [t("fields.guardianName"), person.guardianName],
+          [t("fields.guardianPhone"), person.guardianPhone],
+          [t("fields.phone"), person.phone],
+          [t("beneficiaries.homeCenter"), nameOf(store, "centers", person.centerId)],
+          [t("fields.externalId"), person.externalId],
+          [t("fields.notes"), person.notes],
+        ]}
+      />
+      <RelatedSection
+        collection="groups"
+        filter={isIn("id", linkedIds(store, "beneficiaries", id, "groupIds"))}
+        empty={t("beneficiaries.noGroups")}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,55 @@
+import { is, isIn } from "@rollbook/core/records/filter";
+import type { ReactNode } from "react";
+import { namesOf } from "../data/labels";
+import { linkedIds } from "../data/links";
+import { useRecord, useStore } from "../data/use-store";
+import { Facts } from "../kit/facts";
+import { Page } from "../kit/page";
+import { t } from "../messages/i18n";
+import { useParams } from "../navigation/routes";
+import { CollectionPage } from "../records/collection-page";
+import { MissingRecord } from "../records/missing-record";
+import { RelatedSection } from "../records/related-section";
+import { useRecordActions } from "../records/use-record-actions";
+
+export function CentersScreen(): ReactNode {
+  const store = useStore();
+  const projectsOf = ({ id }: { id: string }): string =>
+    namesOf(store, "projects", linkedIds(store, "centers", id, "projectIds"));
+  return (
+    <CollectionPage
+      collection="centers"
+      columns={[
+        { title: t("fields.addressText"), text: ({ addressText }) => addressText },
+        { title: t("fields.projectIds"), text: projectsOf, share: 2, wideOnly: true },
+      ]}
+    />
+  );
+}
+
+export function CenterScreen(): ReactNode {
+  const { id } = useParams();
+  const store = useStore();
+  const actions = useRecordActions();
+  const center = useRecord("centers", id);
+  if (!center) return <MissingRecord />;
+  return (
+    <Page
+      title={center.name}
+      subtitle={center.archived ? t("common.archived") : undefined}
+      action={actions.edit("centers", id)}
+    >
+      <Facts facts={[[t("fields.addressText"), center.addressText]]} />
+      <RelatedSection
+        collection="projects"
+        filter={isIn("id", linkedIds(store, "centers", id, "projectIds"))}
+        empty={t("centers.noProjects")}
+      />
+      <RelatedSection
+        collection="groups"
+        filter={is("centerId", id)}
+        action={actions.create("groups", { centerId: id })}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,84 @@
+import { fullName } from "@rollbook/core/beneficiaries/person";
+import type { SyncedCollection } from "@rollbook/core/commands/registry";
+import type { Visible } from "@rollbook/core/records/entities";
+import { EVERYTHING, type Where } from "@rollbook/core/records/filter";
+import { foldForSearch } from "@rollbook/core/records/search";
+import type { DataStore } from "@rollbook/core/store/data-store";
+import { formatDay, joinParts } from "../messages/format";
+import { t } from "../messages/i18n";
+
+type Describe<C extends SyncedCollection> = (row: Visible<C>, store: DataStore) => string | undefined;
+
+const byName = (row: { name: string }): string => row.name;
+
+const NAMES: { [C in SyncedCollection]: Describe<C> } = {
+  projects: byName,
+  centers: byName,
+  departments: byName,
+  groups: byName,
+  programs: byName,
+  activities: byName,
+  staff: (row) => row.fullName,
+  beneficiaries: fullName,
+  enrollments: (row, store) =>
+    joinParts(nameOf(store, "beneficiaries", row.beneficiaryId), nameOf(store, "groups", row.groupId)),
+  sessions: (row, store) => joinParts(nameOf(store, "activities", row.activityId), formatDay(row.date, "weekday")),
+};
+
+/** What tells two records of the same name apart. */
+const DETAILS: { [C in SyncedCollection]?: Describe<C> } = {
+  projects: (row) => row.code,
+  groups: (row, store) => joinParts(nameOf(store, "centers", row.centerId), nameOf(store, "projects", row.projectId)),
+  programs: (row, store) => nameOf(store, "projects", row.projectId),
+  activities: (row, store) => joinParts(nameOf(store, "groups", row.groupId), nameOf(store, "centers", row.centerId)),
+  beneficiaries: (row) => row.code ?? t("beneficiaries.codePending"),
+};
+
+export function labelOf<C extends SyncedCollection>(store: DataStore, collection: C, row: Visible<C>): string {
+  return NAMES[collection](row, store) ?? "";
+}
+
+export function detailOf<C extends SyncedCollection>(
+  store: DataStore,
+  collection: C,
+  row: Visible<C>,
+): string | undefined {
+  return (DETAILS[collection] as Describe<C> | undefined)?.(row, store);
+}
+
+export function nameOf(
+  store: DataStore,
+  collection: SyncedCollection,
+  id: string | null | undefined,
+): string | undefined {
+  const row = store.get(collection, id);
+  return row && labelOf(store, collection, row);
+}
+
+export function namesOf(store: DataStore, collection: SyncedCollection, ids: string[]): string {
+  return ids
+    .flatMap((id) => nameOf(store, collection, id) ?? [])
+    .sort()
+    .join(", ");
+}
+
+export function isArchived(row: object): boolean {
+  const { archived, status, active } = row as { archived?: boolean; status?: string; active?: boolean };
+  return archived === true || status === "archived" || active === false;
+}
+
+/** Records that are not deleted, by name. Comparing folded text is far faster on a phone than `localeCompare`. */
+export function listByName<C extends SyncedCollection>(
+  store: DataStore,
+  collection: C,
+  filter: Where<C> = EVERYTHING,
+): Visible<C>[] {
+  const sortKey = (row: Visible<C>): string =>
+    foldForSearch(labelOf(store, collection, row)).replace(/\d+/g, (digits) => digits.padStart(6, "0"));
+  return store
+    .list(collection, filter)
+    .filter((row) => !("deleted" in row && row.deleted))
+    .map((row) => ({ row, key: sortKey(row) }))
+    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
+    .map(({ row }) => row);
+}

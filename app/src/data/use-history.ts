@@ -1,0 +1,32 @@
+import { addDays, type Day } from "@rollbook/core/calendar/days";
+import { HISTORY_DAYS } from "@rollbook/core/sync/protocol";
+import { useEffect, useState } from "react";
+import { useStore, useSyncStatus, useToday } from "./use-store";
+
+export type HistoryState = "ready" | "loading" | "unavailable";
+
+export function useIsBeyondDevice(date: Day | undefined): boolean {
+  const today = useToday();
+  return date === undefined || date < addDays(today, -HISTORY_DAYS);
+}
+
+/** While `needed`, keeps a day's sessions, or one session, loaded from the server. */
+export function useHistory(by: "date" | "sessionId", value: string, needed: boolean): HistoryState {
+  const store = useStore();
+  const { connection } = useSyncStatus();
+  const [answer, setAnswer] = useState<{ value: string; loaded: boolean }>();
+  useEffect(() => {
+    if (!needed) return undefined;
+    const { loaded, stop } = store.watchHistory(by === "date" ? { date: value } : { sessionId: value });
+    let current = true;
+    void loaded.then((result) => current && setAnswer({ value, loaded: result }));
+    return () => {
+      current = false;
+      stop();
+    };
+  }, [store, by, value, needed]);
+  if (!needed) return "ready";
+  if (answer?.value !== value) return "loading";
+  // A sync that succeeds later fetches what is being watched.
+  return answer.loaded || connection === "online" ? "ready" : "unavailable";
+}

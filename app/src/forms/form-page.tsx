@@ -1,0 +1,50 @@
+import type { ReactNode } from "react";
+import { Banner } from "../kit/banner";
+import { type Action, Button } from "../kit/button";
+import { Page } from "../kit/page";
+import { Cell, Column, Row } from "../kit/stack";
+import { SubmitContext } from "../kit/text-field";
+import { t } from "../messages/i18n";
+import type { Form } from "./use-form";
+
+interface Props<Values> {
+  title: string;
+  form: Form<Values>;
+  submit: Action;
+  alternative?: Action | undefined;
+  children: ReactNode;
+}
+
+export function FormPage<Values>({ title, form, submit, alternative, children }: Props<Values>): ReactNode {
+  const failure = form.failure();
+  const footer = (
+    <>
+      {failure && <Banner tone="danger" icon="alert" label={failure} />}
+      <Row gap={2} wrap>
+        {alternative && (
+          <Cell minWidth={200}>
+            <Button {...alternative} disabled={form.busy} />
+          </Cell>
+        )}
+        <Cell minWidth={90}>
+          <Button kind="primary" {...submit} disabled={form.busy} />
+        </Cell>
+      </Row>
+    </>
+  );
+  return (
+    <Page narrow title={title} footer={footer}>
+      {form.restored && (
+        <Banner
+          tone="info"
+          icon="edit"
+          label={t("common.draftRestored")}
+          action={{ label: t("common.discard"), onPress: form.reset }}
+        />
+      )}
+      <SubmitContext value={submit.onPress}>
+        <Column gap={4}>{children}</Column>
+      </SubmitContext>
+    </Page>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactNode } from "react";
+import { CalendarField } from "../kit/calendar-field";
+import type { FieldProps } from "../kit/field-frame";
+import { Cell, Row } from "../kit/stack";
+
+type Moment = FieldProps<string | null | undefined>;
+
+/** A start and an end, side by side where both fit. */
+export function PeriodFields({ mode, start, end }: { mode: "date" | "time"; start: Moment; end: Moment }): ReactNode {
+  return (
+    <Row wrap gap={3}>
+      <Cell minWidth={156}>
+        <CalendarField mode={mode} {...start} />
+      </Cell>
+      <Cell minWidth={156}>
+        <CalendarField mode={mode} {...end} />
+      </Cell>
+    </Row>
+  );
+}

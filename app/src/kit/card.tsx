@@ -1,0 +1,73 @@
+import { Children, type ReactNode } from "react";
+import { View } from "react-native";
+import { type Action, Button } from "./button";
+import { Column, Row } from "./stack";
+import { Text } from "./text";
+import { useColors } from "./theme";
+import { RADIUS, space, TOUCH_TARGET } from "./tokens";
+
+export function Card({ padded, grow, children }: { padded?: boolean; grow?: boolean; children: ReactNode }): ReactNode {
+  const { surface, line } = useColors();
+  const frame = { backgroundColor: surface, borderColor: line, borderWidth: 1, borderRadius: RADIUS.card };
+  return (
+    <Column
+      gap={padded ? 2 : 0}
+      style={[frame, { overflow: "hidden" }, grow && { flexGrow: 1 }, padded && { padding: space(4) }]}
+    >
+      {children}
+    </Column>
+  );
+}
+
+export function Divider(): ReactNode {
+  return <View style={{ height: 1, backgroundColor: useColors().line }} />;
+}
+
+/** A card of rows with a line between each two, or with `empty` if there are none. */
+export function RowsCard({ empty, children }: { empty?: string; children: ReactNode }): ReactNode {
+  const rows = Children.toArray(children);
+  if (rows.length === 0)
+    return (
+      <Card padded>
+        <Text ink="muted">{empty}</Text>
+      </Card>
+    );
+  return (
+    <Card>
+      {Children.map(rows, (row, index) => (
+        <>
+          {index > 0 && <Divider />}
+          {row}
+        </>
+      ))}
+    </Card>
+  );
+}
+
+interface SectionProps {
+  title: string;
+  note?: string;
+  action?: Action | undefined;
+  children: ReactNode;
+}
+
+export function Section({ title, note, action, children }: SectionProps): ReactNode {
+  return (
+    <Column gap={note || !action ? 2 : 0}>
+      <Row gap={2} style={action && { minHeight: TOUCH_TARGET }}>
+        <Column grow>
+          <Text variant="heading" role="heading" aria-level={2}>
+            {title}
+          </Text>
+          {note && (
+            <Text variant="small" ink="muted">
+              {note}
+            </Text>
+          )}
+        </Column>
+        {action && <Button kind="quiet" {...action} />}
+      </Row>
+      {children}
+    </Column>
+  );
+}

@@ -1,0 +1,94 @@
+import { type ReactNode, useState } from "react";
+import { KeyboardAvoidingView, Modal, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { t } from "../messages/i18n";
+import { type Action, Button, IconButton } from "./button";
+import { Column, Row } from "./stack";
+import { Text } from "./text";
+import { useColors, useIsWide } from "./theme";
+import { RADIUS, space, WIDTH } from "./tokens";
+
+interface Props {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** A sheet within reach of a thumb on a phone, and centered on a laptop. Escape and Android's back close it. */
+export function Dialog({ title, onClose, children }: Props): ReactNode {
+  const { scrim, surface } = useColors();
+  const wide = useIsWide();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={{
+          flex: 1,
+          backgroundColor: scrim,
+          justifyContent: wide ? "center" : "flex-end",
+          paddingTop: insets.top + space(4),
+        }}
+      >
+        <Column
+          aria-hidden
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <Column
+          gap={3}
+          style={[
+            { backgroundColor: surface, flexShrink: 1, padding: space(4), paddingBottom: space(4) + insets.bottom },
+            wide
+              ? { width: WIDTH.dialog, alignSelf: "center", borderRadius: RADIUS.card }
+              : { borderTopStartRadius: RADIUS.card, borderTopEndRadius: RADIUS.card },
+          ]}
+        >
+          <Row gap={2}>
+            <Text variant="heading" role="heading" aria-level={2} style={{ flex: 1 }}>
+              {title}
+            </Text>
+            <IconButton icon="close" label={t("common.close")} onPress={onClose} />
+          </Row>
+          {children}
+        </Column>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+interface ConfirmProps extends Action {
+  title: string;
+  /** Says what will happen. */
+  body: string;
+  keepLabel?: string;
+}
+
+/** A destructive button that asks first. */
+export function ConfirmedButton({
+  title,
+  body,
+  keepLabel = t("common.keep"),
+  label,
+  onPress,
+}: ConfirmProps): ReactNode {
+  const [asking, setAsking] = useState(false);
+  const close = (): void => setAsking(false);
+  const confirm = (): void => {
+    close();
+    onPress();
+  };
+  return (
+    <>
+      <Button kind="quiet" destructive label={label} onPress={() => setAsking(true)} />
+      {asking && (
+        <Dialog title={title} onClose={close}>
+          <Text>{body}</Text>
+          <Button kind="primary" destructive label={label} onPress={confirm} />
+          <Button label={keepLabel} onPress={close} />
+        </Dialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import ArrowLeft from "lucide-react-native/icons/arrow-left";
+import Ban from "lucide-react-native/icons/ban";
+import BookOpen from "lucide-react-native/icons/book-open";
+import Building from "lucide-react-native/icons/building";
+import Building2 from "lucide-react-native/icons/building-2";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import ChartColumn from "lucide-react-native/icons/chart-column";
+import Check from "lucide-react-native/icons/check";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Circle from "lucide-react-native/icons/circle";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import CircleMinus from "lucide-react-native/icons/circle-minus";
+import CircleUser from "lucide-react-native/icons/circle-user";
+import Clock from "lucide-react-native/icons/clock";
+import CloudCheck from "lucide-react-native/icons/cloud-check";
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import FolderKanban from "lucide-react-native/icons/folder-kanban";
+import House from "lucide-react-native/icons/house";
+import Layers from "lucide-react-native/icons/layers";
+import Pencil from "lucide-react-native/icons/pencil";
+import Plus from "lucide-react-native/icons/plus";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import Search from "lucide-react-native/icons/search";
+import StickyNote from "lucide-react-native/icons/sticky-note";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import UserRound from "lucide-react-native/icons/user-round";
+import UsersRound from "lucide-react-native/icons/users-round";
+import X from "lucide-react-native/icons/x";
+import type { ReactNode } from "react";
+import { useColors } from "./theme";
+import type { Ink } from "./tokens";
+
+const ICONS = {
+  absent: X,
+  activities: BookOpen,
+  add: Plus,
+  alert: TriangleAlert,
+  back: ArrowLeft,
+  beneficiaries: UserRound,
+  cancelled: Ban,
+  centers: Building2,
+  check: Check,
+  close: X,
+  done: CircleCheck,
+  edit: Pencil,
+  excused: CircleMinus,
+  expand: ChevronDown,
+  groups: UsersRound,
+  home: House,
+  late: Clock,
+  next: ChevronRight,
+  note: StickyNote,
+  offline: CloudOff,
+  open: Circle,
+  organizations: Building,
+  present: Check,
+  previous: ChevronLeft,
+  profile: CircleUser,
+  programs: Layers,
+  projects: FolderKanban,
+  reports: ChartColumn,
+  search: Search,
+  sessions: CalendarDays,
+  synced: CloudCheck,
+  syncing: RefreshCw,
+};
+
+export type IconName = keyof typeof ICONS;
+
+/** Always beside a word or inside a labelled control, so screen readers skip it. */
+export function Icon({ name, ink = "muted", size = 20 }: { name: IconName; ink?: Ink; size?: number }): ReactNode {
+  const Drawing = ICONS[name];
+  return <Drawing aria-hidden color={useColors()[ink]} size={size} style={{ flexShrink: 0 }} />;
+}

@@ -1,0 +1,32 @@
+import { type ReactNode, useState } from "react";
+import { t } from "../messages/i18n";
+import { Button } from "./button";
+import { RowsCard } from "./card";
+
+const FIRST = 8;
+const MORE = 100;
+
+interface Props<Item> {
+  items: readonly Item[];
+  empty: string;
+  /** Must give each row a key. */
+  children(item: Item): ReactNode;
+}
+
+/** A card within a page that shows its first rows, and more on request. */
+export function LongRows<Item>({ items, empty, children: renderRow }: Props<Item>): ReactNode {
+  const [limit, setLimit] = useState(FIRST);
+  const hidden = items.length - limit;
+  return (
+    <RowsCard empty={empty}>
+      {items.slice(0, limit).map(renderRow)}
+      {hidden > 0 && (
+        <Button
+          kind="quiet"
+          label={t("common.showMore", { count: Math.min(hidden, MORE) })}
+          onPress={() => setLimit(limit + MORE)}
+        />
+      )}
+    </RowsCard>
+  );
+}

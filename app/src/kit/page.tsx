@@ -1,0 +1,113 @@
+import { useNavigation, useRoute } from "@react-navigation/native";
+import { type ComponentRef, createContext, type ReactNode, useCallback, useLayoutEffect, useRef } from "react";
+import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { t } from "../messages/i18n";
+import { type Action, Button, IconButton } from "./button";
+import { Column, Row } from "./stack";
+import { Text } from "./text";
+import { useColors, useIsWide } from "./theme";
+import { space, WIDTH } from "./tokens";
+import type { ViewInstance } from "./touchable";
+
+/** Scrolls a part of the page into view, such as a field with an error. */
+export const RevealContext = createContext<(view: ViewInstance) => void>(() => {});
+
+interface Props {
+  title: string;
+  subtitle?: string | undefined;
+  /** The browser tab's title, where `title` is a person's name and must stay out of the history. */
+  tabTitle?: string;
+  /** Shown as an icon on a phone, and with its label on a laptop. */
+  action?: Required<Action> | undefined;
+  /** Stays in view below the content, within reach of a thumb. */
+  footer?: ReactNode;
+  narrow?: boolean;
+  /** For content that is a list and scrolls by itself. */
+  fixed?: boolean;
+  children: ReactNode;
+}
+
+function Header({ title, subtitle, action }: Pick<Props, "title" | "subtitle" | "action">): ReactNode {
+  const navigation = useNavigation();
+  const { key, name } = useRoute();
+  const wide = useIsWide();
+  const isFirst = navigation.getState()?.routes[0]?.key === key;
+  // On a laptop the sidebar leads to each section, so only what lies within one needs a way back.
+  const hasBack = !isFirst && (!wide || name.includes("."));
+  return (
+    <Row gap={1} style={{ paddingTop: space(wide ? 7 : 2), paddingBottom: space(wide ? 4 : 2), minHeight: space(15) }}>
+      {hasBack && (
+        <View style={{ marginStart: -space(3) }}>
+          <IconButton icon="back" label={t("common.back")} onPress={navigation.goBack} />
+        </View>
+      )}
+      <Column grow>
+        <Text variant={wide || !hasBack ? "title" : "heading"} role="heading" aria-level={1}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="small" ink="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      {action && (wide ? <Button {...action} /> : <IconButton {...action} />)}
+    </Row>
+  );
+}
+
+/** The frame of every screen: header, content and footer, clear of the system's bars and the keyboard. */
+export function Page({ title, tabTitle = title, subtitle, action, footer, narrow, fixed, children }: Props): ReactNode {
+  const navigation = useNavigation();
+  const { ground, surface, line } = useColors();
+  const wide = useIsWide();
+  const insets = useSafeAreaInsets();
+  useLayoutEffect(() => navigation.setOptions({ title: tabTitle }), [navigation, tabTitle]);
+
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  const content = useRef<ViewInstance>(null);
+  const reveal = useCallback((view: ViewInstance) => {
+    if (content.current) view.measureLayout(content.current, (_, y) => scroller.current?.scrollTo({ y: y - space(4) }));
+  }, []);
+
+  const gutter = space(wide ? 8 : 4);
+  const lane: ViewStyle = {
+    width: "100%",
+    maxWidth: narrow ? WIDTH.form : WIDTH.page,
+    alignSelf: "center",
+    paddingHorizontal: gutter,
+  };
+  const bottom = footer ? 0 : insets.bottom;
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      role="main"
+      style={{ flex: 1, backgroundColor: ground, paddingTop: insets.top }}
+    >
+      <View style={lane}>
+        <Header title={title} subtitle={subtitle} action={action} />
+      </View>
+      {fixed ? (
+        <Column grow gap={3} style={[lane, { paddingBottom: bottom }]}>
+          {children}
+        </Column>
+      ) : (
+        <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+          <View ref={content} style={[lane, { gap: space(5), paddingTop: space(1), paddingBottom: bottom + space(8) }]}>
+            <RevealContext value={reveal}>{children}</RevealContext>
+          </View>
+        </ScrollView>
+      )}
+      {footer ? (
+        <View
+          style={{ backgroundColor: surface, borderTopColor: line, borderTopWidth: 1, paddingBottom: insets.bottom }}
+        >
+          <Column gap={2} style={[lane, { paddingVertical: space(3) }]}>
+            {footer}
+          </Column>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}

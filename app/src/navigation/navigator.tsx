@@ -1,0 +1,80 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  type LinkingOptions,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { can } from "@rollbook/core/access/permissions";
+import type { Role } from "@rollbook/core/records/choices";
+import { type ReactElement, type ReactNode, useMemo, useState } from "react";
+import { useColorScheme } from "react-native";
+import { Column, Row } from "../kit/stack";
+import { useColors, useIsWide } from "../kit/theme";
+import { t } from "../messages/i18n";
+import { FirstDownload } from "../sync/first-download";
+import type { Routes } from "./routes";
+import { SCREENS, type Screen } from "./screens";
+import { Sidebar } from "./sidebar";
+
+const Stack = createNativeStackNavigator<Routes>();
+
+function afterFirstDownload({ children }: { children: ReactElement }): ReactElement {
+  return <FirstDownload>{children}</FirstDownload>;
+}
+
+function pageTitle(options: { title?: string } | undefined): string {
+  return options?.title ? t("pageTitle", { title: options.title }) : t("appName");
+}
+
+interface Props {
+  stage: keyof typeof SCREENS;
+  role: Role | undefined;
+}
+
+export function Navigator({ stage, role }: Props): ReactNode {
+  const container = useNavigationContainerRef<Routes>();
+  const [routeNames, setRouteNames] = useState<string[]>([]);
+  const noteRoutes = (): void => setRouteNames(container.getRootState()?.routes.map(({ name }) => name) ?? []);
+  const wide = useIsWide();
+  const { ground } = useColors();
+  const base = useColorScheme() === "dark" ? DarkTheme : DefaultTheme;
+
+  const screens = useMemo(
+    () => (SCREENS[stage] as Screen[]).filter(({ permission }) => !permission || (role && can({ role }, permission))),
+    [stage, role],
+  );
+  const linking = useMemo((): LinkingOptions<Routes> => {
+    const paths = Object.fromEntries(screens.map(({ name, path }) => [name, path]));
+    // A page opened by its address still has the first screen under it to go back to.
+    return { prefixes: ["rollbook://"], config: { initialRouteName: SCREENS[stage][0].name, screens: paths } };
+  }, [screens, stage]);
+
+  return (
+    <NavigationContainer
+      ref={container}
+      linking={linking}
+      theme={{ ...base, colors: { ...base.colors, background: ground } }}
+      documentTitle={{ formatter: pageTitle }}
+      onReady={noteRoutes}
+      onStateChange={noteRoutes}
+    >
+      <Row grow style={{ alignItems: "stretch" }}>
+        {wide && role && <Sidebar container={container} routeNames={routeNames} />}
+        <Column grow>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            {screens.map(({ name, component, needsNoRows }) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={component}
+                layout={role && !needsNoRows ? afterFirstDownload : undefined}
+              />
+            ))}
+          </Stack.Navigator>
+        </Column>
+      </Row>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,45 @@
+import { useNavigation, useRoute } from "@react-navigation/native";
+import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
+import type { ReportFilter } from "@rollbook/core/reports/attendance";
+
+/** The collections that have a page to show, create and edit a record. */
+export type Screened = "projects" | "centers" | "groups" | "beneficiaries" | "programs" | "activities" | "sessions";
+
+export interface FormParams {
+  id?: string;
+  /** What the record is being created under. */
+  projectId?: string | undefined;
+  centerId?: string | undefined;
+  groupId?: string | undefined;
+  programId?: string | undefined;
+  activityId?: string | undefined;
+  date?: string | undefined;
+  /** The unsaved form, and its field, that gets the new record. */
+  forDraft?: string | undefined;
+  forField?: string | undefined;
+}
+
+export type Routes = {
+  login: undefined;
+  register: undefined;
+  accept: undefined;
+  organizations: undefined;
+  "organizations.new": undefined;
+  home: undefined;
+  profile: undefined;
+  sync: undefined;
+  sessions: { date?: string } | undefined;
+  reports: { [Field in keyof ReportFilter]?: string | undefined } | undefined;
+} & Record<Exclude<Screened, "sessions" | "activities">, undefined> &
+  Record<`${Screened}.show` | `${Screened}.edit`, { id: string }> &
+  Record<`${Screened}.new`, FormParams | undefined>;
+
+export type RouteName = keyof Routes;
+
+export function useNavigator(): NativeStackNavigationProp<Routes> {
+  return useNavigation<NativeStackNavigationProp<Routes>>();
+}
+
+export function useParams<Params extends object = { id: string }>(): Params {
+  return (useRoute().params ?? {}) as Params;
+}

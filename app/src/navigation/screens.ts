@@ -1,0 +1,90 @@
+import type { Permission } from "@rollbook/core/access/permissions";
+import type { ComponentType } from "react";
+import { ProfileScreen } from "../accounts/profile-screen";
+import { AcceptScreen, LoginScreen, RegisterScreen } from "../accounts/sign-in-screens";
+import { ActivityForm } from "../activities/activity-form";
+import { ActivityScreen } from "../activities/activity-screen";
+import { SheetScreen } from "../attendance/sheet-screen";
+import { BeneficiariesScreen } from "../beneficiaries/beneficiaries-screen";
+import { BeneficiaryForm } from "../beneficiaries/beneficiary-form";
+import { BeneficiaryScreen } from "../beneficiaries/beneficiary-screen";
+import { CenterForm } from "../centers/center-form";
+import { CenterScreen, CentersScreen } from "../centers/center-screens";
+import { GroupForm } from "../groups/group-form";
+import { GroupScreen, GroupsScreen } from "../groups/group-screens";
+import { HomeScreen } from "../home/home-screen";
+import { OrganizationForm } from "../organizations/organization-form";
+import { OrganizationsScreen } from "../organizations/organizations-screen";
+import { ProgramForm } from "../programs/program-form";
+import { ProgramScreen, ProgramsScreen } from "../programs/program-screens";
+import { ProjectForm } from "../projects/project-form";
+import { ProjectScreen, ProjectsScreen } from "../projects/project-screens";
+import { ReportsScreen } from "../reports/reports-screen";
+import { SessionForm } from "../sessions/session-form";
+import { SessionsScreen } from "../sessions/sessions-screen";
+import { SyncScreen } from "../sync/sync-screen";
+import type { RouteName, Screened } from "./routes";
+
+export interface Screen {
+  name: RouteName;
+  path: string;
+  component: ComponentType;
+  /** Without it, the screen does not exist for the member. */
+  permission?: Permission;
+  /** Can be shown before the first download is whole. */
+  needsNoRows?: true;
+}
+
+function recordScreens(
+  collection: Screened,
+  show: ComponentType,
+  form: ComponentType,
+  browse: Permission,
+  edit: Permission = `${collection}.update`,
+): Screen[] {
+  return [
+    { name: `${collection}.new`, path: `${collection}/new`, component: form, permission: `${collection}.create` },
+    { name: `${collection}.show`, path: `${collection}/:id`, component: show, permission: browse },
+    { name: `${collection}.edit`, path: `${collection}/:id/edit`, component: form, permission: edit },
+  ];
+}
+
+const accept: Screen = { name: "accept", path: "join", component: AcceptScreen };
+
+/** The screens of each stage of being signed in. The first of each is where it starts. */
+export const SCREENS = {
+  signedOut: [
+    { name: "login", path: "", component: LoginScreen },
+    { name: "register", path: "create-account", component: RegisterScreen },
+    accept,
+  ],
+  choosing: [
+    { name: "organizations", path: "", component: OrganizationsScreen },
+    { name: "organizations.new", path: "organizations/new", component: OrganizationForm },
+    accept,
+  ],
+  working: [
+    { name: "home", path: "", component: HomeScreen },
+    { name: "profile", path: "profile", component: ProfileScreen, needsNoRows: true },
+    { name: "sync", path: "sync", component: SyncScreen, needsNoRows: true },
+    { name: "sessions", path: "attendance", component: SessionsScreen, permission: "sessions.browse" },
+    { name: "reports", path: "reports", component: ReportsScreen, permission: "reports.browse" },
+    { name: "projects", path: "projects", component: ProjectsScreen, permission: "projects.browse" },
+    { name: "centers", path: "centers", component: CentersScreen, permission: "centers.browse" },
+    { name: "groups", path: "groups", component: GroupsScreen, permission: "groups.browse" },
+    {
+      name: "beneficiaries",
+      path: "beneficiaries",
+      component: BeneficiariesScreen,
+      permission: "beneficiaries.browse",
+    },
+    { name: "programs", path: "programs", component: ProgramsScreen, permission: "programs.browse" },
+    ...recordScreens("projects", ProjectScreen, ProjectForm, "projects.browse", "projects.link"),
+    ...recordScreens("centers", CenterScreen, CenterForm, "centers.browse"),
+    ...recordScreens("groups", GroupScreen, GroupForm, "groups.browse"),
+    ...recordScreens("beneficiaries", BeneficiaryScreen, BeneficiaryForm, "beneficiaries.browse"),
+    ...recordScreens("programs", ProgramScreen, ProgramForm, "programs.browse"),
+    ...recordScreens("activities", ActivityScreen, ActivityForm, "programs.browse"),
+    ...recordScreens("sessions", SheetScreen, SessionForm, "sessions.browse"),
+  ],
+} satisfies Record<string, [Screen, ...Screen[]]>;

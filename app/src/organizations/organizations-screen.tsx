@@ -1,0 +1,49 @@
+import { type ReactNode, useEffect } from "react";
+import { useAccount, useAccountState } from "../accounts/use-account";
+import { Button } from "../kit/button";
+import { RowsCard } from "../kit/card";
+import { EmptyState } from "../kit/empty-state";
+import { Icon } from "../kit/icon";
+import { ListRow } from "../kit/list-row";
+import { Page } from "../kit/page";
+import { Column } from "../kit/stack";
+import { t } from "../messages/i18n";
+import { attempt } from "../messages/problems";
+import { useNavigator } from "../navigation/routes";
+
+export function OrganizationsScreen(): ReactNode {
+  const account = useAccount();
+  const navigator = useNavigator();
+  const { user, memberships } = useAccountState();
+  // Without a connection, the list from the last visit serves.
+  useEffect(() => void account.refreshMemberships().catch(() => {}), [account]);
+  const empty = memberships.length === 0;
+  return (
+    <Page narrow title={t("organizations.title")} subtitle={user?.email}>
+      {empty ? (
+        <EmptyState icon="organizations" title={t("organizations.emptyTitle")} body={t("organizations.emptyBody")} />
+      ) : (
+        <RowsCard>
+          {memberships.map(({ organization: { id, name }, member }) => (
+            <ListRow
+              key={id}
+              leading={<Icon name="organizations" ink="accent" />}
+              title={name}
+              subtitle={t(`roles.${member.role}`)}
+              onPress={() => attempt(account.choose(id))}
+            />
+          ))}
+        </RowsCard>
+      )}
+      <Column gap={2}>
+        <Button
+          kind={empty ? "primary" : "secondary"}
+          label={t("organizations.new")}
+          onPress={() => navigator.push("organizations.new")}
+        />
+        <Button label={t("accounts.accept")} onPress={() => navigator.push("accept")} />
+        <Button kind="quiet" destructive label={t("accounts.signOut")} onPress={() => attempt(account.signOut())} />
+      </Column>
+    </Page>
+  );
+}

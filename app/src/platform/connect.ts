@@ -1,0 +1,10 @@
+import type { Backend } from "@rollbook/core/store/backend";
+import { ApiClient } from "@rollbook/core/sync/api-client";
+import { HttpBackend } from "@rollbook/core/sync/http-backend";
+import { openStorage } from "./device-storage";
+import { createTokenVault } from "./token-vault";
+
+export function connectToServer(serverUrl: string): Backend {
+  const api = new ApiClient(serverUrl, createTokenVault(serverUrl));
+  return new HttpBackend(api, { openStorage, openSocket: (url) => new WebSocket(url) });
+}

@@ -1,0 +1,42 @@
+import type { SyncStatus } from "@rollbook/core/store/data-store";
+import type { ReactNode } from "react";
+import { useStore, useSyncStatus } from "../data/use-store";
+import type { Status } from "../kit/badge";
+import { Icon } from "../kit/icon";
+import { Row } from "../kit/stack";
+import { Text } from "../kit/text";
+import { RADIUS, space } from "../kit/tokens";
+import { Touchable } from "../kit/touchable";
+import { formatMoment, joinParts } from "../messages/format";
+import { t } from "../messages/i18n";
+
+export function summarize({ connection, waiting, needsAttention, lastSyncedAt }: SyncStatus, now: number): Status {
+  if (needsAttention.length > 0)
+    return { icon: "alert", tone: "danger", label: t("sync.attention", { count: needsAttention.length }) };
+  if (connection === "online" && waiting.length === 0)
+    return { icon: "synced", tone: "muted", label: t("sync.upToDate") };
+  const offline = connection === "offline";
+  const state =
+    waiting.length > 0 ? t("sync.waiting", { count: waiting.length }) : t(offline ? "sync.offline" : "sync.connecting");
+  const last = lastSyncedAt !== undefined && t("sync.lastSynced", { when: formatMoment(lastSyncedAt, now) });
+  return { icon: offline ? "offline" : "syncing", tone: "muted", label: joinParts(state, last) };
+}
+
+/** One quiet line, loud only when something needs attention. */
+export function SyncLine({ onPress }: { onPress(): void }): ReactNode {
+  const { icon, tone, label } = summarize(useSyncStatus(), useStore().now());
+  return (
+    <Touchable
+      label={joinParts(t("sync.title"), label)}
+      onPress={onPress}
+      style={{ borderRadius: RADIUS.control, paddingHorizontal: space(3) }}
+    >
+      <Row gap={3}>
+        <Icon name={icon} ink={tone} size={18} />
+        <Text variant="small" ink={tone}>
+          {label}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+}
