@@ -58,7 +58,7 @@ export function LoginScreen(): ReactNode {
           <Text variant="label">{t("accounts.demo")}</Text>
           <Row wrap gap={2}>
             {demoRoles.map((role) => (
-              <Cell key={role} minWidth={150}>
+              <Cell key={role} minWidth={role === "project_manager" ? 180 : 110}>
                 <Button
                   label={t(`roles.${role}`)}
                   disabled={form.busy}

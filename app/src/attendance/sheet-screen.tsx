@@ -9,7 +9,8 @@ import { Button } from "../kit/button";
 import { EmptyState, Loading } from "../kit/empty-state";
 import { ListCard } from "../kit/list-card";
 import { Page } from "../kit/page";
-import { Row } from "../kit/stack";
+import { Column, Row } from "../kit/stack";
+import { useIsWide } from "../kit/theme";
 import { space, TOUCH_TARGET } from "../kit/tokens";
 import { formatDay, joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
@@ -68,11 +69,12 @@ function Sheet({ session }: { session: Session }): ReactNode {
     ? lines.map(({ person, mark }) => ({ person, status: mark?.status ?? null, note: mark?.note ?? null }))
     : rollCall.entries;
   const noteFor = entries.find(({ person }) => person.id === noteForId);
+  const Footer = useIsWide() ? Row : Column;
   const footer = entries.length > 0 && (
-    <>
+    <Footer gap={2} style={{ justifyContent: "space-between" }}>
       <RunningCount entries={entries} />
       {!lock && <FinishButton {...rollCall} />}
-    </>
+    </Footer>
   );
   return (
     <Page

@@ -62,6 +62,7 @@ export function HomeScreen(): ReactNode {
         <Section title={t("home.today")} action={newSession}>
           <LongRows
             items={sessions}
+            first={wide || member.role === "teacher" ? 8 : 3}
             empty={t(counts.projects + counts.centers > 0 ? "home.noSessions" : "home.noScope")}
           >
             {(session) => <SessionRow key={session.id} session={session} />}

@@ -4,7 +4,7 @@ import Svg, { G, Line, Rect, Text as SvgText } from "react-native-svg";
 import { Column } from "./stack";
 import { Text } from "./text";
 import { useColors } from "./theme";
-import { TYPE } from "./tokens";
+import { TYPE, WEB_FONT } from "./tokens";
 
 export interface Bar {
   key: string;
@@ -26,7 +26,7 @@ const MARGIN = { top: 20, bottom: 24, start: 32 };
 const TICKS = [0, 25, 50, 75, 100];
 /** The room that a value, and a date, need in order not to touch their neighbours. */
 const ROOM = { value: 34, label: 48 };
-const FONT = { fontSize: TYPE.tiny.fontSize, fontFamily: Platform.select({ web: "system-ui, sans-serif" }) };
+const FONT = { fontSize: TYPE.tiny.fontSize, fontFamily: Platform.select({ web: WEB_FONT }) };
 
 /** The same figures for screen readers. A size of one point keeps them reachable and out of sight. */
 function HiddenTable({ title, categoryAxis, valueAxis, bars }: Props): ReactNode {

@@ -3,7 +3,7 @@ import type { CalendarFieldProps } from "./calendar-field";
 import { FieldFrame, useControlStyle, useField } from "./field-frame";
 import { SubmitContext } from "./text-field";
 import { useColors } from "./theme";
-import { TYPE } from "./tokens";
+import { TYPE, WEB_FONT } from "./tokens";
 
 /** A browser reports a half-typed date as empty. This stands for it, so that saving names it as a mistake. */
 const UNFINISHED = "unfinished";
@@ -12,7 +12,7 @@ export function CalendarField({ mode, hideLabel, ...field }: CalendarFieldProps)
   const { frame, control } = useField<HTMLInputElement>(field);
   const submit = use(SubmitContext);
   const { paddingHorizontal, paddingVertical, ...box } = useControlStyle(field.error);
-  const font = { fontFamily: "system-ui, sans-serif", fontSize: TYPE.body.fontSize, color: useColors().text };
+  const font = { fontFamily: WEB_FONT, fontSize: TYPE.body.fontSize, color: useColors().text };
   const style = {
     ...box,
     ...font,

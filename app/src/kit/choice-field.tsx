@@ -34,7 +34,7 @@ export function ChoiceField<Choice extends string>({ choices, labelOf, ...field 
                 borderWidth: 1,
                 borderColor: chosen ? accent : outline,
                 borderRadius: RADIUS.round,
-                paddingHorizontal: space(4),
+                paddingHorizontal: space(3),
               }}
             >
               <Row gap={1}>

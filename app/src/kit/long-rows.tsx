@@ -3,19 +3,19 @@ import { t } from "../messages/i18n";
 import { Button } from "./button";
 import { RowsCard } from "./card";
 
-const FIRST = 8;
 const MORE = 100;
 
 interface Props<Item> {
   items: readonly Item[];
   empty: string;
+  first?: number;
   /** Must give each row a key. */
   children(item: Item): ReactNode;
 }
 
 /** A card within a page that shows its first rows, and more on request. */
-export function LongRows<Item>({ items, empty, children: renderRow }: Props<Item>): ReactNode {
-  const [limit, setLimit] = useState(FIRST);
+export function LongRows<Item>({ items, empty, first = 8, children: renderRow }: Props<Item>): ReactNode {
+  const [limit, setLimit] = useState(first);
   const hidden = items.length - limit;
   return (
     <RowsCard empty={empty}>

@@ -1,5 +1,6 @@
 import { searcher } from "@rollbook/core/records/search";
 import { FlashList } from "@shopify/flash-list";
+import { partition } from "es-toolkit/array";
 import { type ReactNode, useMemo, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { t } from "../messages/i18n";
@@ -35,7 +36,16 @@ const ROW_HEIGHT = space(14);
 
 export function OptionDialog({ title, options, chosenIds, multiple, onChoose, onClose, create }: Props): ReactNode {
   const [query, setQuery] = useState("");
-  const search = useMemo(() => searcher(options, ({ label, detail = "" }) => `${label} ${detail}`), [options]);
+  // What was chosen on opening comes first, and stays put while the choice changes.
+  const [chosenAtFirst] = useState(chosenIds);
+  const search = useMemo(
+    () =>
+      searcher(
+        partition(options, ({ id }) => !id || chosenAtFirst.includes(id)).flat(),
+        ({ label, detail = "" }) => `${label} ${detail}`,
+      ),
+    [options, chosenAtFirst],
+  );
   const found = search(query);
   const { fontScale } = useWindowDimensions();
   const closing = (action: () => void) => (): void => {

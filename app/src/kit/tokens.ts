@@ -58,6 +58,9 @@ export const TYPE = {
   tiny: { fontSize: 12, lineHeight: 16, fontWeight: "500" },
 } as const;
 
+/** What react-native-web gives its text, for the few elements that it does not draw. */
+export const WEB_FONT = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
+
 /** Steps of four points. */
 export function space(steps: number): number {
   return steps * 4;

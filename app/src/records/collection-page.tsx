@@ -3,10 +3,12 @@ import { searcher } from "@rollbook/core/records/search";
 import { type ReactNode, useDeferredValue, useMemo, useState } from "react";
 import { detailOf, labelOf, listByName } from "../data/labels";
 import { useQuery, useStore } from "../data/use-store";
+import { Button } from "../kit/button";
 import { EmptyState } from "../kit/empty-state";
 import { Page } from "../kit/page";
 import { type ListColumn, RecordList } from "../kit/record-list";
 import { SearchBox } from "../kit/search-box";
+import { useIsWide } from "../kit/theme";
 import { formatCount } from "../messages/format";
 import { t } from "../messages/i18n";
 import type { Screened } from "../navigation/routes";
@@ -23,6 +25,7 @@ interface Props<C extends Screened> {
 export function CollectionPage<C extends Exclude<Screened, "sessions" | "activities">>(props: Props<C>): ReactNode {
   const { collection, columns, searchLabel = t("common.search") } = props;
   const store = useStore();
+  const wide = useIsWide();
   const actions = useRecordActions();
   const records = useQuery(listByName<C>, collection);
   const [query, setQuery] = useState("");
@@ -51,7 +54,8 @@ export function CollectionPage<C extends Exclude<Screened, "sessions" | "activit
       fixed
       title={t(`${section}.title`)}
       subtitle={t("common.total", { total: formatCount(records.length) })}
-      action={create}
+      action={wide ? create : undefined}
+      footer={!wide && create && <Button kind="primary" {...create} />}
     >
       <SearchBox label={searchLabel} value={query} onChange={setQuery} />
       {found.length === 0 ? (

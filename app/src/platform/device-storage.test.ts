@@ -1,0 +1,46 @@
+import { getItemAsync } from "expo-secure-store";
+import { files } from "expo-sqlite";
+import { openStorage } from "./device-storage";
+import { createTokenVault } from "./token-vault";
+
+test("writes are all or none, and outlive the connection", async () => {
+  const storage = await openStorage("atomic");
+  await storage.write(
+    new Map([
+      ["copy/a", { name: "ليلى" }],
+      ["queue/b", 2],
+      ["queue/c", 3],
+    ]),
+  );
+  await expect(
+    storage.write(
+      new Map([
+        ["queue/b", undefined],
+        ["unstorable", 1n],
+      ]),
+    ),
+  ).rejects.toThrow();
+  await Promise.all([storage.write(new Map([["queue/c", undefined]])), storage.write(new Map([["copy/d", 4]]))]);
+  await storage.close();
+  const reopened = await openStorage("atomic");
+  expect(Object.fromEntries(await reopened.load())).toEqual({ "copy/a": { name: "ليلى" }, "copy/d": 4, "queue/b": 2 });
+  await reopened.clear("copy/");
+  expect([...(await reopened.load()).keys()]).toEqual(["queue/b"]);
+});
+
+test("each database is given its own lasting key from the secure store, before any other statement", async () => {
+  for (const name of ["first", "first", "second"]) await openStorage(name);
+  const [first, second] = [await getItemAsync("first.key"), await getItemAsync("second.key")];
+  expect(first).toMatch(/^[\da-f]{64}$/);
+  expect(second).not.toBe(first);
+  expect(files.get("first.db").scripts.map((script) => script.trim().split(";")[0])).toEqual(
+    Array(2).fill(`pragma key = "x'${first}'"`),
+  );
+});
+
+test("tokens are given back only for the server that issued them", async () => {
+  const tokens = { accessToken: "a", refreshToken: "r", user: { id: "u" } };
+  await createTokenVault("https://one.example").save(tokens);
+  expect(await createTokenVault("https://two.example").load()).toBeUndefined();
+  expect(await createTokenVault("https://one.example").load()).toEqual(tokens);
+});
