@@ -39,6 +39,7 @@ async function exportWebApp(): Promise<void> {
     cwd: "app",
     env,
     encoding: "utf8",
+    stdio: "pipe",
   });
   for (const file of globSync("dist/web/**/*.{js,css}")) {
     const content = readFileSync(file);
@@ -64,4 +65,5 @@ async function step(name: string, inputs: string[], run: () => Promise<void>): P
 
 mkdirSync("dist", { recursive: true });
 await step("server", ["server/src/**"], bundleServer);
-await step("web app", ["app/{src,public,assets}/**", "app/*.{ts,json}"], exportWebApp);
+if (process.argv[2] !== "server")
+  await step("web app", ["app/{src,public,assets}/**", "app/*.{ts,json}"], exportWebApp);

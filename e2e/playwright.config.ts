@@ -1,0 +1,24 @@
+import { defineConfig } from "@playwright/test";
+import { obtainBrowser } from "../scripts/browser";
+
+export default defineConfig({
+  testDir: ".",
+  outputDir: "../test-results",
+  forbidOnly: !!process.env.CI,
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: "list",
+  use: {
+    launchOptions: obtainBrowser(),
+    actionTimeout: 20_000,
+    locale: "en-US",
+    timezoneId: "Asia/Amman",
+    screenshot: "only-on-failure",
+  },
+  projects: [
+    { name: "phone", use: { viewport: { width: 360, height: 740 }, hasTouch: true } },
+    { name: "laptop", use: { viewport: { width: 1280, height: 800 } } },
+  ],
+});
