@@ -1,4 +1,4 @@
-import type { Role } from "../records/choices";
+import { ROLES, type Role } from "../records/choices";
 
 const ADMIN = ["admin"] as const;
 const PLANNERS = ["admin", "project_manager"] as const;
@@ -7,6 +7,8 @@ const ORGANIZERS = ["admin", "project_manager", "coordinator"] as const;
 
 /** What each role may do. Scope then decides to which records. Menus and commands both read this. */
 const PERMISSIONS = {
+  "organization.update": ADMIN,
+  "profile.update": ROLES,
   "members.browse": ADMIN,
   "members.create": ADMIN,
   "members.update": ADMIN,
@@ -20,6 +22,7 @@ const PERMISSIONS = {
   "centers.create": ADMIN,
   "centers.update": ADMIN,
   "centers.delete": ADMIN,
+  "departments.browse": [...REGISTRARS, "viewer"],
   "departments.create": REGISTRARS,
   "departments.update": REGISTRARS,
   "departments.delete": REGISTRARS,
@@ -31,6 +34,7 @@ const PERMISSIONS = {
   "staff.create": REGISTRARS,
   "staff.update": REGISTRARS,
   "staff.delete": REGISTRARS,
+  "staffAttendance.browse": REGISTRARS,
   "beneficiaries.browse": [...REGISTRARS, "viewer"],
   "beneficiaries.create": REGISTRARS,
   "beneficiaries.update": REGISTRARS,

@@ -23,4 +23,7 @@ const name: Kind<string> = { ...text(80), blank: "", initial: "" };
 
 export const REGISTER_FORM = { name, email, password: newPassword };
 export const LOGIN_FORM = { name, email: signInName, password };
+export const FORGOT_FORM = { email: signInName };
+export const RESET_FORM = { email: signInName, code: text(40), password: newPassword };
+export const PASSWORD_FORM = { currentPassword: password, newPassword };
 export const ACCEPT_FORM = { name, email: signInName, code: text(40), password };

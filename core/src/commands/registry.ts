@@ -2,9 +2,11 @@ import { activityCommands } from "../activities/commands";
 import { attendanceCommands } from "../attendance/commands";
 import { beneficiaryCommands } from "../beneficiaries/commands";
 import { centerCommands } from "../centers/commands";
+import { enrollByCode } from "../enrollments/by-code";
 import { enrollmentCommands } from "../enrollments/commands";
 import { groupCommands } from "../groups/commands";
 import { memberCommands } from "../members/commands";
+import { photoCommands } from "../photos/commands";
 import { programCommands } from "../programs/commands";
 import { projectCommands } from "../projects/commands";
 import { COLLECTIONS, type Collection } from "../records/collections";
@@ -12,6 +14,7 @@ import { saveInput } from "../records/record-commands";
 import type { SaveInput } from "../records/save-record";
 import { type } from "../records/schema";
 import { sessionCommands } from "../sessions/commands";
+import { staffAttendanceCommands } from "../staff/attendance";
 import { staffCommands } from "../staff/commands";
 import { type Command, defineCommand } from "./command";
 
@@ -30,7 +33,10 @@ const singleCommands = {
   ...activityCommands,
   ...sessionCommands,
   ...attendanceCommands,
+  ...staffAttendanceCommands,
+  ...photoCommands,
   ...memberCommands,
+  "enrollments.byCode": enrollByCode,
 };
 
 /** Saves several records of one collection, all or none. */

@@ -8,7 +8,7 @@ export interface Change<E extends EntityName> {
 }
 
 export interface AuditEntry {
-  entity: EntityName;
+  entity: EntityName | "organizations";
   entityId: string;
   action: "create" | "update" | "delete";
   /** For a record, `[before, after]` by field. For a sheet, see `SheetAudit`. */
@@ -23,6 +23,8 @@ export interface RowSource {
 export interface Tables extends RowSource {
   apply<E extends EntityName>(entity: E, changes: Change<E>[]): Promise<void>;
   audit(entry: AuditEntry): Promise<void>;
+  /** Takes base64, or null to remove. */
+  storePhoto(beneficiaryId: string, jpeg: string | null): Promise<void>;
   /** Null on a device, which cannot know which numbers are free. */
   nextBeneficiaryNumber(): Promise<number | null>;
 }

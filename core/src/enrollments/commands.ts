@@ -1,8 +1,10 @@
 import { addDays, dayAt } from "../calendar/days";
+import { defineCommand } from "../commands/command";
 import type { Transaction } from "../commands/transaction";
 import { Problem } from "../problems/problem";
+import type { Row } from "../records/entities";
 import { all, atMost, EVERYTHING, is, not } from "../records/filter";
-import { deleteCommand, saveCommand } from "../records/record-commands";
+import { byId, deleteCommand, saveCommand } from "../records/record-commands";
 import { changedFields, checkPeriod, type Edit, type RecordRules } from "../records/rules";
 import { currentOn } from "./periods";
 
@@ -37,28 +39,43 @@ const rules: RecordRules<"enrollments"> = {
   },
 };
 
-/** Enrolls a person from today in the groups they lack, and ends their other enrollments within scope. */
-export async function setGroups(transaction: Transaction, beneficiaryId: string, groupIds: string[]): Promise<void> {
+export function enrollFromToday(transaction: Transaction, beneficiaryId: string, group: Row<"groups">): Promise<void> {
+  const { id: groupId, projectId, centerId } = group;
+  const period = { startDate: dayOfWrite(transaction), endDate: null, endReason: null };
+  const id = transaction.idFor(`enrollment ${beneficiaryId} ${groupId}`);
+  return transaction.write("enrollments", {
+    after: { id, version: 0, beneficiaryId, groupId, projectId, centerId, ...period },
+  });
+}
+
+/** Ends it as of yesterday. One that has not run for a day yet has no period left to keep. */
+function endFromToday(transaction: Transaction, before: Row<"enrollments">): Promise<void> {
   const today = dayOfWrite(transaction);
-  const own = all(is("beneficiaryId", beneficiaryId), currentOn(today));
+  const after = before.startDate < today ? { ...before, endDate: addDays(today, -1) } : undefined;
+  return transaction.write("enrollments", { before, after });
+}
+
+/** Enrolls a person in the groups they lack, and ends their other enrollments within scope. */
+export async function setGroups(transaction: Transaction, beneficiaryId: string, groupIds: string[]): Promise<void> {
+  const own = all(is("beneficiaryId", beneficiaryId), currentOn(dayOfWrite(transaction)));
   const current = await transaction.find("enrollments", transaction.writable("enrollments", own));
   for (const groupId of groupIds.filter((id) => !current.some((enrollment) => enrollment.groupId === id))) {
-    const group = await transaction.target("groups", groupId);
-    const { projectId, centerId } = group;
-    const period = { startDate: today, endDate: null, endReason: null };
-    const id = transaction.idFor(`enrollment ${beneficiaryId} ${groupId}`);
-    await transaction.write("enrollments", {
-      after: { id, version: 0, beneficiaryId, groupId, projectId, centerId, ...period },
-    });
+    await enrollFromToday(transaction, beneficiaryId, await transaction.target("groups", groupId));
   }
-  for (const before of current.filter(({ groupId }) => !groupIds.includes(groupId))) {
-    // One that has not run for a day yet has no period left to keep.
-    const after = before.startDate < today ? { ...before, endDate: addDays(today, -1) } : undefined;
-    await transaction.write("enrollments", { before, after });
-  }
+  for (const enrollment of current.filter(({ groupId }) => !groupIds.includes(groupId)))
+    await endFromToday(transaction, enrollment);
 }
 
 export const enrollmentCommands = {
   "enrollments.save": saveCommand(rules),
   "enrollments.delete": deleteCommand(rules),
+  "enrollments.end": defineCommand<{ id: string }>({
+    input: byId,
+    permission: "enrollments.update",
+    async effect(transaction, { id }) {
+      const enrollment = await transaction.target("enrollments", id);
+      const hasEnded = enrollment.endDate !== null && enrollment.endDate < dayOfWrite(transaction);
+      if (!hasEnded) await endFromToday(transaction, enrollment);
+    },
+  }),
 };

@@ -3,17 +3,20 @@ import { defineCommand } from "../commands/command";
 import type { Transaction } from "../commands/transaction";
 import { teacherLink } from "../groups/commands";
 import { FieldErrors, invalid, Problem } from "../problems/problem";
-import type { Member } from "../records/entities";
+import { ENTITIES, type Member } from "../records/entities";
 import { optional, reference, referenceList } from "../records/field";
 import { all, is, isIn, not } from "../records/filter";
-import { asObject, parseFields } from "../records/parse-fields";
+import { asObject, parseChanges, parseFields } from "../records/parse-fields";
 import { byId, saveInput } from "../records/record-commands";
 import { changedFields, type RecordRules } from "../records/rules";
 import { type SaveInput, saveRecord } from "../records/save-record";
+import { type } from "../records/schema";
 import { staffRules } from "../staff/commands";
 
 /** What an invitation may say about a member's work, besides the member's own fields. */
 export const TEACHING_FORM = { staffId: optional(reference("staff")), groupIds: referenceList("groups") };
+
+export const PROFILE_FORM = pick(ENTITIES.members, ["displayName", "phone"]);
 
 async function requireAnotherAdmin(transaction: Transaction, member: Member): Promise<void> {
   if (member.role !== "admin" || member.status !== "active") return;
@@ -82,6 +85,14 @@ export const memberCommands = {
     permission: "members.update",
     serverOnly: true,
     effect: (transaction, input) => saveRecord(transaction, rules, { ...input, updateOnly: true }),
+  }),
+  "members.updateProfile": defineCommand<{ values: object }>({
+    input: type({ values: "object" }),
+    permission: "profile.update",
+    serverOnly: true,
+    async effect(transaction, { values }) {
+      await transaction.update("members", transaction.actor.member, parseChanges(PROFILE_FORM, values));
+    },
   }),
   /** A member is revoked, never removed, because audit entries and marks name them. */
   "members.delete": defineCommand<{ id: string }>({

@@ -51,14 +51,22 @@ export function invalid(field: string, code: FieldErrorCode, params?: MessagePar
 
 /** Gathers the first error of each field, so that a form can show all of its mistakes at once. */
 export class FieldErrors {
-  private readonly byField = new Map<string, FieldError>();
+  constructor(
+    private readonly prefix = "",
+    private readonly byField = new Map<string, FieldError>(),
+  ) {}
+
+  /** The same errors, as seen from one row of a list. */
+  within(path: string): FieldErrors {
+    return new FieldErrors(`${this.prefix}${path}.`, this.byField);
+  }
 
   add(field: string, code: FieldErrorCode, params?: MessageParams): void {
-    if (!this.byField.has(field)) this.byField.set(field, fieldError(field, code, params));
+    if (!this.has(field)) this.byField.set(this.prefix + field, fieldError(this.prefix + field, code, params));
   }
 
   has(field: string): boolean {
-    return this.byField.has(field);
+    return this.byField.has(this.prefix + field);
   }
 
   throwIfAny(): void {

@@ -7,6 +7,7 @@ export const SESSION_STATUSES = ["scheduled", "held", "cancelled"] as const;
 export const MARK_STATUSES = ["present", "absent", "late", "excused"] as const;
 export const STAFF_STATUSES = ["present", "absent", "leave"] as const;
 
+export type StaffStatus = (typeof STAFF_STATUSES)[number];
 export type Role = (typeof ROLES)[number];
 export type Gender = (typeof GENDERS)[number];
 export type MarkStatus = (typeof MARK_STATUSES)[number];

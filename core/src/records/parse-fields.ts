@@ -56,3 +56,11 @@ export function parseFields<K extends Kinds>(kinds: K, input: unknown): ValuesOf
   errors.throwIfAny();
   return values as ValuesOf<K>;
 }
+
+/** Parses the fields of a form that were given, or throws a problem that names every invalid one. */
+export function parseChanges<K extends Kinds>(kinds: K, input: unknown): Partial<ValuesOf<K>> {
+  const errors = new FieldErrors();
+  const values = parseGiven(kinds, input, errors);
+  errors.throwIfAny();
+  return values;
+}

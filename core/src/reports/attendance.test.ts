@@ -21,7 +21,7 @@ test("the rate is the nearest tenth, with a half rounded up", () => {
 });
 
 test("a trend pools counts, and no period starts before the range", () => {
-  const day = (date, present, absent) => ({ date, present, absent, late: 0, excused: 0 });
+  const day = (date, present, absent) => ({ date, present, absent, late: 0, excused: 0, sessions: 1 });
   const trend = trendOf([day("2027-03-03", 1, 0), day("2027-03-07", 0, 3), day("2027-03-08", 2, 0)], {
     from: "2027-03-03",
     to: "2027-03-31",
@@ -29,7 +29,7 @@ test("a trend pools counts, and no period starts before the range", () => {
   expect(trend).toMatchObject({
     unit: "week",
     periods: [
-      { start: "2027-03-03", rate: 25 },
+      { start: "2027-03-03", rate: 25, sessionsHeld: 2 },
       { start: "2027-03-08", rate: 100 },
     ],
   });

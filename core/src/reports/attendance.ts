@@ -40,7 +40,12 @@ export const attendanceReport = type({
   sessionsNotRecorded: "number",
   sessionsCancelled: "number",
   /** The rate over time. Each period is named by its first day. */
-  trend: { unit: "'day' | 'week' | 'month'", periods: type({ start: "string", ...figures }).array() },
+  trend: {
+    unit: "'day' | 'week' | 'month'",
+    periods: type({ start: "string", sessionsHeld: "number", ...figures }).array(),
+  },
+  /** Person-days. Someone who worked at any center on a day counts as present, once. */
+  staff: { present: "number", absent: "number", leave: "number" },
   atRisk: type({
     beneficiaryId: "string",
     code: "string | null",

@@ -19,11 +19,12 @@ function unitFor({ from, to }: DayRange): Trend["unit"] {
 }
 
 /** Pools days, given in order, into periods. A period without a held session is left out. */
-export function trendOf(days: (MarkCounts & { date: Day })[], range: DayRange): Trend {
+export function trendOf(days: (MarkCounts & { date: Day; sessions: number })[], range: DayRange): Trend {
   const unit = unitFor(range);
   const byStart = groupBy(days, ({ date }) => toDay(parseDay(date).startOf(unit)));
   const periods = Object.entries(byStart).map(([start, parts]) => ({
     start: laterOf(start, range.from),
+    sessionsHeld: sumBy(parts, (part) => part.sessions),
     ...pooled(parts),
   }));
   return { unit, periods };

@@ -1,8 +1,12 @@
-import { Problem } from "../problems/problem";
+import { defineCommand } from "../commands/command";
+import { invalid, Problem } from "../problems/problem";
 import { joinedId } from "../records/entities";
+import { signInName } from "../records/field";
 import { is } from "../records/filter";
-import { deleteCommand, saveCommand } from "../records/record-commands";
+import { parseFields } from "../records/parse-fields";
+import { deleteCommand, saveCommand, saveInput } from "../records/record-commands";
 import type { Edit, RecordRules } from "../records/rules";
+import { type SaveInput, saveRecord } from "../records/save-record";
 import { setJoins } from "../records/set-joins";
 
 /** A link gives an account the staff member's groups, so it must not reach beyond the actor's own. */
@@ -38,4 +42,25 @@ export const staffRules: RecordRules<"staff"> = {
   },
 };
 
-export const staffCommands = { "staff.save": saveCommand(staffRules), "staff.delete": deleteCommand(staffRules) };
+export const ACCOUNT_FORM = { email: signInName };
+
+/** Links by sign-in name, because a Coordinator cannot list members. */
+const linkAccount = defineCommand<SaveInput>({
+  input: saveInput,
+  permission: "staff.update",
+  serverOnly: true,
+  async effect(transaction, { id, values }) {
+    await transaction.target("staff", id);
+    const { email } = parseFields(ACCOUNT_FORM, values);
+    const member = await transaction.first("members", is("email", email));
+    if (!member || (member.role !== "teacher" && !transaction.can("members.update")))
+      throw invalid("email", "no-such-account");
+    await saveRecord(transaction, staffRules, { id, values: { memberId: member.id }, updateOnly: true });
+  },
+});
+
+export const staffCommands = {
+  "staff.save": saveCommand(staffRules),
+  "staff.delete": deleteCommand(staffRules),
+  "staff.linkAccount": linkAccount,
+};

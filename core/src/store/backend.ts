@@ -1,28 +1,35 @@
 import type { User } from "../accounts/forms";
 import type { Membership } from "../organizations/organization";
 import type { Role } from "../records/choices";
-import type { AttendanceReport, ReportFilter } from "../reports/attendance";
+import type { OnlineApi } from "../sync/online-api";
 import type { DataStore } from "./data-store";
 
 export interface ServerInfo {
   signUpOpen: boolean;
+  sendsMail: boolean;
+  /** The address for links, if the operator gave one. */
+  publicUrl: string | null;
   /** Empty except under `rollbook demo`. */
   demoRoles: Role[];
 }
 
 /** The fields of one of the forms in `accounts/forms.ts`, as typed. */
 export type SignInRequest =
-  { way: "register" | "login" | "accept"; values: object } | { way: "demo"; values: { role: Role } };
+  { way: "register" | "login" | "accept" | "reset"; values: object } | { way: "demo"; values: { role: Role } };
 
-/** Everything outside one organization's store: accounts, organizations and reports. */
+/** Everything outside one organization's store: accounts, organizations, and what needs a connection. */
 export interface Backend {
   describe(): Promise<ServerInfo>;
   signIn(request: SignInRequest): Promise<User>;
   signOut(): Promise<void>;
+  /** Ends every sign-in of this account, this device's too. */
+  signOutEverywhere(): Promise<void>;
+  changePassword(values: object): Promise<void>;
+  requestResetMail(values: object): Promise<void>;
   listMemberships(): Promise<Membership[]>;
   createOrganization(values: object): Promise<Membership>;
   openStore(membership: Membership): Promise<DataStore>;
   /** Deletes the device's copy of an organization. Unsent work stays for the same member's return. */
   forgetStore(membership: Membership): Promise<void>;
-  attendanceReport(organizationId: string, filter: Partial<ReportFilter>): Promise<AttendanceReport>;
+  online(membership: Membership): OnlineApi;
 }

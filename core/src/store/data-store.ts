@@ -55,6 +55,8 @@ export abstract class DataStore {
   /** Input that is not saved yet, such as half a roll call, kept on this device. Undefined forgets it. */
   abstract keepDraft(key: string, draft: unknown): Promise<void>;
   abstract draft(key: string): unknown;
+  /** A person's photo as base64 JPEG, if the member may see it and it can be had now. */
+  abstract photo(beneficiaryId: string): Promise<string | undefined>;
   abstract close(): Promise<void>;
   protected abstract select(entity: EntityName, filter: Where<EntityName>): unknown[];
 

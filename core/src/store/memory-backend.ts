@@ -6,11 +6,16 @@ import { Problem } from "../problems/problem";
 import type { Member } from "../records/entities";
 import { all, is } from "../records/filter";
 import { parseFields } from "../records/parse-fields";
-import type { AttendanceReport } from "../reports/attendance";
+import { OnlineApi } from "../sync/online-api";
 import type { RowsByEntity } from "../sync/protocol";
 import type { Backend, ServerInfo, SignInRequest } from "./backend";
 import type { DataStore } from "./data-store";
 import { MemoryOrganization } from "./memory-store";
+
+/** What only a real server does behaves here as it does offline. */
+function unreachable(): Promise<never> {
+  return Promise.reject(new Problem("unreachable"));
+}
 
 /** A `Backend` without a server, for tests. Its login is a stub: any password opens any member's account. */
 export class MemoryBackend implements Backend {
@@ -24,7 +29,7 @@ export class MemoryBackend implements Backend {
   }
 
   async describe(): Promise<ServerInfo> {
-    return { signUpOpen: true, demoRoles: [] };
+    return { signUpOpen: true, sendsMail: false, publicUrl: null, demoRoles: [] };
   }
 
   async signIn({ way, values }: SignInRequest): Promise<User> {
@@ -59,10 +64,13 @@ export class MemoryBackend implements Backend {
 
   async forgetStore(): Promise<void> {}
 
-  /** Reports are computed by the server's database alone, so here they behave as they do offline. */
-  async attendanceReport(): Promise<AttendanceReport> {
-    throw new Problem("unreachable");
+  online({ organization }: Membership): OnlineApi {
+    return new OnlineApi(unreachable, organization.id);
   }
+
+  signOutEverywhere = unreachable;
+  changePassword = unreachable;
+  requestResetMail = unreachable;
 
   private signedIn(): User {
     if (!this.user) throw new Problem("signed-out");

@@ -97,6 +97,10 @@ class MemoryStore extends DataStore {
     return this.drafts.get(key);
   }
 
+  async photo(beneficiaryId: string): Promise<string | undefined> {
+    return this.get("beneficiaries", beneficiaryId)?.photoPath ? this.shared.tables.photoOf(beneficiaryId) : undefined;
+  }
+
   async close(): Promise<void> {
     this.shared.stores.delete(this);
   }

@@ -49,6 +49,7 @@ function addTo(index: Map<unknown, Set<AnyRow>>, value: unknown, row: AnyRow): v
  */
 export class MemoryTables implements Tables {
   private readonly tables = new Map<EntityName, Table>();
+  private readonly photos = new Map<string, string | null>();
 
   constructor(
     private readonly below?: MemoryTables,
@@ -112,6 +113,7 @@ export class MemoryTables implements Tables {
   }
 
   commit(layer: MemoryTables): void {
+    for (const [id, jpeg] of layer.photos) this.photos.set(id, jpeg);
     for (const [entity, table] of layer.tables) {
       for (const [id, row] of table.rows) row ? this.put(entity, row) : this.remove(entity, id);
     }
@@ -126,6 +128,14 @@ export class MemoryTables implements Tables {
       if (after) this.put(entity, after as AnyRow);
       else if (before) this.remove(entity, before.id);
     }
+  }
+
+  async storePhoto(beneficiaryId: string, jpeg: string | null): Promise<void> {
+    this.photos.set(beneficiaryId, jpeg);
+  }
+
+  photoOf(beneficiaryId: string): string | undefined {
+    return this.photos.get(beneficiaryId) ?? undefined;
   }
 
   /** Only the server keeps history. */

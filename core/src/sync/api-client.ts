@@ -14,12 +14,14 @@ export interface TokenVault {
 }
 
 export interface Request {
-  method?: "GET" | "POST";
+  method?: "GET" | "POST" | "PATCH";
   path: string;
   query?: Record<string, string | null | undefined>;
   body?: unknown;
   /** Refuses to go under another name, as it otherwise could after a sign-in in another tab. */
   asUser?: string | null;
+  /** A reply of this media type is read as bytes. */
+  binary?: string;
   /** What a genuine reply looks like. */
   frame: Schema<unknown>;
 }
@@ -99,7 +101,13 @@ export class ApiClient {
     try {
       const url = `${this.baseUrl}${path}?${search}`.replace(/\?$/, "");
       const response = await this.send(url, { method, headers, body: JSON.stringify(body), signal: abort.signal });
-      return { status: response.status, reply: await response.json() };
+      // A download that has begun may take as long as it needs.
+      if (request.binary) clearTimeout(timer);
+      const isBinary = response.headers.get("content-type") === request.binary;
+      return {
+        status: response.status,
+        reply: isBinary ? new Uint8Array(await response.arrayBuffer()) : await response.json(),
+      };
     } catch {
       throw new Problem("unreachable");
     } finally {

@@ -2,12 +2,12 @@ import type { User } from "../accounts/forms";
 import type { Membership, Organization } from "../organizations/organization";
 import { Problem } from "../problems/problem";
 import { type } from "../records/schema";
-import { type AttendanceReport, attendanceReport, type ReportFilter } from "../reports/attendance";
 import type { Backend, ServerInfo, SignInRequest } from "../store/backend";
 import type { DataStore } from "../store/data-store";
 import type { ApiClient } from "./api-client";
 import { COPY_PREFIX, type DeviceStorage } from "./device-storage";
 import { HttpStore } from "./http-store";
+import { OnlineApi } from "./online-api";
 import { Queue } from "./queue";
 import type { OpenSocket } from "./sync-triggers";
 
@@ -17,6 +17,7 @@ export interface Device {
   openSocket?: OpenSocket | undefined;
 }
 
+const doneFrame = type({ done: "true" });
 const infoFrame = type({ signUpOpen: "boolean", demoRoles: "string[]" });
 const membershipsFrame = type({ items: type({ organization: { id: "string" }, member: { id: "string" } }).array() });
 
@@ -36,6 +37,18 @@ export class HttpBackend implements Backend {
 
   signOut(): Promise<void> {
     return this.api.signOut();
+  }
+
+  signOutEverywhere(): Promise<void> {
+    return this.api.authorized({ method: "POST", path: "/auth/logout-all", body: {}, frame: doneFrame });
+  }
+
+  changePassword(body: object): Promise<void> {
+    return this.api.authorized({ method: "POST", path: "/auth/password", body, frame: doneFrame });
+  }
+
+  requestResetMail(body: object): Promise<void> {
+    return this.api.anonymous({ method: "POST", path: "/auth/forgot", body, frame: doneFrame });
   }
 
   async listMemberships(): Promise<Membership[]> {
@@ -66,8 +79,8 @@ export class HttpBackend implements Backend {
     await storage.close();
   }
 
-  attendanceReport(organizationId: string, query: Partial<ReportFilter>): Promise<AttendanceReport> {
-    return this.api.authorized({ path: `/orgs/${organizationId}/reports/attendance`, query, frame: attendanceReport });
+  online({ organization, member }: Membership): OnlineApi {
+    return new OnlineApi((request) => this.api.authorized({ ...request, asUser: member.userId }), organization.id);
   }
 
   /** One per user and organization, so that nobody sees or sends another's work. */

@@ -1,6 +1,6 @@
 import { Mutex } from "async-mutex";
+import { omit } from "es-toolkit/object";
 import { v4 as newId } from "uuid";
-import type { SheetInput } from "../attendance/commands";
 import { type CommandInput, type CommandName, isQueueable } from "../commands/registry";
 import type { Membership } from "../organizations/organization";
 import { isProblem, Problem } from "../problems/problem";
@@ -24,6 +24,7 @@ import { isWaiting, Queue, type QueuedWrite } from "./queue";
 import { type OpenSocket, SyncTriggers } from "./sync-triggers";
 
 const DRAFT_PREFIX = "draft/";
+const SHEETS: CommandName[] = ["attendance.save", "staffAttendance.save"];
 
 export interface HttpStoreOptions {
   api: ApiClient;
@@ -99,7 +100,9 @@ export class HttpStore extends DataStore {
         name,
         input,
         // A sheet never waits on one person's registration: the server leaves that one mark out.
-        dependsOn: this.queue.creatorsOf(name === "attendance.save" ? (input as SheetInput).sessionId : input),
+        dependsOn: this.queue.creatorsOf(
+          omit(input as { records?: unknown }, SHEETS.includes(name) ? ["records"] : []),
+        ),
         creates: createdIds({ name, input }),
         sequence: this.queue.nextSequence(),
         deviceTime: Date.now(),
@@ -146,6 +149,19 @@ export class HttpStore extends DataStore {
 
   draft(key: string): unknown {
     return this.drafts.get(DRAFT_PREFIX + key);
+  }
+
+  async photo(beneficiaryId: string): Promise<string | undefined> {
+    if (!this.get("beneficiaries", beneficiaryId)?.photoPath) return undefined;
+    const request = { path: `${this.path}/photos/${beneficiaryId}`, frame: replyFrames.photo };
+    const unsent = this.view.photoOf(beneficiaryId);
+    return (
+      unsent ??
+      this.request<{ jpeg: string }>(request).then(
+        ({ jpeg }) => jpeg,
+        () => undefined,
+      )
+    );
   }
 
   async close(): Promise<void> {

@@ -67,5 +67,6 @@ const rowsByEntity = type({ "[string]": "Array" });
 export const replyFrames = {
   pull: type({ cursor: "string", epoch: "string", serverTime: "number", removed: rowsByEntity, rows: rowsByEntity }),
   push: type({ epoch: "string", outcomes: type({ id: "string", status: "'applied' | 'refused'" }).array() }),
+  photo: type({ jpeg: "string" }),
   history: type({ rows: rowsByEntity }),
 };

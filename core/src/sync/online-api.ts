@@ -1,0 +1,85 @@
+import type { Member } from "../records/entities";
+import { type } from "../records/schema";
+import { type AttendanceReport, attendanceReport, type ReportFilter } from "../reports/attendance";
+import type { Request } from "./api-client";
+
+export type Send = <Reply>(request: Request) => Promise<Reply>;
+
+export interface Invitation extends Member {
+  invitationCode: string;
+  /** Whether the server's mail service took the invitation. */
+  mailed: boolean;
+}
+
+const record = type({ id: "string" });
+const page = type({ items: record.array(), next: "string | null" });
+
+/** What only the server can do for one organization. These calls are never queued. */
+export class OnlineApi {
+  constructor(
+    private readonly send: Send,
+    private readonly organizationId: string,
+  ) {}
+
+  attendanceReport(query: Partial<ReportFilter>): Promise<AttendanceReport> {
+    return this.send({ path: this.path("/reports/attendance"), query, frame: attendanceReport });
+  }
+
+  exportReport(query: Partial<ReportFilter>): Promise<Uint8Array<ArrayBuffer>> {
+    return this.send({
+      path: this.path("/reports/export"),
+      query,
+      frame: type.instanceOf(Uint8Array),
+      binary: "application/zip",
+    });
+  }
+
+  async listMembers(cursor?: string): Promise<Member[]> {
+    const { items, next } = await this.send<{ items: Member[]; next: string | null }>({
+      path: this.path("/members"),
+      query: { cursor },
+      frame: page,
+    });
+    return next ? [...items, ...(await this.listMembers(next))] : items;
+  }
+
+  invite(values: object): Promise<Invitation> {
+    return this.write("POST", "/members", values);
+  }
+
+  updateMember(id: string, values: object): Promise<Member> {
+    return this.write("PATCH", `/members/${id}`, values);
+  }
+
+  revokeMember(id: string): Promise<Member> {
+    return this.write("POST", `/members/${id}/revoke`, {});
+  }
+
+  issueResetCode(memberId: string): Promise<{ resetCode: string }> {
+    return this.write("POST", `/members/${memberId}/reset-code`, {});
+  }
+
+  updateProfile(values: object): Promise<Member> {
+    return this.write("PATCH", "/profile", values);
+  }
+
+  updateOrganization(values: object): Promise<unknown> {
+    return this.write("PATCH", "", values);
+  }
+
+  linkAccount(staffId: string, email: string | null | undefined): Promise<unknown> {
+    return this.write("POST", `/staff/${staffId}/account`, { email });
+  }
+
+  enrollByCode(groupId: string, values: object): Promise<unknown> {
+    return this.write("POST", `/groups/${groupId}/enroll`, values);
+  }
+
+  private write<Reply>(method: "POST" | "PATCH", path: string, body: object): Promise<Reply> {
+    return this.send({ method, path: this.path(path), body, frame: record });
+  }
+
+  private path(within: string): string {
+    return `/orgs/${this.organizationId}${within}`;
+  }
+}
