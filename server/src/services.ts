@@ -1,5 +1,6 @@
 import type { Tokens } from "./accounts/tokens";
 import type { Database } from "./database/database";
+import type { Mailer } from "./mail/mailer";
 import type { ChangeFeed } from "./sync/change-feed";
 
 /** What every route works with. One set per server, so tests can run many servers side by side. */
@@ -7,6 +8,8 @@ export interface Services {
   database: Database;
   tokens: Tokens;
   changeFeed: ChangeFeed;
+  /** Absent unless the operator has set up SMTP. */
+  mailer: Mailer | undefined;
   /** Epoch milliseconds. */
   now(): number;
 }

@@ -2,6 +2,7 @@ import {
   ACCEPT_FORM,
   LOGIN_FORM,
   REGISTER_FORM,
+  RESET_FORM,
   type SignInReply,
   TOKEN_MODE_HEADER,
   type User,
@@ -15,6 +16,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import { documented, formSchema, listOf, objectOf, TEXT } from "../http/openapi";
 import { acceptInvitation } from "../members/invitations";
 import type { Services } from "../services";
+import { resetPassword } from "./passwords";
 import { endSignIn, type Issued, REFRESH_SECONDS, refreshSignIn, startSignIn } from "./sign-ins";
 import { logIn, register } from "./users";
 
@@ -80,6 +82,9 @@ export function accountRoutes(
   signInRoute("accept", "Accept an invitation and sign in", ACCEPT_FORM, async ({ body }) =>
     startSignIn(services, await acceptInvitation(services, body)),
   );
+  signInRoute("reset", "Set a new password with a reset code, and sign in", RESET_FORM, async ({ body }) =>
+    startSignIn(services, await resetPassword(services, body)),
+  );
   signInRoute("refresh", "Trade a refresh token for new tokens", REFRESH_FORM, (request) =>
     refreshSignIn(services, refreshTokenOf(request)),
   );
@@ -104,12 +109,19 @@ export function accountRoutes(
     return {};
   });
 
-  const info = objectOf({ signUpOpen: { type: "boolean" }, demoRoles: listOf(TEXT) });
+  const info = objectOf({
+    signUpOpen: { type: "boolean" },
+    sendsMail: { type: "boolean" },
+    publicUrl: { type: ["string", "null"] },
+    demoRoles: listOf(TEXT),
+  });
   app.get(
     "/auth/options",
     documented(() => ({ summary: "The ways to sign in here", reply: info, public: true })),
     async (): Promise<ServerInfo> => ({
       signUpOpen,
+      sendsMail: services.mailer !== undefined,
+      publicUrl: publicUrl ?? null,
       demoRoles: demoUsers ? [...ROLES] : [],
     }),
   );

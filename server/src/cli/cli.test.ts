@@ -1,4 +1,4 @@
-import { spawnSync } from "node:child_process";
+import { execFileSync, spawnSync } from "node:child_process";
 import { mkdtempSync, rmSync, statSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
@@ -68,6 +68,25 @@ test("the demo signs each role in with one tap, which serve never does, even on 
   }
   await demo.stop();
   expect((await signIn((await start("serve", "--data", data)).url, "admin")).status).toBe(404);
+});
+
+test("reset-password prints a code that sets a new password, while the server runs", async () => {
+  const data = newFolder();
+  const { url } = await start("serve", "--data", data);
+  const { email } = (await newAdmin(url)).session.user;
+  const printed = execFileSync(
+    process.execPath,
+    ["dist/rollbook.js", "reset-password", email.toUpperCase(), "--data", data],
+    { encoding: "utf8", env: { ...process.env, DATABASE_URL: "" } },
+  );
+  const reply = await clientFor(url).send("POST", "/auth/reset", {
+    email,
+    code: printed.match(/code: (\S+)/)[1],
+    password: "a brand new password",
+  });
+  expect(reply.status).toBe(200);
+  expect(failure(["reset-password", "nobody", "--data", data])).toContain("No account");
+  expect(failure(["reset-password", email, "--data", newFolder()])).toContain("There is no Rollbook database");
 });
 
 test("the demo refuses a folder with real data", async () => {

@@ -3,6 +3,7 @@ import { InvalidArgumentError, Option, program } from "commander";
 import { version } from "../../../package.json";
 import { demo } from "./demo";
 import { OperatorError } from "./operator-error";
+import { resetPassword } from "./reset-password";
 import { serve } from "./serve";
 
 function parsePort(text: string): number {
@@ -40,6 +41,13 @@ program
   .option("--port <number>", "port to listen on", parsePort, 8090)
   .option("--data <folder>", "keep the demo in this folder instead of a temporary one")
   .action(demo);
+
+program
+  .command("reset-password")
+  .description("Print a one-time code with which an account sets a new password.")
+  .argument("<name>", "the account's e-mail address or username")
+  .option("--data <folder>", "folder of the SQLite database", "rollbook-data")
+  .action(resetPassword);
 
 try {
   await program.parseAsync();

@@ -5,7 +5,8 @@ import type { FastifyInstance } from "fastify";
 import type { Database } from "../database/database";
 import { type DatabaseLocation, openDatabase } from "../database/open";
 import { createServer, type ServerOptions } from "../http/server";
-import { explainDatabaseError, explainListenError } from "./operator-error";
+import type { MailSettings } from "../mail/mailer";
+import { explainDatabaseError, explainListenError, OperatorError } from "./operator-error";
 
 export interface Address {
   host: string;
@@ -38,8 +39,27 @@ export async function listen({ host, port }: Address, options: ServerOptions): P
   return app;
 }
 
-export async function serve({ data, url, signUp, ...address }: ServeOptions): Promise<void> {
+export function locateDatabase(folder: string): DatabaseLocation {
   const { DATABASE_URL } = process.env;
-  const database = await openOrExplain(DATABASE_URL ? { url: DATABASE_URL } : { folder: resolve(data) });
-  await listen(address, { database, publicUrl: url, signUpOpen: signUp });
+  return DATABASE_URL ? { url: DATABASE_URL } : { folder: resolve(folder) };
+}
+
+function mailSettings(publicUrl: string | undefined): MailSettings | undefined {
+  const { SMTP_URL: smtpUrl, MAIL_FROM: from } = process.env;
+  if (!smtpUrl) return undefined;
+  if (!/^smtps?:$/.test(URL.parse(smtpUrl)?.protocol ?? ""))
+    throw new OperatorError("SMTP_URL must look like smtps://user:password@mail.example.org.");
+  if (!from || !publicUrl)
+    throw new OperatorError("With SMTP_URL, also set MAIL_FROM, and give --url for the links in mails.");
+  return { smtpUrl, from, publicUrl };
+}
+
+export async function serve({ data, url, signUp, ...address }: ServeOptions): Promise<void> {
+  const mail = mailSettings(url);
+  await listen(address, {
+    database: await openOrExplain(locateDatabase(data)),
+    publicUrl: url,
+    signUpOpen: signUp,
+    mail,
+  });
 }

@@ -1,10 +1,10 @@
-import { createHash, randomInt, randomUUID } from "node:crypto";
+import { randomUUID } from "node:crypto";
 import { ACCEPT_FORM, newPassword, type User } from "@rollbook/core/accounts/forms";
 import { writeAudited } from "@rollbook/core/commands/write-audited";
 import { invalid } from "@rollbook/core/problems/problem";
 import { all, is } from "@rollbook/core/records/filter";
 import { parseFields } from "@rollbook/core/records/parse-fields";
-import { range } from "es-toolkit";
+import { hashCode, newCode } from "../accounts/codes";
 import { throttled } from "../accounts/throttle";
 import { findUser, hashPassword, insertUser, passwordMatches, type StoredUser } from "../accounts/users";
 import { type Writer, withOrganizationLocked } from "../commands/write";
@@ -12,22 +12,10 @@ import { SqlRows } from "../database/sql-rows";
 import type { Services } from "../services";
 
 const VALID_MS = 14 * 24 * 60 * 60 * 1000;
-/** Without the characters that people confuse when they copy from a slip. Twelve of them give 59 bits. */
-const ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
-
-function hashCode(code: string): string {
-  return createHash("sha256").update(code.toUpperCase().replace(/[\s-]/g, "")).digest("base64");
-}
 
 /** Replaces any earlier code of the member. Only its hash is stored, so it is shown this once. */
 export async function issueInvitation({ sql, organization, now }: Writer, memberId: string): Promise<string> {
-  const code = range(3)
-    .map(() =>
-      range(4)
-        .map(() => ALPHABET[randomInt(ALPHABET.length)])
-        .join(""),
-    )
-    .join("-");
+  const code = newCode();
   const secret = { codeHash: hashCode(code), expiresAt: new Date(now + VALID_MS).toISOString() };
   await sql
     .insertInto("invitations")

@@ -1,31 +1,77 @@
 import { randomUUID } from "node:crypto";
-import { TEACHING_FORM } from "@rollbook/core/members/commands";
+import { can } from "@rollbook/core/access/permissions";
+import { PROFILE_FORM, TEACHING_FORM } from "@rollbook/core/members/commands";
+import { Problem } from "@rollbook/core/problems/problem";
 import { writableKinds } from "@rollbook/core/records/collections";
 import { signInName } from "@rollbook/core/records/field";
 import { is } from "@rollbook/core/records/filter";
 import { asObject } from "@rollbook/core/records/parse-fields";
 import type { FastifyInstance } from "fastify";
-import { writeAs } from "../commands/write";
+import { belongsOnlyTo, issueResetCode } from "../accounts/passwords";
+import { type Writer, writeAs } from "../commands/write";
 import { documented, formSchema, objectOf, TEXT } from "../http/openapi";
-import { callerOf } from "../http/route";
+import { callerOf, recordId } from "../http/route";
+import { invitationMail } from "../mail/messages";
 import { readRecord, recordSchema } from "../records/representation";
 import type { Services } from "../services";
 import { issueInvitation } from "./invitations";
 
+async function invite(
+  writer: Writer,
+  values: Record<string, unknown>,
+): Promise<{ email: string; invitationCode: string }> {
+  const email = signInName.schema(values.email);
+  const [known] = typeof email === "string" ? await writer.reader.find("members", is("email", email)) : [];
+  const id = known?.id ?? randomUUID();
+  await writer.run("members.invite", { id, values });
+  const member = await readRecord(writer.reader, "members", id);
+  return { ...member, email: String(email), invitationCode: await issueInvitation(writer, id) };
+}
+
+async function resetCodeFor({ reader, sql, organization, now, audit }: Writer, id: string): Promise<object> {
+  if (!can(reader.actor.member, "members.update")) throw new Problem("forbidden");
+  const { userId, status } = await reader.get("members", id);
+  if (!userId || status !== "active") throw new Problem("not-joined");
+  if (!(await belongsOnlyTo(sql, userId, organization.id))) throw new Problem("shared-account");
+  await audit({ entity: "members", entityId: id, action: "update", changes: { resetCodeIssued: [false, true] } });
+  return { id, resetCode: await issueResetCode(sql, userId, { by: "admin", orgId: organization.id }, now) };
+}
+
 export function memberRoutes(app: FastifyInstance, services: Services): void {
-  const invite = documented(() => ({
+  const inviting = documented(() => ({
     summary: "Invite a member, or renew an invitation",
     body: formSchema({ ...writableKinds("members"), ...TEACHING_FORM }),
-    reply: { allOf: [recordSchema("members"), objectOf({ invitationCode: TEXT })] },
+    reply: { allOf: [recordSchema("members"), objectOf({ invitationCode: TEXT, mailed: { type: "boolean" } })] },
   }));
-  app.post("/orgs/:org/members", invite, async (request) =>
-    writeAs(services, await callerOf(services, request), async (writer) => {
-      const values = asObject(request.body);
-      const email = signInName.schema(values.email);
-      const [known] = typeof email === "string" ? await writer.reader.find("members", is("email", email)) : [];
-      const id = known?.id ?? randomUUID();
-      await writer.run("members.invite", { id, values });
-      return { ...(await readRecord(writer.reader, "members", id)), invitationCode: await issueInvitation(writer, id) };
+  app.post("/orgs/:org/members", inviting, async (request) => {
+    const [invitation, organizationName] = await writeAs(
+      services,
+      await callerOf(services, request),
+      async (writer) => [await invite(writer, asObject(request.body)), writer.organization.name] as const,
+    );
+    const mailed = await services.mailer?.send(invitation.email, (url) =>
+      invitationMail(url, organizationName, invitation.invitationCode),
+    );
+    return { ...invitation, mailed: mailed ?? false };
+  });
+
+  const resetting = documented(() => ({
+    summary: "Issue a code with which a member sets a new password",
+    reply: objectOf({ id: TEXT, resetCode: TEXT }),
+  }));
+  app.post("/orgs/:org/members/:id/reset-code", resetting, async (request) =>
+    writeAs(services, await callerOf(services, request), (writer) => resetCodeFor(writer, recordId(request))),
+  );
+
+  const profile = documented(() => ({
+    summary: "Change one's own name or phone",
+    body: formSchema(PROFILE_FORM),
+    reply: recordSchema("members"),
+  }));
+  app.patch("/orgs/:org/profile", profile, async (request) =>
+    writeAs(services, await callerOf(services, request), async ({ run, reader }) => {
+      await run("members.updateProfile", { values: asObject(request.body) });
+      return readRecord(reader, "members", reader.actor.member.id);
     }),
   );
 }

@@ -1,13 +1,17 @@
 import { randomUUID } from "node:crypto";
+import { can } from "@rollbook/core/access/permissions";
 import { writeAudited } from "@rollbook/core/commands/write-audited";
 import { foundingMember } from "@rollbook/core/members/founder";
 import { type Membership, ORGANIZATION_FORM, type Organization } from "@rollbook/core/organizations/organization";
-import { parseFields } from "@rollbook/core/records/parse-fields";
+import { Problem } from "@rollbook/core/problems/problem";
+import { parseChanges, parseFields } from "@rollbook/core/records/parse-fields";
+import { mapValues } from "es-toolkit";
 import type { FastifyInstance } from "fastify";
 import { readAs } from "../access/caller";
 import { SqlTables } from "../commands/sql-tables";
+import { writeAs } from "../commands/write";
 import { documented, formSchema, listOf, objectOf, TEXT } from "../http/openapi";
-import { signedInUser } from "../http/route";
+import { callerOf, signedInUser } from "../http/route";
 import { recordSchema } from "../records/representation";
 import type { Services } from "../services";
 
@@ -40,6 +44,35 @@ export function organizationRoutes(app: FastifyInstance, services: Services): vo
     });
     return organization;
   });
+
+  const update = documented(() => ({
+    summary: "Change an organization's settings",
+    body: formSchema(ORGANIZATION_FORM, { partial: true }),
+    reply: ORGANIZATION,
+  }));
+  app.patch("/orgs/:org", update, async (request) =>
+    writeAs(
+      services,
+      await callerOf(services, request),
+      async ({ reader: { actor }, sql, audit }): Promise<Organization> => {
+        if (!can(actor.member, "organization.update")) throw new Problem("forbidden");
+        const { id, ...before } = actor.organization;
+        const changed = parseChanges(ORGANIZATION_FORM, request.body);
+        await sql
+          .updateTable("organizations")
+          .set({ ...before, ...changed })
+          .where("id", "=", id)
+          .execute();
+        await audit({
+          entity: "organizations",
+          entityId: id,
+          action: "update",
+          changes: mapValues(changed, (value, field) => [before[field], value]),
+        });
+        return { id, ...before, ...changed };
+      },
+    ),
+  );
 
   const list = documented(() => ({
     summary: "List the caller's organizations",
