@@ -1,4 +1,4 @@
-import type { Filter, Scalar } from "@rollbook/core/records/filter";
+import { EVERYTHING, type Filter, type Scalar } from "@rollbook/core/records/filter";
 import { type RawBuilder, type SqlBool, sql } from "kysely";
 import type { Engine } from "./database";
 
@@ -48,10 +48,14 @@ function compile(filter: Filter, target: FilterTarget): RawBuilder<SqlBool> {
     case "related": {
       const table = `${target.table}_${filter.theirField}`;
       const theirs = sql.id(table, filter.theirField);
-      const rows = sql`${sql.table(filter.entity)} as ${sql.id(table)} where ${compileFilter(filter.filter, { ...target, table })}`;
-      return target.relations === "probe"
-        ? sql`(select true from ${rows} and ${theirs} = ${column(filter.field)} limit 1) is true`
-        : sql`${column(filter.field)} in (select ${theirs} from ${rows})`;
+      const source = sql`${sql.table(filter.entity)} as ${sql.id(table)}`;
+      const inner = { ...target, table };
+      const rows = sql`${source} where ${compileFilter(filter.filter, inner)}`;
+      if (target.relations === "collect") return sql`${column(filter.field)} in (select ${theirs} from ${rows})`;
+      const joined = sql`${theirs} = ${column(filter.field)}`;
+      if (filter.theirField !== "id") return sql`(select true from ${rows} and ${joined} limit 1) is true`;
+      // With the filter out of the condition, no planner can prefer one of its indexes to the primary key.
+      return sql`(select ${compile(filter.filter, inner)} from ${source} where ${compileFilter(EVERYTHING, inner)} and ${joined}) is true`;
     }
   }
 }

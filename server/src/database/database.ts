@@ -22,7 +22,9 @@ interface ServerTables {
   users: { id: string; email: string; name: string; passwordHash: string | null; createdAt: string };
   signIns: { id: string; userId: string; generation: number; lastUsedAt: string };
   signInAttempts: { nameHash: string; attempts: number; firstAt: string };
+  resetCodes: { userId: string; origin: string; codeHash: string; expiresAt: string; issuingOrgId: string | null };
   organizations: OrganizationRow;
+  photos: { orgId: string; beneficiaryId: string; jpeg: Buffer };
   invitations: { orgId: string; memberId: string; codeHash: string; expiresAt: string };
   receipts: { orgId: string; id: string; userId: string; outcome: string };
   audit: Omit<AuditEntry, "changes"> & { orgId: string; id: string; userId: string; at: string; changes: string };

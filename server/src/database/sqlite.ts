@@ -25,6 +25,8 @@ export function openSqlite(path: string): Database {
   file.pragma("journal_mode = WAL");
   file.pragma("synchronous = FULL");
   file.pragma("foreign_keys = ON");
+  // 48 MB at most, which keeps a large organization's people and enrollments at hand.
+  file.pragma("cache_size = -48000");
   // Every index starts with the organization's id, so without statistics the planner cannot tell them apart.
   const optimize = (): void => void file.pragma("optimize = 0x10002");
   optimize();

@@ -1,41 +1,24 @@
 import { fullName } from "@rollbook/core/beneficiaries/person";
-import { MARK_STATUSES } from "@rollbook/core/records/choices";
 import { all, is, isIn } from "@rollbook/core/records/filter";
 import { AT_RISK, type AttendanceReport } from "@rollbook/core/reports/attendance";
 import { pooled, trendOf } from "@rollbook/core/reports/trend";
-import { type MarkCounts, totalMarks } from "@rollbook/core/sessions/session";
 import { groupBy, sumBy } from "es-toolkit";
 import { sql } from "kysely";
 import type { ScopedReader } from "../access/scoped-reader";
-import { marksOfPerson, peopleIn, type Selection } from "./selection";
+import { type DayTotal, peopleAndMarks, type Selection, totalsByDay } from "./selection";
+import { countStaffDays } from "./staff";
 
 type AtRisk = AttendanceReport["atRisk"];
 
-interface DayTotal extends MarkCounts {
-  date: string;
-  status: string;
-  sessions: number;
-}
-
-export function totalsByDay(reader: ScopedReader, selection: Selection): Promise<DayTotal[]> {
-  return reader
-    .from("sessions", selection.sessions)
-    .select(["date", "status", sql`count(*)`.as("sessions")])
-    .select(MARK_STATUSES.map((status) => sql`sum(${sql.id(status)})`.as(status)))
-    .groupBy(["date", "status"])
-    .orderBy("date")
-    .$castTo<DayTotal>()
-    .execute();
-}
-
-async function findAtRisk(reader: ScopedReader, selection: Selection, markCount: number): Promise<AtRisk> {
-  const lastMarks = marksOfPerson(reader, selection)
+async function findAtRisk(reader: ScopedReader, selection: Selection, days: DayTotal[]): Promise<AtRisk> {
+  const { people: candidates, theirMarks } = await peopleAndMarks(reader, selection, days, is("deleted", false));
+  const lastMarks = theirMarks
     .select("attendance.status")
     .orderBy("startsAt", "desc")
     .orderBy("sessionId", "desc")
     .limit(sql.lit(AT_RISK.amongLast));
   const absences = sql<number>`(select count(*) from ${lastMarks} as marks where marks.status = 'absent')`;
-  const people = await peopleIn(reader, selection, markCount, is("deleted", false))
+  const people = await candidates
     .select(["id as beneficiaryId", "code", "firstName", "lastName", absences.as("absences")])
     .where(absences, ">=", AT_RISK.absences)
     .$castTo<Omit<AtRisk[number], "left">>()
@@ -70,6 +53,7 @@ export async function reportAttendance(reader: ScopedReader, selection: Selectio
     sessionsNotRecorded: countSessions(withStatus("scheduled").filter(({ date }) => date < reader.actor.today)),
     sessionsCancelled: countSessions(withStatus("cancelled")),
     trend: trendOf(held, selection),
-    atRisk: await findAtRisk(reader, selection, totalMarks(totals)),
+    staff: await countStaffDays(reader, selection.staffDays),
+    atRisk: await findAtRisk(reader, selection, days),
   };
 }

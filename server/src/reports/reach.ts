@@ -1,21 +1,25 @@
 import { EVERYTHING } from "@rollbook/core/records/filter";
 import { type ReachReport, reachCells } from "@rollbook/core/reports/reach";
-import { totalMarks } from "@rollbook/core/sessions/session";
 import { sumBy } from "es-toolkit";
 import { sql } from "kysely";
 import type { ScopedReader } from "../access/scoped-reader";
-import { totalsByDay } from "./attendance";
-import { marksOfPerson, peopleIn, type Selection } from "./selection";
+import { peopleAndMarks, type Selection, totalsByDay } from "./selection";
 
 /** Counts each person once, if they were present or late at least once. */
 export async function reportReach(reader: ScopedReader, selection: Selection): Promise<ReachReport> {
-  const markCount = sumBy(await totalsByDay(reader, selection), totalMarks);
-  const attended = marksOfPerson(reader, selection)
+  const { people: candidates, theirMarks } = await peopleAndMarks(
+    reader,
+    selection,
+    await totalsByDay(reader, selection),
+    EVERYTHING,
+  );
+  const attended = theirMarks
     .where("attendance.status", "in", ["present", "late"])
     .select(sql`true`.as("found"))
     .limit(sql.lit(1));
-  const people = await peopleIn(reader, selection, markCount, EVERYTHING)
-    .where(sql<boolean>`${attended} is true`)
+  const reached = candidates.where(sql<boolean>`${attended} is true`).select(["gender", "birthDate"]);
+  const people = await reader
+    .over(reached)
     .select(["gender", "birthDate", sql`count(*)`.as("count")])
     .groupBy(["gender", "birthDate"])
     .$castTo<Parameters<typeof reachCells>[0][number]>()

@@ -1,9 +1,25 @@
 import { addDays, laterOf } from "@rollbook/core/calendar/days";
-import { all, atLeast, atMost, EVERYTHING, type Filter, is, related, type Where } from "@rollbook/core/records/filter";
+import { MARK_STATUSES } from "@rollbook/core/records/choices";
+import {
+  all,
+  atLeast,
+  atMost,
+  EVERYTHING,
+  type Filter,
+  is,
+  isEverything,
+  isIn,
+  not,
+  related,
+  type Where,
+} from "@rollbook/core/records/filter";
 import type { DayRange, ReportFilter } from "@rollbook/core/reports/attendance";
+import { hasMarks, type MarkCounts, totalMarks } from "@rollbook/core/sessions/session";
+import { sumBy } from "es-toolkit";
 import { sql } from "kysely";
 import type { ScopedReader } from "../access/scoped-reader";
 import type { Query } from "../database/sql-rows";
+import { staffDaysIn } from "./staff";
 
 const DEFAULT_RANGE_DAYS = 30;
 /** Up to this many marks, listing their people is cheaper than trying everyone in the scope. */
@@ -13,6 +29,7 @@ const FEW_MARKS = 60_000;
 export interface Selection extends DayRange {
   place: Filter<"projectId" | "centerId" | "groupId">;
   sessions: Where<"sessions">;
+  staffDays: Where<"staffAttendance">;
 }
 
 /** A range that is left open ends on the latest held session, so that a report never opens empty. */
@@ -26,25 +43,74 @@ export async function select(reader: ScopedReader, filter: ReportFilter): Promis
   };
   const to = filter.to ?? (filter.from ? laterOf(filter.from, reader.actor.today) : await latestHeld());
   const from = filter.from ?? addDays(to, 1 - DEFAULT_RANGE_DAYS);
-  return { from, to, place, sessions: all(place, atLeast("date", from), atMost("date", to)) };
+  return {
+    from,
+    to,
+    place,
+    sessions: all(place, atLeast("date", from), atMost("date", to)),
+    staffDays: staffDaysIn(filter, { from, to }),
+  };
 }
 
-/** At least everyone who has a mark in the selection. Use it with `marksOfPerson`. */
-export function peopleIn(
+export interface DayTotal extends MarkCounts {
+  date: string;
+  status: string;
+  sessions: number;
+}
+
+export function totalsByDay(reader: ScopedReader, selection: Selection): Promise<DayTotal[]> {
+  return reader
+    .from("sessions", selection.sessions)
+    .select(["date", "status", sql`count(*)`.as("sessions")])
+    .select(MARK_STATUSES.map((status) => sql`sum(${sql.id(status)})`.as(status)))
+    .groupBy(["date", "status"])
+    .orderBy("date")
+    .$castTo<DayTotal>()
+    .execute();
+}
+
+/** Without a place to match, naming the few cancelled sheets is far cheaper than looking up each mark's session. */
+async function countedMarks(
   reader: ScopedReader,
-  { sessions }: Selection,
-  markCount: number,
-  filter: Where<"beneficiaries">,
-): Query {
+  { place }: Selection,
+  days: DayTotal[],
+): Promise<Where<"attendance">> {
+  if (!isEverything(place)) return related("sessionId", "sessions", "id", all(place, is("status", "held")));
+  const dates = days.filter((day) => day.status === "cancelled" && hasMarks(day)).map((day) => day.date);
+  const cancelled = await reader.find("sessions", all(isIn("date", dates), is("status", "cancelled")));
+  return cancelled.length === 0
+    ? EVERYTHING
+    : not(
+        isIn(
+          "sessionId",
+          cancelled.filter(hasMarks).map(({ id }) => id),
+        ),
+      );
+}
+
+export interface PeopleAndMarks {
+  /** At least everyone who has a mark in the selection, in the order of the index that holds their marks. */
+  people: Query;
+  /** A subquery for the counted marks of each of `people`, answered from the index by person. */
+  theirMarks: Query;
+}
+
+export async function peopleAndMarks(
+  reader: ScopedReader,
+  selection: Selection,
+  days: DayTotal[],
+  among: Where<"beneficiaries">,
+): Promise<PeopleAndMarks> {
+  const { from, to, sessions } = selection;
   const inScope = all(sessions, reader.actor.scope.sessions.rows) as Where<"sessions">;
   const marked = related("id", "attendance", "beneficiaryId", related("sessionId", "sessions", "id", inScope));
-  return reader.from("beneficiaries", all(filter, markCount <= FEW_MARKS ? marked : EVERYTHING), "collect");
-}
-
-/** A subquery for the counted marks of each row of `peopleIn`, answered from the index by person. */
-export function marksOfPerson(reader: ScopedReader, { from, to, place }: Selection): Query {
-  const counted = related("sessionId", "sessions", "id", all(place, is("status", "held")));
-  return reader
-    .from("attendance", all(atLeast("startsAt", from), atMost("startsAt", `${to}T24:00`), counted), "probe")
-    .where(sql<boolean>`${sql.id("attendance", "beneficiaryId")} = ${sql.id("beneficiaries", "id")}`);
+  const inRange = all(atLeast("startsAt", from), atMost("startsAt", `${to}T24:00`));
+  return {
+    people: reader
+      .from("beneficiaries", all(among, sumBy(days, totalMarks) <= FEW_MARKS ? marked : EVERYTHING), "collect")
+      .orderBy("beneficiaries.id"),
+    theirMarks: reader
+      .from("attendance", all(inRange, await countedMarks(reader, selection, days)), "probe")
+      .where(sql<boolean>`${sql.id("attendance", "beneficiaryId")} = ${sql.id("beneficiaries", "id")}`),
+  };
 }

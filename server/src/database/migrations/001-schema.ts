@@ -73,6 +73,11 @@ const TABLES: Record<string, TableDefinition> = {
     key: ["nameHash"],
     indexes: [["firstAt"]],
   },
+  resetCodes: {
+    columns: { userId: "uuid", origin: "text", codeHash: "text", expiresAt: "text", issuingOrgId: "uuid?" },
+    key: ["userId", "origin"],
+    references: [{ columns: ["userId"], table: "users", theirs: ["id"] }],
+  },
   organizations: {
     columns: {
       id: "uuid",
@@ -144,6 +149,7 @@ const TABLES: Record<string, TableDefinition> = {
     },
     { unique: [["code"]] },
   ),
+  photos: owned({ beneficiaryId: "uuid", jpeg: "bytes" }, ["beneficiaryId"]),
   enrollments: entity({ beneficiaryId: "uuid", groupId: "uuid", ...place, ...period, endReason: "text?" }),
   programs: entity({ projectId: "uuid", name: "text", ...period, archived: "boolean" }),
   activities: entity({
@@ -170,7 +176,15 @@ const TABLES: Record<string, TableDefinition> = {
       late: "integer",
       excused: "integer",
     },
-    { indexes: [["date"], ["projectId", "date"], ["centerId", "date"], ["groupId", "date"]] },
+    {
+      // The first answers a report's totals without reading the table.
+      indexes: [
+        ["date", "status", "present", "absent", "late", "excused"],
+        ["projectId", "date"],
+        ["centerId", "date"],
+        ["groupId", "date"],
+      ],
+    },
   ),
   attendance: owned(
     {
@@ -199,7 +213,12 @@ const TABLES: Record<string, TableDefinition> = {
       checkIn: "text?",
       checkOut: "text?",
     },
-    { indexes: [["centerId", "date"]] },
+    {
+      indexes: [
+        ["date", "staffId", "status"],
+        ["centerId", "date"],
+      ],
+    },
   ),
   audit: owned(
     { id: "uuid", userId: "uuid", entity: "text", entityId: "text", action: "text", at: "text", changes: "text" },

@@ -1,7 +1,7 @@
 import { type Kysely, sql } from "kysely";
 import type { Engine } from "../database";
 
-type ColumnType = "uuid" | "text" | "integer" | "bigint" | "boolean";
+type ColumnType = "uuid" | "text" | "integer" | "bigint" | "boolean" | "bytes";
 
 export interface TableDefinition {
   /** A trailing "?" allows null. */
@@ -14,9 +14,16 @@ export interface TableDefinition {
 }
 
 const SQL_TYPES: Record<Engine, Record<ColumnType, string>> = {
-  sqlite: { uuid: "text", text: "text", integer: "integer", bigint: "integer", boolean: "integer" },
+  sqlite: { uuid: "text", text: "text", integer: "integer", bigint: "integer", boolean: "integer", bytes: "blob" },
   // The "C" collation orders text by its bytes, as SQLite does.
-  postgres: { uuid: "uuid", text: 'text collate "C"', integer: "integer", bigint: "bigint", boolean: "boolean" },
+  postgres: {
+    uuid: "uuid",
+    text: 'text collate "C"',
+    integer: "integer",
+    bigint: "bigint",
+    boolean: "boolean",
+    bytes: "bytea",
+  },
 };
 
 export async function defineTable(
@@ -34,8 +41,9 @@ export async function defineTable(
   for (const { columns: ours, table: target, theirs } of references) {
     table = table.addForeignKeyConstraint(`${name}_${ours.at(-1)}_reference`, ours as never[], target, theirs);
   }
-  // Rows are stored in key order, so that a sheet's marks share a page.
-  await (engine === "sqlite" ? table.modifyEnd(sql`strict, without rowid`) : table).execute();
+  // Rows are stored in key order, so that a sheet's marks share a page. SQLite advises against that for large rows.
+  const storage = Object.values(columns).includes("bytes") ? sql`strict` : sql`strict, without rowid`;
+  await (engine === "sqlite" ? table.modifyEnd(storage) : table).execute();
 
   const declared = [key, ...unique, ...indexes];
   const unindexed = references
