@@ -30,6 +30,11 @@ export class ScopedReader {
     return this.rows.from(entity, all(filter as Filter, this.actor.scope[entity].rows), relations);
   }
 
+  /** Aggregates what another of this reader's queries gives. */
+  over(query: Query): Query {
+    return this.rows.connection.sql.selectFrom(query.as("inner_rows")) as unknown as Query;
+  }
+
   /** Says nothing of any row, and spares a pull one query per entity. */
   async entitiesWithTombstones(filter: Filter): Promise<EntityName[]> {
     const rows = await this.rows.from("tombstones", filter).select("entity").distinct().execute();
@@ -55,6 +60,15 @@ export class ScopedReader {
     return decodeRows(entity, stored).map((row) =>
       alwaysMasked || row.masked ? masked(row) : named(row),
     ) as Visible<E>[];
+  }
+
+  /** Only for a reader whose mask shows that person's `photoPath`. */
+  async photo(beneficiaryId: string): Promise<Buffer> {
+    const { photoPath } = await this.get("beneficiaries", beneficiaryId);
+    const photos = this.rows.connection.sql.selectFrom("photos").select("jpeg").where("orgId", "=", this.rows.orgId);
+    const photo = photoPath && (await photos.where("beneficiaryId", "=", beneficiaryId).executeTakeFirst());
+    if (!photo) throw new Problem("not-found");
+    return photo.jpeg;
   }
 
   async get<E extends EntityName>(entity: E, id: string): Promise<Visible<E>> {

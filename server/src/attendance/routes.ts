@@ -68,7 +68,8 @@ export function attendanceRoutes(app: FastifyInstance, services: Services): void
     body: objectOf({ records: jsonSchema(markList) }),
     reply: SHEET,
   }));
-  app.put(path, save, async (request) => {
+  // The app saves through the queue, so this small reply rarely crosses a slow network.
+  app.put(path, { ...save, compress: false }, async (request) => {
     const caller = await callerOf(services, request);
     const input = { ...asObject(request.body), sessionId: recordId(request) } as SheetInput;
     const reader = await writeAs(services, caller, async (writer) => {

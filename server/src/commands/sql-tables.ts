@@ -71,6 +71,17 @@ export class SqlTables extends SqlRows implements Tables {
     await this.connection.sql.insertInto("audit").values(row).execute();
   }
 
+  async storePhoto(beneficiaryId: string, jpeg: string | null): Promise<void> {
+    const { sql } = this.connection;
+    const { orgId } = this;
+    await sql.deleteFrom("photos").where("orgId", "=", orgId).where("beneficiaryId", "=", beneficiaryId).execute();
+    if (jpeg !== null)
+      await sql
+        .insertInto("photos")
+        .values({ orgId, beneficiaryId, jpeg: Buffer.from(jpeg, "base64") })
+        .execute();
+  }
+
   async nextBeneficiaryNumber(): Promise<number> {
     const { lastBeneficiaryNumber } = await this.connection.sql
       .updateTable("organizations")

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { CommandInput, CommandName } from "@rollbook/core/commands/registry";
 import { COMMANDS } from "@rollbook/core/commands/registry";
+import type { AuditEntry } from "@rollbook/core/commands/tables";
 import { type Occasion, Transaction } from "@rollbook/core/commands/transaction";
 import { Problem } from "@rollbook/core/problems/problem";
 import { actorIn, type Caller } from "../access/caller";
@@ -41,6 +42,8 @@ export async function withOrganizationLocked<Result>(
 
 export interface Writer extends Omit<LockedOrganization, "tables"> {
   reader: ScopedReader;
+  /** For a change to something that is no entity. Commands audit themselves. */
+  audit(entry: AuditEntry): Promise<void>;
   /** Resolves to the command's notice, if it left one. */
   run<Name extends CommandName>(
     name: Name,
@@ -60,6 +63,7 @@ export function writeAs<Result>(
     return work({
       ...locked,
       reader: new ScopedReader(tables, actor),
+      audit: (entry) => tables.audit(entry),
       async run(name, input, occasion = { commandId: randomUUID(), madeAt: locked.now, origin: "direct" }) {
         const transaction = new Transaction(tables, actor, occasion);
         await COMMANDS[name].run(transaction, input);

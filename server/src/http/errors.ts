@@ -3,7 +3,11 @@ import { Problem } from "@rollbook/core/problems/problem";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { THROTTLE_SECONDS } from "../accounts/throttle";
 
-const FASTIFY_REFUSALS: Record<number, ProblemCode> = { 404: "no-such-route", 413: "too-large", 415: "not-json" };
+const FASTIFY_REFUSALS: Record<number, ProblemCode> = {
+  404: "no-such-route",
+  413: "too-large",
+  415: "wrong-media-type",
+};
 
 /** Leaves out the error's message, in which a database may quote a person's data. */
 export function describeFault(error: Error & { code?: unknown }): object {

@@ -2,20 +2,36 @@ import compress from "@fastify/compress";
 import cookie from "@fastify/cookie";
 import websocket from "@fastify/websocket";
 import Fastify, { type FastifyInstance } from "fastify";
+import { passwordRoutes } from "../accounts/password-routes";
 import { type AccountOptions, accountRoutes } from "../accounts/routes";
 import { createTokens } from "../accounts/tokens";
 import { attendanceRoutes } from "../attendance/routes";
 import type { Database } from "../database/database";
+import { createMailer, type MailSettings } from "../mail/mailer";
 import { memberRoutes } from "../members/routes";
 import { organizationRoutes } from "../organizations/routes";
+import { photoRoutes } from "../photos/routes";
 import { recordRoutes } from "../records/routes";
 import { reportRoutes } from "../reports/routes";
 import type { Services } from "../services";
+import { staffAttendanceRoutes } from "../staff/routes";
 import { ChangeFeed } from "../sync/change-feed";
 import { syncRoutes } from "../sync/routes";
 import { describeFault, replyWithProblem } from "./errors";
 import { documented, objectOf, registerOpenApi, TEXT } from "./openapi";
 import { registerWebApp } from "./web-app";
+
+const FEATURE_ROUTES = [
+  passwordRoutes,
+  organizationRoutes,
+  recordRoutes,
+  memberRoutes,
+  photoRoutes,
+  attendanceRoutes,
+  staffAttendanceRoutes,
+  reportRoutes,
+  syncRoutes,
+];
 
 const MAX_REQUEST_BYTES = 2 * 1024 * 1024;
 
@@ -23,6 +39,7 @@ export interface ServerOptions extends AccountOptions {
   database: Database;
   /** The folder of the built web app. Without it, only the API is served. */
   webFolder?: string;
+  mail?: MailSettings | undefined;
   now?: () => number;
 }
 
@@ -44,10 +61,13 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     logger: { level: "warn", stream: process.stderr },
     frameworkErrors: replyWithProblem,
   });
-  const changeFeed = new ChangeFeed(database, (error) =>
-    app.log.error({ fault: describeFault(error) }, "change feed failed"),
-  );
-  const services: Services = { database, changeFeed, now, tokens: await createTokens(database.sql, now) };
+  const logAs =
+    (what: string) =>
+    (error: Error): void =>
+      app.log.error({ fault: describeFault(error) }, what);
+  const changeFeed = new ChangeFeed(database, logAs("change feed failed"));
+  const mailer = options.mail && (await createMailer(options.mail, logAs("mail failed")));
+  const services: Services = { database, changeFeed, mailer, now, tokens: await createTokens(database.sql, now) };
   app.setErrorHandler(replyWithProblem);
   app.addHook("onClose", async () => {
     changeFeed.close();
@@ -71,7 +91,6 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     return { status: "ok" };
   });
   accountRoutes(app, services, options);
-  for (const routes of [organizationRoutes, recordRoutes, memberRoutes, attendanceRoutes, reportRoutes, syncRoutes])
-    routes(app, services);
+  for (const routes of FEATURE_ROUTES) routes(app, services);
   return app;
 }

@@ -38,7 +38,9 @@ describe("bad input", () => {
     const path = `centers/${randomUUID()}`;
     expect(refusal(await admin.send("PUT", path, "{not json"))).toBe("400 bad-request");
     expect(fieldCodes(await admin.send("PUT", path, []))).toEqual({ body: "not-valid" });
-    expect(refusal(await admin.send("PUT", path, "name", { "content-type": "text/plain" }))).toBe("415 not-json");
+    expect(refusal(await admin.send("PUT", path, "name", { "content-type": "text/plain" }))).toBe(
+      "415 wrong-media-type",
+    );
     expect(refusal(await admin.send("PUT", path, { name: "x".repeat(2 ** 21) }))).toBe("413 too-large");
     expect(Object.keys(fieldCodes(await admin.send("PUT", "centers/7", { name: "North" })))).toEqual(["id"]);
     expect(refusal(await admin.send("GET", "centers/7"))).toBe("404 not-found");

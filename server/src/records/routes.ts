@@ -1,10 +1,12 @@
 import { can } from "@rollbook/core/access/permissions";
 import type { CommandName } from "@rollbook/core/commands/registry";
+import { BY_CODE_FORM } from "@rollbook/core/enrollments/by-code";
 import { Problem } from "@rollbook/core/problems/problem";
 import { COLLECTIONS, type Collection, writableKinds } from "@rollbook/core/records/collections";
-import { id as idKind, optional } from "@rollbook/core/records/field";
+import { id as idKind, type Kinds, optional } from "@rollbook/core/records/field";
 import { EVERYTHING, is } from "@rollbook/core/records/filter";
 import { asObject, parseFields } from "@rollbook/core/records/parse-fields";
+import { ACCOUNT_FORM } from "@rollbook/core/staff/commands";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import { readAs } from "../access/caller";
 import { writeAs } from "../commands/write";
@@ -17,11 +19,31 @@ import { readRecord, readRecords, recordSchema } from "./representation";
 const PAGE_SIZE = 500;
 const PAGE_QUERY = { cursor: optional(idKind) };
 
-/** Commands that take only a record's id, as `POST /:collection/:id/:action`. */
-const ACTIONS: { collection: Collection; action: string; command: CommandName; summary: string }[] = [
+/** Commands on one record, as `POST /:collection/:id/:action`. */
+const ACTIONS: { collection: Collection; action: string; command: CommandName; summary: string; form?: Kinds }[] = [
   { collection: "sessions", action: "cancel", command: "sessions.cancel", summary: "Cancel a session" },
   { collection: "sessions", action: "restore", command: "sessions.restore", summary: "Undo a cancellation" },
   { collection: "beneficiaries", action: "restore", command: "beneficiaries.restore", summary: "Undo a soft delete" },
+  {
+    collection: "enrollments",
+    action: "end",
+    command: "enrollments.end",
+    summary: "End an enrollment as of yesterday",
+  },
+  {
+    collection: "groups",
+    action: "enroll",
+    command: "enrollments.byCode",
+    summary: "Enroll someone by code and name",
+    form: BY_CODE_FORM,
+  },
+  {
+    collection: "staff",
+    action: "account",
+    command: "staff.linkAccount",
+    summary: "Link an account by its sign-in name",
+    form: ACCOUNT_FORM,
+  },
   { collection: "members", action: "revoke", command: "members.delete", summary: "Revoke a member" },
 ];
 
@@ -34,10 +56,10 @@ async function change(
 ): Promise<object> {
   const caller = await callerOf(services, request);
   const id = recordId(request, { chosenByCaller: request.method === "PUT" });
-  const isSave = command.endsWith(".save");
-  const input = isSave ? { id, values: asObject(request.body), updateOnly: request.method === "PATCH" } : { id };
+  const takesValues = command.endsWith(".save") || ACTIONS.some((action) => action.command === command && action.form);
+  const input = takesValues ? { id, values: asObject(request.body), updateOnly: request.method === "PATCH" } : { id };
   return writeAs(services, caller, async ({ reader, run }) => {
-    const before = isSave ? undefined : await readRecord(reader, collection, id);
+    const before = takesValues ? undefined : await readRecord(reader, collection, id);
     await run(command, input);
     return (await readRecord(reader, collection, id)) ?? before ?? { id };
   });
@@ -88,8 +110,12 @@ function collectionRoutes(app: FastifyInstance, services: Services, collection: 
 
 export function recordRoutes(app: FastifyInstance, services: Services): void {
   for (const collection of COLLECTIONS) collectionRoutes(app, services, collection);
-  for (const { collection, action, command, summary } of ACTIONS) {
-    const documentation = documented(() => ({ summary, reply: recordSchema(collection) }));
+  for (const { collection, action, command, summary, form } of ACTIONS) {
+    const documentation = documented(() => ({
+      summary,
+      reply: recordSchema(collection),
+      ...(form && { body: formSchema(form) }),
+    }));
     app.post(`/orgs/:org/${collection}/:id/${action}`, documentation, (request) =>
       change(services, request, collection, command),
     );

@@ -2,7 +2,7 @@ import type { AnyRow, EntityName, Visible } from "@rollbook/core/records/entitie
 import { all, atLeast, EVERYTHING, isIn } from "@rollbook/core/records/filter";
 import { totalMarks } from "@rollbook/core/sessions/session";
 import { PULLED_ENTITIES, type PullReply, type RowsByEntity } from "@rollbook/core/sync/protocol";
-import { difference, uniqBy } from "es-toolkit";
+import { difference, sumBy, uniqBy } from "es-toolkit";
 import { sql } from "kysely";
 import type { ScopedReader } from "../access/scoped-reader";
 import type { OrganizationRow } from "../database/database";
@@ -10,8 +10,9 @@ import type { Query } from "../database/sql-rows";
 import { type Cursor, decodeCursor, encodeCursor, type Point, scopeKeyOf } from "./cursor";
 import { findDoubtful, windowOn } from "./departures";
 
-/** Rows per page, marks included: small enough to resume on a weak signal and to keep others' requests moving. */
+/** About this many rows to a page, marks included: small enough to resume on a weak signal and to keep others' requests moving. */
 const PAGE_ROWS = 5000;
+const SESSIONS_PER_QUERY = 100;
 
 type Pass = NonNullable<Cursor["pass"]>;
 type Page = Pick<PullReply, "rows" | "removed">;
@@ -51,25 +52,25 @@ async function addChanges(
   let room = PAGE_ROWS;
   for (const [index, entity] of PULLED_ENTITIES.entries()) {
     if (index < pass.entity) continue;
-    const after = index === pass.entity ? pass.after : undefined;
-    const refine = (query: Query): Query =>
-      (after ? query.where(sql<boolean>`(version, id) > (${after[0]}, ${after[1]})`) : query)
-        .orderBy("version")
-        .orderBy("id")
-        .limit(room);
     const filter = all(windowOn(entity, pass.to.day), have ? atLeast("version", have.version + 1) : EVERYTHING);
-    const found: AnyRow[] = await reader.find(entity, filter as never, {
-      refine,
-      relations: have ? "probe" : "collect",
-    });
-    const taken = found.filter((row) => {
-      if (room <= 0) return false;
-      room -= 1 + (entity === "sessions" ? totalMarks(row as Visible<"sessions">) : 0);
-      return true;
-    });
-    addRows(page, entity, taken);
-    const last = taken.at(-1);
-    if (room <= 0 && last) return { to: pass.to, entity: index, after: [Number(last.version), last.id] };
+    let after = index === pass.entity ? pass.after : undefined;
+    for (let exhausted = false; !exhausted; ) {
+      // Each session brings its marks, so few of them fill a page.
+      const limit = entity === "sessions" ? SESSIONS_PER_QUERY : room;
+      const start = after && sql<boolean>`(version, id) > (${after[0]}, ${after[1]})`;
+      const refine = (query: Query): Query =>
+        (start ? query.where(start) : query).orderBy("version").orderBy("id").limit(limit);
+      const found: AnyRow[] = await reader.find(entity, filter as never, {
+        refine,
+        relations: have ? "probe" : "collect",
+      });
+      addRows(page, entity, found);
+      room -= found.length + (entity === "sessions" ? sumBy(found as Visible<"sessions">[], totalMarks) : 0);
+      const last = found.at(-1);
+      after = last && [Number(last.version), last.id];
+      exhausted = found.length < limit;
+      if (room <= 0 && after) return { to: pass.to, entity: index, after };
+    }
   }
   return undefined;
 }

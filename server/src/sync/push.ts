@@ -1,10 +1,13 @@
 import { type CommandInput, type CommandName, isQueueable } from "@rollbook/core/commands/registry";
+import { photoInput } from "@rollbook/core/photos/commands";
 import { isProblem, Problem } from "@rollbook/core/problems/problem";
+import { parse } from "@rollbook/core/records/schema";
 import { ENVELOPE_FORMAT, type Envelope, type Outcome } from "@rollbook/core/sync/protocol";
 import { clamp } from "es-toolkit";
 import type { Caller } from "../access/caller";
 import { writeAs } from "../commands/write";
 import type { Sql } from "../database/database";
+import { cleanPhoto } from "../photos/clean-photo";
 import type { Services } from "../services";
 
 /** Receipts are the author's own: another user's envelope of the same id is not a replay of it. */
@@ -28,10 +31,18 @@ async function storeReceipt(sql: Sql, caller: Caller, outcome: Outcome): Promise
     .execute();
 }
 
+/** A queued photo is no more to be trusted than an upload. */
+async function withCleanPhoto({ name, input }: Envelope): Promise<unknown> {
+  if (name !== "beneficiaries.setPhoto") return input;
+  const { id, jpeg } = parse(photoInput, input);
+  return { id, jpeg: jpeg === null ? null : await cleanPhoto(Buffer.from(jpeg, "base64")) };
+}
+
 /** Runs an envelope at most once: its receipt is written in the same transaction as its effect. */
 async function applyOnce(services: Services, caller: Caller, envelope: Envelope, madeAt: number): Promise<Outcome> {
-  const { id, name, input, dependsOn } = envelope;
+  const { id, name, dependsOn } = envelope;
   try {
+    const input = await withCleanPhoto(envelope);
     return await writeAs(services, caller, async ({ sql, organization, run }) => {
       const receipts = await findReceipts(sql, caller, [id, ...dependsOn]);
       const earlier = receipts.find((receipt) => receipt.id === id);

@@ -62,7 +62,7 @@ export function syncRoutes(app: FastifyInstance, services: Services): void {
   });
 
   const history = documented(() => ({
-    summary: "One day's sessions, or one session, with marks",
+    summary: "One day's sessions and staff attendance, or one session",
     query: jsonSchema(historyQuery),
     reply: jsonSchema(replyFrames.history),
   }));
@@ -70,7 +70,8 @@ export function syncRoutes(app: FastifyInstance, services: Services): void {
     const { reader } = await readAs(services, await callerOf(services, request));
     const { date, sessionId } = parse(historyQuery, queryOf(request));
     const wanted = sessionId ? is("id", sessionId) : date ? is("date", date) : NOTHING;
-    return { rows: await withMarks(reader, { sessions: await reader.find("sessions", wanted) }) };
+    const staffAttendance = await reader.find("staffAttendance", date ? is("date", date) : NOTHING);
+    return { rows: await withMarks(reader, { sessions: await reader.find("sessions", wanted), staffAttendance }) };
   });
 
   app.get(`${path}/changes`, { websocket: true }, (socket, request) => admitSocket(services, socket, request));

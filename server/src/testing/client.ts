@@ -12,9 +12,14 @@ export function clientFor(url, session = {}, orgId = undefined) {
         ...(session.accessToken && { authorization: `Bearer ${session.accessToken}` }),
         ...headers,
       },
-      body: typeof body === "string" ? body : JSON.stringify(body),
+      body: typeof body === "string" || body instanceof Uint8Array ? body : JSON.stringify(body),
     });
-    return { status: response.status, headers: response.headers, body: await response.json() };
+    const isJson = response.headers.get("content-type").includes("json");
+    return {
+      status: response.status,
+      headers: response.headers,
+      body: isJson ? await response.json() : Buffer.from(await response.arrayBuffer()),
+    };
   }
 
   async function ok(method, path, body = undefined) {

@@ -53,6 +53,15 @@ export async function randomEdit(admin, random, now, memberIds) {
     async () => change("groups", await place()),
     async () => change("groups", { teacherStaffIds: await some("staff") }),
     () => remove("groups"),
+    async () => {
+      const {
+        id: staffId,
+        centerIds: [centerId],
+      } = await any("staff");
+      return admin.send("PUT", `centers/${centerId}/staff-attendance/${day(-32, 0)}`, {
+        records: [{ staffId, status: "leave" }],
+      });
+    },
     async () => change("staff", { centerIds: await some("centers") }),
     async () => change("projects", { centerIds: await some("centers") }),
     async () => change("departments", { centerId: (await any("centers")).id }),

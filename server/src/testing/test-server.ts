@@ -9,7 +9,7 @@ export const DAY = 24 * 60 * MINUTE;
 const START = Date.parse(`${TODAY}T09:00:00Z`);
 
 /** A real server on a real database for one test file, with a clock that each test may set. */
-export function testServer(options = {}) {
+export function testServer(options = () => ({})) {
   const server = {
     now: START,
     url: "",
@@ -30,7 +30,12 @@ export function testServer(options = {}) {
     scratch = await scratchDatabase(process.env.TEST_ENGINE === "postgres" ? process.env.TEST_DATABASE_URL : undefined);
     server.location = scratch.location;
     server.database = await openDatabase(scratch.location);
-    server.app = await createServer({ database: server.database, signUpOpen: true, now: () => server.now, ...options });
+    server.app = await createServer({
+      database: server.database,
+      signUpOpen: true,
+      now: () => server.now,
+      ...(await options()),
+    });
     server.url = await server.app.listen({ host: "127.0.0.1", port: 0 });
   });
   beforeEach(() => {

@@ -1,0 +1,282 @@
+import { randomUUID } from "node:crypto";
+import { cameraPhoto } from "./photo";
+import { TODAY } from "./test-server";
+
+// Who may do what, written from the manual's table and not read from the code under test.
+const ADMIN = ["admin"];
+const PLANNERS = [...ADMIN, "project_manager"];
+const REGISTRARS = [...ADMIN, "coordinator"];
+const ORGANIZERS = [...PLANNERS, "coordinator"];
+const STAFF = [...ORGANIZERS, "teacher"];
+export const EVERYONE = [...STAFF, "viewer"];
+
+const unique = () => randomUUID().slice(0, 12);
+const jpeg = await cameraPhoto();
+
+/** Per collection: a new record at a site, a harmless change to it, and who may make each kind of write. */
+export const COLLECTION_RULES = {
+  projects: {
+    values: () => ({ name: "P", code: unique(), startDate: TODAY }),
+    existing: (site) => site.project,
+    create: ADMIN,
+    update: ADMIN,
+    remove: ADMIN,
+  },
+  centers: {
+    values: () => ({ name: "C" }),
+    existing: (site) => site.center,
+    create: ADMIN,
+    update: ADMIN,
+    remove: ADMIN,
+    seenEverywhereBy: ["project_manager"],
+  },
+  departments: {
+    values: ({ center }) => ({ name: "D", centerId: center.id }),
+    create: REGISTRARS,
+    update: REGISTRARS,
+    remove: REGISTRARS,
+  },
+  groups: {
+    values: ({ project, center }) => ({ name: "G", projectId: project.id, centerId: center.id }),
+    existing: (site) => site.group,
+    create: ORGANIZERS,
+    update: ORGANIZERS,
+    remove: ORGANIZERS,
+  },
+  staff: {
+    values: ({ center }) => ({ fullName: "S", jobRole: "Tutor", centerIds: [center.id] }),
+    existing: (site) => site.staff,
+    change: () => ({ jobRole: unique() }),
+    create: REGISTRARS,
+    update: REGISTRARS,
+    remove: REGISTRARS,
+  },
+  beneficiaries: {
+    values: ({ group }) => ({ firstName: "B", consent: true, groupIds: [group.id] }),
+    change: () => ({ lastName: unique() }),
+    create: REGISTRARS,
+    update: REGISTRARS,
+    remove: ADMIN,
+  },
+  enrollments: {
+    values: async ({ group, addPerson }) => ({
+      groupId: group.id,
+      beneficiaryId: (await addPerson("E", { endDate: "2026-06-01" })).id,
+    }),
+    change: () => ({ endReason: unique() }),
+    create: ORGANIZERS,
+    update: ORGANIZERS,
+    remove: ORGANIZERS,
+  },
+  programs: {
+    values: ({ project }) => ({ name: "P", projectId: project.id, startDate: TODAY }),
+    create: PLANNERS,
+    update: PLANNERS,
+    remove: PLANNERS,
+  },
+  activities: {
+    values: ({ program, group }) => ({ name: "A", programId: program.id, groupId: group.id }),
+    create: PLANNERS,
+    update: PLANNERS,
+    remove: PLANNERS,
+  },
+  sessions: {
+    values: ({ activity }) => ({ activityId: activity.id, date: TODAY, startTime: "11:00", endTime: "12:00" }),
+    change: () => ({ location: unique() }),
+    create: ORGANIZERS,
+    update: ORGANIZERS,
+    remove: PLANNERS,
+  },
+};
+
+const fresh = async (site, collection) =>
+  site.admin.create(collection, await COLLECTION_RULES[collection].values(site));
+const freshMember = async (site) =>
+  (await site.admin.invite({ role: "teacher", staffId: (await fresh(site, "staff")).id })).member;
+const idOf = (collection) => async (site) => ({ id: (await fresh(site, collection)).id });
+const memberId = async (site) => ({ id: site.colleague.id });
+const withPhoto = async (site) => {
+  const { id } = await fresh(site, "beneficiaries");
+  await site.admin.send("PUT", `beneficiaries/${id}/photo`, jpeg, { "content-type": "image/jpeg" });
+  return { id };
+};
+
+function collectionAttempts(collection) {
+  const {
+    values,
+    existing,
+    change = () => ({ name: unique() }),
+    create,
+    update,
+    remove,
+    seenEverywhereBy,
+  } = COLLECTION_RULES[collection];
+  const target = async (site) => ({ id: (existing?.(site) ?? (await fresh(site, collection))).id });
+  const creation = async (site) => ({ id: randomUUID(), body: await values(site) });
+  const command = `${collection}.save`;
+  // A new project or center lies in nobody's scope, and mentions nothing that could be another organization's.
+  const unplaced = collection === "projects" || collection === "centers";
+  return [
+    { route: `GET /${collection}`, roles: EVERYONE, prepare: target, lists: true, seenEverywhereBy },
+    { route: `GET /${collection}/{id}`, roles: EVERYONE, prepare: target, seenEverywhereBy },
+    {
+      route: `PUT /${collection}/{id}`,
+      roles: create,
+      prepare: creation,
+      unplaced,
+      command,
+      input: ({ id, body }) => ({ id, values: body }),
+    },
+    {
+      route: `PATCH /${collection}/{id}`,
+      roles: update,
+      prepare: async (site) => ({ ...(await target(site)), body: change() }),
+      command,
+      input: ({ id, body }) => ({ id, values: body, updateOnly: true }),
+    },
+    { route: `DELETE /${collection}/{id}`, roles: remove, prepare: idOf(collection), command: `${collection}.delete` },
+  ];
+}
+
+/**
+ * Every route within an organization, and every command, with the roles that may use it on a record in scope.
+ * `prepare` makes what one attempt needs at a site. A `command` is also tried through the queue, with `input`.
+ */
+export const ATTEMPTS = [
+  ...Object.keys(COLLECTION_RULES).flatMap(collectionAttempts),
+  { route: "POST /sessions/{id}/cancel", roles: ORGANIZERS, prepare: idOf("sessions"), command: "sessions.cancel" },
+  { route: "POST /sessions/{id}/restore", roles: ORGANIZERS, prepare: idOf("sessions"), command: "sessions.restore" },
+  {
+    route: "POST /beneficiaries/{id}/restore",
+    roles: ADMIN,
+    prepare: idOf("beneficiaries"),
+    command: "beneficiaries.restore",
+  },
+  { route: "POST /enrollments/{id}/end", roles: ORGANIZERS, prepare: idOf("enrollments"), command: "enrollments.end" },
+  {
+    route: "POST /groups/{id}/enroll",
+    roles: ORGANIZERS,
+    serverOnly: "enrollments.byCode",
+    async prepare({ admin, group, center }) {
+      const { code } = await admin.create("beneficiaries", {
+        firstName: "Walk",
+        lastName: "In",
+        consent: true,
+        centerId: center.id,
+      });
+      return { id: group.id, body: { code, name: "Walk In" } };
+    },
+  },
+  { route: "GET /sessions/{id}/attendance", roles: EVERYONE, prepare: ({ session }) => ({ id: session.id }) },
+  {
+    route: "PUT /sessions/{id}/attendance",
+    roles: STAFF,
+    command: "attendance.save",
+    input: ({ id, body }) => ({ sessionId: id, ...body }),
+    prepare: async (site) => ({
+      id: (await fresh(site, "sessions")).id,
+      body: { records: [{ beneficiaryId: site.people[0].id, status: "late" }] },
+    }),
+  },
+  {
+    route: "GET /centers/{id}/staff-attendance/{date}",
+    roles: REGISTRARS,
+    prepare: ({ center }) => ({ id: center.id }),
+  },
+  {
+    route: "PUT /centers/{id}/staff-attendance/{date}",
+    roles: REGISTRARS,
+    command: "staffAttendance.save",
+    input: ({ id, body }) => ({ centerId: id, date: TODAY, ...body }),
+    prepare: async (site) => ({
+      id: site.center.id,
+      body: { records: [{ staffId: (await fresh(site, "staff")).id, status: "leave" }] },
+    }),
+  },
+  { route: "GET /beneficiaries/{id}/photo", roles: [...REGISTRARS, "teacher"], prepare: withPhoto },
+  { route: "GET /sync/photos/{id}", roles: [...REGISTRARS, "teacher"], prepare: withPhoto },
+  {
+    route: "PUT /beneficiaries/{id}/photo",
+    roles: REGISTRARS,
+    command: "beneficiaries.setPhoto",
+    input: ({ id }) => ({ id, jpeg: jpeg.toString("base64") }),
+    prepare: async (site) => ({
+      ...(await idOf("beneficiaries")(site)),
+      body: jpeg,
+      headers: { "content-type": "image/jpeg" },
+    }),
+  },
+  { route: "DELETE /beneficiaries/{id}/photo", roles: REGISTRARS, prepare: withPhoto },
+  {
+    route: "POST /staff/{id}/account",
+    roles: REGISTRARS,
+    serverOnly: "staff.linkAccount",
+    async prepare(site) {
+      const { id, email } = await site.admin.ok("POST", "members", { email: unique(), role: "viewer" });
+      await site.admin.ok("PATCH", `members/${id}`, { role: "teacher" });
+      return { id: (await fresh(site, "staff")).id, body: { email } };
+    },
+  },
+  {
+    command: "records.saveBatch",
+    roles: ORGANIZERS,
+    prepare: idOf("groups"),
+    input: ({ id }) => ({ collection: "groups", records: [{ id, values: { name: unique() }, updateOnly: true }] }),
+  },
+
+  { route: "GET /members", roles: EVERYONE, prepare: memberId, lists: true, listedFor: ADMIN },
+  { route: "GET /members/{id}", roles: ADMIN, prepare: memberId },
+  {
+    route: "POST /members",
+    roles: ADMIN,
+    serverOnly: "members.invite",
+    prepare: ({ center }) => ({ body: { email: unique(), role: "viewer", centerIds: [center.id] } }),
+  },
+  ...["PUT", "PATCH"].map((method) => ({
+    route: `${method} /members/{id}`,
+    roles: ADMIN,
+    serverOnly: "members.save",
+    prepare: ({ colleague }) => ({ id: colleague.id, body: { displayName: unique() } }),
+  })),
+  ...["DELETE /members/{id}", "POST /members/{id}/revoke"].map((route) => ({
+    route,
+    roles: ADMIN,
+    serverOnly: "members.delete",
+    prepare: async (site) => ({ id: (await freshMember(site)).id }),
+  })),
+  { route: "POST /members/{id}/reset-code", roles: ADMIN, prepare: memberId },
+  {
+    route: "PATCH /profile",
+    roles: EVERYONE,
+    unplaced: true,
+    serverOnly: "members.updateProfile",
+    prepare: () => ({ body: { displayName: unique() } }),
+  },
+  { route: "PATCH ", roles: ADMIN, unplaced: true, prepare: () => ({ body: { name: unique() } }) },
+
+  // These answer for any place, and must then hold nothing of one that is out of reach.
+  ...[
+    ["attendance", '"sessionsHeld":0'],
+    ["reach", '"total":0'],
+  ].map(([name, empty]) => ({
+    route: `GET /reports/${name}`,
+    roles: [...ORGANIZERS, "viewer"],
+    lists: true,
+    prepare: ({ center }) => ({ query: `?centerId=${center.id}` }),
+    shows: (text) => !text.includes(empty),
+  })),
+  {
+    route: "GET /reports/export",
+    roles: [...ORGANIZERS, "viewer"],
+    lists: true,
+    prepare: ({ center, session }) => ({ id: session.id, query: `?centerId=${center.id}` }),
+  },
+  { route: "GET /sync/pull", roles: EVERYONE, lists: true, prepare: ({ session }) => ({ id: session.id }) },
+  {
+    route: "GET /sync/history",
+    roles: EVERYONE,
+    lists: true,
+    prepare: ({ session }) => ({ id: session.id, query: `?sessionId=${session.id}` }),
+  },
+  { route: "POST /sync/push", roles: EVERYONE, unplaced: true, prepare: () => ({ body: { envelopes: [] } }) },
+];
