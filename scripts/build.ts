@@ -65,5 +65,6 @@ async function step(name: string, inputs: string[], run: () => Promise<void>): P
 
 mkdirSync("dist", { recursive: true });
 await step("server", ["server/src/**"], bundleServer);
+// `npm run build -- server` is for quick rounds on the server alone.
 if (process.argv[2] !== "server")
   await step("web app", ["app/{src,public,assets}/**", "app/*.{ts,json}"], exportWebApp);
