@@ -8,7 +8,7 @@ const ES_MODULES = [
   "standard-navigation",
   "@shopify/flash-list",
   "arktype",
-  "arkregex",
+
   "burnt",
   "uuid",
 ];

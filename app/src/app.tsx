@@ -1,5 +1,6 @@
+import type { InitialState } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode, useEffect, useRef } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import type { Account } from "./accounts/account";
 import { AccountContext, useAccount, useAccountState } from "./accounts/use-account";
@@ -9,14 +10,28 @@ import { Column } from "./kit/stack";
 import { useColors } from "./kit/theme";
 import { t } from "./messages/i18n";
 import { Navigator } from "./navigation/navigator";
+import { SCREENS } from "./navigation/screens";
 import { ToastHost } from "./platform/toast-host";
 import { useSyncOnWake } from "./sync/use-sync-on-wake";
 
 function Stage(): ReactNode {
   const account = useAccount();
-  const { phase, user, store, organizationId } = useAccountState();
+  const { phase, user, store, organizationId, expired, signInCount } = useAccountState();
   const role = useStoreValue(store, () => store?.membership.member.role);
   useSyncOnWake(store);
+  const stage = store ? "working" : user ? "choosing" : "signedOut";
+  const memberId = store?.membership.member.id;
+  const lastPlace = useRef<{ memberId: string | undefined; state: InitialState }>(undefined);
+  const interrupted = useRef<typeof lastPlace.current>(undefined);
+  const onMove = (state: InitialState): void => {
+    const previous = lastPlace.current;
+    if (memberId) interrupted.current = undefined;
+    else if (previous?.memberId && expired) interrupted.current = previous;
+    lastPlace.current = { memberId, state };
+  };
+  // The opening address counts once. After an expired sign-in, the same member is taken back to where they were.
+  const resumed = memberId && interrupted.current?.memberId === memberId ? interrupted.current.state : undefined;
+  const startAt = resumed ?? (lastPlace.current && { routes: [{ name: SCREENS[stage][0].name }] });
   if (phase === "failed") {
     return (
       <EmptyState
@@ -27,10 +42,15 @@ function Stage(): ReactNode {
     );
   }
   if (phase === "starting" || (organizationId && !store)) return <Loading />;
-  const stage = store ? "working" : user ? "choosing" : "signedOut";
   return (
     <StoreContext value={store}>
-      <Navigator key={`${stage} ${organizationId}`} stage={stage} role={role} />
+      <Navigator
+        key={`${stage} ${organizationId} ${signInCount}`}
+        stage={stage}
+        role={role}
+        startAt={startAt}
+        onMove={onMove}
+      />
     </StoreContext>
   );
 }

@@ -6,6 +6,7 @@ import type { DataStore } from "@rollbook/core/store/data-store";
 import type { DeviceStorage } from "@rollbook/core/sync/device-storage";
 import { proxy, ref } from "valtio";
 import { deepClone } from "valtio/utils";
+import { discardExports } from "../platform/hand-over";
 import { SERVER } from "../platform/server-address";
 
 const STORAGE_NAME = "rollbook-device";
@@ -27,6 +28,8 @@ export interface AccountState extends Remembered {
   phase: "starting" | "failed" | "ready";
   /** The server ended the last sign-in. */
   expired: boolean;
+  /** Tells a new sign-in from the one before, even if it is the same user's. */
+  signInCount: number;
   store: DataStore | undefined;
 }
 
@@ -37,6 +40,7 @@ export class Account {
     serverUrl: SERVER.suggested,
     memberships: [],
     expired: false,
+    signInCount: 0,
     store: undefined,
   });
   /** Unsaved forms. They are keyed by user, so an expired sign-in gives them back to that user alone. */
@@ -65,10 +69,15 @@ export class Account {
     await (this.state.signOutOwed ? this.tellSignOut() : this.state.user && this.refreshMemberships().catch(() => {}));
   }
 
+  backendAt(serverUrl: string): Backend {
+    return serverUrl === this.state.serverUrl ? this.backend : this.connect(serverUrl);
+  }
+
   async signIn(request: SignInRequest, serverUrl = this.state.serverUrl): Promise<void> {
-    const backend = serverUrl === this.state.serverUrl ? this.backend : this.connect(serverUrl);
+    const backend = this.backendAt(serverUrl);
     const user = await backend.signIn(request);
     const memberships = await backend.listMemberships();
+    await this.forgetAllBut(memberships);
     await this.closeStore();
     this.backend = backend;
     const [only] = memberships.length === 1 ? memberships : [];
@@ -80,6 +89,7 @@ export class Account {
       organizationId: only?.organization.id,
       signOutOwed: false,
       expired: false,
+      signInCount: this.state.signInCount + 1,
       store,
     });
   }
@@ -88,7 +98,9 @@ export class Account {
     const { user } = this.state;
     try {
       const memberships = await this.backend.listMemberships();
-      if (this.state.user === user) await this.remember({ memberships });
+      if (this.state.user !== user) return;
+      await this.forgetAllBut(memberships);
+      await this.remember({ memberships });
     } catch (error) {
       if (!isProblem(error, "signed-out")) throw error;
       await this.expire();
@@ -113,7 +125,13 @@ export class Account {
     await Promise.all([this.closeStore(), this.remember({ ...NOBODY, memberships: [], signOutOwed: true })]);
     for (const key of Object.keys(this.drafts)) delete this.drafts[key];
     for (const membership of memberships) await this.backend.forgetStore(membership);
+    discardExports();
     await this.tellSignOut();
+  }
+
+  async signOutEverywhere(): Promise<void> {
+    await this.backend.signOutEverywhere();
+    await this.signOut();
   }
 
   private async tellSignOut(): Promise<void> {
@@ -126,7 +144,7 @@ export class Account {
   }
 
   private async expire(): Promise<void> {
-    await Promise.all([this.closeStore(), this.remember({ ...NOBODY, memberships: [], expired: true })]);
+    await Promise.all([this.closeStore(), this.remember({ ...NOBODY, expired: true })]);
   }
 
   private async leave(membership: Membership): Promise<void> {
@@ -136,6 +154,17 @@ export class Account {
     await this.closeStore();
     await this.backend.forgetStore(membership);
     await this.remember({ memberships, organizationId: undefined });
+  }
+
+  /** Deletes the copies of memberships that have ended, or that were the previous user's. */
+  private async forgetAllBut(kept: Membership[]): Promise<void> {
+    const ended = deepClone(this.state.memberships).filter(
+      ({ member }) => !kept.some((other) => other.member.id === member.id),
+    );
+    for (const membership of ended) {
+      const isOpen = this.state.store?.membership.member.id === membership.member.id;
+      await (isOpen ? this.leave(membership) : this.backend.forgetStore(membership));
+    }
   }
 
   private async openRemembered(): Promise<void> {

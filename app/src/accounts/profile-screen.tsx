@@ -1,18 +1,25 @@
-import type { ReactNode } from "react";
-import { useMembership, useSyncStatus } from "../data/use-store";
+import { type ReactNode, useState } from "react";
+import { useCan, useMembership, useSyncStatus } from "../data/use-store";
 import { Button } from "../kit/button";
+import { RowsCard } from "../kit/card";
 import { ConfirmedButton } from "../kit/dialog";
 import { Facts } from "../kit/facts";
+import { ListRow } from "../kit/list-row";
 import { Page } from "../kit/page";
 import { Column } from "../kit/stack";
 import { t } from "../messages/i18n";
 import { attempt } from "../messages/problems";
+import { useNavigator } from "../navigation/routes";
+import { DetailsDialog, PasswordDialog } from "./profile-dialogs";
 import { useAccount } from "./use-account";
 
 export function ProfileScreen(): ReactNode {
   const account = useAccount();
   const { organization, member } = useMembership();
   const { waiting, needsAttention } = useSyncStatus();
+  const navigator = useNavigator();
+  const can = useCan();
+  const [Dialog, setDialog] = useState<typeof DetailsDialog>();
   const unsent = waiting.length + needsAttention.length;
   const signOut = { label: t("accounts.signOut"), onPress: () => attempt(account.signOut()) };
   return (
@@ -23,15 +30,18 @@ export function ProfileScreen(): ReactNode {
           [t("accounts.signInName"), member.email],
           [t("fields.phone"), member.phone],
           [t("accounts.organization"), organization.name],
-          [t("accounts.role"), t(`roles.${member.role}`)],
+          [t("fields.role"), t(`roles.${member.role}`)],
         ]}
       />
+      <RowsCard>
+        <ListRow title={t("accounts.editDetails")} onPress={() => setDialog(() => DetailsDialog)} />
+        <ListRow title={t("accounts.changePassword")} onPress={() => setDialog(() => PasswordDialog)} />
+        {can("organization.update") && (
+          <ListRow title={t("organizations.settings")} onPress={() => navigator.push("settings")} />
+        )}
+        <ListRow title={t("accounts.switchOrganization")} onPress={() => attempt(account.choose(undefined))} />
+      </RowsCard>
       <Column gap={2}>
-        <Button
-          icon="organizations"
-          label={t("accounts.switchOrganization")}
-          onPress={() => attempt(account.choose(undefined))}
-        />
         {unsent > 0 ? (
           <ConfirmedButton
             {...signOut}
@@ -42,7 +52,15 @@ export function ProfileScreen(): ReactNode {
         ) : (
           <Button kind="quiet" destructive {...signOut} />
         )}
+        <ConfirmedButton
+          label={t("accounts.signOutEverywhere")}
+          title={t("accounts.signOutEverywhere")}
+          body={t("accounts.everywhereBody")}
+          keepLabel={t("accounts.stay")}
+          onPress={() => attempt(account.signOutEverywhere())}
+        />
       </Column>
+      {Dialog && <Dialog onClose={() => setDialog(undefined)} />}
     </Page>
   );
 }

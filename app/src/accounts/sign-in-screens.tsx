@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { FormPage } from "../forms/form-page";
-import type { Form } from "../forms/use-form";
 import { Banner } from "../kit/banner";
 import { Button } from "../kit/button";
 import { Divider } from "../kit/card";
@@ -11,28 +10,16 @@ import { SubmitContext, TextField } from "../kit/text-field";
 import { WelcomePage } from "../kit/welcome-page";
 import { t } from "../messages/i18n";
 import { useNavigator } from "../navigation/routes";
-import { SERVER } from "../platform/server-address";
+import { OpenInApp, serverField } from "./server-choice";
 import { useAccount, useAccountState } from "./use-account";
-import { type SignInValues, useServerInfo, useSignIn } from "./use-sign-in";
-
-function serverField(form: Form<SignInValues>): ReactNode {
-  if (!SERVER.choosable) return null;
-  return (
-    <TextField
-      {...form.field("server", t("accounts.server"))}
-      onChange={(server) => form.set({ server: server ?? "" })}
-      kind="url"
-      hint={t("accounts.serverHint")}
-    />
-  );
-}
+import { toServerUrl, useServerInfo, useSignIn } from "./use-sign-in";
 
 export function LoginScreen(): ReactNode {
   const account = useAccount();
   const navigator = useNavigator();
   const { expired } = useAccountState();
-  const { signUpOpen, demoRoles } = useServerInfo();
   const { form, submit } = useSignIn("login");
+  const { signUpOpen, demoRoles } = useServerInfo(form.values.server);
   const fields = (
     <SubmitContext value={submit}>
       {serverField(form)}
@@ -62,7 +49,11 @@ export function LoginScreen(): ReactNode {
                 <Button
                   label={t(`roles.${role}`)}
                   disabled={form.busy}
-                  onPress={() => form.submit(() => account.signIn({ way: "demo", values: { role } }))}
+                  onPress={() =>
+                    form.submit(() =>
+                      account.signIn({ way: "demo", values: { role } }, toServerUrl(form.values.server)),
+                    )
+                  }
                 />
               </Cell>
             ))}
@@ -80,6 +71,7 @@ export function LoginScreen(): ReactNode {
           <Button kind="quiet" label={t("accounts.register")} onPress={() => navigator.push("register")} />
         )}
         <Button kind="quiet" label={t("accounts.accept")} onPress={() => navigator.push("accept")} />
+        <Button kind="quiet" label={t("accounts.forgot")} onPress={() => navigator.push("reset")} />
       </Row>
     </WelcomePage>
   );
@@ -106,7 +98,7 @@ export function AcceptScreen(): ReactNode {
   const { form, submit } = useSignIn("accept");
   return (
     <FormPage title={t("accounts.accept")} form={form} submit={{ label: t("accounts.join"), onPress: submit }}>
-      {!user && serverField(form)}
+      {serverField(form)}
       <TextField {...form.field("code", t("accounts.invitationCode"))} kind="code" />
       <TextField {...form.field("email", t("accounts.signInName"))} kind="signInName" />
       {!user && <TextField {...form.field("name", t("accounts.yourName"))} optional kind="name" />}
@@ -115,6 +107,7 @@ export function AcceptScreen(): ReactNode {
         kind={user ? "password" : "newPassword"}
         hint={user ? undefined : t("accounts.joinPasswordHint")}
       />
+      <OpenInApp path="join" />
     </FormPage>
   );
 }

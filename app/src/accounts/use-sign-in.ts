@@ -3,6 +3,8 @@ import type { ServerInfo } from "@rollbook/core/store/backend";
 import { useEffect, useState } from "react";
 import { type Form, useForm } from "../forms/use-form";
 import { t } from "../messages/i18n";
+import { type LinkParams, useParams } from "../navigation/routes";
+import { SERVER } from "../platform/server-address";
 import { useAccount, useAccountState } from "./use-account";
 
 export interface SignInValues {
@@ -14,27 +16,44 @@ export interface SignInValues {
 }
 
 /** People type "rollbook.example.org". Without a scheme, HTTPS is meant. */
-function toServerUrl(typed: string): string {
+export function toServerUrl(typed: string): string {
   const [, scheme = "https://", host] = /^(https?:\/\/)?([^\s/]+)\/?$/i.exec(typed.trim()) ?? [];
   if (!host) throw invalid("server", typed.trim() ? "not-address" : "required");
   return `${scheme}${host}`.toLowerCase();
 }
 
-export function useSignIn(way: "login" | "register" | "accept"): { form: Form<SignInValues>; submit(): void } {
+export function useSignIn(way: "login" | "register" | "accept" | "reset"): {
+  form: Form<SignInValues>;
+  submit(): void;
+} {
   const account = useAccount();
   const { serverUrl, user } = useAccountState();
+  const link = useParams<LinkParams>();
   const form = useForm<SignInValues>({
-    defaults: () => ({ server: serverUrl, email: user?.email }),
+    defaults: () => ({ server: (SERVER.choosable && link.server) || serverUrl, email: user?.email, code: link.code }),
     describeFailure: (error) => (isProblem(error, "unreachable", "internal") ? t("accounts.unavailable") : undefined),
   });
   const { server, ...values } = form.values;
   return { form, submit: () => form.submit(async () => account.signIn({ way, values }, toServerUrl(server))) };
 }
 
-/** Until the server has answered, it is taken to be an ordinary one. */
-export function useServerInfo(): ServerInfo {
-  const { backend } = useAccount();
-  const [info, setInfo] = useState<ServerInfo>({ signUpOpen: true, demoRoles: [] });
-  useEffect(() => void backend.describe().then(setInfo, () => {}), [backend]);
+const ORDINARY: ServerInfo = { signUpOpen: true, sendsMail: false, publicUrl: null, demoRoles: [] };
+/** Long enough that a server's address is not tried letter by letter. */
+const TYPING_PAUSE_MS = 800;
+
+/** What the present server offers, or the one being typed. Until it has answered, it is taken to be an ordinary one. */
+export function useServerInfo(typed?: string): ServerInfo {
+  const account = useAccount();
+  const { serverUrl } = useAccountState();
+  const server = typed ?? serverUrl;
+  const [info, setInfo] = useState(ORDINARY);
+  useEffect(() => {
+    const ask = async (): Promise<ServerInfo> => account.backendAt(toServerUrl(server)).describe();
+    const timer = setTimeout(
+      () => ask().then(setInfo, () => setInfo(ORDINARY)),
+      server === serverUrl ? 0 : TYPING_PAUSE_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [account, server, serverUrl]);
   return info;
 }

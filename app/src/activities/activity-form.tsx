@@ -48,6 +48,12 @@ export function ActivityForm(): ReactNode {
         filter={centersOf(projectId)}
         create={{ projectId }}
       />
+      <ReferenceField
+        {...form.input("facilitatorStaffId")}
+        optional
+        collection="staff"
+        create={{ centerId: form.values.centerId ?? undefined }}
+      />
       {form.id && <CheckField {...form.input("archived")} />}
     </RecordFormPage>
   );

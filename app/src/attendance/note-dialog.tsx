@@ -6,6 +6,7 @@ import { ChoiceField } from "../kit/choice-field";
 import { Dialog } from "../kit/dialog";
 import { TextField } from "../kit/text-field";
 import { t } from "../messages/i18n";
+import { Portrait, usePhoto } from "../photos/portrait";
 import type { Entry, RollCall } from "./use-roll-call";
 
 interface Props {
@@ -16,12 +17,14 @@ interface Props {
 
 /** A note belongs to a mark, so the status comes first. */
 export function NoteDialog({ entry: { person, status, note }, onMark, onClose }: Props): ReactNode {
+  const photo = usePhoto(person);
   const removeMark = (): void => {
     onMark(person.id, { status: null, note: null });
     onClose();
   };
   return (
     <Dialog title={fullName(person)} onClose={onClose}>
+      <Portrait jpeg={photo} />
       <ChoiceField
         label={t("fields.status")}
         value={status}

@@ -30,6 +30,17 @@ test("leaving a sheet keeps its unsaved marks", async () => {
   expect(todaysSession(store).status).toBe("scheduled");
 });
 
+test("a saved sheet that some people are missing from shows as incomplete", async () => {
+  await openAppAs("teacher");
+  await press(/Take attendance$/);
+  await fireEvent.press((await toggles("Present"))[0]);
+  await press("Save as it is");
+  await screen.findByText("Held");
+  expect(screen.getByText("29 unmarked")).toBeOnTheScreen();
+  await press("Back");
+  expect(await screen.findByText("Incomplete")).toBeOnTheScreen();
+});
+
 test("a session that is cancelled while it is open loses its controls", async () => {
   const { store } = await openAppAs("admin");
   await press(/Take attendance$/);

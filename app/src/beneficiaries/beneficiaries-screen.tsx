@@ -1,7 +1,8 @@
+import { EVERYTHING } from "@rollbook/core/records/filter";
 import type { ReactNode } from "react";
-import { namesOf } from "../data/labels";
+import { DELETED, namesOf } from "../data/labels";
 import { linkedIds } from "../data/links";
-import { useStore } from "../data/use-store";
+import { useCan, useStore } from "../data/use-store";
 import { formatBirthDate } from "../messages/format";
 import { t } from "../messages/i18n";
 import { CollectionPage } from "../records/collection-page";
@@ -10,10 +11,15 @@ export function BeneficiariesScreen(): ReactNode {
   const store = useStore();
   const groupsOf = ({ id }: { id: string }): string =>
     namesOf(store, "groups", linkedIds(store, "beneficiaries", id, "groupIds"));
+  const views = [
+    { label: t("beneficiaries.current"), filter: EVERYTHING },
+    { label: t("common.deleted"), filter: DELETED },
+  ];
   return (
     <CollectionPage
       collection="beneficiaries"
       searchLabel={t("beneficiaries.search")}
+      views={useCan()("beneficiaries.delete") ? views : undefined}
       columns={[
         { title: t("fields.code"), text: ({ code }) => code ?? t("beneficiaries.codePending") },
         { title: t("fields.birthDate"), text: ({ birthDate }) => formatBirthDate(birthDate), wideOnly: true },

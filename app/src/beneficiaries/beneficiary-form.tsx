@@ -5,29 +5,53 @@ import { type ReactNode, useState } from "react";
 import { useStore } from "../data/use-store";
 import { RecordFormPage } from "../forms/record-form-page";
 import { onlyId, ReferenceField } from "../forms/reference-field";
+import { type Form, useForm } from "../forms/use-form";
 import { useRecordForm } from "../forms/use-record-form";
 import { CheckField } from "../kit/check-field";
 import { ChoiceField } from "../kit/choice-field";
 import { TextField } from "../kit/text-field";
 import { t } from "../messages/i18n";
+import { toastFailure } from "../messages/problems";
+import { PhotoField } from "../photos/photo-field";
+import { usePhoto } from "../photos/portrait";
 import { BirthDateField } from "./birth-date-field";
 
 export function BeneficiaryForm(): ReactNode {
   const store = useStore();
   // The next person most likely joins the same groups. Consent is never carried over.
   const [carriedOver, setCarriedOver] = useState<object>();
-  const form = useRecordForm("beneficiaries", ({ groupId }) => ({
-    gender: "unstated" as const,
-    groupIds: compact([groupId ?? onlyId(store, "groups")]),
-    ...carriedOver,
-  }));
+  const savePhoto = async (id: string): Promise<void> => {
+    const { jpeg } = photo.edits;
+    if (jpeg !== undefined)
+      await store.run("beneficiaries.setPhoto", { id, jpeg }).catch(() => toastFailure(t("photos.notKept")));
+    photo.reset();
+  };
+  const form = useRecordForm(
+    "beneficiaries",
+    ({ groupId }) => ({
+      gender: "unstated" as const,
+      groupIds: compact([groupId ?? onlyId(store, "groups")]),
+      ...carriedOver,
+    }),
+    savePhoto,
+  );
+  const storedPhoto = usePhoto(store.get("beneficiaries", form.id));
+  const photo: Form<{ jpeg: string | null | undefined }> = useForm({
+    draftKey: `${form.draftKey}/photo`,
+    defaults: () => ({ jpeg: storedPhoto }),
+  });
+  const hasPhoto = !!("jpeg" in photo.edits ? photo.edits.jpeg : form.values.photoPath);
+  const discardBoth = (): void => {
+    form.reset();
+    photo.reset();
+  };
   const saveAndAdd = async (): Promise<void> => {
     if (await form.save()) setCarriedOver(pick(form.values, ["groupIds", "centerId"]));
   };
   const firstName = form.input("firstName");
   return (
     <RecordFormPage
-      form={form}
+      form={{ ...form, restored: form.restored || photo.restored, reset: discardBoth }}
       alternative={form.id ? undefined : { label: t("beneficiaries.saveAndAdd"), onPress: saveAndAdd }}
       deleteBody={t("beneficiaries.deleteBody")}
     >
@@ -45,6 +69,7 @@ export function BeneficiaryForm(): ReactNode {
         labelOf={(gender) => t(`beneficiaries.genders.${gender}`)}
       />
       <BirthDateField {...form.input("birthDate")} />
+      <PhotoField {...photo.field("jpeg", t("photos.title"))} optional present={hasPhoto} />
       <TextField {...form.input("guardianName")} optional kind="name" />
       <TextField {...form.input("guardianPhone")} optional kind="phone" />
       <TextField {...form.input("phone")} optional kind="phone" />

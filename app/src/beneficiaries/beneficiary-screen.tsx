@@ -11,6 +11,7 @@ import { formatBirthDate } from "../messages/format";
 import { t } from "../messages/i18n";
 import { attempt } from "../messages/problems";
 import { useParams } from "../navigation/routes";
+import { Portrait, usePhoto } from "../photos/portrait";
 import { MissingRecord } from "../records/missing-record";
 import { RelatedSection } from "../records/related-section";
 import { useRecordActions } from "../records/use-record-actions";
@@ -21,6 +22,7 @@ export function BeneficiaryScreen(): ReactNode {
   const can = useCan();
   const actions = useRecordActions();
   const person = useRecord("beneficiaries", id);
+  const photo = usePhoto(person);
   if (!person) return <MissingRecord />;
   const restore = {
     label: t("beneficiaries.restore"),
@@ -43,6 +45,7 @@ export function BeneficiaryScreen(): ReactNode {
           action={can("beneficiaries.delete") ? restore : undefined}
         />
       )}
+      <Portrait jpeg={photo} />
       <Facts
         facts={[
           [t("fields.birthDate"), formatBirthDate(person.birthDate)],

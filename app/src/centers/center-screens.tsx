@@ -1,4 +1,4 @@
-import { is, isIn } from "@rollbook/core/records/filter";
+import { is, isIn, related } from "@rollbook/core/records/filter";
 import type { ReactNode } from "react";
 import { namesOf } from "../data/labels";
 import { linkedIds } from "../data/links";
@@ -46,9 +46,19 @@ export function CenterScreen(): ReactNode {
         empty={t("centers.noProjects")}
       />
       <RelatedSection
+        collection="departments"
+        filter={is("centerId", id)}
+        action={actions.create("departments", { centerId: id })}
+      />
+      <RelatedSection
         collection="groups"
         filter={is("centerId", id)}
         action={actions.create("groups", { centerId: id })}
+      />
+      <RelatedSection
+        collection="staff"
+        filter={related("id", "staffCenters", "staffId", is("centerId", id))}
+        action={actions.create("staff", { centerId: id })}
       />
     </Page>
   );

@@ -1,13 +1,16 @@
 import { fullName } from "@rollbook/core/beneficiaries/person";
 import type { SyncedCollection } from "@rollbook/core/commands/registry";
 import type { Visible } from "@rollbook/core/records/entities";
-import { EVERYTHING, type Where } from "@rollbook/core/records/filter";
+import { all, EVERYTHING, type Filter, is, not, type Where } from "@rollbook/core/records/filter";
 import { foldForSearch } from "@rollbook/core/records/search";
 import type { DataStore } from "@rollbook/core/store/data-store";
+import { isEqual } from "es-toolkit/predicate";
 import { formatDay, joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
 
 type Describe<C extends SyncedCollection> = (row: Visible<C>, store: DataStore) => string | undefined;
+
+export const DELETED = is("deleted", true);
 
 const byName = (row: { name: string }): string => row.name;
 
@@ -31,6 +34,7 @@ const DETAILS: { [C in SyncedCollection]?: Describe<C> } = {
   groups: (row, store) => joinParts(nameOf(store, "centers", row.centerId), nameOf(store, "projects", row.projectId)),
   programs: (row, store) => nameOf(store, "projects", row.projectId),
   activities: (row, store) => joinParts(nameOf(store, "groups", row.groupId), nameOf(store, "centers", row.centerId)),
+  staff: (row) => row.jobRole,
   beneficiaries: (row) => row.code ?? t("beneficiaries.codePending"),
 };
 
@@ -67,7 +71,7 @@ export function isArchived(row: object): boolean {
   return archived === true || status === "archived" || active === false;
 }
 
-/** Records that are not deleted, by name. Comparing folded text is far faster on a phone than `localeCompare`. */
+/** Records by name; deleted people only for a filter that asks for them alone. Comparing folded text is far faster on a phone than `localeCompare`. */
 export function listByName<C extends SyncedCollection>(
   store: DataStore,
   collection: C,
@@ -76,8 +80,12 @@ export function listByName<C extends SyncedCollection>(
   const sortKey = (row: Visible<C>): string =>
     foldForSearch(labelOf(store, collection, row)).replace(/\d+/g, (digits) => digits.padStart(6, "0"));
   return store
-    .list(collection, filter)
-    .filter((row) => !("deleted" in row && row.deleted))
+    .list(
+      collection,
+      collection === "beneficiaries" && !isEqual(filter, DELETED)
+        ? (all(filter as Filter, not(DELETED)) as Where<C>)
+        : filter,
+    )
     .map((row) => ({ row, key: sortKey(row) }))
     .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
     .map(({ row }) => row);

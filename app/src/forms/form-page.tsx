@@ -9,13 +9,24 @@ import type { Form } from "./use-form";
 
 interface Props<Values> {
   title: string;
+  tabTitle?: string;
+  /** There is nothing to submit yet. */
+  idle?: boolean;
   form: Form<Values>;
   submit: Action;
   alternative?: Action | undefined;
   children: ReactNode;
 }
 
-export function FormPage<Values>({ title, form, submit, alternative, children }: Props<Values>): ReactNode {
+export function FormPage<Values>({
+  title,
+  tabTitle,
+  idle,
+  form,
+  submit,
+  alternative,
+  children,
+}: Props<Values>): ReactNode {
   const failure = form.failure();
   const footer = (
     <>
@@ -27,13 +38,13 @@ export function FormPage<Values>({ title, form, submit, alternative, children }:
           </Cell>
         )}
         <Cell minWidth={90}>
-          <Button kind="primary" {...submit} disabled={form.busy} />
+          <Button kind="primary" {...submit} disabled={form.busy || idle} />
         </Cell>
       </Row>
     </>
   );
   return (
-    <Page narrow title={title} footer={footer}>
+    <Page narrow title={title} tabTitle={tabTitle} footer={footer}>
       {form.restored && (
         <Banner
           tone="info"

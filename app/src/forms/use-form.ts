@@ -27,10 +27,17 @@ interface Options<Values> {
   defaults(edits: Partial<Values>): Values;
   /** Keeps the edits under this key when the user leaves. Forms with passwords have none. */
   draftKey?: string;
+  /** The form's own name for a field that a refusal names. */
+  fieldOf?(path: string): string;
   describeFailure?(error: unknown): string | undefined;
 }
 
-export function useForm<Values extends object>({ defaults, draftKey, describeFailure }: Options<Values>): Form<Values> {
+export function useForm<Values extends object>({
+  defaults,
+  draftKey,
+  fieldOf = String,
+  describeFailure,
+}: Options<Values>): Form<Values> {
   const account = useAccount();
   const [drafts] = useState(() => (draftKey ? account.drafts : proxy<typeof account.drafts>({})));
   const key = draftKey ?? "";
@@ -91,7 +98,10 @@ export function useForm<Values extends object>({ defaults, draftKey, describeFai
         reset();
         return true;
       } catch (error) {
-        setRefusal({ error, fields: isProblem(error) ? error.errors : [] });
+        setRefusal({
+          error,
+          fields: isProblem(error) ? error.errors.map((entry) => ({ ...entry, field: fieldOf(entry.field) })) : [],
+        });
         setCorrected([]);
         return false;
       } finally {

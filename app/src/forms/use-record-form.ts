@@ -17,6 +17,7 @@ export interface RecordForm<C extends Screened> extends Form<RecordInput<C>> {
   collection: C;
   /** Set when an existing record is being edited. */
   id: string | undefined;
+  draftKey: string;
   /** Like `field`, with the field's usual label. */
   input<Name extends Labelled<C>>(name: Name): FieldProps<RecordInput<C>[Name]>;
   save(): Promise<boolean>;
@@ -26,6 +27,8 @@ export interface RecordForm<C extends Screened> extends Form<RecordInput<C>> {
 export function useRecordForm<C extends Screened>(
   collection: C,
   defaults: (params: FormParams, edits: RecordInput<C>) => RecordInput<C>,
+  /** Runs once the record is saved, and cannot undo that. */
+  afterSave?: (id: string) => Promise<void>,
 ): RecordForm<C> {
   const { drafts } = useAccount();
   const store = useStore();
@@ -33,8 +36,9 @@ export function useRecordForm<C extends Screened>(
   const { id, forDraft, forField, ...under } = params;
   const record = useRecord(collection, id);
   const lists = mapValues(linksOf(collection), (_, list) => (id ? linkedIds(store, collection, id, list) : []));
+  const draftKey = [store.membership.member.id, collection, id, ...Object.values(under)].join("/");
   const form = useForm<RecordInput<C>>({
-    draftKey: [store.membership.member.id, collection, id, ...Object.values(under)].join("/"),
+    draftKey,
     defaults: (edits) => ({ ...lists, ...(id ? record : defaults(params, edits)) }) as RecordInput<C>,
   });
 
@@ -50,11 +54,13 @@ export function useRecordForm<C extends Screened>(
     await store.save(collection, savedId, JSON.parse(JSON.stringify(id ? form.edits : form.values)));
     handToParent(savedId);
     toastDone(t("common.saved"));
+    await afterSave?.(savedId);
   };
   return {
     ...form,
     collection,
     id,
+    draftKey,
     input: (name) => form.field(name, t(`fields.${name as keyof typeof en.fields}`)),
     save: () => form.submit(save),
   };

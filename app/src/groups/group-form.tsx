@@ -1,3 +1,4 @@
+import { is } from "@rollbook/core/records/filter";
 import type { ReactNode } from "react";
 import { centersOf } from "../centers/linked-to";
 import { useStore } from "../data/use-store";
@@ -11,7 +12,11 @@ export function GroupForm(): ReactNode {
   const store = useStore();
   const form = useRecordForm("groups", (params, edits) => {
     const projectId = edits.projectId ?? params.projectId ?? onlyId(store, "projects");
-    return { projectId, centerId: params.centerId ?? onlyId(store, "centers", centersOf(projectId)) };
+    return {
+      projectId,
+      departmentId: params.departmentId,
+      centerId: params.centerId ?? onlyId(store, "centers", centersOf(projectId)),
+    };
   });
   const { projectId, centerId, capacity } = form.values;
   // What is not a number stays as typed, so that saving can say what is wrong with it.
@@ -26,6 +31,19 @@ export function GroupForm(): ReactNode {
         collection="centers"
         filter={centersOf(projectId)}
         create={{ projectId: projectId ?? undefined }}
+      />
+      <ReferenceField
+        {...form.input("departmentId")}
+        optional
+        collection="departments"
+        filter={is("centerId", centerId ?? null)}
+        create={{ centerId: centerId ?? undefined }}
+      />
+      <ReferenceField
+        {...form.input("teacherStaffIds")}
+        optional
+        collection="staff"
+        create={{ centerId: centerId ?? undefined }}
       />
       <TextField
         {...form.input("capacity")}

@@ -65,30 +65,34 @@ interface ConfirmProps extends Action {
   keepLabel?: string;
 }
 
-/** A destructive button that asks first. */
-export function ConfirmedButton({
+export function ConfirmDialog({
   title,
   body,
   keepLabel = t("common.keep"),
   label,
   onPress,
-}: ConfirmProps): ReactNode {
-  const [asking, setAsking] = useState(false);
-  const close = (): void => setAsking(false);
+  onClose,
+}: ConfirmProps & { onClose(): void }): ReactNode {
   const confirm = (): void => {
-    close();
+    onClose();
     onPress();
   };
   return (
+    <Dialog title={title} onClose={onClose}>
+      <Text>{body}</Text>
+      <Button kind="primary" destructive label={label} onPress={confirm} />
+      <Button label={keepLabel} onPress={onClose} />
+    </Dialog>
+  );
+}
+
+/** A destructive button that asks first. */
+export function ConfirmedButton(props: ConfirmProps): ReactNode {
+  const [asking, setAsking] = useState(false);
+  return (
     <>
-      <Button kind="quiet" destructive label={label} onPress={() => setAsking(true)} />
-      {asking && (
-        <Dialog title={title} onClose={close}>
-          <Text>{body}</Text>
-          <Button kind="primary" destructive label={label} onPress={confirm} />
-          <Button label={keepLabel} onPress={close} />
-        </Dialog>
-      )}
+      <Button kind="quiet" destructive label={props.label} onPress={() => setAsking(true)} />
+      {asking && <ConfirmDialog {...props} onClose={() => setAsking(false)} />}
     </>
   );
 }

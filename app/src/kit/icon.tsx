@@ -4,6 +4,7 @@ import BookOpen from "lucide-react-native/icons/book-open";
 import Building from "lucide-react-native/icons/building";
 import Building2 from "lucide-react-native/icons/building-2";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
+import Camera from "lucide-react-native/icons/camera";
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import Check from "lucide-react-native/icons/check";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
@@ -13,19 +14,26 @@ import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleMinus from "lucide-react-native/icons/circle-minus";
 import CircleUser from "lucide-react-native/icons/circle-user";
+import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
 import Clock from "lucide-react-native/icons/clock";
 import CloudCheck from "lucide-react-native/icons/cloud-check";
 import CloudOff from "lucide-react-native/icons/cloud-off";
+import Download from "lucide-react-native/icons/download";
 import FolderKanban from "lucide-react-native/icons/folder-kanban";
 import House from "lucide-react-native/icons/house";
+import IdCard from "lucide-react-native/icons/id-card";
 import Layers from "lucide-react-native/icons/layers";
+import Link from "lucide-react-native/icons/link";
 import Pencil from "lucide-react-native/icons/pencil";
 import Plus from "lucide-react-native/icons/plus";
+import Printer from "lucide-react-native/icons/printer";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Search from "lucide-react-native/icons/search";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
 import StickyNote from "lucide-react-native/icons/sticky-note";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import UserRound from "lucide-react-native/icons/user-round";
+import UserRoundMinus from "lucide-react-native/icons/user-round-minus";
 import UsersRound from "lucide-react-native/icons/users-round";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
@@ -39,6 +47,7 @@ const ICONS = {
   alert: TriangleAlert,
   back: ArrowLeft,
   beneficiaries: UserRound,
+  camera: Camera,
   cancelled: Ban,
   centers: Building2,
   check: Check,
@@ -47,9 +56,12 @@ const ICONS = {
   edit: Pencil,
   excused: CircleMinus,
   expand: ChevronDown,
+  export: Download,
   groups: UsersRound,
   home: House,
   late: Clock,
+  link: Link,
+  members: ShieldCheck,
   next: ChevronRight,
   note: StickyNote,
   offline: CloudOff,
@@ -57,12 +69,16 @@ const ICONS = {
   organizations: Building,
   present: Check,
   previous: ChevronLeft,
+  print: Printer,
   profile: CircleUser,
   programs: Layers,
   projects: FolderKanban,
+  remove: UserRoundMinus,
   reports: ChartColumn,
   search: Search,
   sessions: CalendarDays,
+  staff: IdCard,
+  staffAttendance: ClipboardCheck,
   synced: CloudCheck,
   syncing: RefreshCw,
 };

@@ -23,18 +23,18 @@ interface Props {
   title: string;
   options: readonly Option[];
   chosenIds: readonly string[];
-  /** Stays open after each choice. */
-  multiple?: boolean;
+  /** Given when several may be chosen. Without it, a choice closes the dialog. */
+  finish?: Action | undefined;
   onChoose(id: string): void;
   onClose(): void;
-  /** Creates what the list lacks. */
+  /** Leads to what the list lacks. */
   create?: Action | undefined;
 }
 
 const SEARCH_FROM = 8;
 const ROW_HEIGHT = space(14);
 
-export function OptionDialog({ title, options, chosenIds, multiple, onChoose, onClose, create }: Props): ReactNode {
+export function OptionDialog({ title, options, chosenIds, finish, onChoose, onClose, create }: Props): ReactNode {
   const [query, setQuery] = useState("");
   // What was chosen on opening comes first, and stays put while the choice changes.
   const [chosenAtFirst] = useState(chosenIds);
@@ -46,11 +46,12 @@ export function OptionDialog({ title, options, chosenIds, multiple, onChoose, on
       ),
     [options, chosenAtFirst],
   );
+  const multiple = finish !== undefined;
   const found = search(query);
   const { fontScale } = useWindowDimensions();
-  const closing = (action: () => void) => (): void => {
-    onClose();
-    action();
+  const choose = (id: string): void => {
+    if (!multiple) onClose();
+    onChoose(id);
   };
   return (
     <Dialog title={title} onClose={onClose}>
@@ -67,7 +68,7 @@ export function OptionDialog({ title, options, chosenIds, multiple, onChoose, on
               role={multiple ? "checkbox" : "radio"}
               aria-checked={chosenIds.includes(id)}
               label={detail ? `${label}, ${detail}` : label}
-              onPress={multiple ? () => onChoose(id) : closing(() => onChoose(id))}
+              onPress={() => choose(id)}
               style={{
                 minHeight: ROW_HEIGHT,
                 paddingHorizontal: space(2),
@@ -90,8 +91,8 @@ export function OptionDialog({ title, options, chosenIds, multiple, onChoose, on
           )}
         />
       </View>
-      {create && <Button {...create} onPress={closing(create.onPress)} />}
-      {multiple && <Button kind="primary" label={t("common.done")} onPress={onClose} />}
+      {create && <Button {...create} />}
+      {finish && <Button kind="primary" {...finish} />}
     </Dialog>
   );
 }

@@ -33,6 +33,11 @@ export function PickerField<Value extends string | string[] | null | undefined>(
     .map((option) => option.label)
     .join(", ");
   const choose = (id: string): void => props.onChange((multiple ? xor(chosenIds, [id]) : id || null) as Value);
+  const close = (): void => setOpen(false);
+  const closeAndCreate = (): void => {
+    close();
+    create?.onPress();
+  };
   return (
     <FieldFrame {...props} {...frame}>
       <SelectButton
@@ -48,10 +53,10 @@ export function PickerField<Value extends string | string[] | null | undefined>(
           title={label}
           options={offered}
           chosenIds={chosenIds}
-          multiple={multiple}
-          create={create}
+          finish={multiple ? { label: t("common.done"), onPress: close } : undefined}
+          create={create && { ...create, onPress: closeAndCreate }}
           onChoose={choose}
-          onClose={() => setOpen(false)}
+          onClose={close}
         />
       )}
     </FieldFrame>

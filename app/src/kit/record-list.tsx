@@ -20,13 +20,14 @@ export interface ListColumn<Item> {
 interface Props<Item> {
   items: readonly Item[];
   columns: ListColumn<Item>[];
+  subject: string;
   onOpen(item: Item): void;
 }
 
 const CELLS = { paddingHorizontal: space(4), paddingVertical: space(3) };
 
 /** A list of any length: rows on a phone, and a table on a laptop. */
-export function RecordList<Item extends { id: string }>({ items, columns, onOpen }: Props<Item>): ReactNode {
+export function RecordList<Item extends { id: string }>({ items, columns, subject, onOpen }: Props<Item>): ReactNode {
   const wide = useIsWide();
   const shown = columns.filter((column) => wide || !column.wideOnly);
   const renderItem = ({ item }: { item: Item }): ReactElement => {
@@ -60,5 +61,7 @@ export function RecordList<Item extends { id: string }>({ items, columns, onOpen
       ))}
     </Row>
   );
-  return <ListCard header={header} data={items} renderItem={renderItem} keyExtractor={(item) => item.id} />;
+  return (
+    <ListCard header={header} subject={subject} data={items} renderItem={renderItem} keyExtractor={(item) => item.id} />
+  );
 }

@@ -16,6 +16,10 @@ export function toastDone(title: string): void {
   toast({ title, preset: "done", duration: 2 });
 }
 
+export function toastFailure(title: string): void {
+  toast({ title, preset: "error", duration: 6 });
+}
+
 /** For an action outside a form: says how it went, and resolves to whether it worked. */
 export async function attempt(action: Promise<unknown>, doneTitle?: string): Promise<boolean> {
   try {
@@ -23,7 +27,7 @@ export async function attempt(action: Promise<unknown>, doneTitle?: string): Pro
     if (doneTitle) toastDone(doneTitle);
     return true;
   } catch (error) {
-    toast({ title: errorMessage(error), preset: "error", duration: 6 });
+    toastFailure(errorMessage(error));
     return false;
   }
 }

@@ -1,6 +1,7 @@
 import {
   DarkTheme,
   DefaultTheme,
+  type InitialState,
   type LinkingOptions,
   NavigationContainer,
   useNavigationContainerRef,
@@ -31,12 +32,19 @@ function pageTitle(options: { title?: string } | undefined): string {
 interface Props {
   stage: keyof typeof SCREENS;
   role: Role | undefined;
+  /** Where to start instead of at the address that the app was opened with. */
+  startAt: InitialState | undefined;
+  onMove(state: InitialState): void;
 }
 
-export function Navigator({ stage, role }: Props): ReactNode {
+export function Navigator({ stage, role, startAt, onMove }: Props): ReactNode {
   const container = useNavigationContainerRef<Routes>();
   const [routeNames, setRouteNames] = useState<string[]>([]);
-  const noteRoutes = (): void => setRouteNames(container.getRootState()?.routes.map(({ name }) => name) ?? []);
+  const noteRoutes = (): void => {
+    const routes = container.getRootState()?.routes.map(({ name, params }) => ({ name, params })) ?? [];
+    setRouteNames(routes.map(({ name }) => name));
+    onMove({ routes });
+  };
   const wide = useIsWide();
   const { ground } = useColors();
   const base = useColorScheme() === "dark" ? DarkTheme : DefaultTheme;
@@ -55,6 +63,7 @@ export function Navigator({ stage, role }: Props): ReactNode {
     <NavigationContainer
       ref={container}
       linking={linking}
+      initialState={startAt}
       theme={{ ...base, colors: { ...base.colors, background: ground } }}
       documentTitle={{ formatter: pageTitle }}
       onReady={noteRoutes}

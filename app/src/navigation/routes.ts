@@ -3,13 +3,22 @@ import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
 import type { ReportFilter } from "@rollbook/core/reports/attendance";
 
 /** The collections that have a page to show, create and edit a record. */
-export type Screened = "projects" | "centers" | "groups" | "beneficiaries" | "programs" | "activities" | "sessions";
+export type Screened = Listed | "departments" | "activities" | "sessions";
+/** Those that also have a searchable list of their own. */
+export type Listed = "projects" | "centers" | "groups" | "beneficiaries" | "programs" | "staff";
+
+/** What an invitation's or a reset's link carries. */
+export interface LinkParams {
+  code?: string;
+  server?: string;
+}
 
 export interface FormParams {
   id?: string;
   /** What the record is being created under. */
   projectId?: string | undefined;
   centerId?: string | undefined;
+  departmentId?: string | undefined;
   groupId?: string | undefined;
   programId?: string | undefined;
   activityId?: string | undefined;
@@ -22,15 +31,21 @@ export interface FormParams {
 export type Routes = {
   login: undefined;
   register: undefined;
-  accept: undefined;
+  accept: LinkParams | undefined;
+  reset: LinkParams | undefined;
   organizations: undefined;
   "organizations.new": undefined;
   home: undefined;
   profile: undefined;
   sync: undefined;
+  settings: undefined;
+  members: undefined;
+  "members.new": { staffId?: string } | undefined;
+  "members.show": { id: string };
+  staffAttendance: { date?: string; centerId?: string } | undefined;
   sessions: { date?: string } | undefined;
   reports: { [Field in keyof ReportFilter]?: string | undefined } | undefined;
-} & Record<Exclude<Screened, "sessions" | "activities">, undefined> &
+} & Record<Listed, undefined> &
   Record<`${Screened}.show` | `${Screened}.edit`, { id: string }> &
   Record<`${Screened}.new`, FormParams | undefined>;
 

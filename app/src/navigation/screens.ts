@@ -1,6 +1,7 @@
 import type { Permission } from "@rollbook/core/access/permissions";
 import type { ComponentType } from "react";
 import { ProfileScreen } from "../accounts/profile-screen";
+import { ResetScreen } from "../accounts/reset-screen";
 import { AcceptScreen, LoginScreen, RegisterScreen } from "../accounts/sign-in-screens";
 import { ActivityForm } from "../activities/activity-form";
 import { ActivityScreen } from "../activities/activity-screen";
@@ -10,10 +11,14 @@ import { BeneficiaryForm } from "../beneficiaries/beneficiary-form";
 import { BeneficiaryScreen } from "../beneficiaries/beneficiary-screen";
 import { CenterForm } from "../centers/center-form";
 import { CenterScreen, CentersScreen } from "../centers/center-screens";
+import { DepartmentForm, DepartmentScreen } from "../departments/department-screens";
 import { GroupForm } from "../groups/group-form";
 import { GroupScreen, GroupsScreen } from "../groups/group-screens";
 import { HomeScreen } from "../home/home-screen";
-import { OrganizationForm } from "../organizations/organization-form";
+import { InviteForm } from "../members/invite-form";
+import { MemberScreen } from "../members/member-screen";
+import { MembersScreen } from "../members/members-screen";
+import { OrganizationForm, SettingsScreen } from "../organizations/organization-form";
 import { OrganizationsScreen } from "../organizations/organizations-screen";
 import { ProgramForm } from "../programs/program-form";
 import { ProgramScreen, ProgramsScreen } from "../programs/program-screens";
@@ -22,6 +27,9 @@ import { ProjectScreen, ProjectsScreen } from "../projects/project-screens";
 import { ReportsScreen } from "../reports/reports-screen";
 import { SessionForm } from "../sessions/session-form";
 import { SessionsScreen } from "../sessions/sessions-screen";
+import { StaffAttendanceScreen } from "../staff/staff-attendance-screen";
+import { StaffForm } from "../staff/staff-form";
+import { StaffListScreen, StaffScreen } from "../staff/staff-screens";
 import { SyncScreen } from "../sync/sync-screen";
 import type { RouteName, Screened } from "./routes";
 
@@ -49,19 +57,23 @@ function recordScreens(
   ];
 }
 
-const accept: Screen = { name: "accept", path: "join", component: AcceptScreen };
+/** A link can arrive at any stage. */
+const FROM_LINKS: Screen[] = [
+  { name: "accept", path: "join", component: AcceptScreen, needsNoRows: true },
+  { name: "reset", path: "reset-password", component: ResetScreen, needsNoRows: true },
+];
 
 /** The screens of each stage of being signed in. The first of each is where it starts. */
 export const SCREENS = {
   signedOut: [
     { name: "login", path: "", component: LoginScreen },
     { name: "register", path: "create-account", component: RegisterScreen },
-    accept,
+    ...FROM_LINKS,
   ],
   choosing: [
     { name: "organizations", path: "", component: OrganizationsScreen },
     { name: "organizations.new", path: "organizations/new", component: OrganizationForm },
-    accept,
+    ...FROM_LINKS,
   ],
   working: [
     { name: "home", path: "", component: HomeScreen },
@@ -79,6 +91,20 @@ export const SCREENS = {
       permission: "beneficiaries.browse",
     },
     { name: "programs", path: "programs", component: ProgramsScreen, permission: "programs.browse" },
+    { name: "staff", path: "staff", component: StaffListScreen, permission: "staff.browse" },
+    {
+      name: "staffAttendance",
+      path: "staff-attendance",
+      component: StaffAttendanceScreen,
+      permission: "staffAttendance.browse",
+    },
+    { name: "members", path: "members", component: MembersScreen, permission: "members.browse" },
+    { name: "members.new", path: "members/new", component: InviteForm, permission: "members.create" },
+    { name: "members.show", path: "members/:id", component: MemberScreen, permission: "members.update" },
+    { name: "settings", path: "settings", component: SettingsScreen, permission: "organization.update" },
+    ...FROM_LINKS,
+    ...recordScreens("staff", StaffScreen, StaffForm, "staff.browse"),
+    ...recordScreens("departments", DepartmentScreen, DepartmentForm, "departments.browse"),
     ...recordScreens("projects", ProjectScreen, ProjectForm, "projects.browse", "projects.link"),
     ...recordScreens("centers", CenterScreen, CenterForm, "centers.browse"),
     ...recordScreens("groups", GroupScreen, GroupForm, "groups.browse"),

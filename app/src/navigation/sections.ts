@@ -1,7 +1,18 @@
 import { can } from "@rollbook/core/access/permissions";
 import type { Role } from "@rollbook/core/records/choices";
 
-const SECTIONS = ["sessions", "reports", "beneficiaries", "groups", "programs", "projects", "centers"] as const;
+const SECTIONS = [
+  "sessions",
+  "reports",
+  "beneficiaries",
+  "groups",
+  "programs",
+  "projects",
+  "centers",
+  "staff",
+  "staffAttendance",
+  "members",
+] as const;
 
 export type Section = (typeof SECTIONS)[number];
 

@@ -15,6 +15,8 @@ import { SyncLine } from "../sync/sync-line";
 import type { RouteName, Routes } from "./routes";
 import { sectionsFor } from "./sections";
 
+const SECTION_OF: Record<string, RouteName> = { activities: "programs", departments: "centers", settings: "profile" };
+
 interface Props {
   container: NavigationContainerRef<Routes>;
   /** The open screens, from Home up. */
@@ -25,7 +27,8 @@ export function Sidebar({ container, routeNames }: Props): ReactNode {
   const { organization, member } = useMembership();
   const { surface, line, accentSoft } = useColors();
   const insets = useSafeAreaInsets();
-  const current = routeNames[1]?.split(".")[0]?.replace("activities", "programs") ?? "home";
+  const opened = routeNames[1]?.split(".")[0] ?? "home";
+  const current = SECTION_OF[opened] ?? opened;
   const open = (name: RouteName): void =>
     container.reset({ routes: name === "home" ? [{ name }] : [{ name: "home" }, { name }] });
   const item = (name: RouteName & IconName, label: string): ReactNode => {

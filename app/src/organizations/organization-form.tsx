@@ -1,14 +1,18 @@
 import { listCountries } from "@rollbook/core/organizations/countries";
 import { getCountryForTimezone } from "countries-and-timezones";
 import { compact, uniq } from "es-toolkit/array";
+import { once } from "es-toolkit/function";
 import { getCalendars, getLocales } from "expo-localization";
 import { type ReactNode, useState } from "react";
 import { useAccount, useAccountState } from "../accounts/use-account";
+import { useOnline } from "../data/use-online";
+import { useMembership, useStore } from "../data/use-store";
 import { FormPage } from "../forms/form-page";
-import { useForm } from "../forms/use-form";
+import { type Form, useForm } from "../forms/use-form";
 import { PickerField } from "../kit/picker-field";
 import { TextField } from "../kit/text-field";
 import { t } from "../messages/i18n";
+import { useNavigator } from "../navigation/routes";
 
 type Values = Record<"name" | "country" | "timeZone", string | null | undefined>;
 
@@ -20,13 +24,37 @@ function deviceGuess(): { country: string | undefined; timeZone: string | undefi
   };
 }
 
+const countriesByName = once(() => listCountries().sort((a, b) => a.name.localeCompare(b.name)));
+
+function zonesOf(countryId: string | null | undefined): string[] {
+  return countriesByName().find(({ id }) => id === countryId)?.timezones ?? [];
+}
+
+function organizationFields(form: Form<Values>): ReactNode {
+  const everyZone = countriesByName()
+    .flatMap(({ timezones }) => timezones)
+    .sort();
+  const zones = uniq([...compact([form.values.timeZone]), ...zonesOf(form.values.country), ...everyZone]);
+  return (
+    <>
+      <TextField {...form.field("name", t("fields.name"))} />
+      <PickerField
+        {...form.field("country", t("fields.country"))}
+        options={countriesByName().map(({ id, name }) => ({ id, label: name }))}
+      />
+      <PickerField
+        {...form.field("timeZone", t("fields.timeZone"))}
+        options={zones.map((id) => ({ id, label: id.replaceAll("_", " ") }))}
+        hint={t("organizations.timeZoneHint")}
+      />
+    </>
+  );
+}
+
 export function OrganizationForm(): ReactNode {
   const account = useAccount();
   const { user } = useAccountState();
   const [device] = useState(deviceGuess);
-  const [countries] = useState(() => listCountries().sort((a, b) => a.name.localeCompare(b.name)));
-  const zonesOf = (countryId: string | null | undefined): string[] =>
-    countries.find(({ id }) => id === countryId)?.timezones ?? [];
   const form = useForm<Values>({
     draftKey: `${user?.id}/organizations`,
     defaults({ country = device.country }) {
@@ -36,27 +64,29 @@ export function OrganizationForm(): ReactNode {
       return { name: "", country, timeZone: deviceFits ? device.timeZone : zones.length === 1 ? zones[0] : undefined };
     },
   });
-  const zones = uniq([
-    ...compact([form.values.timeZone]),
-    ...zonesOf(form.values.country),
-    ...countries.flatMap(({ timezones }) => timezones).sort(),
-  ]);
   const submit = {
     label: t("organizations.new"),
     onPress: () => form.submit(() => account.createOrganization(form.values)),
   };
   return (
     <FormPage title={t("organizations.new")} form={form} submit={submit}>
-      <TextField {...form.field("name", t("fields.name"))} />
-      <PickerField
-        {...form.field("country", t("fields.country"))}
-        options={countries.map(({ id, name }) => ({ id, label: name }))}
-      />
-      <PickerField
-        {...form.field("timeZone", t("fields.timeZone"))}
-        options={zones.map((id) => ({ id, label: id.replaceAll("_", " ") }))}
-        hint={t("organizations.timeZoneHint")}
-      />
+      {organizationFields(form)}
+    </FormPage>
+  );
+}
+
+export function SettingsScreen(): ReactNode {
+  const navigator = useNavigator();
+  const online = useOnline();
+  const store = useStore();
+  const { organization, member } = useMembership();
+  const form = useForm<Values>({ draftKey: `${member.id}/settings`, defaults: () => organization });
+  const save = async (): Promise<void> => {
+    if (await form.submit(() => online.updateOrganization(form.edits).then(() => store.sync()))) navigator.goBack();
+  };
+  return (
+    <FormPage title={t("organizations.settings")} form={form} submit={{ label: t("common.save"), onPress: save }}>
+      {organizationFields(form)}
     </FormPage>
   );
 }

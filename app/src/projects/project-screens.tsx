@@ -1,21 +1,32 @@
-import { is, isIn } from "@rollbook/core/records/filter";
+import { PROJECT_STATUSES } from "@rollbook/core/records/choices";
+import { EVERYTHING, is, isIn } from "@rollbook/core/records/filter";
 import type { ReactNode } from "react";
 import { linkedIds } from "../data/links";
-import { useRecord, useStore } from "../data/use-store";
+import { useCan, useRecord, useStore } from "../data/use-store";
+import { ConfirmedButton } from "../kit/dialog";
 import { Facts } from "../kit/facts";
 import { Page } from "../kit/page";
+import { Row } from "../kit/stack";
 import { formatPeriod } from "../messages/format";
 import { t } from "../messages/i18n";
+import { attempt } from "../messages/problems";
 import { useParams } from "../navigation/routes";
 import { CollectionPage } from "../records/collection-page";
 import { MissingRecord } from "../records/missing-record";
 import { RelatedSection } from "../records/related-section";
 import { useRecordActions } from "../records/use-record-actions";
+import { AttendanceSummary } from "./attendance-summary";
+
+const BY_STATUS = PROJECT_STATUSES.map((status) => ({ status, filter: is("status", status) }));
 
 export function ProjectsScreen(): ReactNode {
   return (
     <CollectionPage
       collection="projects"
+      views={[
+        { label: t("common.all"), filter: EVERYTHING },
+        ...BY_STATUS.map(({ status, filter }) => ({ label: t(`projects.statuses.${status}`), filter })),
+      ]}
       columns={[
         { title: t("fields.code"), text: ({ code }) => code },
         { title: t("fields.status"), text: ({ status }) => t(`projects.statuses.${status}`) },
@@ -29,10 +40,14 @@ export function ProjectScreen(): ReactNode {
   const { id } = useParams();
   const store = useStore();
   const actions = useRecordActions();
+  const can = useCan();
   const project = useRecord("projects", id);
   if (!project) return <MissingRecord />;
+  const edit = actions.edit("projects", id, "projects.link");
+  const archive = (): Promise<boolean> =>
+    attempt(store.save("projects", id, { status: "archived" }), t("common.archived"));
   return (
-    <Page title={project.name} action={actions.edit("projects", id, "projects.link")}>
+    <Page title={project.name} action={can("projects.update") ? edit : undefined}>
       <Facts
         facts={[
           [t("fields.code"), project.code],
@@ -41,8 +56,10 @@ export function ProjectScreen(): ReactNode {
           [t("fields.description"), project.description],
         ]}
       />
+      <AttendanceSummary project={project} />
       <RelatedSection
         collection="centers"
+        action={edit && { ...edit, icon: "link", label: t("projects.linkCenters") }}
         filter={isIn("id", linkedIds(store, "projects", id, "centerIds"))}
         empty={t("projects.noCenters")}
       />
@@ -56,6 +73,16 @@ export function ProjectScreen(): ReactNode {
         filter={is("projectId", id)}
         action={actions.create("groups", { projectId: id })}
       />
+      {can("projects.update") && project.status !== "archived" && (
+        <Row>
+          <ConfirmedButton
+            label={t("common.archive")}
+            title={t("projects.archiveTitle", { name: project.name })}
+            body={t("projects.archiveBody")}
+            onPress={archive}
+          />
+        </Row>
+      )}
     </Page>
   );
 }

@@ -1,6 +1,7 @@
 import type { Visible } from "@rollbook/core/records/entities";
+import { EVERYTHING, type Where } from "@rollbook/core/records/filter";
 import { searcher } from "@rollbook/core/records/search";
-import { type ReactNode, useDeferredValue, useMemo, useState } from "react";
+import { type ReactNode, useEffect, useMemo, useState } from "react";
 import { detailOf, labelOf, listByName } from "../data/labels";
 import { useQuery, useStore } from "../data/use-store";
 import { Button } from "../kit/button";
@@ -8,36 +9,45 @@ import { EmptyState } from "../kit/empty-state";
 import { Page } from "../kit/page";
 import { type ListColumn, RecordList } from "../kit/record-list";
 import { SearchBox } from "../kit/search-box";
+import { Tabs } from "../kit/tabs";
 import { useIsWide } from "../kit/theme";
 import { formatCount } from "../messages/format";
 import { t } from "../messages/i18n";
-import type { Screened } from "../navigation/routes";
+import type { Listed } from "../navigation/routes";
 import { useRecordActions } from "./use-record-actions";
 
-interface Props<C extends Screened> {
+interface Props<C extends Listed> {
   collection: C;
   /** Those after the name. */
   columns: ListColumn<Visible<C>>[];
   searchLabel?: string;
+  /** Tabs that narrow the list. Their filters must be constants. */
+  views?: { label: string; filter: Where<C> }[] | undefined;
 }
 
 /** A collection as a searchable list, with its empty state and its way to create. */
-export function CollectionPage<C extends Exclude<Screened, "sessions" | "activities">>(props: Props<C>): ReactNode {
-  const { collection, columns, searchLabel = t("common.search") } = props;
+export function CollectionPage<C extends Listed>(props: Props<C>): ReactNode {
+  const { collection, columns, views, searchLabel = t("common.search") } = props;
   const store = useStore();
   const wide = useIsWide();
   const actions = useRecordActions();
-  const records = useQuery(listByName<C>, collection);
+  const [view, setView] = useState(0);
+  const records = useQuery(listByName<C>, collection, views?.[view]?.filter ?? EVERYTHING);
   const [query, setQuery] = useState("");
   const search = useMemo(
     () => searcher(records, (row) => `${labelOf(store, collection, row)} ${detailOf(store, collection, row) ?? ""}`),
     [store, collection, records],
   );
-  const found = search(useDeferredValue(query));
-  const section: Exclude<Screened, "sessions" | "activities"> = collection;
+  const found = search(query);
+  // Folding 20,000 names takes a moment, which is better spent now than at the first keystroke.
+  useEffect(() => {
+    const timer = setTimeout(() => search("a"), 200);
+    return () => clearTimeout(timer);
+  }, [search]);
+  const section: Listed = collection;
   const create = actions.create(collection);
 
-  if (records.length === 0) {
+  if (records.length === 0 && store.list(collection).length === 0) {
     return (
       <Page title={t(`${section}.title`)}>
         <EmptyState icon={section} title={t(create ? `${section}.emptyCreate` : `${section}.empty`)} action={create} />
@@ -58,10 +68,16 @@ export function CollectionPage<C extends Exclude<Screened, "sessions" | "activit
       footer={!wide && create && <Button kind="primary" {...create} />}
     >
       <SearchBox label={searchLabel} value={query} onChange={setQuery} />
+      {views && <Tabs labels={views.map(({ label }) => label)} current={view} onChange={setView} />}
       {found.length === 0 ? (
-        <EmptyState icon="search" title={t("common.noMatch")} />
+        <EmptyState icon="search" title={t(query ? "common.noMatch" : "common.noneHere")} />
       ) : (
-        <RecordList items={found} columns={[name, ...columns]} onOpen={({ id }) => actions.open(collection, id)?.()} />
+        <RecordList
+          subject={`${view} ${query}`}
+          items={found}
+          columns={[name, ...columns]}
+          onOpen={({ id }) => actions.open(collection, id)?.()}
+        />
       )}
     </Page>
   );

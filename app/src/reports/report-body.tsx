@@ -1,54 +1,25 @@
 import { fullName } from "@rollbook/core/beneficiaries/person";
-import { MARK_STATUSES } from "@rollbook/core/records/choices";
-import { type AttendanceReport, formatRate } from "@rollbook/core/reports/attendance";
+import type { AttendanceReport } from "@rollbook/core/reports/attendance";
 import type { ReactNode } from "react";
-import { STATUS_TONES } from "../attendance/statuses";
-import { Badge } from "../kit/badge";
-import { BarChart } from "../kit/bar-chart";
-import { Card, Section } from "../kit/card";
+import { Section } from "../kit/card";
 import { Figure } from "../kit/facts";
 import { ListRow } from "../kit/list-row";
 import { LongRows } from "../kit/long-rows";
 import { Row } from "../kit/stack";
-import { Text } from "../kit/text";
-import { formatCount, formatDay, formatPercent, joinParts } from "../messages/format";
+import { formatCount, formatPercent, joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
 import { useRecordActions } from "../records/use-record-actions";
+import { ReportCharts } from "./report-charts";
 
-function Trend({ report }: { report: AttendanceReport }): ReactNode {
-  const { unit, periods } = report.trend;
-  const title = t(`reports.trend.${unit}`);
-  const bars = periods.map(({ start, rate }) => ({
-    key: start,
-    label: formatDay(start, unit === "month" ? "month" : "short"),
-    percent: rate,
-    valueText: formatRate(rate),
-  }));
+export function ReportFigures({ report }: { report: AttendanceReport }): ReactNode {
   return (
-    <Section title={title}>
-      <Card padded>
-        {bars.length === 0 ? (
-          <Text ink="muted">{t("reports.empty")}</Text>
-        ) : (
-          <BarChart
-            title={title}
-            categoryAxis={t(`reports.axis.${unit}`)}
-            valueAxis={t("reports.rateAxis")}
-            bars={bars}
-          />
-        )}
-        <Row wrap gap={1}>
-          {MARK_STATUSES.map((status) => (
-            <Badge
-              key={status}
-              icon={status}
-              tone={STATUS_TONES[status]}
-              label={t(`attendance.count.${status}`, { count: report[status] })}
-            />
-          ))}
-        </Row>
-      </Card>
-    </Section>
+    <Row wrap gap={3}>
+      <Figure label={t("reports.rate")} value={formatPercent(report.rate)} note={t("reports.rateMethod")} />
+      <Figure label={t("reports.held")} value={formatCount(report.sessionsHeld)} />
+      <Figure label={t("reports.notRecorded")} value={formatCount(report.sessionsNotRecorded)} />
+      <Figure label={t("reports.absences")} value={formatCount(report.absent)} />
+      <Figure label={t("reports.atRisk")} value={formatCount(report.atRisk.length)} />
+    </Row>
   );
 }
 
@@ -56,14 +27,8 @@ export function ReportBody({ report }: { report: AttendanceReport }): ReactNode 
   const actions = useRecordActions();
   return (
     <>
-      <Row wrap gap={3}>
-        <Figure label={t("reports.rate")} value={formatPercent(report.rate)} note={t("reports.rateMethod")} />
-        <Figure label={t("reports.held")} value={formatCount(report.sessionsHeld)} />
-        <Figure label={t("reports.notRecorded")} value={formatCount(report.sessionsNotRecorded)} />
-        <Figure label={t("reports.absences")} value={formatCount(report.absent)} />
-        <Figure label={t("reports.atRisk")} value={formatCount(report.atRisk.length)} />
-      </Row>
-      <Trend report={report} />
+      <ReportFigures report={report} />
+      <ReportCharts report={report} />
       <Section title={t("reports.atRisk")} note={t("reports.atRiskMethod")}>
         <LongRows items={report.atRisk} empty={t("reports.nobodyAtRisk")}>
           {(person) => (

@@ -1,13 +1,10 @@
-import { addDays, isDay } from "@rollbook/core/calendar/days";
 import type { ReactNode } from "react";
 import { useHistory, useIsBeyondDevice } from "../data/use-history";
 import { useQuery, useToday } from "../data/use-store";
-import { IconButton } from "../kit/button";
-import { CalendarField } from "../kit/calendar-field";
+import { DayStepper, dayOf } from "../kit/day-stepper";
 import { EmptyState, Loading } from "../kit/empty-state";
 import { ListCard } from "../kit/list-card";
 import { Page } from "../kit/page";
-import { Column, Row } from "../kit/stack";
 import { formatDay } from "../messages/format";
 import { t } from "../messages/i18n";
 import { useNavigator, useParams } from "../navigation/routes";
@@ -19,22 +16,16 @@ export function SessionsScreen(): ReactNode {
   const navigator = useNavigator();
   const today = useToday();
   const { date: typed = today } = useParams<{ date?: string }>();
-  const date = isDay(typed) ? typed : today;
+  const date = dayOf(typed, today);
   const history = useHistory("date", date, useIsBeyondDevice(date));
   const sessions = useQuery(sessionsOn, date);
   const create = useRecordActions().create("sessions", { date });
-  const show = (day: string | null | undefined): void => navigator.setParams({ date: day ?? "" });
   return (
     <Page fixed title={t("sessions.title")} subtitle={formatDay(date, "full")} action={create}>
-      <Row gap={1} style={{ maxWidth: 360 }}>
-        <IconButton icon="previous" label={t("sessions.previousDay")} onPress={() => show(addDays(date, -1))} />
-        <Column grow>
-          <CalendarField hideLabel mode="date" label={t("fields.date")} value={typed} onChange={show} />
-        </Column>
-        <IconButton icon="next" label={t("sessions.nextDay")} onPress={() => show(addDays(date, 1))} />
-      </Row>
+      <DayStepper typed={typed} today={today} onChange={(day) => navigator.setParams({ date: day })} />
       {sessions.length > 0 && (
         <ListCard
+          subject={date}
           data={sessions}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <SessionRow session={item} />}

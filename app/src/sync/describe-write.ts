@@ -1,10 +1,11 @@
 import type { SheetInput } from "@rollbook/core/attendance/commands";
 import type { SyncedCollection } from "@rollbook/core/commands/registry";
 import { writableKinds } from "@rollbook/core/records/collections";
+import type { StaffMark, StaffSheetInput } from "@rollbook/core/staff/attendance";
 import type { DataStore, UnsentWrite } from "@rollbook/core/store/data-store";
 import { nameOf, namesOf } from "../data/labels";
 import { en } from "../messages/en";
-import { joinParts } from "../messages/format";
+import { formatDay, joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
 
 export interface WriteDescription {
@@ -38,9 +39,22 @@ export function describeWrite(store: DataStore, { name, input }: UnsentWrite): W
       ]),
     };
   }
+  if (name === "staffAttendance.save") {
+    const { centerId, date, records } = input as StaffSheetInput;
+    return {
+      title: t("sync.writes.staffSheet", { name: joinParts(nameOf(store, "centers", centerId), formatDay(date)) }),
+      content: (records as StaffMark[]).map(({ staffId, status, checkIn, checkOut }) => [
+        nameOf(store, "staff", staffId) ?? unknown,
+        joinParts(status && t(`staff.statuses.${status}`), checkIn, checkOut),
+      ]),
+    };
+  }
   if (name === "records.saveBatch")
     return { title: t("sync.writes.batch", { count: (input as { records: unknown[] }).records.length }), content: [] };
-  const [collection, verb] = name.split(".") as [SyncedCollection, "save" | "delete" | "cancel" | "restore"];
+  const [collection, verb] = name.split(".") as [
+    SyncedCollection,
+    "save" | "delete" | "cancel" | "restore" | "end" | "setPhoto",
+  ];
   const { id, values = {} } = input as { id: string; values?: { name?: string; firstName?: string } };
   const recordName = nameOf(store, collection, id) ?? values.name ?? values.firstName ?? unknown;
   return { title: t(`sync.writes.${verb}`, { name: recordName }), content: describeValues(store, collection, values) };

@@ -3,10 +3,10 @@ import { useStore, useStoreValue } from "../data/use-store";
 import type { Status } from "../kit/badge";
 import { t } from "../messages/i18n";
 
-/** The record that a write is aimed at. A sheet's is its session. */
-export function targetOf({ input }: UnsentWrite): string | undefined {
-  const { id, sessionId } = input as { id?: string; sessionId?: string };
-  return id ?? sessionId;
+/** The record that a write is aimed at. A sheet's is its session, and a staff sheet's its center and day. */
+export function targetOf({ input }: UnsentWrite): string {
+  const { id, sessionId, centerId, date } = input as Record<string, string | undefined>;
+  return id ?? sessionId ?? `${centerId} ${date}`;
 }
 
 export function useIsPending(recordId: string): boolean {

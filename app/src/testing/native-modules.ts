@@ -48,3 +48,58 @@ jest.mock("expo-sqlite", () => {
     },
   };
 });
+
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+jest.mock("expo-print", () => ({ printAsync: jest.fn() }));
+
+jest.mock("expo-file-system", () => {
+  const disk = new Map();
+  class Entry {
+    constructor(...parts) {
+      this.uri = parts.map((part) => part.uri ?? part).join("/");
+    }
+    get exists() {
+      return disk.has(this.uri);
+    }
+    create() {
+      disk.set(this.uri, "folder");
+    }
+    async write(bytes) {
+      disk.set(this.uri, bytes);
+    }
+    delete() {
+      if (!this.exists) throw new Error("No such file");
+      for (const uri of disk.keys()) if (uri.startsWith(this.uri)) disk.delete(uri);
+    }
+  }
+  return { disk, File: Entry, Directory: Entry, Paths: { cache: "file:///cache" } };
+});
+
+jest.mock("expo-camera", () => {
+  const { useEffect, useImperativeHandle } = require("react");
+  const takePictureAsync = async () => {
+    require("expo-file-system").disk.set("file:///cache/full.jpg", "picture");
+    return { uri: "file:///cache/full.jpg", width: 3000, height: 4000 };
+  };
+  return {
+    Camera: { requestCameraPermissionsAsync: jest.fn() },
+    CameraView({ ref, onCameraReady }) {
+      useImperativeHandle(ref, () => ({ takePictureAsync }));
+      useEffect(() => onCameraReady(), []);
+      return null;
+    },
+  };
+});
+
+jest.mock("expo-image-manipulator", () => {
+  const saved = (size) => ({
+    async saveAsync({ base64 }) {
+      require("expo-file-system").disk.set("file:///cache/small.jpg", "picture");
+      return { uri: "file:///cache/small.jpg", base64: base64 && btoa(JSON.stringify(size)) };
+    },
+  });
+  return {
+    SaveFormat: { JPEG: "jpeg" },
+    ImageManipulator: { manipulate: () => ({ resize: (size) => ({ renderAsync: async () => saved(size) }) }) },
+  };
+});

@@ -1,5 +1,6 @@
 import { allRows, inventOrganization } from "@rollbook/core/demo/generate";
 import { MemoryBackend } from "@rollbook/core/store/memory-backend";
+import { OnlineApi } from "@rollbook/core/sync/online-api";
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { files } from "expo-sqlite";
 import { Account } from "../accounts/account";
@@ -14,11 +15,12 @@ export const press = async (name) => fireEvent.press(await screen.findByRole("bu
 export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 /** Starts the whole app on a new phone, and signs in to an invented organization through the form. */
-export async function openAppAs(role) {
+export async function openAppAs(role, { now = NOW, timeZone = "Asia/Amman", answer = undefined } = {}) {
   files.clear();
   const invented = inventOrganization(SHAPE, 1, NOW);
-  const backend = new MemoryBackend(() => NOW);
-  backend.seed(invented.organization, allRows(invented));
+  const backend = new MemoryBackend(() => now);
+  if (answer) backend.online = ({ organization }) => new OnlineApi(answer, organization.id);
+  backend.seed({ ...invented.organization, timeZone }, allRows(invented));
   const connect = jest.fn(() => backend);
   const account = new Account(connect, openStorage);
   await render(<App account={account} />);

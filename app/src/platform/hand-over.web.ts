@@ -1,0 +1,24 @@
+/** The browser needs a moment to start on a download or a print before its source may go. */
+const RELEASE_MS = 60_000;
+
+export async function handOverZip(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
+  const href = URL.createObjectURL(new Blob([bytes], { type: "application/zip" }));
+  Object.assign(document.createElement("a"), { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), RELEASE_MS);
+}
+
+/** A download belongs to the user, not to the app. */
+export function discardExports(): void {}
+
+export async function handOverText(message: string): Promise<"shared" | "copied"> {
+  await navigator.clipboard.writeText(message);
+  return "copied";
+}
+
+export async function printPage(html: string): Promise<void> {
+  const frame = Object.assign(document.createElement("iframe"), { srcdoc: html, ariaHidden: "true" });
+  frame.style.cssText = "position: fixed; width: 0; height: 0; border: 0";
+  frame.onload = () => frame.contentWindow?.print();
+  document.body.append(frame);
+  setTimeout(() => frame.remove(), RELEASE_MS);
+}

@@ -1,0 +1,137 @@
+import { STAFF_STATUSES } from "@rollbook/core/records/choices";
+import type { Visible } from "@rollbook/core/records/entities";
+import { all, any, is, isIn, related } from "@rollbook/core/records/filter";
+import type { StaffMark } from "@rollbook/core/staff/attendance";
+import type { DataStore } from "@rollbook/core/store/data-store";
+import type { ReactNode } from "react";
+import { listByName } from "../data/labels";
+import { useQuery, useStore } from "../data/use-store";
+import { FormPage } from "../forms/form-page";
+import { PeriodFields } from "../forms/period-fields";
+import { useForm } from "../forms/use-form";
+import { Badge } from "../kit/badge";
+import { Button } from "../kit/button";
+import { Card } from "../kit/card";
+import { ChoiceField } from "../kit/choice-field";
+import { EmptyState } from "../kit/empty-state";
+import type { FieldProps } from "../kit/field-frame";
+import { Column, Row } from "../kit/stack";
+import { t } from "../messages/i18n";
+import { toastDone } from "../messages/problems";
+import { useRecordActions } from "../records/use-record-actions";
+import { pendingStatus, useIsPending } from "../sync/pending";
+
+const FIELDS = ["status", "checkIn", "checkOut"] as const;
+
+type MarkField = (typeof FIELDS)[number];
+
+interface Line {
+  person: Visible<"staff">;
+  stored: Visible<"staffAttendance"> | undefined;
+}
+
+/** The center's active staff, and anyone else who is marked there on that day. */
+function staffLines(store: DataStore, centerId: string, date: string): Line[] {
+  const marks = store.list("staffAttendance", all(is("date", date), is("centerId", centerId)));
+  const working = all(is("active", true), related("id", "staffCenters", "staffId", is("centerId", centerId)));
+  const people = listByName(
+    store,
+    "staff",
+    any(
+      working,
+      isIn(
+        "id",
+        marks.map((mark) => mark.staffId),
+      ),
+    ),
+  );
+  return people.map((person) => ({ person, stored: marks.find((mark) => mark.staffId === person.id) }));
+}
+
+interface Props {
+  centerId: string;
+  date: string;
+  /** Shown instead of the staff while the day cannot be marked. */
+  obstacle: ReactNode;
+  /** The controls that choose the center and the day. */
+  children: ReactNode;
+}
+
+export function StaffSheet({ centerId, date, obstacle, children }: Props): ReactNode {
+  const store = useStore();
+  const actions = useRecordActions();
+  const allLines = useQuery(staffLines, centerId, date);
+  const lines = obstacle ? [] : allLines;
+  const pending = useIsPending(`${centerId} ${date}`);
+  // Values are keyed by person and field, as in "<staff id>.checkIn".
+  const form = useForm<Record<string, string | null | undefined>>({
+    draftKey: [store.membership.member.id, "staffAttendance", centerId, date].join("/"),
+    defaults: () =>
+      Object.fromEntries(
+        lines.flatMap(({ person, stored }) => FIELDS.map((name) => [`${person.id}.${name}`, stored?.[name]])),
+      ),
+    // The command names a row by its place in what was sent.
+    fieldOf: (path) => path.replace(/^records\.(\d+)/, (_, row: string) => records[Number(row)]?.staffId ?? ""),
+  });
+  const records: StaffMark[] = lines.flatMap(({ person }) => {
+    const edited = FIELDS.filter((name) => `${person.id}.${name}` in form.edits);
+    return edited.length === 0
+      ? []
+      : {
+          staffId: person.id,
+          ...Object.fromEntries(edited.map((name) => [name, form.values[`${person.id}.${name}`]])),
+        };
+  });
+  const unmarked = lines.filter(({ person }) => !form.values[`${person.id}.status`]);
+  const save = async (): Promise<void> => {
+    if (records.length > 0 && (await form.submit(() => store.run("staffAttendance.save", { centerId, date, records }))))
+      toastDone(t("attendance.saved"));
+  };
+  const field = (person: Line["person"], name: MarkField, label: string): FieldProps<string | null | undefined> =>
+    form.field(`${person.id}.${name}`, label);
+
+  return (
+    <FormPage
+      title={t("staffAttendance.title")}
+      form={form}
+      submit={{ label: t("common.save"), onPress: save }}
+      idle={records.length === 0}
+    >
+      {children}
+      {obstacle}
+      {!obstacle && lines.length === 0 && (
+        <EmptyState icon="staff" title={t("staffAttendance.nobody")} action={actions.create("staff", { centerId })} />
+      )}
+      <Row style={{ justifyContent: "space-between" }}>
+        {unmarked.length > 0 && (
+          <Button
+            kind="quiet"
+            label={t("staffAttendance.restPresent")}
+            onPress={() =>
+              form.set(Object.fromEntries(unmarked.map(({ person }) => [`${person.id}.status`, "present"])))
+            }
+          />
+        )}
+        {pending && <Badge {...pendingStatus()} />}
+      </Row>
+      {lines.map(({ person }) => (
+        <Card key={person.id} padded>
+          <Column gap={3} role="group" aria-label={person.fullName}>
+            <ChoiceField
+              {...field(person, "status", person.fullName)}
+              choices={STAFF_STATUSES}
+              labelOf={(status) => t(`staff.statuses.${status as (typeof STAFF_STATUSES)[number]}`)}
+            />
+            {form.values[`${person.id}.status`] === "present" && (
+              <PeriodFields
+                mode="time"
+                start={{ ...field(person, "checkIn", t("fields.checkIn")), optional: true }}
+                end={{ ...field(person, "checkOut", t("fields.checkOut")), optional: true }}
+              />
+            )}
+          </Column>
+        </Card>
+      ))}
+    </FormPage>
+  );
+}
