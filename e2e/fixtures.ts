@@ -33,6 +33,12 @@ export const test = base.extend({
     await provide(page);
     expect(faults).toEqual([]);
   },
+  /** Another device. */
+  async secondPage({ browser, baseURL, viewport }, provide) {
+    const context = await browser.newContext({ baseURL, viewport });
+    await provide(await context.newPage());
+    await context.close();
+  },
   /** An API client for the Admin of a new, empty organization. */
   async admin({ serverUrl }, provide) {
     const timeZone = zoneAtNoon();
@@ -54,7 +60,7 @@ export async function addClass(admin, names) {
     people.push(await admin.create("beneficiaries", { firstName, consent: true, groupIds: [group.id] }));
   const addSession = (date) =>
     admin.create("sessions", { activityId: activity.id, date, startTime: "09:00", endTime: "10:00" });
-  return { center, project, group, people, addSession, session: await addSession(admin.today) };
+  return { center, project, program, group, people, addSession, session: await addSession(admin.today) };
 }
 
 export const button = (page, name) => page.getByRole("button", { name, exact: typeof name === "string" });
@@ -65,6 +71,13 @@ export const field = (page, label) => page.getByLabel(label, { exact: true }).fi
 export const figure = (page, name) => page.getByRole("group", { name, exact: true });
 export const status = (page, person, name) =>
   page.getByRole("radiogroup", { name: person, exact: true }).getByRole("radio", { name });
+
+/** Picks one option of a field that allows several. */
+export async function choose(page, label, option) {
+  await button(page, new RegExp(`^${label}:`)).click();
+  await page.getByRole("dialog").getByRole("checkbox", { name: option }).click();
+  await button(page.getByRole("dialog"), "Done").click();
+}
 
 export async function signIn(page, client) {
   await page.goto("/");

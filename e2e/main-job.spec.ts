@@ -36,7 +36,7 @@ test("a newcomer goes from an empty server to a roll call and its report, by the
       .getByRole("cell")
       .last(),
   ).toHaveText("66.7");
-  const bar = await page.locator("svg g rect").boundingBox();
+  const bar = await page.locator("svg g rect").first().boundingBox();
   const [zero, hundred] = await Promise.all([0, 4].map((tick) => page.locator("svg g line").nth(tick).boundingBox()));
   expect(bar.height / (zero.y - hundred.y)).toBeCloseTo(0.667, 2);
 });

@@ -1,6 +1,10 @@
 import { defineConfig } from "@playwright/test";
 import { obtainBrowser } from "../scripts/browser";
 
+const { args, ...browser } = obtainBrowser();
+// The camera is a test pattern, and is denied unless a test grants it.
+const camera = ["--use-fake-device-for-media-stream", "--deny-permission-prompts"];
+
 export default defineConfig({
   testDir: ".",
   outputDir: "../test-results",
@@ -11,7 +15,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: "list",
   use: {
-    launchOptions: obtainBrowser(),
+    launchOptions: { ...browser, args: [...args, ...camera] },
     actionTimeout: 20_000,
     locale: "en-US",
     timezoneId: "Asia/Amman",
