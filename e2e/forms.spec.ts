@@ -70,3 +70,23 @@ test("signing in says when the password is wrong, and when the server is away", 
   await button(page, "Retry").click();
   await expect(shown(page, "Sign-in service unavailable, retry")).toBeVisible();
 });
+
+test("the browser's back button retraces the sections that were visited, and a reload asks about typed text", async ({
+  page,
+  admin,
+  viewport,
+}) => {
+  await signIn(page, admin);
+  // On a phone, sections open from Home; on a laptop, from the sidebar of any screen.
+  const sections = viewport.width > 900 ? ["Groups", "Programs", "Centers"] : ["Centers"];
+  for (const name of sections) await button(page, name).click();
+  await button(page, "New center").click();
+  await field(page, "Name").fill("Half a na");
+  page.once("dialog", (dialog) => dialog.dismiss());
+  await Promise.all([page.waitForEvent("dialog"), page.evaluate(() => void setTimeout(() => location.reload()))]);
+  await expect(field(page, "Name")).toHaveValue("Half a na");
+  for (const title of [...sections.reverse(), "Home"]) {
+    await page.goBack();
+    await expect(page).toHaveTitle(`${title} · Rollbook`);
+  }
+});

@@ -14,7 +14,7 @@ test("unsaved marks survive leaving and a reload, and marking all present can be
   await expect(shown(page, "2 present")).toBeVisible();
   await button(page, "Undo mark all present").click();
   await button(page, "Back").click();
-  await openToday(page);
+  await button(page, /Not saved yet$/).click();
   await page.reload();
   await expect(status(page, "Aya", "Late")).toBeChecked();
   await expect(shown(page, "1 unmarked")).toBeVisible();
@@ -37,7 +37,7 @@ test("a sheet saved without a connection shows pending sync, survives a reload, 
   await page.goto("/reports");
   await expect(shown(page, "Reports need a connection")).toBeVisible();
   await page.goto("/");
-  await expect(shown(page, /^1 waiting · last synced/)).toBeVisible();
+  await expect(shown(page, /^Offline · 1 waiting · last synced/)).toBeVisible();
   await page.unrouteAll();
   await expect(shown(page, "Up to date")).toBeVisible({ timeout: 60_000 });
   const { records } = await admin.get(`sessions/${session.id}/attendance`);

@@ -11,6 +11,7 @@ import { useColors } from "./kit/theme";
 import { t } from "./messages/i18n";
 import { Navigator } from "./navigation/navigator";
 import { SCREENS } from "./navigation/screens";
+import { guardUnload } from "./platform/guard-unload";
 import { ToastHost } from "./platform/toast-host";
 import { useSyncOnWake } from "./sync/use-sync-on-wake";
 
@@ -57,6 +58,7 @@ function Stage(): ReactNode {
 
 export function App({ account }: { account: Account }): ReactNode {
   useEffect(() => void account.start(), [account]);
+  useEffect(() => guardUnload(() => Object.keys(account.drafts).length > 0), [account]);
   return (
     <SafeAreaProvider>
       <AccountContext value={account}>

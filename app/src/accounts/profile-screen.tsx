@@ -37,7 +37,7 @@ export function ProfileScreen(): ReactNode {
         <ListRow title={t("accounts.editDetails")} onPress={() => setDialog(() => DetailsDialog)} />
         <ListRow title={t("accounts.changePassword")} onPress={() => setDialog(() => PasswordDialog)} />
         {can("organization.update") && (
-          <ListRow title={t("organizations.settings")} onPress={() => navigator.push("settings")} />
+          <ListRow title={t("organizations.settings")} onPress={() => navigator.push("profile.settings")} />
         )}
         <ListRow title={t("accounts.switchOrganization")} onPress={() => attempt(account.choose(undefined))} />
       </RowsCard>

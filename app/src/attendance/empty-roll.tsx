@@ -24,12 +24,13 @@ export function EmptyRoll({ session }: { session: Session }): ReactNode {
   const actions = useRecordActions();
   const later = useQuery(laterEnrollments, session);
   if (!session.groupId) return <EmptyState icon="groups" title={t("attendance.noGroup")} />;
+  const openGroup = actions.open("groups", session.groupId);
   if (later.length === 0)
     return (
       <EmptyState
         icon="groups"
         title={t("attendance.nobody")}
-        action={actions.create("beneficiaries", { groupId: session.groupId })}
+        action={can("enrollments.create") && openGroup ? { label: t("groups.enroll"), onPress: openGroup } : undefined}
       />
     );
   const backdated = later.map(({ id }) => ({ id, values: { startDate: session.date } }));

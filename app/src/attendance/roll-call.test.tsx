@@ -25,16 +25,26 @@ test("leaving a sheet keeps its unsaved marks", async () => {
   await press(/Take attendance$/);
   await fireEvent.press((await toggles("Late"))[0]);
   await press("Back");
-  await press(/Take attendance$/);
+  await press(/Not saved yet$/);
   expect((await toggles("Late"))[0]).toBeChecked();
   expect(todaysSession(store).status).toBe("scheduled");
+});
+
+test("marking all present leaves a saved absence alone", async () => {
+  await openAppAs("teacher");
+  await press(/Take attendance$/);
+  await fireEvent.press((await toggles("Absent"))[0]);
+  await press("Save marks so far");
+  await screen.findByText("Held");
+  await press("Mark all present");
+  for (const count of ["29 present", "1 absent"]) expect(screen.getByText(count)).toBeOnTheScreen();
 });
 
 test("a saved sheet that some people are missing from shows as incomplete", async () => {
   await openAppAs("teacher");
   await press(/Take attendance$/);
   await fireEvent.press((await toggles("Present"))[0]);
-  await press("Save as it is");
+  await press("Save marks so far");
   await screen.findByText("Held");
   expect(screen.getByText("29 unmarked")).toBeOnTheScreen();
   await press("Back");

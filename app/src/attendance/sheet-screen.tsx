@@ -32,12 +32,11 @@ function Toolbar({ session, rollCall }: { session: Session; rollCall: RollCall }
   const { entries, unsaved, undoAllPresent, markAllPresent, save } = rollCall;
   const pending = useIsPending(session.id);
   const incomplete = entries.some(({ status }) => status === null);
-  const offersAll = entries.some(({ status }) => status !== "present");
   return (
     <Row wrap style={{ justifyContent: "space-between", minHeight: TOUCH_TARGET, paddingHorizontal: space(1) }}>
       <Row>
         {undoAllPresent && <Button kind="quiet" label={t("attendance.undoAllPresent")} onPress={undoAllPresent} />}
-        {!undoAllPresent && offersAll && (
+        {!undoAllPresent && markAllPresent && (
           <Button kind="quiet" label={t("attendance.allPresent")} onPress={markAllPresent} />
         )}
       </Row>

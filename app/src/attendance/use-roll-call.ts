@@ -21,10 +21,15 @@ export interface RollCall {
   unsaved: boolean;
   saving: boolean;
   mark(personId: string, edit: Edits[string]): void;
-  markAllPresent(): void;
+  /** Leaves saved marks alone, and is absent when there is nobody else to mark. */
+  markAllPresent: (() => void) | undefined;
   /** Present right after `markAllPresent`. */
   undoAllPresent: (() => void) | undefined;
   save(options: { restPresent: boolean }): Promise<void>;
+}
+
+export function sheetDraftKey(sessionId: string): string {
+  return `sheet/${sessionId}`;
 }
 
 function entryOf({ person, mark }: SheetLine, edit: Edits[string] | undefined): Entry {
@@ -36,7 +41,7 @@ function entryOf({ person, mark }: SheetLine, edit: Edits[string] | undefined): 
 /** Marks are kept on the device from the first tap, so leaving the sheet or the app loses none. */
 export function useRollCall(sessionId: string, lines: SheetLine[]): RollCall {
   const store = useStore();
-  const draftKey = `sheet/${sessionId}`;
+  const draftKey = sheetDraftKey(sessionId);
   const [{ edits, undoTo }, setState] = useState<{ edits: Edits; undoTo?: Edits }>(() => ({
     edits: (store.draft(draftKey) ?? {}) as Edits,
   }));
@@ -61,14 +66,15 @@ export function useRollCall(sessionId: string, lines: SheetLine[]): RollCall {
       ]),
     ),
   });
+  const notYetPresent = entries.filter(({ status }, row) => status !== "present" && !lines[row]?.mark);
 
   return {
     entries,
     unsaved: entries.some(({ person }) => person.id in edits),
     saving,
     mark,
-    markAllPresent: () =>
-      setState({ edits: withPresent(entries.filter(({ status }) => status !== "present")), undoTo: edits }),
+    markAllPresent:
+      notYetPresent.length > 0 ? () => setState({ edits: withPresent(notYetPresent), undoTo: edits }) : undefined,
     undoAllPresent: undoTo && (() => setState({ edits: undoTo })),
     async save({ restPresent }) {
       const sent = restPresent ? withPresent(entries.filter(({ status }) => status === null)) : edits;

@@ -25,7 +25,12 @@ const NAMES: { [C in SyncedCollection]: Describe<C> } = {
   beneficiaries: fullName,
   enrollments: (row, store) =>
     joinParts(nameOf(store, "beneficiaries", row.beneficiaryId), nameOf(store, "groups", row.groupId)),
-  sessions: (row, store) => joinParts(nameOf(store, "activities", row.activityId), formatDay(row.date, "weekday")),
+  sessions: (row, store) =>
+    joinParts(
+      nameOf(store, "activities", row.activityId),
+      nameOf(store, "groups", row.groupId),
+      formatDay(row.date, "weekday"),
+    ),
 };
 
 /** What tells two records of the same name apart. */

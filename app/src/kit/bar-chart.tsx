@@ -26,7 +26,7 @@ interface Props {
 }
 
 const HEIGHT = 220;
-const MARGIN = { top: 20, bottom: 24, start: 44 };
+const MARGIN = { top: 20, bottom: 24, start: 44, end: 8 };
 const STEPS = 4;
 const CHARACTER_WIDTH = 7.5;
 const FONT = { fontSize: TYPE.tiny.fontSize, fontFamily: Platform.select({ web: WEB_FONT }) };
@@ -52,8 +52,8 @@ function HiddenTable({ title, categoryAxis, valueAxis, bars }: Props): ReactNode
 /** The least number above every bar that divides into round, whole steps. */
 function roundTop(bars: Bar[]): number {
   const step = Math.max(1, ...bars.map(({ value }) => value / STEPS));
-  const magnitude = 10 ** Math.floor(Math.log10(step));
-  return Math.ceil(step / magnitude) * magnitude * STEPS;
+  const grain = Math.ceil(10 ** Math.floor(Math.log10(step)) / 2);
+  return Math.ceil(step / grain) * grain * STEPS;
 }
 
 export function BarChart(props: Props): ReactNode {
@@ -61,7 +61,7 @@ export function BarChart(props: Props): ReactNode {
   const colors = useColors();
   const { line, muted, text } = colors;
   const [width, setWidth] = useState(0);
-  const slot = Math.max(width - MARGIN.start, 0) / bars.length;
+  const slot = Math.max(width - MARGIN.start - MARGIN.end, 0) / bars.length;
   const barWidth = Math.min(slot * 0.64, 56);
   const yOf = (value: number): number => MARGIN.top + (HEIGHT - MARGIN.top - MARGIN.bottom) * (1 - value / max);
   // Where texts would touch their neighbours, only every second or third is drawn.

@@ -1,7 +1,11 @@
+import { clamp } from "es-toolkit/math";
 import type { ReactNode } from "react";
 import { Card } from "./card";
 import { Cell, Column, Row } from "./stack";
 import { Text } from "./text";
+
+/** Roughly, so that a long value gets a line of its own instead of wrapping in a narrow cell. */
+const CHARACTER_WIDTH = 11;
 
 type Fact = [label: string, value: string | number | null | undefined];
 
@@ -14,7 +18,7 @@ export function Facts({ facts }: { facts: Fact[] }): ReactNode {
       <Row wrap gap={4}>
         {known.map(([label, value], position) => (
           // biome-ignore lint/suspicious/noArrayIndexKey: labels may repeat, as namesakes do, and the cells hold no state
-          <Cell key={position} minWidth={String(value).length > 60 ? 600 : String(value).length > 16 ? 220 : 130}>
+          <Cell key={position} minWidth={clamp(String(value).length * CHARACTER_WIDTH, 130, 600)}>
             <Text variant="small" ink="muted">
               {label}
             </Text>

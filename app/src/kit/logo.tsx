@@ -6,7 +6,7 @@ import { useColors } from "./theme";
 export function Logo({ size }: { size: number }): ReactNode {
   const { accent, onStrong } = useColors();
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 48 48">
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 48 48" style={{ flexShrink: 0 }}>
       <Rect width={48} height={48} rx={12} fill={accent} />
       <Path
         d="M13 11v26M20 25l5.5 5.5L36 18"

@@ -32,9 +32,10 @@ function Header({ title, subtitle, action }: Pick<Props, "title" | "subtitle" | 
   const navigation = useNavigation();
   const { key, name } = useRoute();
   const wide = useIsWide();
-  const isFirst = navigation.getState()?.routes[0]?.key === key;
+  const [first] = navigation.getState()?.routes ?? [];
   // On a laptop the sidebar leads to each section, so only what lies within one needs a way back.
-  const hasBack = !isFirst && (!wide || name.includes("."));
+  const isSection = wide && first?.name === "home" && !name.includes(".");
+  const hasBack = first?.key !== key && !isSection;
   return (
     <Row gap={1} style={{ paddingTop: space(wide ? 7 : 2), paddingBottom: space(wide ? 4 : 2), minHeight: space(15) }}>
       {hasBack && (

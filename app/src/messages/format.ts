@@ -11,7 +11,7 @@ const DAY_STYLES = {
   medium: { day: "numeric", month: "short", year: "numeric" },
   weekday: { weekday: "short", day: "numeric", month: "short" },
   short: { day: "numeric", month: "short" },
-  month: { month: "short" },
+  month: { month: "short", year: "2-digit" },
 } satisfies Record<string, DateTimeFormatOptions>;
 
 export function formatDay(day: Day, style: keyof typeof DAY_STYLES = "medium"): string {

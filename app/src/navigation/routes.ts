@@ -38,7 +38,7 @@ export type Routes = {
   home: undefined;
   profile: undefined;
   sync: undefined;
-  settings: undefined;
+  "profile.settings": undefined;
   members: undefined;
   "members.new": { staffId?: string } | undefined;
   "members.show": { id: string };

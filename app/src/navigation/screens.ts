@@ -101,7 +101,7 @@ export const SCREENS = {
     { name: "members", path: "members", component: MembersScreen, permission: "members.browse" },
     { name: "members.new", path: "members/new", component: InviteForm, permission: "members.create" },
     { name: "members.show", path: "members/:id", component: MemberScreen, permission: "members.update" },
-    { name: "settings", path: "settings", component: SettingsScreen, permission: "organization.update" },
+    { name: "profile.settings", path: "settings", component: SettingsScreen, permission: "organization.update" },
     ...FROM_LINKS,
     ...recordScreens("staff", StaffScreen, StaffForm, "staff.browse"),
     ...recordScreens("departments", DepartmentScreen, DepartmentForm, "departments.browse"),

@@ -1,4 +1,4 @@
-import type { NavigationContainerRef } from "@react-navigation/native";
+import { type NavigationContainerRef, StackActions } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -15,7 +15,7 @@ import { SyncLine } from "../sync/sync-line";
 import type { RouteName, Routes } from "./routes";
 import { sectionsFor } from "./sections";
 
-const SECTION_OF: Record<string, RouteName> = { activities: "programs", departments: "centers", settings: "profile" };
+const SECTION_OF: Record<string, RouteName> = { activities: "programs", departments: "centers" };
 
 interface Props {
   container: NavigationContainerRef<Routes>;
@@ -27,10 +27,15 @@ export function Sidebar({ container, routeNames }: Props): ReactNode {
   const { organization, member } = useMembership();
   const { surface, line, accentSoft } = useColors();
   const insets = useSafeAreaInsets();
-  const opened = routeNames[1]?.split(".")[0] ?? "home";
-  const current = SECTION_OF[opened] ?? opened;
-  const open = (name: RouteName): void =>
-    container.reset({ routes: name === "home" ? [{ name }] : [{ name: "home" }, { name }] });
+  const opened = routeNames.filter((name) => !name.includes(".")).at(-1);
+  const section =
+    (opened === "home" ? routeNames[routeNames.lastIndexOf("home") + 1] : opened)?.split(".")[0] ?? "home";
+  const current = SECTION_OF[section] ?? section;
+  // Pushing makes each visit an entry of the browser's history.
+  const open = (name: RouteName): void => {
+    if (routeNames.at(-1) !== name)
+      container.dispatch(name === "home" ? StackActions.popToTop() : StackActions.push(name));
+  };
   const item = (name: RouteName & IconName, label: string): ReactNode => {
     const here = name === current;
     return (

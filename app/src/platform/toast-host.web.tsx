@@ -1,14 +1,22 @@
 import { Toaster } from "burnt/web";
 import type { ReactNode } from "react";
+import { useColors } from "../kit/theme";
+import { space, WEB_FONT } from "../kit/tokens";
+
+const BELOW_HEADER = space(16);
 
 export function ToastHost(): ReactNode {
+  const { surface, text, line } = useColors();
   // A toast must never swallow a tap that is meant for the screen under it.
   return (
     <Toaster
       position="top-center"
       theme="system"
       visibleToasts={1}
-      toastOptions={{ style: { pointerEvents: "none" } }}
+      mobileOffset={{ top: BELOW_HEADER }}
+      toastOptions={{
+        style: { pointerEvents: "none", fontFamily: WEB_FONT, background: surface, color: text, borderColor: line },
+      }}
     />
   );
 }

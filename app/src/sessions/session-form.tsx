@@ -1,3 +1,4 @@
+import { DateTime } from "luxon";
 import type { ReactNode } from "react";
 import { useStore, useToday } from "../data/use-store";
 import { PeriodFields } from "../forms/period-fields";
@@ -10,15 +11,20 @@ import { formatPeriod } from "../messages/format";
 import { useNavigator } from "../navigation/routes";
 import { CancelButton } from "./cancellation";
 
+function anHourAfter(time: string): string | null {
+  const end = DateTime.fromISO(time, { zone: "utc" }).plus({ hours: 1 }).toISOTime()?.slice(0, 5) ?? null;
+  return end && end < time ? "23:59" : end;
+}
+
 export function SessionForm(): ReactNode {
   const store = useStore();
   const navigator = useNavigator();
   const today = useToday();
-  const form = useRecordForm("sessions", ({ activityId, date }) => ({
+  const form = useRecordForm("sessions", ({ activityId, date }, { startTime }) => ({
     activityId: activityId ?? onlyId(store, "activities"),
     date: date ?? today,
     startTime: "09:00",
-    endTime: "10:00",
+    endTime: anHourAfter(startTime ?? "09:00"),
   }));
   const session = store.get("sessions", form.id);
   const program = store.get("programs", store.get("activities", form.values.activityId)?.programId);

@@ -2,8 +2,9 @@ import { sheetLock } from "@rollbook/core/attendance/edit-window";
 import { totalMarks } from "@rollbook/core/sessions/session";
 import type { DataStore } from "@rollbook/core/store/data-store";
 import type { ReactNode } from "react";
+import { sheetDraftKey } from "../attendance/use-roll-call";
 import { nameOf } from "../data/labels";
-import { useStore, useToday } from "../data/use-store";
+import { useStore, useStoreValue, useToday } from "../data/use-store";
 import { Badge, type Status } from "../kit/badge";
 import { ListRow } from "../kit/list-row";
 import { formatDay, joinParts } from "../messages/format";
@@ -12,9 +13,10 @@ import { useNavigator } from "../navigation/routes";
 import { pendingStatus, useIsPending } from "../sync/pending";
 import { linesOf, type Session } from "./queries";
 
-function statusOf(store: DataStore, session: Session, today: string): Status {
+function statusOf(store: DataStore, session: Session, today: string, unsaved: boolean): Status {
   if (session.status === "cancelled")
     return { icon: "cancelled", tone: "muted", label: t("sessions.states.cancelled") };
+  if (unsaved) return { icon: "edit", tone: "warning", label: t("attendance.unsaved") };
   if (session.status === "held") {
     if (linesOf(store, session).some(({ mark }) => !mark))
       return { icon: "alert", tone: "warning", label: t("sessions.states.incomplete") };
@@ -44,7 +46,8 @@ export function SessionRow({ session, withDate }: { session: Session; withDate?:
   const store = useStore();
   const navigator = useNavigator();
   const today = useToday();
-  const status = useIsPending(session.id) ? pendingStatus() : statusOf(store, session, today);
+  const unsaved = useStoreValue(store, () => store.draft(sheetDraftKey(session.id)) !== undefined);
+  const status = useIsPending(session.id) ? pendingStatus() : statusOf(store, session, today, unsaved);
   return (
     <ListRow
       title={sessionTitle(store, session)}

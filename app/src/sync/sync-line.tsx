@@ -19,7 +19,11 @@ export function summarize({ connection, waiting, needsAttention, lastSyncedAt }:
   const state =
     waiting.length > 0 ? t("sync.waiting", { count: waiting.length }) : t(offline ? "sync.offline" : "sync.connecting");
   const last = lastSyncedAt !== undefined && t("sync.lastSynced", { when: formatMoment(lastSyncedAt, now) });
-  return { icon: offline ? "offline" : "syncing", tone: "muted", label: joinParts(state, last) };
+  return {
+    icon: offline ? "offline" : "syncing",
+    tone: "muted",
+    label: joinParts(offline && waiting.length > 0 && t("sync.offline"), state, last),
+  };
 }
 
 /** One quiet line, loud only when something needs attention. */

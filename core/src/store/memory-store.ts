@@ -91,6 +91,7 @@ class MemoryStore extends DataStore {
 
   async keepDraft(key: string, draft: unknown): Promise<void> {
     this.drafts.set(key, draft);
+    this.changed("status");
   }
 
   draft(key: string): unknown {

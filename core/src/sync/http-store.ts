@@ -144,6 +144,7 @@ export class HttpStore extends DataStore {
 
   keepDraft(key: string, draft: unknown): Promise<void> {
     this.drafts.set(DRAFT_PREFIX + key, draft);
+    this.changed("status");
     return this.stateLock.runExclusive(() => this.options.storage.write(new Map([[DRAFT_PREFIX + key, draft]])));
   }
 
