@@ -31,8 +31,8 @@ export class ScopedReader {
   }
 
   /** Aggregates what another of this reader's queries gives. */
-  over(query: Query): Query {
-    return this.rows.connection.sql.selectFrom(query.as("inner_rows")) as unknown as Query;
+  over(query: Query, alias: string): Query {
+    return this.rows.connection.sql.selectFrom(query.as(alias)) as unknown as Query;
   }
 
   /** Says nothing of any row, and spares a pull one query per entity. */

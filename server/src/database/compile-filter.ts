@@ -9,9 +9,10 @@ export interface FilterTarget {
   table: string;
   /**
    * How to follow a relation: `probe` looks it up once per row, which suits a few rows;
-   * `collect` gathers all matching ids first, which suits a whole table.
+   * `collect` gathers all matching ids first, which suits a whole table;
+   * `sieve` gathers them too, but only to test the rows that another term finds, which suits a repeated subquery.
    */
-  relations: "probe" | "collect";
+  relations: "probe" | "collect" | "sieve";
 }
 
 /** SQLite cannot bind a boolean, and PostgreSQL reads 0 and 1 as one. */
@@ -49,9 +50,12 @@ function compile(filter: Filter, target: FilterTarget): RawBuilder<SqlBool> {
       const table = `${target.table}_${filter.theirField}`;
       const theirs = sql.id(table, filter.theirField);
       const source = sql`${sql.table(filter.entity)} as ${sql.id(table)}`;
-      const inner = { ...target, table };
+      const inner: FilterTarget = { ...target, table, relations: target.relations === "probe" ? "probe" : "collect" };
       const rows = sql`${source} where ${compileFilter(filter.filter, inner)}`;
-      if (target.relations === "collect") return sql`${column(filter.field)} in (select ${theirs} from ${rows})`;
+      const collected = sql<SqlBool>`${column(filter.field)} in (select ${theirs} from ${rows})`;
+      if (target.relations === "collect") return collected;
+      // No planner makes a join of a condition that is wrapped like this.
+      if (target.relations === "sieve") return sql`case when ${collected} then true else false end`;
       const joined = sql`${theirs} = ${column(filter.field)}`;
       if (filter.theirField !== "id") return sql`(select true from ${rows} and ${joined} limit 1) is true`;
       // With the filter out of the condition, no planner can prefer one of its indexes to the primary key.

@@ -10,8 +10,16 @@ import { countStaffDays } from "./staff";
 
 type AtRisk = AttendanceReport["atRisk"];
 
+const NAMING = ["code", "firstName", "lastName"] as const;
+
 async function findAtRisk(reader: ScopedReader, selection: Selection, days: DayTotal[]): Promise<AtRisk> {
-  const { people: candidates, theirMarks } = await peopleAndMarks(reader, selection, days, is("deleted", false));
+  const { people: candidates, theirMarks } = await peopleAndMarks(
+    reader,
+    selection,
+    days,
+    is("deleted", false),
+    NAMING,
+  );
   const lastMarks = theirMarks
     .select("attendance.status")
     .orderBy("startsAt", "desc")
@@ -19,7 +27,7 @@ async function findAtRisk(reader: ScopedReader, selection: Selection, days: DayT
     .limit(sql.lit(AT_RISK.amongLast));
   const absences = sql<number>`(select count(*) from ${lastMarks} as marks where marks.status = 'absent')`;
   const people = await candidates
-    .select(["id as beneficiaryId", "code", "firstName", "lastName", absences.as("absences")])
+    .select(["id as beneficiaryId", ...NAMING, absences.as("absences")])
     .where(absences, ">=", AT_RISK.absences)
     .$castTo<Omit<AtRisk[number], "left">>()
     .execute();

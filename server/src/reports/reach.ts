@@ -12,14 +12,14 @@ export async function reportReach(reader: ScopedReader, selection: Selection): P
     selection,
     await totalsByDay(reader, selection),
     EVERYTHING,
+    ["gender", "birthDate"],
   );
   const attended = theirMarks
     .where("attendance.status", "in", ["present", "late"])
     .select(sql`true`.as("found"))
     .limit(sql.lit(1));
-  const reached = candidates.where(sql<boolean>`${attended} is true`).select(["gender", "birthDate"]);
-  const people = await reader
-    .over(reached)
+  const people = await candidates
+    .where(sql<boolean>`${attended} is true`)
     .select(["gender", "birthDate", sql`count(*)`.as("count")])
     .groupBy(["gender", "birthDate"])
     .$castTo<Parameters<typeof reachCells>[0][number]>()

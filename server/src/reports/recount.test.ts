@@ -1,17 +1,18 @@
 import { inventOrganization } from "@rollbook/core/demo/generate";
 import { seededRandom } from "@rollbook/core/demo/random";
-import { EVERYTHING } from "@rollbook/core/records/filter";
-import { groupBy, keyBy, sortBy } from "es-toolkit";
+import { EVERYTHING, is, not } from "@rollbook/core/records/filter";
+import { countBy, groupBy, keyBy, sortBy } from "es-toolkit";
 import { expect, test } from "vitest";
 import { SqlRows } from "../database/sql-rows";
 import { loadWithClients } from "../testing/invented";
 import { TODAY, testServer } from "../testing/test-server";
+import { FEW_MARKS } from "./selection";
 
 const server = testServer();
-// Over 60,000 marks, so that whole-year reports take the path for many marks and the others that for few.
-const SHAPE = { centers: 3, projects: 2, groupsPerCenter: 20, peoplePerGroup: 22, heldSessionsPerGroup: 50 };
+// One center holds just over `FEW_MARKS` marks, so that a filter and a scope each meet both paths and leave marks out.
+const SHAPE = { centers: 2, projects: 2, groupsPerCenter: 50, peoplePerGroup: 25, heldSessionsPerGroup: 50 };
 
-test("the people at risk and reached equal a plain recount, for any reader and filter", async () => {
+test("a report equals a plain recount, for any reader and filter, over few marks or many", async () => {
   const invented = inventOrganization(SHAPE, 7, server.now);
   const { admin, coordinator, viewer } = await loadWithClients(server, invented);
   const rows = new SqlRows(server.database, admin.orgId);
@@ -22,17 +23,29 @@ test("the people at risk and reached equal a plain recount, for any reader and f
   for (let count = 0; count < 40; count++)
     await admin.ok("POST", `sessions/${random.pick(sortBy(recent, ["id"])).id}/cancel`);
   const centerIds = invented.structure.centers.map(({ id }) => id);
+  const [ownCenterId] = coordinator.member.centerIds;
+  // People of the other center visit this one, so that their marks lie on both sides of a filter or a scope.
+  const visited = recent.find(({ centerId }) => centerId === ownCenterId);
+  const visitors = (await rows.find("beneficiaries", not(is("centerId", ownCenterId)))).slice(0, 10);
+  for (const { id } of visitors)
+    await admin.create("enrollments", { beneficiaryId: id, groupId: visited.groupId, startDate: "2027-01-01" });
+  const records = visitors.map(({ id }) => ({ beneficiaryId: id, status: "absent" }));
+  for (const { id, status, date } of await rows.find("sessions", is("groupId", visited.groupId)))
+    if (status === "held" && date > "2027-01-01") await admin.ok("PUT", `sessions/${id}/attendance`, { records });
   await admin.ok("PATCH", `members/${viewer.member.id}`, { wholeOrganization: false, centerIds });
   const sessions = keyBy(await rows.find("sessions", EVERYTHING), ({ id }) => id);
-  const marks = sortBy(await rows.find("attendance", EVERYTHING), ["startsAt"]);
+  const marks = sortBy(await rows.find("attendance", EVERYTHING), ["startsAt", "sessionId"]);
 
   const year = { from: "2026-01-01", to: TODAY };
-  for (const [client, filter, inScope = centerIds] of [
-    [admin, year],
-    [viewer, year],
-    [admin, { from: "2027-02-01", to: "2027-02-28" }],
-    [admin, { ...year, projectId: invented.structure.projects[1].id }],
-    [coordinator, year, coordinator.member.centerIds],
+  const month = { from: "2027-02-01", to: "2027-02-28" };
+  for (const [amount, client, filter, inScope = centerIds] of [
+    ["many", admin, year],
+    ["many", admin, { ...year, centerId: ownCenterId }],
+    ["many", viewer, year],
+    ["many", coordinator, year, [ownCenterId]],
+    ["few", admin, month],
+    ["few", admin, { ...month, projectId: invented.structure.projects[1].id }],
+    ["few", coordinator, month, [ownCenterId]],
   ]) {
     const counted = marks.filter(({ sessionId }) => {
       const { status, date, projectId, centerId } = sessions[sessionId];
@@ -41,19 +54,21 @@ test("the people at risk and reached equal a plain recount, for any reader and f
         filter.from <= date &&
         date <= filter.to &&
         projectId === (filter.projectId ?? projectId) &&
+        centerId === (filter.centerId ?? centerId) &&
         inScope.includes(centerId)
       );
     });
+    expect(counted.length > FEW_MARKS ? "many" : "few").toBe(amount);
     const people = Object.entries(groupBy(counted, (mark) => mark.beneficiaryId));
     const atRisk = people
-      .filter(([, own]) => own.slice(-5).filter(({ status }) => status === "absent").length >= 3)
-      .map(([id]) => id);
+      .map(([id, own]) => [id, own.slice(-5).filter(({ status }) => status === "absent").length])
+      .filter(([, absences]) => absences >= 3);
     const reached = people.filter(([, own]) => own.some(({ status }) => status === "present" || status === "late"));
     const query = new URLSearchParams(filter);
+    const report = await client.get(`reports/attendance?${query}`);
     expect(atRisk).not.toEqual([]);
-    expect(
-      new Set((await client.get(`reports/attendance?${query}`)).atRisk.map((person) => person.beneficiaryId)),
-    ).toEqual(new Set(atRisk));
+    expect(report).toMatchObject(countBy(counted, ({ status }) => status));
+    expect(new Map(report.atRisk.map((person) => [person.beneficiaryId, person.absences]))).toEqual(new Map(atRisk));
     expect((await client.get(`reports/reach?${query}`)).total).toBe(reached.length);
   }
 });

@@ -1,5 +1,6 @@
 import { addDays, laterOf } from "@rollbook/core/calendar/days";
 import { MARK_STATUSES } from "@rollbook/core/records/choices";
+import type { FieldName } from "@rollbook/core/records/entities";
 import {
   all,
   atLeast,
@@ -23,7 +24,7 @@ import { staffDaysIn } from "./staff";
 
 const DEFAULT_RANGE_DAYS = 30;
 /** Up to this many marks, listing their people is cheaper than trying everyone in the scope. */
-const FEW_MARKS = 60_000;
+export const FEW_MARKS = 60_000;
 
 /** What a report covers. The reader adds the scope to each of these. */
 export interface Selection extends DayRange {
@@ -69,13 +70,13 @@ export function totalsByDay(reader: ScopedReader, selection: Selection): Promise
     .execute();
 }
 
-/** Without a place to match, naming the few cancelled sheets is far cheaper than looking up each mark's session. */
+/** Without a place to match, naming the few cancelled sheets is far cheaper than listing the held ones. */
 async function countedMarks(
   reader: ScopedReader,
-  { place }: Selection,
+  { place, sessions }: Selection,
   days: DayTotal[],
 ): Promise<Where<"attendance">> {
-  if (!isEverything(place)) return related("sessionId", "sessions", "id", all(place, is("status", "held")));
+  if (!isEverything(place)) return related("sessionId", "sessions", "id", all(sessions, is("status", "held")));
   const dates = days.filter((day) => day.status === "cancelled" && hasMarks(day)).map((day) => day.date);
   const cancelled = await reader.find("sessions", all(isIn("date", dates), is("status", "cancelled")));
   return cancelled.length === 0
@@ -100,17 +101,23 @@ export async function peopleAndMarks(
   selection: Selection,
   days: DayTotal[],
   among: Where<"beneficiaries">,
+  fields: readonly FieldName<"beneficiaries">[],
 ): Promise<PeopleAndMarks> {
   const { from, to, sessions } = selection;
   const inScope = all(sessions, reader.actor.scope.sessions.rows) as Where<"sessions">;
   const marked = related("id", "attendance", "beneficiaryId", related("sessionId", "sessions", "id", inScope));
+  const listed = sumBy(days, totalMarks) <= FEW_MARKS ? marked : EVERYTHING;
+  const candidates = reader
+    .from("beneficiaries", all(among, listed), "collect")
+    .select(["id", ...fields])
+    .orderBy("id")
+    // No planner moves a condition through a limit, so marks are looked up for these people only, and in this order.
+    .limit(sql.lit(Number.MAX_SAFE_INTEGER));
   const inRange = all(atLeast("startsAt", from), atMost("startsAt", `${to}T24:00`));
   return {
-    people: reader
-      .from("beneficiaries", all(among, sumBy(days, totalMarks) <= FEW_MARKS ? marked : EVERYTHING), "collect")
-      .orderBy("beneficiaries.id"),
+    people: reader.over(candidates, "people"),
     theirMarks: reader
-      .from("attendance", all(inRange, await countedMarks(reader, selection, days)), "probe")
-      .where(sql<boolean>`${sql.id("attendance", "beneficiaryId")} = ${sql.id("beneficiaries", "id")}`),
+      .from("attendance", all(inRange, await countedMarks(reader, selection, days)), "sieve")
+      .where(sql<boolean>`${sql.id("attendance", "beneficiaryId")} = ${sql.id("people", "id")}`),
   };
 }

@@ -27,10 +27,13 @@ export async function countStaffDays(
   const personDays = reader
     .from("staffAttendance", days, "collect")
     .select(sql`max(status)`.as("status"))
-    .groupBy(["date", "staffId"]);
+    .groupBy(["date", "staffId"])
+    // The order of the index, in which grouping needs no hash table.
+    .orderBy("date")
+    .orderBy("staffId");
   const count = (status: string) => sql<number>`count(case when status = ${status} then 1 end)`.as(status);
   return reader
-    .over(personDays)
+    .over(personDays, "personDays")
     .select(STAFF_STATUSES.map(count))
     .$castTo<AttendanceReport["staff"]>()
     .executeTakeFirstOrThrow();
