@@ -1,8 +1,8 @@
 import { markList, type SheetInput } from "@rollbook/core/attendance/commands";
 import { rollFilter, sheetLines } from "@rollbook/core/attendance/sheet";
 import { MARK_STATUSES } from "@rollbook/core/records/choices";
-import { joinedId } from "@rollbook/core/records/entities";
-import { is, isIn } from "@rollbook/core/records/filter";
+import { joinedId, type Visible } from "@rollbook/core/records/entities";
+import { EVERYTHING, is } from "@rollbook/core/records/filter";
 import { asObject } from "@rollbook/core/records/parse-fields";
 import { pick } from "es-toolkit";
 import type { FastifyInstance } from "fastify";
@@ -31,17 +31,24 @@ const SHEET = objectOf({
   records: listOf(LINE),
 });
 
+/** Everyone on a session's roll or marked in it, with only the fields that every mask shows. */
+async function peopleOn(reader: ScopedReader, session: Visible<"sessions">): Promise<Visible<"beneficiaries">[]> {
+  const marked = reader.from("attendance", is("sessionId", session.id)).select("beneficiaryId");
+  const enrolled = reader.from("enrollments", rollFilter(session)).select("beneficiaryId");
+  const people = await reader
+    .from("beneficiaries", EVERYTHING, "probe")
+    .where("id", "in", marked.unionAll(enrolled))
+    .select(["id", "code", "firstName", "lastName", "deleted"])
+    .execute();
+  return people.map((person) => ({ ...person, deleted: Boolean(person.deleted) }) as Visible<"beneficiaries">);
+}
+
 async function readSheet(reader: ScopedReader, sessionId: string): Promise<object> {
-  const session = await reader.get("sessions", sessionId);
-  const marks = await reader.find("attendance", is("sessionId", sessionId));
-  const roll = await reader.find("enrollments", rollFilter(session));
-  const people = await reader.find(
-    "beneficiaries",
-    isIn(
-      "id",
-      [...roll, ...marks].map((row) => row.beneficiaryId),
-    ),
-  );
+  const [session, marks] = await Promise.all([
+    reader.get("sessions", sessionId),
+    reader.find("attendance", is("sessionId", sessionId)),
+  ]);
+  const people = await peopleOn(reader, session);
   const records = sheetLines(people, marks).map(({ person, mark }) => ({
     id: joinedId(sessionId, person.id),
     beneficiaryId: person.id,

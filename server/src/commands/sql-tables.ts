@@ -38,7 +38,8 @@ export class SqlTables extends SqlRows implements Tables {
       // Naming only the changed columns spares the indexes of the others.
       const changed = pickBy(encodeFields(entity, after), (_, name) => before[name] !== after[name]);
       await this.update(entity, byKey(entity, after), changed);
-    } else await upsertRows(sql, entity, compact(changes.map((change) => change.after)), { orgId, version });
+    } else
+      await upsertRows(this.connection, entity, compact(changes.map((change) => change.after)), { orgId, version });
 
     for (const removed of compact(changes.map((change) => !change.after && change.before))) {
       await (sql as unknown as Kysely<Record<string, StoredRow>>)

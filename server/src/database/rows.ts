@@ -1,7 +1,9 @@
 import { type AnyRow, type EntityName, fieldsOf, joinedId } from "@rollbook/core/records/entities";
-import { chunk } from "es-toolkit";
+import type { Field } from "@rollbook/core/records/field";
+import { chunk, difference, mapValues, range, union } from "es-toolkit";
+import { CompiledQuery } from "kysely";
 import { toParameter } from "./compile-filter";
-import type { Sql, StoredRow } from "./database";
+import type { Connection, Engine, StoredRow } from "./database";
 
 /** Below SQLite's limit of 32,766 parameters, for the widest table. */
 const ROWS_PER_STATEMENT = 500;
@@ -11,12 +13,12 @@ export function keyColumns(entity: EntityName): string[] {
   return entity === "attendance" ? ["sessionId", "beneficiaryId"] : ["id"];
 }
 
+function encode(field: Field | undefined, value: unknown): unknown {
+  return field?.encoding === "json" ? JSON.stringify(value) : toParameter(value);
+}
+
 export function encodeFields(entity: EntityName, row: AnyRow): StoredRow {
-  const stored: StoredRow = {};
-  for (const [name, field] of Object.entries(fieldsOf(entity))) {
-    stored[name] = field.encoding === "json" ? JSON.stringify(row[name]) : toParameter(row[name]);
-  }
-  return stored;
+  return mapValues(fieldsOf(entity), (field, name) => encode(field, row[name]));
 }
 
 /** Decodes in place, since the driver's rows belong to nobody else. */
@@ -31,23 +33,29 @@ export function decodeRows(entity: EntityName, rows: StoredRow[]): AnyRow[] {
   return rows as AnyRow[];
 }
 
+/** Written as text, because the query builder takes longer over many rows than the database does. */
+function upsertStatement(engine: Engine, entity: EntityName, columns: string[], rowCount: number): string {
+  const key = ["orgId", ...keyColumns(entity)];
+  const list = (names: string[]): string => names.map((name) => `"${name}"`).join(", ");
+  const placeholder = (index: number): string => (engine === "postgres" ? `$${index + 1}` : "?");
+  const rows = range(rowCount).map((row) => columns.map((_, column) => placeholder(row * columns.length + column)));
+  const replaced = difference(columns, key).map((name) => `"${name}" = excluded."${name}"`);
+  return `insert into "${entity}" (${list(columns)}) values (${rows.join("), (")})
+    on conflict (${list(key)}) do update set ${replaced.join(", ")}`;
+}
+
 export async function upsertRows(
-  sql: Sql,
+  { engine, sql }: Connection,
   entity: EntityName,
   rows: AnyRow[],
-  stamp: { orgId: string; version: number },
+  { orgId, version }: { orgId: string; version: number },
 ): Promise<void> {
-  const key = keyColumns(entity);
-  const replaced = ["version", ...Object.keys(fieldsOf(entity))].filter((column) => !key.includes(column));
+  const fields = fieldsOf(entity);
+  const own = union(keyColumns(entity), Object.keys(fields));
   for (const part of chunk(rows, ROWS_PER_STATEMENT)) {
-    await sql
-      .insertInto(entity)
-      .values(part.map((row) => Object.assign(encodeFields(entity, row), stamp, key.includes("id") && { id: row.id })))
-      .onConflict((conflict) =>
-        conflict
-          .columns(["orgId", ...key])
-          .doUpdateSet(({ ref }) => Object.fromEntries(replaced.map((column) => [column, ref(`excluded.${column}`)]))),
-      )
-      .execute();
+    const parameters: unknown[] = [];
+    for (const row of part) parameters.push(orgId, version, ...own.map((name) => encode(fields[name], row[name])));
+    const statement = upsertStatement(engine, entity, ["orgId", "version", ...own], part.length);
+    await sql.executeQuery(CompiledQuery.raw(statement, parameters));
   }
 }

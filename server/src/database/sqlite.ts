@@ -1,17 +1,11 @@
 import { EventEmitter } from "node:events";
 import Sqlite from "better-sqlite3";
-import { Kysely, SqliteAdapter, type SqliteDatabase, SqliteDialect } from "kysely";
-import { LRUCache } from "lru-cache";
+import { Kysely, SqliteAdapter, SqliteDialect } from "kysely";
 import type { Database, Sql } from "./database";
+import { withStatementCache } from "./sqlite-statements";
 import { threadDialect } from "./sqlite-thread-dialect";
 
 const OPTIMIZE_EVERY_MS = 10 * 60 * 1000;
-
-/** Preparing a statement costs more than running most of them. */
-function withStatementCache(file: Sqlite.Database): SqliteDatabase {
-  const statements = new LRUCache<string, Sqlite.Statement>({ max: 300, memoMethod: (text) => file.prepare(text) });
-  return { prepare: (text) => statements.memo(text), close: () => file.close() };
-}
 
 /** SQLite can roll a migration back, which Kysely does not assume. Half a schema would never open again. */
 class AtomicMigrationDialect extends SqliteDialect {
@@ -27,6 +21,8 @@ export function openSqlite(path: string): Database {
   file.pragma("foreign_keys = ON");
   // 48 MB at most, which keeps a large organization's people and enrollments at hand.
   file.pragma("cache_size = -48000");
+  // A statement that changes over 16 pages, as a sheet's does, would keep its undo log in a temporary file.
+  file.pragma("temp_store = MEMORY");
   // Every index starts with the organization's id, so without statistics the planner cannot tell them apart.
   const optimize = (): void => void file.pragma("optimize = 0x10002");
   optimize();
