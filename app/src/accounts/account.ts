@@ -4,6 +4,7 @@ import { isProblem } from "@rollbook/core/problems/problem";
 import type { Backend, SignInRequest } from "@rollbook/core/store/backend";
 import type { DataStore } from "@rollbook/core/store/data-store";
 import type { DeviceStorage } from "@rollbook/core/sync/device-storage";
+import { Mutex } from "async-mutex";
 import { proxy, ref } from "valtio";
 import { deepClone } from "valtio/utils";
 import { discardExports } from "../platform/hand-over";
@@ -46,6 +47,8 @@ export class Account {
   /** Unsaved forms. They are keyed by user, so an expired sign-in gives them back to that user alone. */
   readonly drafts = proxy<Record<string, Record<string, unknown>>>({});
   backend: Backend;
+  /** Two connections that write to one SQLite file at once would fail. */
+  private readonly storageLock = new Mutex();
 
   constructor(
     private readonly connect: (serverUrl: string) => Backend,
@@ -170,6 +173,7 @@ export class Account {
   private async openRemembered(): Promise<void> {
     const membership = this.state.memberships.find(({ organization }) => organization.id === this.state.organizationId);
     if (membership) this.state.store = await this.open(deepClone(membership));
+    else this.state.organizationId = undefined;
   }
 
   private async open(membership: Membership): Promise<DataStore> {
@@ -197,7 +201,9 @@ export class Account {
   }
 
   private async withStorage<Result>(use: (storage: DeviceStorage) => Promise<Result>): Promise<Result> {
-    const storage = await this.openStorage(STORAGE_NAME);
-    return use(storage).finally(() => storage.close());
+    return this.storageLock.runExclusive(async () => {
+      const storage = await this.openStorage(STORAGE_NAME);
+      return use(storage).finally(() => storage.close());
+    });
   }
 }

@@ -1,4 +1,4 @@
-import { addDays, dayAt } from "../calendar/days";
+import { addDays, dayAt, laterOf } from "../calendar/days";
 import { defineCommand } from "../commands/command";
 import type { Transaction } from "../commands/transaction";
 import { Problem } from "../problems/problem";
@@ -34,6 +34,15 @@ const rules: RecordRules<"enrollments"> = {
     if (!before && (await transaction.get("beneficiaries", draft.beneficiaryId))?.deleted) {
       throw new Problem("person-deleted");
     }
+    // Enrolling someone who has left the scope would bring their personal details back into it.
+    const admits = !before || changedFields(edit, "endDate").length > 0;
+    if (
+      admits &&
+      draft.beneficiaryId &&
+      (await transaction.existsBeyondScope("beneficiaries", is("id", draft.beneficiaryId)))
+    ) {
+      errors.add("beneficiaryId", "unknown-reference");
+    }
     checkPeriod(draft, errors);
     await checkOverlap(edit);
   },
@@ -51,7 +60,10 @@ export function enrollFromToday(transaction: Transaction, beneficiaryId: string,
 /** Ends it as of yesterday. One that has not run for a day yet has no period left to keep. */
 function endFromToday(transaction: Transaction, before: Row<"enrollments">): Promise<void> {
   const today = dayOfWrite(transaction);
-  const after = before.startDate < today ? { ...before, endDate: addDays(today, -1) } : undefined;
+  const after =
+    before.startDate < transaction.actor.today
+      ? { ...before, endDate: laterOf(before.startDate, addDays(today, -1)) }
+      : undefined;
   return transaction.write("enrollments", { before, after });
 }
 

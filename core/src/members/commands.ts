@@ -66,6 +66,9 @@ async function invite(transaction: Transaction, { id, values }: SaveInput): Prom
   const teaching = Object.keys(TEACHING_FORM);
   const before = await transaction.get("members", id);
   if (before?.status === "active") throw invalid("email", "already-member");
+  // A revoked member's staff record still has its groups, which only naming it again may give back.
+  const formerStaff = before?.status === "revoked" && (await transaction.first("staff", is("memberId", id)));
+  if (formerStaff) await transaction.update("staff", formerStaff, { memberId: null });
   const noScope = { wholeOrganization: false, projectIds: [], centerIds: [], seesPersonalDetails: false };
   await saveRecord(transaction, rules, { id, values: { ...noScope, ...omit(asObject(values), teaching) } });
   const member = await transaction.target("members", id);

@@ -1,7 +1,7 @@
 import type { User } from "../accounts/forms";
 import type { Member } from "../records/entities";
 
-/** Whoever creates an organization is its first Admin. */
+/** Whoever creates an organization is its first Admin. The role alone gives access, so a demotion leaves none behind. */
 export function foundingMember(id: string, user: User, createdAt: string): Member {
   return {
     id,
@@ -11,10 +11,10 @@ export function foundingMember(id: string, user: User, createdAt: string): Membe
     displayName: user.name,
     phone: null,
     role: "admin",
-    wholeOrganization: true,
+    wholeOrganization: false,
     projectIds: [],
     centerIds: [],
-    seesPersonalDetails: true,
+    seesPersonalDetails: false,
     status: "active",
     invitedAt: createdAt,
   };

@@ -1,8 +1,9 @@
+import { without } from "es-toolkit/array";
 import type { Transaction } from "../commands/transaction";
 import { Problem } from "../problems/problem";
 import type { Collection } from "./collections";
 import { ENTITY_NAMES, type EntityName, fieldsOf } from "./entities";
-import { is, type Where } from "./filter";
+import { EVERYTHING, is, type Where } from "./filter";
 import type { RecordRules } from "./rules";
 
 /** Rows that only join two records, and go with either of them. */
@@ -32,6 +33,13 @@ export async function deleteRecord<C extends Collection>(
       }
     }
     if (await transaction.exists(entity, dependents)) throw new Problem("in-use");
+  }
+  for (const member of await transaction.find("members", EVERYTHING)) {
+    const { projectIds, centerIds } = member;
+    await transaction.update("members", member, {
+      projectIds: without(projectIds, id),
+      centerIds: without(centerIds, id),
+    });
   }
   await transaction.write(rules.collection, { before: row });
 }

@@ -87,3 +87,24 @@ test("the last active Admin can be neither revoked nor demoted", async () => {
   await admin.invite({ role: "admin" });
   expect((await admin.send("PATCH", `members/${id}`, { role: "viewer" })).status).toBe(200);
 });
+
+test("no access outlives a demotion, a revocation, a departure or a deleted center", async () => {
+  const { admin, center, group, people } = await school(server.url);
+  const teacher = await admin.invite({ role: "teacher", groupIds: [group.id] });
+  const { id, email } = teacher.member;
+  await admin.ok("POST", `members/${id}/revoke`);
+  await accept({ email, code: (await admin.ok("POST", "members", { email, role: "teacher" })).invitationCode });
+  expect(await teacher.ids("groups")).toEqual([]);
+
+  const unused = await admin.create("centers", { name: "Unused" });
+  const coordinator = await admin.invite({ role: "coordinator", centerIds: [unused.id, center.id] });
+  await admin.ok("DELETE", `centers/${unused.id}`);
+  expect((await coordinator.create("beneficiaries", { firstName: "New", consent: true })).centerId).toBe(center.id);
+  await admin.ok("POST", `enrollments/${people[0].enrollment.id}/end`);
+  const again = await coordinator.tryCreate("enrollments", { beneficiaryId: people[0].id, groupId: group.id });
+  expect(fieldCodes(again)).toEqual({ beneficiaryId: "unknown-reference" });
+
+  const founder = (await admin.get("members")).items.find(({ role }) => role === "admin");
+  await (await admin.invite({ role: "admin" })).ok("PATCH", `members/${founder.id}`, { role: "viewer" });
+  expect(await admin.ids("beneficiaries")).toEqual([]);
+});

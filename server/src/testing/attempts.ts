@@ -61,7 +61,8 @@ export const COLLECTION_RULES = {
   enrollments: {
     values: async ({ group, addPerson }) => ({
       groupId: group.id,
-      beneficiaryId: (await addPerson("E", { endDate: "2026-06-01" })).id,
+      endDate: TODAY,
+      beneficiaryId: (await addPerson("E", { startDate: "2028-01-01" })).id,
     }),
     change: () => ({ endReason: unique() }),
     create: ORGANIZERS,
