@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
-import type { ReportFilter } from "@rollbook/core/reports/attendance";
+import type { ReportRoutes } from "../reports/routes";
 
 /** The collections that have a page to show, create and edit a record. */
 export type Screened = Listed | "departments" | "activities" | "sessions";
@@ -44,8 +44,8 @@ export type Routes = {
   "members.show": { id: string };
   staffAttendance: { date?: string; centerId?: string } | undefined;
   sessions: { date?: string } | undefined;
-  reports: { [Field in keyof ReportFilter]?: string | undefined } | undefined;
-} & Record<Listed, undefined> &
+} & ReportRoutes &
+  Record<Listed, undefined> &
   Record<`${Screened}.show` | `${Screened}.edit`, { id: string }> &
   Record<`${Screened}.new`, FormParams | undefined>;
 

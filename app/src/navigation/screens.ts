@@ -24,7 +24,7 @@ import { ProgramForm } from "../programs/program-form";
 import { ProgramScreen, ProgramsScreen } from "../programs/program-screens";
 import { ProjectForm } from "../projects/project-form";
 import { ProjectScreen, ProjectsScreen } from "../projects/project-screens";
-import { ReportsScreen } from "../reports/reports-screen";
+import { REPORT_SCREENS } from "../reports/screens";
 import { SessionForm } from "../sessions/session-form";
 import { SessionsScreen } from "../sessions/sessions-screen";
 import { StaffAttendanceScreen } from "../staff/staff-attendance-screen";
@@ -80,7 +80,7 @@ export const SCREENS = {
     { name: "profile", path: "profile", component: ProfileScreen, needsNoRows: true },
     { name: "sync", path: "sync", component: SyncScreen, needsNoRows: true },
     { name: "sessions", path: "attendance", component: SessionsScreen, permission: "sessions.browse" },
-    { name: "reports", path: "reports", component: ReportsScreen, permission: "reports.browse" },
+    ...REPORT_SCREENS,
     { name: "projects", path: "projects", component: ProjectsScreen, permission: "projects.browse" },
     { name: "centers", path: "centers", component: CentersScreen, permission: "centers.browse" },
     { name: "groups", path: "groups", component: GroupsScreen, permission: "groups.browse" },

@@ -1,14 +1,21 @@
 import { Directory, File, Paths } from "expo-file-system";
-import { printAsync } from "expo-print";
+import { printAsync, printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
 
-/** Opens the share sheet. The other app may read the file later, so it stays until the next export or sign-out. */
-export async function handOverZip(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
+/** In points. */
+const A4 = { short: 595, long: 842 };
+
+/** The other app may read the file later, so it stays until the next export or sign-out. */
+function freshExport(name: string): File {
   discardExports();
   const folder = new Directory(Paths.cache, "exports");
   folder.create();
-  const file = new File(folder, name);
+  return new File(folder, name);
+}
+
+export async function handOverZip(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
+  const file = freshExport(name);
   await file.write(bytes);
   await shareAsync(file.uri, { mimeType: "application/zip", UTI: "public.zip-archive" });
 }
@@ -21,6 +28,15 @@ export function discardExports(): void {
 export async function handOverText(message: string): Promise<"shared" | "copied"> {
   await Share.share({ message });
   return "shared";
+}
+
+/** Makes a PDF of A4 pages, and opens the share sheet with it. */
+export async function handOverPdf(name: string, html: string, { landscape = false } = {}): Promise<void> {
+  const [width, height] = landscape ? [A4.long, A4.short] : [A4.short, A4.long];
+  const printed = new File((await printToFileAsync({ html, width, height })).uri);
+  const file = freshExport(name);
+  await printed.move(file);
+  await shareAsync(file.uri, { mimeType: "application/pdf", UTI: "com.adobe.pdf" });
 }
 
 /** Closing the dialog without printing rejects on iOS, and is no failure. */

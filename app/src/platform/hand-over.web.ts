@@ -22,3 +22,8 @@ export async function printPage(html: string): Promise<void> {
   document.body.append(frame);
   setTimeout(() => frame.remove(), RELEASE_MS);
 }
+
+/** A browser makes the PDF in its print dialog, and takes the name and the paper from the page. */
+export function handOverPdf(_name: string, html: string, _options?: { landscape?: boolean }): Promise<void> {
+  return printPage(html);
+}

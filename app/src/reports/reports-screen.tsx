@@ -1,4 +1,5 @@
 import { isProblem } from "@rollbook/core/problems/problem";
+import { fetchExport } from "@rollbook/core/reports/api";
 import { pick } from "es-toolkit/object";
 import { type ReactNode, useState } from "react";
 import { NoAnswer } from "../data/no-answer";
@@ -26,7 +27,7 @@ export function ReportsScreen(): ReactNode {
   const exportZip = async (): Promise<void> => {
     setExporting(true);
     await attempt(
-      online.exportReport(filters).then((zip) => handOverZip(`rollbook-${filters.from}-to-${filters.to}.zip`, zip)),
+      fetchExport(online, filters).then((zip) => handOverZip(`rollbook-${filters.from}-to-${filters.to}.zip`, zip)),
     );
     setExporting(false);
   };

@@ -1,6 +1,6 @@
 import { isTimeZone } from "../calendar/days";
 import type { Member } from "../records/entities";
-import { type Kind, text } from "../records/field";
+import { type Kind, optional, text } from "../records/field";
 import { type } from "../records/schema";
 import { listCountries } from "./countries";
 
@@ -9,6 +9,8 @@ export interface Organization {
   name: string;
   country: string;
   timeZone: string;
+  /** The first age of each of the organization's own bands, as in "0,6,13,18". */
+  ageBands: string | null;
   createdAt: string;
 }
 
@@ -27,4 +29,4 @@ const country: Kind<string> = {
 
 const timeZone: Kind<string> = { schema: type("string <= 64").narrow(isTimeZone), error: "not-time-zone" };
 
-export const ORGANIZATION_FORM = { name: text(80), country, timeZone };
+export const ORGANIZATION_FORM = { name: text(80), country, timeZone, ageBands: optional(text(80)) };

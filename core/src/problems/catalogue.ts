@@ -61,6 +61,8 @@ export const FIELD_ERRORS = {
   "not-email": "Enter an e-mail address, like name@example.org",
   "not-sign-in-name": "Enter an e-mail address, or a username of 3 to 40 letters and digits",
   "not-count": "Enter a whole number from 1 to 100,000",
+  "not-percent": "Enter a whole number from 1 to 100",
+  "not-age-bands": "List the first age of each band in rising order, like 0, 6, 13, 18",
   "not-flag": "Use true or false",
   "not-choice": "Choose one of: {{choices}}",
   "not-address": "Enter an address like rollbook.example.org",

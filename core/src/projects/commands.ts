@@ -1,13 +1,16 @@
+import { ENTITIES } from "../records/entities";
 import { EVERYTHING } from "../records/filter";
 import { deleteCommand, saveCommand } from "../records/record-commands";
 import { changedFields, checkPeriod, type RecordRules } from "../records/rules";
 import { setCenterLinks } from "./center-links";
 
+const OWN_FIELDS = Object.keys(ENTITIES.projects) as (keyof typeof ENTITIES.projects)[];
+
 const rules: RecordRules<"projects"> = {
   collection: "projects",
   async check(edit) {
     const { transaction, id, draft, errors } = edit;
-    if (changedFields(edit, "name", "code", "description", "startDate", "endDate", "status").length > 0) {
+    if (changedFields(edit, ...OWN_FIELDS).length > 0) {
       transaction.require("projects.update");
     }
     checkPeriod(draft, errors);

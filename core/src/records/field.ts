@@ -103,6 +103,7 @@ export const dayOrYear: Kind<string> = {
 export const time: Kind<string> = { schema: type(/^([01]\d|2[0-3]):[0-5]\d$/), error: "not-time" };
 export const instant: Kind<string> = derived(text(24));
 export const count: Kind<number> = { schema: type("1 <= number.integer <= 100000"), error: "not-count" };
+export const percent: Kind<number> = { schema: type("1 <= number.integer <= 100"), error: "not-percent" };
 export const flag: Kind<boolean> = { schema: type.boolean, error: "not-flag", initial: false, encoding: "boolean" };
 
 export const phone: Kind<string> = {

@@ -1,6 +1,5 @@
 import type { Member } from "../records/entities";
 import { type } from "../records/schema";
-import { type AttendanceReport, attendanceReport, type ReportFilter } from "../reports/attendance";
 import type { Request } from "./api-client";
 
 export type Send = <Reply>(request: Request) => Promise<Reply>;
@@ -21,17 +20,9 @@ export class OnlineApi {
     private readonly organizationId: string,
   ) {}
 
-  attendanceReport(query: Partial<ReportFilter>): Promise<AttendanceReport> {
-    return this.send({ path: this.path("/reports/attendance"), query, frame: attendanceReport });
-  }
-
-  exportReport(query: Partial<ReportFilter>): Promise<Uint8Array<ArrayBuffer>> {
-    return this.send({
-      path: this.path("/reports/export"),
-      query,
-      frame: type.instanceOf(Uint8Array),
-      binary: "application/zip",
-    });
+  /** For a feature that declares its own calls. The path is within the organization. */
+  call<Reply>(request: Request): Promise<Reply> {
+    return this.send({ ...request, path: this.path(request.path) });
   }
 
   async listMembers(cursor?: string): Promise<Member[]> {

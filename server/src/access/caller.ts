@@ -15,7 +15,7 @@ export interface Caller {
 }
 
 export function publicOrganization(row: OrganizationRow): Organization {
-  return pick(row, ["id", "name", "country", "timeZone", "createdAt"]);
+  return pick(row, ["id", "name", "country", "timeZone", "ageBands", "createdAt"]);
 }
 
 /** The Member row decides on every request, so a revocation or a change of scope acts at once. */

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { cameraPhoto } from "./photo";
+import { REPORT_ATTEMPTS } from "./report-attempts";
 import { TODAY } from "./test-server";
 
 // Who may do what, written from the manual's table and not read from the code under test.
@@ -255,23 +256,7 @@ export const ATTEMPTS = [
   },
   { route: "PATCH ", roles: ADMIN, unplaced: true, prepare: () => ({ body: { name: unique() } }) },
 
-  // These answer for any place, and must then hold nothing of one that is out of reach.
-  ...[
-    ["attendance", '"sessionsHeld":0'],
-    ["reach", '"total":0'],
-  ].map(([name, empty]) => ({
-    route: `GET /reports/${name}`,
-    roles: [...ORGANIZERS, "viewer"],
-    lists: true,
-    prepare: ({ center }) => ({ query: `?centerId=${center.id}` }),
-    shows: (text) => !text.includes(empty),
-  })),
-  {
-    route: "GET /reports/export",
-    roles: [...ORGANIZERS, "viewer"],
-    lists: true,
-    prepare: ({ center, session }) => ({ id: session.id, query: `?centerId=${center.id}` }),
-  },
+  ...REPORT_ATTEMPTS,
   { route: "GET /sync/pull", roles: EVERYONE, lists: true, prepare: ({ session }) => ({ id: session.id }) },
   {
     route: "GET /sync/history",

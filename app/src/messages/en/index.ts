@@ -1,0 +1,9 @@
+import { accounts } from "./accounts";
+import { attendance } from "./attendance";
+import { common } from "./common";
+import { records } from "./records";
+import { reports } from "./reports";
+import { sync } from "./sync";
+
+/** Every text that the app shows. Refusals are worded in core, because the API says them too. */
+export const en = { ...common, ...accounts, ...records, ...attendance, ...reports, ...sync };
