@@ -12,7 +12,7 @@ export default defineConfig({
     projects: [
       { test: { name: "core", include: ["core/src/**/*.test.ts"], testTimeout: 60_000 } },
       server("sqlite"),
-      ...(process.env.TEST_DATABASE_URL ? [server("postgres", ["server/src/cli/**"])] : []),
+      ...(process.env.TEST_DATABASE_URL ? [server("postgres", ["server/src/cli/cli.test.ts"])] : []),
     ],
   },
 });

@@ -10,6 +10,8 @@ export interface Services {
   changeFeed: ChangeFeed;
   /** Absent unless the operator has set up SMTP. */
   mailer: Mailer | undefined;
+  /** For a fault that is handled, so that the operator still hears of it. */
+  logFault(what: string, error: Error): void;
   /** Epoch milliseconds. */
   now(): number;
 }

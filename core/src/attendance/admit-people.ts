@@ -1,8 +1,9 @@
+import { difference } from "es-toolkit/array";
 import type { Transaction } from "../commands/transaction";
 import { enrolledOn } from "../enrollments/periods";
 import { FieldErrors, Problem } from "../problems/problem";
 import type { Row } from "../records/entities";
-import { all, is, isIn, related } from "../records/filter";
+import { all, any, EVERYTHING, is, isIn, NOTHING, related } from "../records/filter";
 import type { MarkInput } from "./merge-mark";
 
 export interface Admitted {
@@ -18,6 +19,22 @@ async function rollOf(transaction: Transaction, { groupId, date }: Row<"sessions
   return enrollments.map((enrollment) => enrollment.beneficiaryId);
 }
 
+/** Those in the author's scope, and for a queued sheet also those whose enrollment in the group was taken back. */
+async function findNewcomers(
+  transaction: Transaction,
+  { groupId }: Row<"sessions">,
+  ids: string[],
+): Promise<Row<"beneficiaries">[]> {
+  if (ids.length === 0) return [];
+  const taken =
+    groupId && transaction.occasion.origin !== "direct"
+      ? all(is("groupId", groupId), isIn("beneficiaryId", ids))
+      : NOTHING;
+  const formerIds = (await transaction.tables.findRemoved("enrollments", taken)).map((row) => row.beneficiaryId);
+  const inReach = any(isIn("id", formerIds), transaction.readable("beneficiaries", EVERYTHING));
+  return transaction.find("beneficiaries", all(isIn("id", ids), is("withdrawn", false), inReach));
+}
+
 /**
  * Decides whose marks a sheet may take. A direct write is refused whole for one bad row.
  * A queued sheet was right when it was made, so one person's change since then never blocks it.
@@ -28,28 +45,30 @@ export async function admitPeople(
   records: MarkInput[],
   alreadyMarked: Iterable<string>,
 ): Promise<Admitted> {
-  const listed = new Set([...alreadyMarked, ...(await rollOf(transaction, session))]);
-  const unlistedIds = records.map((record) => record.beneficiaryId).filter((id) => !listed.has(id));
-  const newcomers = await transaction.find(
-    "beneficiaries",
-    transaction.readable("beneficiaries", isIn("id", unlistedIds)),
-  );
+  const roll = await rollOf(transaction, session);
+  const listed = new Set([...alreadyMarked, ...roll]);
+  const sentIds = records.map((record) => record.beneficiaryId);
+  const offRoll = all(isIn("id", difference(sentIds, roll)), is("withdrawn", true));
+  const withdrawn = new Set((await transaction.find("beneficiaries", offRoll)).map(({ id }) => id));
+  const unlistedIds = sentIds.filter((id) => !listed.has(id));
+  const newcomers = await findNewcomers(transaction, session, unlistedIds);
   const newcomersById = new Map(newcomers.map((person) => [person.id, person]));
 
   const errors = new FieldErrors();
   const seen = new Set<string>();
-  records.forEach(({ beneficiaryId }, index) => {
+  records.forEach(({ beneficiaryId, walkIn }, index) => {
     const field = `records.${index}.beneficiaryId`;
     if (seen.has(beneficiaryId)) errors.add(field, "listed-twice");
     seen.add(beneficiaryId);
     if (transaction.occasion.origin !== "direct" || listed.has(beneficiaryId)) return;
     const person = newcomersById.get(beneficiaryId);
     if (!person || person.deleted) errors.add(field, "unknown-reference");
-    else if (session.groupId) errors.add(field, "not-enrolled");
+    else if (session.groupId && !walkIn) errors.add(field, "not-enrolled");
   });
   errors.throwIfAny();
 
-  const admitted = records.filter(({ beneficiaryId }) => listed.has(beneficiaryId) || newcomersById.has(beneficiaryId));
+  const known = records.filter(({ beneficiaryId }) => listed.has(beneficiaryId) || newcomersById.has(beneficiaryId));
+  const admitted = known.filter(({ beneficiaryId }) => !withdrawn.has(beneficiaryId));
   if (admitted.length < records.length) transaction.notice = new Problem("marks-left-out");
   return { records: admitted, newcomers };
 }

@@ -1,3 +1,4 @@
+import { sortBy } from "es-toolkit/array";
 import { defineCommand } from "../commands/command";
 import type { Change } from "../commands/tables";
 import type { Transaction } from "../commands/transaction";
@@ -9,7 +10,7 @@ import { is } from "../records/filter";
 import { type } from "../records/schema";
 import { countMarks, startsAt, statusByMarks } from "../sessions/session";
 import { admitPeople } from "./admit-people";
-import { sheetLock } from "./edit-window";
+import { isEditWindowOpen, sheetLock } from "./edit-window";
 import { differs, type MarkInput, noteAfter, outranks } from "./merge-mark";
 
 const MAX_MARKS_PER_SHEET = 5000;
@@ -30,25 +31,44 @@ export const markList = type({
   status: type.enumerated(...MARK_STATUSES, null),
   "note?": plainText.atMostLength(500).or("null"),
   "byDefault?": "boolean",
+  "walkIn?": "boolean",
 })
   .array()
   .atMostLength(MAX_MARKS_PER_SHEET);
 
-/** Whether the sheet arrives after its window, having been made inside it. */
+/** Whether the sheet arrives after its window, having been made inside it or approved. */
 function checkTiming({ actor, occasion }: Transaction, session: Row<"sessions">): { syncedLate: boolean } {
   const lockAt = (instant: number) => sheetLock(session, actor.member, instant, actor.organization.timeZone);
   const lock = lockAt(actor.now);
-  if (!lock) return { syncedLate: false };
-  if (lock === "edit-window-closed" && lockAt(occasion.madeAt) !== lock) return { syncedLate: true };
+  if (!lock)
+    return {
+      syncedLate:
+        occasion.origin === "approval" && !isEditWindowOpen(session.date, actor.now, actor.organization.timeZone),
+    };
+  if (lock === "edit-window-closed" && !lockAt(occasion.madeAt)) return { syncedLate: true };
   throw new Problem(lock);
 }
 
-async function saveSheet(transaction: Transaction, { sessionId, records: sent }: SheetInput): Promise<void> {
+/** When each person's mark was last removed. A direct write is the newest of all, and need not know. */
+async function removalTimes({ tables, occasion }: Transaction, sessionId: string): Promise<Map<string, string>> {
+  const removed =
+    occasion.origin === "direct" ? [] : await tables.findRemoved("attendance", is("sessionId", sessionId));
+  return new Map(sortBy(removed, ["madeAt"]).map(({ beneficiaryId, madeAt }) => [beneficiaryId, madeAt]));
+}
+
+export async function saveSheet(
+  transaction: Transaction,
+  { sessionId, records: sent }: SheetInput,
+  justRegistered: string[] = [],
+): Promise<void> {
   const session = await transaction.target("sessions", sessionId);
   const { syncedLate } = checkTiming(transaction, session);
   const stored = await transaction.find("attendance", is("sessionId", sessionId));
   const marks = new Map(stored.map((mark) => [mark.beneficiaryId, mark]));
-  const { records, newcomers } = await admitPeople(transaction, session, sent, marks.keys());
+  const { records, newcomers } = await admitPeople(transaction, session, sent, [...marks.keys(), ...justRegistered]);
+
+  const removedAt = await removalTimes(transaction, sessionId);
+  const onlyAdds = syncedLate && transaction.occasion.origin !== "approval";
 
   const { timestamp: recordedAt, userId: recordedBy } = transaction;
   const shared = { version: 0, sessionId, startsAt: startsAt(session), syncedLate, recordedBy, recordedAt };
@@ -58,18 +78,17 @@ async function saveSheet(transaction: Transaction, { sessionId, records: sent }:
     const { beneficiaryId, status, byDefault = false } = record;
     const before = marks.get(beneficiaryId);
     const values = status && { status, note: noteAfter(record, before) };
-    const wins = outranks(record, recordedAt, before);
+    const wins = outranks(record, recordedAt, before, removedAt.get(beneficiaryId));
     if (differs(record, before)) {
-      if (wins && before && syncedLate) throw new Problem("edit-window-closed");
+      if (wins && before && onlyAdds) throw new Problem("edit-window-closed");
       const was = before ? { status: before.status, note: before.note } : null;
       audit[beneficiaryId] = { before: was, after: values, ...(!wins && { lost: true }) };
     }
     // An unchanged mark is written too: its newer time must outrank an older write still on its way.
-    if (!wins || !(before || values)) continue;
-    const after = values
-      ? { id: joinedId(sessionId, beneficiaryId), beneficiaryId, byDefault, ...shared, ...values }
-      : undefined;
-    changes.push({ before, after });
+    if (!wins || !(before || values || removedAt.has(beneficiaryId))) continue;
+    const mark = { id: joinedId(sessionId, beneficiaryId), beneficiaryId, byDefault, ...shared };
+    const after = values ? { ...mark, ...values } : undefined;
+    changes.push({ before: after ? before : (mark as Row<"attendance">), after });
     if (after) marks.set(beneficiaryId, after);
     else marks.delete(beneficiaryId);
   }
@@ -77,7 +96,7 @@ async function saveSheet(transaction: Transaction, { sessionId, records: sent }:
   const { tables } = transaction;
   if (Object.keys(audit).length > 0) {
     const action = stored.length > 0 ? "update" : "create";
-    await tables.audit({ entity: "attendance", entityId: sessionId, action, changes: audit });
+    await tables.audit([{ entity: "attendance", entityId: sessionId, action, changes: audit }]);
   }
   if (changes.length === 0) return;
   await tables.apply("attendance", changes);

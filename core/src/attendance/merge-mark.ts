@@ -8,15 +8,18 @@ export interface MarkInput {
   note?: string | null;
   /** Set by "mark the rest present". */
   byDefault?: boolean;
+  /** Meant for someone who is not on the group's roll. */
+  walkIn?: boolean;
 }
 
-type Mark = Row<"attendance">;
+export type Mark = Row<"attendance">;
 
-/** Whether a write made at `recordedAt` replaces the stored mark. The order of arrival plays no part. */
-export function outranks(input: MarkInput, recordedAt: string, stored: Mark | undefined): boolean {
+/** Whether a write made at `recordedAt` replaces the stored mark, or its removal. The order of arrival plays no part. */
+export function outranks(input: MarkInput, recordedAt: string, stored: Mark | undefined, removedAt = ""): boolean {
+  if (recordedAt < removedAt) return false;
   if (!stored) return true;
   if (input.byDefault) return false;
-  return stored.byDefault || recordedAt >= stored.recordedAt;
+  return (stored.byDefault && input.status !== null) || recordedAt >= stored.recordedAt;
 }
 
 export function noteAfter(input: MarkInput, stored: Mark | undefined): string | null {

@@ -4,7 +4,7 @@ import { setGroups } from "../enrollments/commands";
 import { Problem } from "../problems/problem";
 import { byId, saveCommand } from "../records/record-commands";
 import type { Edit, RecordRules } from "../records/rules";
-import { beneficiaryCode } from "./person";
+import { beneficiaryCode, requireListed } from "./person";
 
 /** Gives a Coordinator's new person a home center, so that they stay in scope without a group. */
 async function suggestHomeCenter({ transaction, before, draft, links }: Edit<"beneficiaries">): Promise<void> {
@@ -14,11 +14,11 @@ async function suggestHomeCenter({ transaction, before, draft, links }: Edit<"be
   draft.centerId = group?.centerId ?? centerIds[0] ?? null;
 }
 
-const rules: RecordRules<"beneficiaries"> = {
+export const beneficiaryRules: RecordRules<"beneficiaries"> = {
   collection: "beneficiaries",
   suggest: suggestHomeCenter,
   async check({ transaction, before, draft, errors }) {
-    if (before?.deleted) throw new Problem("person-deleted");
+    if (before) requireListed(before);
     if (!draft.consent) errors.add("consent", "consent-required");
     if (draft.birthDate && draft.birthDate > transaction.actor.today) errors.add("birthDate", "in-future");
     if (!isEqual(draft, before)) draft.updatedAt = transaction.timestamp;
@@ -40,13 +40,14 @@ function setDeleted(deleted: boolean): Command<{ id: string }> {
     permission: "beneficiaries.delete",
     async effect(transaction, { id }) {
       const person = await transaction.target("beneficiaries", id);
+      if (person.withdrawn) throw new Problem("consent-withdrawn");
       await transaction.update("beneficiaries", person, { deleted, updatedAt: transaction.timestamp });
     },
   });
 }
 
 export const beneficiaryCommands = {
-  "beneficiaries.save": saveCommand(rules),
+  "beneficiaries.save": saveCommand(beneficiaryRules),
   "beneficiaries.delete": setDeleted(true),
   "beneficiaries.restore": setDeleted(false),
 };

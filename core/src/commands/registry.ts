@@ -1,6 +1,8 @@
 import { activityCommands } from "../activities/commands";
 import { attendanceCommands } from "../attendance/commands";
+import { registerWalkIn } from "../attendance/walk-in";
 import { beneficiaryCommands } from "../beneficiaries/commands";
+import { consentCommands } from "../beneficiaries/consent";
 import { centerCommands } from "../centers/commands";
 import { enrollByCode } from "../enrollments/by-code";
 import { enrollmentCommands } from "../enrollments/commands";
@@ -35,6 +37,8 @@ const singleCommands = {
   ...attendanceCommands,
   ...staffAttendanceCommands,
   ...photoCommands,
+  ...consentCommands,
+  "attendance.registerWalkIn": registerWalkIn,
   ...memberCommands,
   "enrollments.byCode": enrollByCode,
 };

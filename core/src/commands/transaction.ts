@@ -1,6 +1,8 @@
 import { v5 as uuidFromName } from "uuid";
 import type { Actor } from "../access/actor";
 import { can, type Permission } from "../access/permissions";
+import type { Day } from "../calendar/days";
+import { dayAt } from "../calendar/days";
 import { Problem } from "../problems/problem";
 import type { EntityName, Row } from "../records/entities";
 import { all, EVERYTHING, type Filter, is, isEverything, not, type Where } from "../records/filter";
@@ -12,8 +14,8 @@ export interface Occasion {
   commandId: string;
   /** When the user made the write, in epoch milliseconds. Earlier than now if it was queued. */
   madeAt: number;
-  /** `prediction` is a device's own run, on a copy that holds only part of the rows. */
-  origin: "direct" | "queue" | "prediction";
+  /** `prediction` is a device's own run, on a copy that holds only part of the rows. `approval` is of a held write. */
+  origin: "direct" | "queue" | "approval" | "prediction";
 }
 
 /**
@@ -40,9 +42,15 @@ export class Transaction {
     return new Date(this.occasion.madeAt).toISOString();
   }
 
+  /** The day of the write itself, which for a queued one is not the day of its arrival. */
+  get day(): Day {
+    return dayAt(this.occasion.madeAt, this.actor.organization.timeZone);
+  }
+
   /** An id for a row that the command adds by itself, the same on the device and on the server. */
   idFor(purpose: string): string {
-    return uuidFromName(purpose, this.occasion.commandId);
+    // Callers choose their commands' ids, so the user's is mixed in: nobody can aim at another's rows.
+    return uuidFromName(`${this.occasion.commandId} ${purpose}`, this.userId);
   }
 
   can(permission: Permission): boolean {
@@ -98,7 +106,11 @@ export class Transaction {
   }
 
   write<E extends EntityName>(entity: E, change: Change<E>): Promise<void> {
-    return writeAudited(this.tables, entity, change);
+    return this.writeAll(entity, [change]);
+  }
+
+  writeAll<E extends EntityName>(entity: E, changes: Change<E>[]): Promise<void> {
+    return writeAudited(this.tables, entity, changes);
   }
 
   update<E extends EntityName>(entity: E, before: Row<E>, values: Partial<Row<E>>): Promise<void> {

@@ -1,16 +1,36 @@
+import { compact } from "es-toolkit/array";
 import { isEqual } from "es-toolkit/predicate";
 import { type AnyRow, type EntityName, fieldsOf } from "../records/entities";
-import type { Change, Tables } from "./tables";
+import type { AuditEntry, Change, Tables } from "./tables";
 
-/** Applies one change with its audit entry. A change that changes nothing leaves no trace. */
-export async function writeAudited<E extends EntityName>(tables: Tables, entity: E, change: Change<E>): Promise<void> {
-  const { before, after } = change as { before?: AnyRow; after?: AnyRow };
+const OWNERS: Partial<Record<EntityName, string>> = {
+  enrollments: "beneficiaryId",
+  projectCenters: "projectId",
+  groupTeachers: "groupId",
+  staffCenters: "staffId",
+  staffAttendance: "staffId",
+};
+
+function entryFor(entity: EntityName, { before, after }: { before?: AnyRow; after?: AnyRow }): AuditEntry | undefined {
   const changes = Object.keys(fieldsOf(entity))
     .map((field) => [field, [before?.[field] ?? null, after?.[field] ?? null]] as const)
     .filter(([, [was, now]]) => !isEqual(was, now));
   const row = after ?? before;
-  if (!row || changes.length === 0) return;
-  await tables.apply(entity, [change]);
+  if (!row || changes.length === 0) return undefined;
   const action = before ? (after ? "update" : "delete") : "create";
-  await tables.audit({ entity, entityId: row.id, action, changes: Object.fromEntries(changes) });
+  const recordId = String(row[OWNERS[entity] ?? "id"]);
+  return { entity, entityId: row.id, recordId, action, changes: Object.fromEntries(changes) };
+}
+
+/** Applies changes with an audit entry for each. A change that changes nothing leaves no trace. */
+export async function writeAudited<E extends EntityName>(
+  tables: Tables,
+  entity: E,
+  changes: Change<E>[],
+): Promise<void> {
+  const entries = changes.map((change) => entryFor(entity, change as { before?: AnyRow; after?: AnyRow }));
+  const real = changes.filter((_, index) => entries[index]);
+  if (real.length === 0) return;
+  await tables.apply(entity, real);
+  await tables.audit(compact(entries));
 }

@@ -1,4 +1,4 @@
-import { addDays, dayAt, laterOf } from "../calendar/days";
+import { addDays, laterOf } from "../calendar/days";
 import { defineCommand } from "../commands/command";
 import type { Transaction } from "../commands/transaction";
 import { Problem } from "../problems/problem";
@@ -7,11 +7,6 @@ import { all, atMost, EVERYTHING, is, not } from "../records/filter";
 import { byId, deleteCommand, saveCommand } from "../records/record-commands";
 import { changedFields, checkPeriod, type Edit, type RecordRules } from "../records/rules";
 import { currentOn } from "./periods";
-
-/** The day of the write itself, which for a queued one is not the day of its arrival. */
-function dayOfWrite({ occasion, actor }: Transaction): string {
-  return dayAt(occasion.madeAt, actor.organization.timeZone);
-}
 
 async function checkOverlap({ transaction, id, draft, errors }: Edit<"enrollments">): Promise<void> {
   const { beneficiaryId, groupId, startDate, endDate } = draft;
@@ -24,7 +19,7 @@ async function checkOverlap({ transaction, id, draft, errors }: Edit<"enrollment
 const rules: RecordRules<"enrollments"> = {
   collection: "enrollments",
   async suggest({ transaction, draft }) {
-    draft.startDate ??= dayOfWrite(transaction);
+    draft.startDate ??= transaction.day;
   },
   async check(edit) {
     const { transaction, before, draft, errors } = edit;
@@ -50,7 +45,7 @@ const rules: RecordRules<"enrollments"> = {
 
 export function enrollFromToday(transaction: Transaction, beneficiaryId: string, group: Row<"groups">): Promise<void> {
   const { id: groupId, projectId, centerId } = group;
-  const period = { startDate: dayOfWrite(transaction), endDate: null, endReason: null };
+  const period = { startDate: transaction.day, endDate: null, endReason: null };
   const id = transaction.idFor(`enrollment ${beneficiaryId} ${groupId}`);
   return transaction.write("enrollments", {
     after: { id, version: 0, beneficiaryId, groupId, projectId, centerId, ...period },
@@ -58,8 +53,8 @@ export function enrollFromToday(transaction: Transaction, beneficiaryId: string,
 }
 
 /** Ends it as of yesterday. One that has not run for a day yet has no period left to keep. */
-function endFromToday(transaction: Transaction, before: Row<"enrollments">): Promise<void> {
-  const today = dayOfWrite(transaction);
+export function endFromToday(transaction: Transaction, before: Row<"enrollments">): Promise<void> {
+  const today = transaction.day;
   const after =
     before.startDate < transaction.actor.today
       ? { ...before, endDate: laterOf(before.startDate, addDays(today, -1)) }
@@ -69,7 +64,7 @@ function endFromToday(transaction: Transaction, before: Row<"enrollments">): Pro
 
 /** Enrolls a person in the groups they lack, and ends their other enrollments within scope. */
 export async function setGroups(transaction: Transaction, beneficiaryId: string, groupIds: string[]): Promise<void> {
-  const own = all(is("beneficiaryId", beneficiaryId), currentOn(dayOfWrite(transaction)));
+  const own = all(is("beneficiaryId", beneficiaryId), currentOn(transaction.day));
   const current = await transaction.find("enrollments", transaction.writable("enrollments", own));
   for (const groupId of groupIds.filter((id) => !current.some((enrollment) => enrollment.groupId === id))) {
     await enrollFromToday(transaction, beneficiaryId, await transaction.target("groups", groupId));
@@ -86,7 +81,7 @@ export const enrollmentCommands = {
     permission: "enrollments.update",
     async effect(transaction, { id }) {
       const enrollment = await transaction.target("enrollments", id);
-      const hasEnded = enrollment.endDate !== null && enrollment.endDate < dayOfWrite(transaction);
+      const hasEnded = enrollment.endDate !== null && enrollment.endDate < transaction.day;
       if (!hasEnded) await endFromToday(transaction, enrollment);
     },
   }),

@@ -1,5 +1,5 @@
+import { requireListed } from "../beneficiaries/person";
 import { defineCommand } from "../commands/command";
-import { Problem } from "../problems/problem";
 import { idSchema } from "../records/field";
 import { type } from "../records/schema";
 
@@ -20,7 +20,7 @@ const setPhoto = defineCommand<PhotoInput>({
   permission: "beneficiaries.update",
   async effect(transaction, { id, jpeg }) {
     const person = await transaction.target("beneficiaries", id);
-    if (person.deleted) throw new Problem("person-deleted");
+    requireListed(person);
     await transaction.tables.storePhoto(id, jpeg);
     // The command's id makes each photo's path new, which tells devices to fetch it again.
     const photoPath = jpeg === null ? null : `beneficiaries/${id}/photo?v=${transaction.occasion.commandId}`;

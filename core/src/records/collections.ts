@@ -1,6 +1,10 @@
 import { mapValues, pickBy } from "es-toolkit/object";
+import type { Day } from "../calendar/days";
+import { currentOn } from "../enrollments/periods";
 import { type EntityName, fieldsOf, type Row } from "./entities";
 import { type Kinds, referenceList } from "./field";
+import type { Filter } from "./filter";
+import { all, EVERYTHING, isIn } from "./filter";
 
 /** The entities that are edited as records of their own, and have REST routes. */
 export const COLLECTIONS = [
@@ -60,4 +64,9 @@ export function linkKinds(collection: Collection): Kinds {
 
 export function writableKinds(collection: Collection): Kinds {
   return { ...(pickBy(fieldsOf(collection), (field) => !field.derived) as Kinds), ...linkKinds(collection) };
+}
+
+/** The rows that make up the lists of some records on a day. */
+export function linksFrom({ through, ownField }: Link, ids: string[], day: Day): Filter {
+  return all(isIn(ownField, ids), through === "enrollments" ? currentOn(day) : EVERYTHING);
 }

@@ -110,6 +110,8 @@ export const ENTITIES = {
     consentBy: classify("internal", derived(id)),
     consentAt: classify("internal", instant),
     deleted: classify("structure", derived(flag)),
+    /** Consent was withdrawn. Such a person is also `deleted`, and waits for erasure. */
+    withdrawn: classify("structure", derived(flag)),
     updatedAt: classify("internal", instant),
   },
   enrollments: {

@@ -10,7 +10,12 @@ import { type } from "./schema";
 export const byId = type({ id: idSchema });
 
 // `values` is parsed field by field in the effect, so that one reply names every mistake.
-export const saveInput = type({ id: idSchema, values: "object", "updateOnly?": "boolean" });
+export const saveInput = type({
+  id: idSchema,
+  values: "object",
+  "updateOnly?": "boolean",
+  "seen?": { "[string]": "string[] <= 2000" },
+});
 
 export function saveCommand<C extends Collection>(
   rules: RecordRules<C>,

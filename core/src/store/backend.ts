@@ -17,6 +17,16 @@ export interface ServerInfo {
 export type SignInRequest =
   { way: "register" | "login" | "accept" | "reset"; values: object } | { way: "demo"; values: { role: Role } };
 
+/** Whose data a storage on the device holds. There is one per user and organization, so nobody sees or sends another's work. */
+export interface Place {
+  userId: string;
+  organizationId: string;
+}
+
+export function placeOf({ organization, member }: Membership): Place {
+  return { userId: String(member.userId), organizationId: organization.id };
+}
+
 /** Everything outside one organization's store: accounts, organizations, and what needs a connection. */
 export interface Backend {
   describe(): Promise<ServerInfo>;
@@ -30,6 +40,10 @@ export interface Backend {
   createOrganization(values: object): Promise<Membership>;
   openStore(membership: Membership): Promise<DataStore>;
   /** Deletes the device's copy of an organization. Unsent work stays for the same member's return. */
-  forgetStore(membership: Membership): Promise<void>;
+  forgetStore(place: Place): Promise<void>;
+  /** Sends the unsent work of a store that is not open. */
+  flushStore(place: Place): Promise<void>;
+  /** After a revocation: hands all unsent work to the organization's Admins, then deletes everything. Resolves to how much that was. */
+  surrenderStore(place: Place): Promise<number>;
   online(membership: Membership): OnlineApi;
 }

@@ -62,7 +62,10 @@ export class MemoryBackend implements Backend {
     return shared.openStore(member.id);
   }
 
+  // Nothing of a store is kept on the device.
   async forgetStore(): Promise<void> {}
+  async flushStore(): Promise<void> {}
+  surrenderStore = async (): Promise<number> => 0;
 
   online({ organization }: Membership): OnlineApi {
     return new OnlineApi(unreachable, organization.id);

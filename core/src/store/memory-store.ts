@@ -42,8 +42,6 @@ export class MemoryOrganization {
 
 /** A `DataStore` without a server, for tests. It runs the same commands under the same scope. */
 class MemoryStore extends DataStore {
-  private readonly drafts = new Map<string, unknown>();
-
   constructor(
     private readonly shared: MemoryOrganization,
     private actor: Actor,
@@ -53,11 +51,6 @@ class MemoryStore extends DataStore {
 
   get membership(): Membership {
     return this.actor;
-  }
-
-  get status(): SyncStatus {
-    const lastSyncedAt = this.actor.now;
-    return { complete: true, rowsReceived: 0, connection: "online", lastSyncedAt, waiting: [], needsAttention: [] };
   }
 
   now(): number {
@@ -84,18 +77,10 @@ class MemoryStore extends DataStore {
   // A write applies or is refused at once, so nothing is ever left to resend or discard.
   async resend(): Promise<void> {}
   async discard(): Promise<void> {}
+  async acceptLoss(): Promise<void> {}
 
-  watchHistory(): { loaded: Promise<boolean>; stop(): void } {
+  watchOlder(): { loaded: Promise<boolean>; stop(): void } {
     return { loaded: Promise.resolve(true), stop: () => {} };
-  }
-
-  async keepDraft(key: string, draft: unknown): Promise<void> {
-    this.drafts.set(key, draft);
-    this.changed("status");
-  }
-
-  draft(key: string): unknown {
-    return this.drafts.get(key);
   }
 
   async photo(beneficiaryId: string): Promise<string | undefined> {
@@ -104,6 +89,15 @@ class MemoryStore extends DataStore {
 
   async close(): Promise<void> {
     this.shared.stores.delete(this);
+  }
+
+  protected async storeDraft(): Promise<void> {}
+
+  protected describeStatus(): SyncStatus {
+    return {
+      ...{ complete: true, rowsReceived: 0, photosToFetch: 0, connection: "online", lastSyncedAt: this.actor.now },
+      ...{ waiting: [], held: [], needsAttention: [], lostWrites: false, approvals: 0 },
+    };
   }
 
   protected select(entity: EntityName, filter: Filter): unknown[] {

@@ -1,5 +1,6 @@
-import type { AuditEntry, Change, Tables } from "../commands/tables";
+import type { Change, RemovedRow, Tables } from "../commands/tables";
 import type { AnyRow, EntityName, Row } from "../records/entities";
+import { idSchema } from "../records/field";
 import { type Filter, narrowestTerm, type Scalar, type Where } from "../records/filter";
 
 type Term = ReturnType<typeof narrowestTerm>;
@@ -138,8 +139,18 @@ export class MemoryTables implements Tables {
     return this.photos.get(beneficiaryId) ?? undefined;
   }
 
-  /** Only the server keeps history. */
-  async audit(_entry: AuditEntry): Promise<void> {}
+  /** The records that this layer creates. A row that only joins two others is none. */
+  addedIds(): string[] {
+    return [...this.tables].flatMap(([entity, table]) =>
+      [...table.rows.keys()].filter(
+        (id) => idSchema.allows(id) && this.below?.candidates(entity, { field: "id", values: [id] }).length === 0,
+      ),
+    );
+  }
+
+  // Only the server keeps history.
+  async audit(): Promise<void> {}
+  findRemoved = async (): Promise<RemovedRow[]> => [];
 
   private table(entity: EntityName): Table {
     const table = this.tables.get(entity) ?? new Table();

@@ -2,6 +2,8 @@ import { type SignInReply, TOKEN_MODE_HEADER } from "../accounts/forms";
 import { PROBLEMS } from "../problems/catalogue";
 import { isProblem, Problem, type ProblemDocument } from "../problems/problem";
 import { type Schema, type } from "../records/schema";
+import { PROTOCOL, PROTOCOL_HEADER } from "./protocol";
+import { SlowCalls } from "./slow-calls";
 
 /** Generous, because a first sync on a weak signal is slow but worth finishing. */
 const TIMEOUT_MS = 60_000;
@@ -22,6 +24,8 @@ export interface Request {
   asUser?: string | null;
   /** A reply of this media type is read as bytes. */
   binary?: string;
+  /** May take long without anyone being offered a retry. */
+  unhurried?: boolean;
   /** What a genuine reply looks like. */
   frame: Schema<unknown>;
 }
@@ -32,11 +36,14 @@ const signInFrame = type({ accessToken: "string", user: { id: "string", email: "
 /** Speaks to the server as one signed-in user. All that is not a Rollbook answer is `unreachable`. */
 export class ApiClient {
   private refreshing: Promise<SignInReply> | undefined;
+  /** Counts sign-ins and sign-outs, so that a refresh which answers late cannot undo one. */
+  private turn = 0;
 
   constructor(
     readonly baseUrl: string,
     private readonly vault: TokenVault,
     private readonly send: typeof fetch = (...request) => fetch(...request),
+    private readonly slowCalls = new SlowCalls(),
   ) {}
 
   async anonymous<Reply>(request: Request, accessToken?: string): Promise<Reply> {
@@ -68,6 +75,7 @@ export class ApiClient {
 
   async signIn(path: string, body: unknown): Promise<SignInReply> {
     const reply = await this.anonymous<SignInReply>({ method: "POST", path, body, frame: signInFrame });
+    this.turn++;
     await this.vault.save(reply);
     return reply;
   }
@@ -75,29 +83,51 @@ export class ApiClient {
   /** The tokens go even if the server cannot be told. */
   async signOut(): Promise<void> {
     const body = { refreshToken: (await this.vault.load())?.refreshToken };
+    this.turn++;
     await this.vault.save(undefined);
     await this.anonymous({ method: "POST", path: "/auth/logout", body, frame: type.object });
   }
 
   /** One refresh at a time: a second one with the same token would look like a theft. */
   private refresh(): Promise<SignInReply> {
-    this.refreshing ??= this.vault
-      .load()
-      .then((tokens) => this.signIn("/auth/refresh", { refreshToken: tokens?.refreshToken }))
-      .finally(() => {
-        this.refreshing = undefined;
-      });
+    this.refreshing ??= this.tradeRefreshToken().finally(() => {
+      this.refreshing = undefined;
+    });
     return this.refreshing;
+  }
+
+  private async tradeRefreshToken(): Promise<SignInReply> {
+    const { turn } = this;
+    const body = { refreshToken: (await this.vault.load())?.refreshToken };
+    const reply = await this.anonymous<SignInReply>({
+      method: "POST",
+      path: "/auth/refresh",
+      body,
+      frame: signInFrame,
+    });
+    if (turn !== this.turn) throw new Problem("unreachable");
+    await this.vault.save(reply);
+    return reply;
   }
 
   private async exchange(request: Request, accessToken?: string): Promise<{ status: number; reply: unknown }> {
     const { method = "GET", path, query = {}, body } = request;
     const search = new URLSearchParams(Object.entries(query).filter((entry): entry is [string, string] => !!entry[1]));
-    const headers: Record<string, string> = { [TOKEN_MODE_HEADER]: this.vault.mode };
+    const headers: Record<string, string> = {
+      [TOKEN_MODE_HEADER]: this.vault.mode,
+      [PROTOCOL_HEADER]: String(PROTOCOL),
+    };
     if (accessToken) headers.authorization = `Bearer ${accessToken}`;
     if (body !== undefined) headers["content-type"] = "application/json";
     const abort = new AbortController();
     const timer = setTimeout(() => abort.abort(), TIMEOUT_MS);
+    let repeat = false;
+    const restart = (): void => {
+      // A POST may have arrived, so its caller decides whether to send it again.
+      repeat = method !== "POST";
+      abort.abort();
+    };
+    const stopWatching = request.binary || request.unhurried ? undefined : this.slowCalls.watch(restart);
     try {
       const url = `${this.baseUrl}${path}?${search}`.replace(/\?$/, "");
       const response = await this.send(url, { method, headers, body: JSON.stringify(body), signal: abort.signal });
@@ -109,8 +139,10 @@ export class ApiClient {
         reply: isBinary ? new Uint8Array(await response.arrayBuffer()) : await response.json(),
       };
     } catch {
+      if (repeat) return this.exchange(request, accessToken);
       throw new Problem("unreachable");
     } finally {
+      stopWatching?.();
       clearTimeout(timer);
     }
   }

@@ -2,13 +2,17 @@ import type { User } from "../accounts/forms";
 import type { Membership, Organization } from "../organizations/organization";
 import { Problem } from "../problems/problem";
 import { type } from "../records/schema";
-import type { Backend, ServerInfo, SignInRequest } from "../store/backend";
+import type { Backend, Place, ServerInfo, SignInRequest } from "../store/backend";
+import { placeOf } from "../store/backend";
 import type { DataStore } from "../store/data-store";
 import type { ApiClient } from "./api-client";
-import { COPY_PREFIX, type DeviceStorage } from "./device-storage";
+import { COPY_PREFIX, type DeviceStorage, PHOTO_PREFIX } from "./device-storage";
 import { HttpStore } from "./http-store";
-import { OnlineApi } from "./online-api";
+import type { OnlineApi } from "./online-api";
+import { onlineAt } from "./online-api";
 import { Queue } from "./queue";
+import { isHeld } from "./queued-write";
+import { Sender } from "./sender";
 import type { OpenSocket } from "./sync-triggers";
 
 export interface Device {
@@ -68,23 +72,50 @@ export class HttpBackend implements Backend {
   }
 
   async openStore(membership: Membership): Promise<DataStore> {
-    const storage = await this.storageOf(membership);
+    const storage = await this.storageOf(placeOf(membership));
     return HttpStore.open({ api: this.api, storage, membership, openSocket: this.device.openSocket });
   }
 
-  async forgetStore(membership: Membership): Promise<void> {
-    const storage = await this.storageOf(membership);
-    await storage.clear(COPY_PREFIX);
-    await new Queue(storage, await storage.load()).dropAcknowledged();
-    await storage.close();
+  forgetStore(place: Place): Promise<void> {
+    return this.withQueue(place, async (queue, storage) => {
+      for (const prefix of [COPY_PREFIX, PHOTO_PREFIX]) await storage.clear(prefix);
+      await queue.dropApplied(() => true);
+    });
   }
 
-  online({ organization, member }: Membership): OnlineApi {
-    return new OnlineApi((request) => this.api.authorized({ ...request, asUser: member.userId }), organization.id);
+  flushStore(place: Place): Promise<void> {
+    return this.withQueue(place, (queue) => new Sender(queue, onlineAt(this.api, place)).sendWaiting());
   }
 
-  /** One per user and organization, so that nobody sees or sends another's work. */
-  private storageOf({ organization, member }: Membership): Promise<DeviceStorage> {
-    return this.device.openStorage(`rollbook-${member.userId}-${organization.id}`);
+  async surrenderStore(place: Place): Promise<number> {
+    await this.forgetStore(place);
+    return this.withQueue(place, async (queue, storage) => {
+      // What was refused earlier would otherwise go with the rest, unseen by anyone who could still use it.
+      for (const refused of queue.writes.filter(({ problem, received }) => problem && !received))
+        await queue.resend(refused);
+      await new Sender(queue, onlineAt(this.api, place)).sendWaiting();
+      await storage.clear("");
+      return queue.writes.filter(isHeld).length;
+    });
+  }
+
+  online(membership: Membership): OnlineApi {
+    return onlineAt(this.api, placeOf(membership));
+  }
+
+  private storageOf({ userId, organizationId }: Place): Promise<DeviceStorage> {
+    return this.device.openStorage(`rollbook-${userId}-${organizationId}`);
+  }
+
+  private async withQueue<Result>(
+    place: Place,
+    use: (queue: Queue, storage: DeviceStorage) => Promise<Result>,
+  ): Promise<Result> {
+    const storage = await this.storageOf(place);
+    try {
+      return await use(await Queue.load(storage), storage);
+    } finally {
+      await storage.close();
+    }
   }
 }

@@ -1,30 +1,47 @@
 import { Mutex } from "async-mutex";
-import { omit } from "es-toolkit/object";
+import { sumBy } from "es-toolkit/math";
 import { v4 as newId } from "uuid";
-import { type CommandInput, type CommandName, isQueueable } from "../commands/registry";
+import type { CommandInput, CommandName } from "../commands/registry";
+import { isQueueable } from "../commands/registry";
 import type { Membership } from "../organizations/organization";
+import { PhotoCache } from "../photos/photo-cache";
+import type { ProblemCode } from "../problems/catalogue";
 import { isProblem, Problem } from "../problems/problem";
 import type { EntityName } from "../records/entities";
 import type { Filter } from "../records/filter";
-import { DataStore, type SyncStatus } from "../store/data-store";
+import { all, is, isIn } from "../records/filter";
+import { placeOf } from "../store/backend";
+import type { SyncStatus } from "../store/data-store";
+import { DataStore } from "../store/data-store";
 import { MemoryTables } from "../store/memory-tables";
-import type { ApiClient, Request } from "./api-client";
-import { type DeviceStorage, entriesUnder } from "./device-storage";
+import type { ApiClient } from "./api-client";
+import type { DeviceStorage, StorageChanges } from "./device-storage";
+import { COPY_PREFIX, DRAFT_PREFIX, QUEUE_PREFIX } from "./device-storage";
 import { LocalCopy } from "./local-copy";
-import { createdIds, isOnlyMissingRow, predict, replay } from "./predict";
-import {
-  ENVELOPE_FORMAT,
-  type HistoryQuery,
-  type PullReply,
-  type PushReply,
-  type RowsByEntity,
-  replyFrames,
-} from "./protocol";
-import { isWaiting, Queue, type QueuedWrite } from "./queue";
-import { type OpenSocket, SyncTriggers } from "./sync-triggers";
+import { OlderRows } from "./older-rows";
+import type { OnlineApi } from "./online-api";
+import { onlineAt } from "./online-api";
+import { predictIfAble, replay } from "./predict";
+import type { OlderQuery, PullReply } from "./protocol";
+import { ENVELOPE_FORMAT, replyFrames } from "./protocol";
+import { Queue } from "./queue";
+import type { QueuedWrite } from "./queued-write";
+import { isApplied, isHeld, isWaiting } from "./queued-write";
+import { Sender } from "./sender";
+import type { OpenSocket } from "./sync-triggers";
+import { SyncTriggers } from "./sync-triggers";
+import { savedAsNew, targetsOf } from "./targets";
 
-const DRAFT_PREFIX = "draft/";
-const SHEETS: CommandName[] = ["attendance.save", "staffAttendance.save"];
+const ENDINGS: Partial<Record<ProblemCode, SyncStatus["connection"]>> = {
+  "signed-out": "signed-out",
+  "not-a-member": "revoked",
+  "app-too-old": "app-too-old",
+  "server-too-old": "server-too-old",
+};
+
+function connectionAfter(error: unknown): SyncStatus["connection"] {
+  return (isProblem(error) && ENDINGS[error.code]) || "offline";
+}
 
 export interface HttpStoreOptions {
   api: ApiClient;
@@ -36,55 +53,52 @@ export interface HttpStoreOptions {
 
 /** The `DataStore` of a real device: confirmed rows, with the queue replayed on top. */
 export class HttpStore extends DataStore {
-  private readonly copy: LocalCopy;
-  private readonly queue: Queue;
-  private readonly drafts: Map<string, unknown>;
-  private readonly history = new Map<HistoryQuery, { cursor: string; rows: RowsByEntity } | undefined>();
+  private readonly storage: DeviceStorage;
+  private readonly online: OnlineApi;
+  private readonly sender: Sender;
+  private readonly older: OlderRows;
+  private readonly photos: PhotoCache;
   private readonly triggers: SyncTriggers | undefined;
-  private readonly path: string;
   /** Held while the copy, the queue or the view changes, and never while waiting for the network. */
   private readonly stateLock = new Mutex();
   private readonly roundLock = new Mutex();
   private nextRound: Promise<void> | undefined;
   private view = new MemoryTables();
   private connection: SyncStatus["connection"] = "connecting";
+  /** The last cursor for which photos and held writes were looked after. */
+  private tendedAt: string | undefined;
   private rowsReceived = 0;
   private closed = false;
 
   static async open(options: HttpStoreOptions): Promise<HttpStore> {
-    const store = new HttpStore(options, await options.storage.load());
+    const { storage, membership } = options;
+    const copy = new LocalCopy(storage, await storage.load(COPY_PREFIX), membership);
+    const store = new HttpStore(options, copy, await Queue.load(storage));
+    store.absorbDrafts(await storage.load(DRAFT_PREFIX));
     await store.rebuildView();
+    storage.shared?.watch((keys) => void store.catchUpWithTab(keys).catch(() => {}));
     if (store.triggers) void store.sync();
     return store;
   }
 
   private constructor(
-    private readonly options: HttpStoreOptions,
-    stored: Map<string, unknown>,
+    { api, storage, membership, openSocket }: HttpStoreOptions,
+    private readonly copy: LocalCopy,
+    private readonly queue: Queue,
   ) {
     super();
-    const { api, storage, membership, openSocket } = options;
-    this.path = `/orgs/${membership.organization.id}/sync`;
-    this.copy = new LocalCopy(storage, stored, membership);
-    this.queue = new Queue(storage, stored);
-    this.drafts = new Map(entriesUnder(stored, DRAFT_PREFIX));
-    this.triggers = openSocket && new SyncTriggers(api, `${this.path}/changes`, openSocket, () => void this.sync());
+    const place = placeOf(membership);
+    this.storage = storage;
+    this.online = onlineAt(api, place);
+    this.sender = new Sender(queue, this.online, (change) => this.update(change));
+    this.older = new OlderRows(this.online);
+    this.photos = new PhotoCache(storage, this.online, (write) => this.update(write, "status"));
+    const feed = `/orgs/${place.organizationId}/sync/changes`;
+    this.triggers = openSocket && new SyncTriggers(api, feed, openSocket, () => void this.sync());
   }
 
   get membership(): Membership {
     return this.copy.state.membership;
-  }
-
-  get status(): SyncStatus {
-    const { version, syncedAt } = this.copy.state;
-    return {
-      complete: version !== undefined,
-      rowsReceived: this.rowsReceived,
-      connection: this.connection,
-      lastSyncedAt: syncedAt,
-      waiting: this.queue.writes.filter(isWaiting),
-      needsAttention: this.queue.writes.filter((write) => write.problem),
-    };
   }
 
   now(): number {
@@ -94,28 +108,23 @@ export class HttpStore extends DataStore {
   async run<Name extends CommandName>(name: Name, input: CommandInput<Name>): Promise<void> {
     if (!isQueueable(name)) throw new Problem("forbidden");
     await this.stateLock.runExclusive(async () => {
-      const write: QueuedWrite = {
+      const write = { id: newId(), name, input, madeAt: this.now() };
+      const effect = await predictIfAble(this.view, this.membership, write);
+      const queued: QueuedWrite = {
+        ...write,
         format: ENVELOPE_FORMAT,
-        id: newId(),
-        name,
-        input,
-        // A sheet never waits on one person's registration: the server leaves that one mark out.
-        dependsOn: this.queue.creatorsOf(
-          omit(input as { records?: unknown }, SHEETS.includes(name) ? ["records"] : []),
-        ),
-        creates: createdIds({ name, input }),
+        dependsOn: this.queue.creatorsOf(write),
+        creates: effect?.addedIds() ?? savedAsNew(write),
         sequence: this.queue.nextSequence(),
+        attempt: 0,
         deviceTime: Date.now(),
-        madeAt: this.now(),
-        syncedAt: this.copy.state.syncedAt ?? 0,
+        stamp: this.copy.state.synced?.stamp,
       };
-      const effect = await predict(this.view, this.membership, write).catch((error: unknown) => {
-        if (!isOnlyMissingRow(error)) throw error;
-      });
-      await this.queue.change([write]);
+      await this.queue.change([queued]);
       if (effect) this.view.commit(effect);
     });
-    this.changedQueue();
+    this.changed();
+    this.syncSoon();
   }
 
   sync(): Promise<void> {
@@ -127,153 +136,166 @@ export class HttpStore extends DataStore {
     return this.nextRound;
   }
 
-  async resend(writeId: string): Promise<void> {
-    await this.update(() => this.queue.resend(writeId, newId()));
-    this.changedQueue();
+  async resend(writeId: string, corrected?: object): Promise<void> {
+    await this.withRefused(writeId, async (refused) => {
+      const write = { ...refused, input: corrected ?? refused.input };
+      if (corrected) await predictIfAble(this.view, this.membership, write);
+      await this.queue.resend(write);
+    });
+    this.syncSoon();
   }
 
   discard(writeId: string): Promise<void> {
-    return this.update(() => this.queue.discard(writeId));
+    return this.withRefused(writeId, (refused) => this.queue.discard(refused));
   }
 
-  watchHistory(query: HistoryQuery): { loaded: Promise<boolean>; stop(): void } {
-    this.history.set(query, undefined);
-    const loaded = this.sync().then(() => this.history.get(query) !== undefined);
-    return { loaded, stop: () => this.history.delete(query) };
+  acceptLoss(): Promise<void> {
+    return this.update(() => this.queue.dropDamaged(), "status");
   }
 
-  keepDraft(key: string, draft: unknown): Promise<void> {
-    this.drafts.set(DRAFT_PREFIX + key, draft);
-    this.changed("status");
-    return this.stateLock.runExclusive(() => this.options.storage.write(new Map([[DRAFT_PREFIX + key, draft]])));
-  }
-
-  draft(key: string): unknown {
-    return this.drafts.get(DRAFT_PREFIX + key);
+  watchOlder(query: OlderQuery): { loaded: Promise<boolean>; stop(): void } {
+    const stop = this.older.watch(query);
+    return { loaded: this.sync().then(() => this.older.has(query)), stop };
   }
 
   async photo(beneficiaryId: string): Promise<string | undefined> {
-    if (!this.get("beneficiaries", beneficiaryId)?.photoPath) return undefined;
-    const request = { path: `${this.path}/photos/${beneficiaryId}`, frame: replyFrames.photo };
-    const unsent = this.view.photoOf(beneficiaryId);
-    return (
-      unsent ??
-      this.request<{ jpeg: string }>(request).then(
-        ({ jpeg }) => jpeg,
-        () => undefined,
-      )
-    );
+    const path = this.get("beneficiaries", beneficiaryId)?.photoPath;
+    return path ? (this.view.photoOf(beneficiaryId) ?? this.photos.read(path).catch(() => undefined)) : undefined;
   }
 
   async close(): Promise<void> {
-    this.closed = true;
     this.triggers?.stop();
-    await this.stateLock.runExclusive(() => this.options.storage.close());
+    await this.stateLock.runExclusive(() => {
+      this.closed = true;
+      return this.storage.close();
+    });
   }
 
   protected select(entity: EntityName, filter: Filter): unknown[] {
     return this.view.select(entity, filter);
   }
 
-  private changedQueue(): void {
-    this.changed();
+  protected storeDraft(key: string, draft: unknown): Promise<void> {
+    return this.stateLock.runExclusive(() => this.storage.write(new Map([[DRAFT_PREFIX + key, draft]])));
+  }
+
+  protected describeStatus(): SyncStatus {
+    const { synced } = this.copy.state;
+    const { writes, damagedKeys } = this.queue;
+    return {
+      complete: synced !== undefined,
+      rowsReceived: this.rowsReceived,
+      photosToFetch: this.photos.toFetch,
+      connection: this.connection,
+      lastSyncedAt: synced?.serverTime,
+      waiting: writes.filter(isWaiting),
+      held: writes.filter(isHeld),
+      needsAttention: writes.filter((write) => write.problem),
+      lostWrites: damagedKeys.size > 0,
+      approvals: synced?.approvals ?? 0,
+    };
+  }
+
+  private syncSoon(): void {
     if (this.triggers) void this.sync();
   }
 
   private async round(): Promise<void> {
+    let sendFailure: unknown;
     try {
       do {
-        await this.push();
+        // A write that cannot be sent is no reason to go without the others' changes.
+        sendFailure = await this.sender.sendWaiting().catch((error: unknown) => error);
+        if (connectionAfter(sendFailure) !== "offline") throw sendFailure;
         await this.pull();
-      } while (!this.closed && this.queue.writes.some(isWaiting));
+      } while (!sendFailure && this.queue.writes.some(isWaiting));
       this.connection = "online";
     } catch (error) {
-      this.connection = isProblem(error, "signed-out")
-        ? "signed-out"
-        : isProblem(error, "not-a-member")
-          ? "revoked"
-          : "offline";
+      this.connection = connectionAfter(error);
     }
     this.changed("status");
-    await this.triggers?.afterRound(this.connection === "online");
-  }
-
-  private async push(): Promise<void> {
-    for (
-      let envelopes = this.queue.nextPush();
-      envelopes.length > 0 && !this.closed;
-      envelopes = this.queue.nextPush()
-    ) {
-      const reply = await this.request<PushReply>({
-        method: "POST",
-        path: `${this.path}/push`,
-        body: { envelopes },
-        frame: replyFrames.push,
-      }).catch((error: unknown): PushReply => {
-        // Only a single write can be past the size limit, and it must not hold up those behind it.
-        if (!isProblem(error, "too-large")) throw error;
-        return {
-          epoch: "",
-          outcomes: envelopes.map(({ id }) => ({ id, status: "refused", problem: error.toJSON() })),
-        };
-      });
-      await this.update(() => this.queue.settle(reply));
-    }
+    if (this.connection === "online") void this.photos.fetchMissing();
+    await this.triggers?.afterRound({ reached: this.connection === "online", sentAll: !sendFailure });
   }
 
   private async pull(): Promise<void> {
-    for (let complete = false; !complete && !this.closed; ) {
+    let page: PullReply;
+    do {
       const query = { cursor: this.copy.state.cursor };
-      const page = await this.request<PullReply>({ path: `${this.path}/pull`, query, frame: replyFrames.pull });
-      complete = page.completeAt !== undefined;
-      const fetchedHistory = complete && (await this.fetchHistory(page.cursor));
-      this.rowsReceived += Object.values(page.rows).reduce((sum, rows) => sum + rows.length, 0);
-      const take = async (): Promise<void> => {
-        this.copy.take(page);
-        await this.copy.save();
-        await this.queue.reconcile(page.epoch, page.serverTime);
-      };
-      await this.update(take, page.cursor === query.cursor && !fetchedHistory ? "status" : "rows");
-    }
+      page = await this.online.call<PullReply>({ path: "/sync/pull", query, frame: replyFrames.pull });
+      this.rowsReceived += sumBy(Object.values(page.rows), (rows) => rows.length);
+      await this.update(() => this.takePage(page), page.cursor === query.cursor ? "status" : "rows");
+    } while (page.completeAt === undefined);
+    if (await this.older.refresh(page.cursor)) await this.update(async () => {});
+    if (this.tendedAt === page.cursor) return;
+    await this.update(() => this.forgetDeparted(), "status");
+    await this.sender.askAboutHeld();
+    this.tendedAt = page.cursor;
   }
 
-  /** Fetches each watched query that is new or stale, and says whether there was any. */
-  private async fetchHistory(cursor: string): Promise<boolean> {
-    const due = [...this.history.keys()].filter((query) => this.history.get(query)?.cursor !== cursor);
-    for (const query of due) {
-      const { rows } = await this.request<{ rows: RowsByEntity }>({
-        path: `${this.path}/history`,
-        query,
-        frame: replyFrames.history,
-      });
-      if (this.history.has(query)) this.history.set(query, { cursor, rows });
-    }
-    return due.length > 0;
+  private async takePage(page: PullReply): Promise<void> {
+    this.copy.take(page);
+    await this.copy.save();
+    await this.queue.enterEpoch(page.epoch);
+    await this.queue.dropExpired(page.serverTime);
   }
 
-  private request<Reply>(request: Request): Promise<Reply> {
-    return this.options.api.authorized({ ...request, asUser: this.options.membership.member.userId });
+  /** Someone's photo and details must not outstay them in the cache, or in a write that was long since applied. */
+  private async forgetDeparted(): Promise<void> {
+    const { tables } = this.copy;
+    await this.photos.follow(tables);
+    await this.queue.dropApplied(
+      (write) =>
+        /^beneficiaries\.(save|setPhoto)$/.test(write.name) &&
+        this.copy.includes(write) &&
+        tables.select("beneficiaries", all(isIn("id", targetsOf(write)), is("withdrawn", false))).length === 0,
+    );
+  }
+
+  private async catchUpWithTab(keys: string[]): Promise<void> {
+    const reread = async (prefix: string): Promise<StorageChanges> => {
+      const changed = keys.filter((key) => key.startsWith(prefix));
+      return new Map(await Promise.all(changed.map(async (key) => [key, await this.storage.get(key)] as const)));
+    };
+    await this.update(
+      async () => {
+        if (keys.includes(COPY_PREFIX)) this.connection = "signed-out";
+        this.queue.absorb(await reread(QUEUE_PREFIX));
+        this.absorbDrafts(await reread(DRAFT_PREFIX));
+      },
+      keys.some((key) => key.startsWith(QUEUE_PREFIX)) ? "rows" : "status",
+    );
+  }
+
+  private absorbDrafts(stored: StorageChanges): void {
+    for (const [key, draft] of stored) this.setDraft(key.slice(DRAFT_PREFIX.length), draft);
+  }
+
+  private withRefused(writeId: string, change: (refused: QueuedWrite) => Promise<void>): Promise<void> {
+    return this.update(async () => {
+      const refused = this.queue.writes.find(({ id, problem }) => id === writeId && problem);
+      if (refused) await change(refused);
+    });
   }
 
   private async update(change: () => Promise<void>, what: "rows" | "status" = "rows"): Promise<void> {
     await this.stateLock.runExclusive(async () => {
-      if (this.closed) return;
-      await change();
-      if (what === "rows") await this.rebuildView();
+      if (this.closed) throw new Error("The store is closed");
+      try {
+        await change();
+      } finally {
+        if (what === "rows") await this.rebuildView();
+        this.changed(what);
+      }
     });
-    this.changed(what);
   }
 
   private async rebuildView(): Promise<void> {
     const view = new MemoryTables(this.copy.tables);
-    for (const fetched of this.history.values()) {
-      for (const [entity, rows] of Object.entries(fetched?.rows ?? {}))
-        for (const row of rows) view.put(entity as EntityName, row);
-    }
+    this.older.addTo(view);
     // An applied write stays on top until a pull has brought its rows, so nothing flickers in between.
-    const { version = 0 } = this.copy.state;
     const unconfirmed = this.queue.writes.filter((write) =>
-      write.applied ? write.applied.version > version : !write.problem,
+      isApplied(write) ? !this.copy.includes(write) : isWaiting(write),
     );
     await replay(view, this.membership, unconfirmed);
     this.view = view;

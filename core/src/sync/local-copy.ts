@@ -1,46 +1,49 @@
+import { compact } from "es-toolkit/array";
 import { v4 as newId } from "uuid";
 import type { Membership } from "../organizations/organization";
-import type { AnyRow, EntityName } from "../records/entities";
-import { isIn } from "../records/filter";
-import { MemoryTables } from "../store/memory-tables";
-import { COPY_PREFIX, type DeviceStorage, entriesUnder, type StorageChanges } from "./device-storage";
+import type { MemoryTables } from "../store/memory-tables";
+import type { DeviceStorage, StorageChanges } from "./device-storage";
+import { COPY_PREFIX } from "./device-storage";
 import type { PullReply } from "./protocol";
+import type { QueuedWrite } from "./queued-write";
+import type { StoredChunk } from "./stored-rows";
+import { StoredRows } from "./stored-rows";
 
 /** Raised when stored rows change shape. A copy in another format is downloaded afresh. */
 const COPY_FORMAT = 1;
 const STATE_KEY = `${COPY_PREFIX}state`;
-const CHUNK_PREFIX = `${COPY_PREFIX}rows/`;
-// A write per row is slow in IndexedDB, and one value per entity would rewrite megabytes for each sheet.
-const ROWS_PER_CHUNK = 500;
+const ROWS_PREFIX = `${COPY_PREFIX}rows/`;
 
-export interface CopyState {
+/** What the server said when the copy last caught up with it. */
+interface Synced extends Pick<PullReply, "epoch" | "serverTime" | "stamp" | "approvals"> {
+  version: number;
+}
+
+interface CopyState {
   format: number;
   membership: Membership;
   cursor?: string;
-  epoch?: string;
-  /** The organization's version that the copy has caught up with; absent during a snapshot. */
-  version?: number | undefined;
-  /** By the server's clock. */
-  syncedAt?: number;
+  synced?: Synced;
   /** The server's clock minus the device's. */
   clockOffset: number;
+  /** The prefixes of the rows that are shown, and of a snapshot that is under way. */
+  shown: string;
+  incoming?: string | undefined;
 }
 
-interface Chunk {
-  key: string;
-  entity: EntityName;
-  rows: Map<string, AnyRow>;
+function freshPrefix(): string {
+  return `${ROWS_PREFIX}${newId()}/`;
 }
 
-/** The rows that the server has confirmed, in memory and on disk. */
+/**
+ * The rows that the server has confirmed. A snapshot replaces them only once it is whole,
+ * so a download that is cut never leaves a teacher without a roll.
+ */
 export class LocalCopy {
-  tables = new MemoryTables();
   state: CopyState;
-  private chunks: Chunk[] = [];
-  private readonly chunkOfRow = new Map<EntityName, Map<string, Chunk>>();
-  private readonly openChunks = new Map<EntityName, Chunk>();
-  /** What differs from the disk. It outlives a failed write, so the stored cursor never passes stored rows. */
-  private readonly unsaved = new Map<string, Chunk | undefined>();
+  private shown: StoredRows;
+  private incoming: StoredRows | undefined;
+  private obsoleteKeys: string[] = [];
 
   constructor(
     private readonly storage: DeviceStorage,
@@ -48,76 +51,65 @@ export class LocalCopy {
     membership: Membership,
   ) {
     const state = stored.get(STATE_KEY) as CopyState | undefined;
-    const usable = state?.format === COPY_FORMAT;
-    this.state = usable ? state : { format: COPY_FORMAT, membership, clockOffset: 0 };
-    for (const [key, { entity, rows }] of entriesUnder<{ entity: EntityName; rows: AnyRow[] }>(stored, CHUNK_PREFIX)) {
-      const chunk = this.addChunk(entity, key);
-      if (usable) for (const row of rows) this.place(chunk, row);
+    const chunks = [...stored].filter(([key]) => key.startsWith(ROWS_PREFIX)) as [string, StoredChunk][];
+    const usable = state?.format === COPY_FORMAT && chunks.every(([, chunk]) => Array.isArray(chunk?.rows));
+    this.state = usable ? state : { format: COPY_FORMAT, membership, clockOffset: 0, shown: freshPrefix() };
+    this.shown = new StoredRows(this.state.shown);
+    this.incoming = this.state.incoming ? new StoredRows(this.state.incoming) : undefined;
+    for (const [key, chunk] of chunks) {
+      const owner = this.live().find(({ prefix }) => key.startsWith(prefix));
+      if (owner) owner.restore(key, chunk);
+      else this.obsoleteKeys.push(key);
     }
+  }
+
+  get tables(): MemoryTables {
+    return this.shown.tables;
+  }
+
+  /** Whether the rows already show the effect of a write. */
+  includes({ received }: QueuedWrite): boolean {
+    const { synced } = this.state;
+    return received?.epoch === synced?.epoch && Number(received?.version) <= Number(synced?.version);
   }
 
   /** Takes one page of a pull into memory. `save` then stores it. */
   take(page: PullReply): void {
-    if (page.snapshot) this.empty();
-    const sessionIds = [...(page.removed.sessions ?? []), ...(page.rows.sessions ?? []).map(({ id }) => id)];
-    for (const mark of this.tables.select("attendance", isIn("sessionId", sessionIds)))
-      this.remove("attendance", mark.id);
-    for (const [entity, ids] of Object.entries(page.removed))
-      for (const id of ids) this.remove(entity as EntityName, id);
-    for (const [entity, rows] of Object.entries(page.rows)) for (const row of rows) this.put(entity as EntityName, row);
-
-    const { cursor, epoch, serverTime, membership = this.state.membership } = page;
-    const version = page.completeAt ?? (page.snapshot ? undefined : this.state.version);
-    const clockOffset = serverTime - Date.now();
-    this.state = { format: COPY_FORMAT, membership, cursor, epoch, version, syncedAt: serverTime, clockOffset };
+    const { cursor, epoch, serverTime, stamp, completeAt: version } = page;
+    if (page.snapshot) {
+      this.retire(this.incoming);
+      this.incoming = new StoredRows(freshPrefix());
+    }
+    (this.incoming ?? this.shown).take(page);
+    if (version !== undefined) {
+      if (this.incoming) this.retire(this.shown);
+      this.shown = this.incoming ?? this.shown;
+      this.incoming = undefined;
+      const { membership = this.state.membership, approvals = this.state.synced?.approvals } = page;
+      this.state = { ...this.state, membership, synced: { epoch, serverTime, stamp, version, approvals } };
+    }
+    const prefixes = { shown: this.shown.prefix, incoming: this.incoming?.prefix };
+    this.state = { ...this.state, ...prefixes, cursor, clockOffset: serverTime - Date.now() };
   }
 
   async save(): Promise<void> {
-    const changes: StorageChanges = new Map([[STATE_KEY, this.state]]);
-    for (const [key, chunk] of this.unsaved) {
-      changes.set(key, chunk?.rows.size ? { entity: chunk.entity, rows: [...chunk.rows.values()] } : undefined);
-    }
-    await this.storage.write(changes);
-    this.unsaved.clear();
+    const { shared } = this.storage;
+    const takesOver = await shared?.shouldTakeOver();
+    const changes: StorageChanges = new Map<string, unknown>([
+      [STATE_KEY, this.state],
+      ...this.obsoleteKeys.map((key) => [key, undefined] as const),
+      ...this.live().flatMap((rows) => rows.entries(takesOver ? "all" : "unsaved")),
+    ]);
+    await (takesOver ? shared?.takeOver(changes) : this.storage.write(changes));
+    for (const rows of this.live()) rows.markSaved();
+    this.obsoleteKeys = [];
   }
 
-  private empty(): void {
-    for (const { key } of this.chunks) this.unsaved.set(key, undefined);
-    this.tables = new MemoryTables();
-    this.chunks = [];
-    this.chunkOfRow.clear();
-    this.openChunks.clear();
+  private live(): StoredRows[] {
+    return compact([this.shown, this.incoming]);
   }
 
-  private addChunk(entity: EntityName, key = `${CHUNK_PREFIX}${newId()}`): Chunk {
-    const chunk: Chunk = { key, entity, rows: new Map() };
-    this.chunks.push(chunk);
-    this.openChunks.set(entity, chunk);
-    if (!this.chunkOfRow.has(entity)) this.chunkOfRow.set(entity, new Map());
-    return chunk;
-  }
-
-  private place(chunk: Chunk, row: AnyRow): void {
-    chunk.rows.set(row.id, row);
-    this.chunkOfRow.get(chunk.entity)?.set(row.id, chunk);
-    this.tables.put(chunk.entity, row);
-  }
-
-  private put(entity: EntityName, row: AnyRow): void {
-    const open = this.openChunks.get(entity);
-    const chunk =
-      this.chunkOfRow.get(entity)?.get(row.id) ??
-      (open && open.rows.size < ROWS_PER_CHUNK ? open : this.addChunk(entity));
-    this.place(chunk, row);
-    this.unsaved.set(chunk.key, chunk);
-  }
-
-  private remove(entity: EntityName, id: string): void {
-    const chunk = this.chunkOfRow.get(entity)?.get(id);
-    if (!chunk) return;
-    chunk.rows.delete(id);
-    this.chunkOfRow.get(entity)?.delete(id);
-    this.tables.remove(entity, id);
-    this.unsaved.set(chunk.key, chunk);
+  private retire(rows: StoredRows | undefined): void {
+    this.obsoleteKeys.push(...(rows?.keys() ?? []));
   }
 }

@@ -1,6 +1,7 @@
 import type { Member } from "../records/entities";
 import { type } from "../records/schema";
-import type { Request } from "./api-client";
+import type { Place } from "../store/backend";
+import type { ApiClient, Request } from "./api-client";
 
 export type Send = <Reply>(request: Request) => Promise<Reply>;
 
@@ -73,4 +74,9 @@ export class OnlineApi {
   private path(within: string): string {
     return `/orgs/${this.organizationId}${within}`;
   }
+}
+
+/** Never goes under another name than that of the place's user. */
+export function onlineAt(api: ApiClient, { userId, organizationId }: Place): OnlineApi {
+  return new OnlineApi((request) => api.authorized({ ...request, asUser: userId }), organizationId);
 }

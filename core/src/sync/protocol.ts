@@ -7,13 +7,23 @@ import { type } from "../records/schema";
 
 /** Raised when an envelope's meaning changes. The server must keep reading every released format. */
 export const ENVELOPE_FORMAT = 1;
+/** Raised when the sync routes change in a way that an older app cannot follow. */
+export const PROTOCOL = 1;
+export const PROTOCOL_HEADER = "x-rollbook-protocol";
 export const MAX_ENVELOPES_PER_PUSH = 50;
 
 /** A device holds sessions from this many days back. Older ones load on demand. */
 export const HISTORY_DAYS = 30;
 
-/** Members stay on the server, and marks travel with their session. */
-export const PULLED_ENTITIES = ENTITY_NAMES.filter((entity) => entity !== "members" && entity !== "attendance");
+/** Rows that travel with another: whenever that one is sent they all come along, and replace those on the device. */
+export const CARRIED: { entity: EntityName; by: EntityName; field: string }[] = [
+  { entity: "attendance", by: "sessions", field: "sessionId" },
+];
+
+/** Members stay on the server. */
+export const PULLED_ENTITIES = ENTITY_NAMES.filter(
+  (name) => name !== "members" && !CARRIED.some(({ entity }) => entity === name),
+);
 
 const envelope = type({
   format: "number.integer",
@@ -24,33 +34,52 @@ const envelope = type({
   dependsOn: idSchema.array().atMostLength(5000),
   /** How long ago the write was made. A difference, so the device's clock may be set wrong. */
   ageMs: "number",
-  /** A time by the server's clock that the write is known to follow, such as the last sync before it. */
+  /** When the device's previous write was made, by the server's ruling. */
   notBefore: "number",
+  /** From the last pull before the write. Without it, the write counts as made on arrival. */
+  "stamp?": "string <= 200",
+  /** A refusal is the answer to one attempt; a higher one is judged afresh. */
+  "attempt?": "0 <= number.integer <= 100000",
 });
 
-export const pushRequest = type({ envelopes: envelope.array().atMostLength(MAX_ENVELOPES_PER_PUSH) });
+export const pushRequest = type({
+  envelopes: envelope.array().atMostLength(MAX_ENVELOPES_PER_PUSH),
+  /** Under which the device's earlier writes were received. If it has passed, those must be sent first. */
+  "epoch?": "string",
+  /** Envelopes that were held for approval, whose present outcome is wanted. */
+  "held?": idSchema.array().atMostLength(5000),
+});
+export type PushRequest = typeof pushRequest.infer;
 export type Envelope = typeof envelope.infer;
 
-export type Outcome =
+export type Verdict =
   | { id: string; status: "applied"; version: number; madeAt: number; notice?: ProblemDocument }
-  | { id: string; status: "refused"; problem: ProblemDocument };
+  | { id: string; status: "held"; madeAt: number }
+  | { id: string; status: "refused"; attempt: number; problem: ProblemDocument };
+
+/** `deferred`: the server failed on this envelope, and did not try those after it. */
+export type Outcome = Verdict | { id: string; status: "deferred" };
 
 export interface PushReply {
   epoch: string;
+  serverTime: number;
   outcomes: Outcome[];
 }
 
-/** A session among `rows` comes with all of its marks, which replace those that the device has. */
 export type RowsByEntity = Partial<Record<EntityName, AnyRow[]>>;
 
 export interface PullReply {
   cursor: string;
   epoch: string;
   serverTime: number;
-  /** Present on the first page of a snapshot: drop every row, and keep the queue. */
+  /** Present on the first page of a snapshot: its rows replace all others, and the queue stays. */
   snapshot?: true;
   /** Present whenever it may have changed. */
   membership?: Membership;
+  /** For an Admin, along with `membership`: how many writes wait for approval. */
+  approvals?: number | undefined;
+  /** Proves that the member had synced at `serverTime`. */
+  stamp: string;
   /** Apply these before `rows`. */
   removed: Partial<Record<EntityName, string[]>>;
   rows: RowsByEntity;
@@ -58,15 +87,18 @@ export interface PullReply {
   completeAt?: number;
 }
 
-export const historyQuery = type({ "date?": daySchema, "sessionId?": idSchema });
-export type HistoryQuery = { date: Day } | { sessionId: string };
+export const olderQuery = type({ "date?": daySchema, "sessionId?": idSchema });
+export type OlderQuery = { date: Day } | { sessionId: string };
 
 const rowsByEntity = type({ "[string]": "Array" });
 
 /** Checks the frame of each reply, so that a captive portal's page is never taken for data. */
 export const replyFrames = {
   pull: type({ cursor: "string", epoch: "string", serverTime: "number", removed: rowsByEntity, rows: rowsByEntity }),
-  push: type({ epoch: "string", outcomes: type({ id: "string", status: "'applied' | 'refused'" }).array() }),
+  push: type({
+    epoch: "string",
+    outcomes: type({ id: "string", status: "'applied' | 'held' | 'refused' | 'deferred'" }).array(),
+  }),
   photo: type({ jpeg: "string" }),
-  history: type({ rows: rowsByEntity }),
+  older: type({ rows: rowsByEntity }),
 };

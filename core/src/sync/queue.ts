@@ -1,47 +1,38 @@
-import type { CommandName } from "../commands/registry";
-import type { ProblemDocument } from "../problems/problem";
-import { type DeviceStorage, entriesUnder } from "./device-storage";
-import { type Envelope, MAX_ENVELOPES_PER_PUSH, type PushReply } from "./protocol";
+import { omit } from "es-toolkit/object";
+import { v4 as newId } from "uuid";
+import type { DeviceStorage, StorageChanges } from "./device-storage";
+import { QUEUE_PREFIX } from "./device-storage";
+import type { PushReply } from "./protocol";
+import type { QueuedWrite } from "./queued-write";
+import { isApplied, settled, storedWrite } from "./queued-write";
+import { isSheet, mentionsAny } from "./targets";
 
-const QUEUE_PREFIX = "queue/";
-/** Acknowledged writes are kept this long, in case a restore from backup loses them. */
-const KEEP_ACKNOWLEDGED_MS = 30 * 24 * 60 * 60 * 1000;
-/** Even at three bytes a character, a push of this size stays under the server's 2 MB. */
-const MAX_PUSH_CHARACTERS = 600_000;
-
-export interface QueuedWrite {
-  format: number;
-  id: string;
-  name: CommandName;
-  input: unknown;
-  dependsOn: string[];
-  /** Ids of the records that it creates. */
-  creates: string[];
-  sequence: number;
-  /** By the device's own clock, and used only to tell the write's age. */
-  deviceTime: number;
-  /** By the server's clock: the device's estimate, until the server has ruled. */
-  madeAt: number;
-  /** The last sync before the write, by the server's clock. */
-  syncedAt: number;
-  applied?: { epoch: string; version: number } | undefined;
-  /** Why the server refused it. Together with `applied`: what the server left out. */
-  problem?: ProblemDocument | undefined;
-}
-
-export function isWaiting(write: QueuedWrite): boolean {
-  return !write.applied && !write.problem;
-}
+/** Applied writes are kept this long, in case a restore from backup loses them. */
+const KEEP_APPLIED_MS = 30 * 24 * 60 * 60 * 1000;
 
 /** A device's writes, in the order in which they were made. Each is on disk before it counts as here. */
 export class Queue {
-  writes: QueuedWrite[];
+  writes: QueuedWrite[] = [];
+  /** Entries that cannot be read. They stay until the user has seen the warning. */
+  readonly damagedKeys = new Set<string>();
 
-  constructor(
-    private readonly storage: DeviceStorage,
-    stored: Map<string, unknown>,
-  ) {
-    this.writes = inOrder(entriesUnder<QueuedWrite>(stored, QUEUE_PREFIX).map(([, write]) => write));
+  static async load(storage: DeviceStorage): Promise<Queue> {
+    const queue = new Queue(storage);
+    queue.absorb(await storage.load(QUEUE_PREFIX));
+    return queue;
+  }
+
+  private constructor(private readonly storage: DeviceStorage) {}
+
+  /** Takes in entries as they now are on disk. */
+  absorb(entries: StorageChanges): void {
+    const writes = this.writes.filter((write) => !entries.has(QUEUE_PREFIX + write.id));
+    for (const [key, entry] of entries) {
+      this.damagedKeys.delete(key);
+      if (storedWrite.allows(entry)) writes.push(entry as QueuedWrite);
+      else if (entry !== undefined) this.damagedKeys.add(key);
+    }
+    this.writes = writes.sort((a, b) => a.sequence - b.sequence);
   }
 
   nextSequence(): number {
@@ -49,91 +40,81 @@ export class Queue {
     return Math.max(Date.now(), (this.writes.at(-1)?.sequence ?? 0) + 1);
   }
 
-  /** The unapplied writes that create a record which `input` mentions. */
-  creatorsOf(input: unknown): string[] {
-    const mentioned = JSON.stringify(input);
+  /** The unapplied writes that create a record which this one mentions. */
+  creatorsOf({ name, input }: Pick<QueuedWrite, "name" | "input">, before = Number.POSITIVE_INFINITY): string[] {
+    // A sheet never waits on one person's registration: the server leaves that one mark out.
+    const needed = isSheet(name) ? omit(input as { records?: unknown }, ["records"]) : input;
     return this.writes
-      .filter((write) => !write.applied && write.creates.some((id) => mentioned.includes(id)))
+      .filter((write) => write.sequence < before && !isApplied(write) && mentionsAny(needed, write.creates))
       .map((write) => write.id);
   }
 
-  async change(put: QueuedWrite[], removed: QueuedWrite[] = []): Promise<void> {
-    if (put.length + removed.length === 0) return;
-    const changes = new Map<string, unknown>();
+  change(put: QueuedWrite[], removed: QueuedWrite[] = []): Promise<void> {
+    const changes: StorageChanges = new Map();
     for (const write of removed) changes.set(QUEUE_PREFIX + write.id, undefined);
     for (const write of put) changes.set(QUEUE_PREFIX + write.id, write);
-    await this.storage.write(changes);
-    this.writes = inOrder([...this.writes.filter((write) => !changes.has(QUEUE_PREFIX + write.id)), ...put]);
+    return this.store(changes);
   }
 
-  nextPush(): Envelope[] {
-    const envelopes: Envelope[] = [];
-    let characters = 0;
-    // Delays in the network must not date a write before the one that this device made before it.
-    let previousMadeAt = 0;
-    for (const write of this.writes) {
-      if (write.applied) previousMadeAt = Math.max(previousMadeAt, write.madeAt);
-      if (!isWaiting(write)) continue;
-      const { format, id, name, input, dependsOn } = write;
-      characters += JSON.stringify(input).length;
-      if (envelopes.length > 0 && characters > MAX_PUSH_CHARACTERS) break;
-      const notBefore = Math.max(write.syncedAt, previousMadeAt);
-      envelopes.push({ format, id, name, input, dependsOn, ageMs: Date.now() - write.deviceTime, notBefore });
-      if (envelopes.length === MAX_ENVELOPES_PER_PUSH) break;
+  settle(reply: PushReply): Promise<void> {
+    return this.change(
+      reply.outcomes.flatMap((outcome) => {
+        const write = this.writes.find(({ id }) => id === outcome.id);
+        if (!write || outcome.status === "deferred" || isApplied(write)) return [];
+        return outcome.status === "refused" && outcome.attempt < write.attempt ? [] : settled(write, outcome, reply);
+      }),
+    );
+  }
+
+  /** Queues a write that needs attention again, with all that was refused only because of it. */
+  resend(write: QueuedWrite): Promise<void> {
+    // An applied write's answer is final, so what it left out needs a new write.
+    if (write.received)
+      return this.change([{ ...write, id: newId(), received: undefined, problem: undefined }], [write]);
+    const again = [write];
+    for (const later of this.writes) {
+      if (later.problem?.code === "dependency-refused" && again.some(({ id }) => later.dependsOn.includes(id)))
+        again.push(later);
     }
-    return envelopes;
+    return this.change(
+      again.map((refused) => ({
+        ...refused,
+        dependsOn: this.creatorsOf(refused, refused.sequence),
+        attempt: refused.attempt + 1,
+        problem: undefined,
+      })),
+    );
   }
 
-  settle({ epoch, outcomes }: PushReply): Promise<void> {
-    const settled = outcomes.flatMap((outcome): QueuedWrite[] => {
-      const write = this.writes.find(({ id }) => id === outcome.id);
-      if (!write) return [];
-      if (outcome.status === "refused") return [{ ...write, problem: outcome.problem }];
-      return [
-        { ...write, madeAt: outcome.madeAt, applied: { epoch, version: outcome.version }, problem: outcome.notice },
-      ];
-    });
-    return this.change(settled);
+  /** Of an applied write only the notice goes. */
+  discard(write: QueuedWrite): Promise<void> {
+    return write.received ? this.change([{ ...write, problem: undefined }]) : this.change([], [write]);
   }
 
-  /** A new id, because the server remembers its answer to the old one. What depended on it follows. */
-  resend(id: string, newId: string): Promise<void> {
-    const refused = this.writes.filter((write) => write.id === id && write.problem);
-    const renewed = refused.map((write) => ({ ...write, id: newId, applied: undefined, problem: undefined }));
-    const dependents = this.writes
-      .filter((write) => refused.length > 0 && write.dependsOn.includes(id))
-      .map((write) => ({ ...write, dependsOn: write.dependsOn.map((other) => (other === id ? newId : other)) }));
-    return this.change([...renewed, ...dependents], refused);
+  /** Queues again what a server of another epoch received; its receipts then tell which of them it lost. */
+  enterEpoch(epoch: string): Promise<void> {
+    const doubtful = this.writes.filter(({ received }) => received && received.epoch !== epoch);
+    return this.change(doubtful.map((write) => ({ ...write, received: undefined, problem: undefined })));
   }
 
-  discard(id: string): Promise<void> {
+  dropApplied(which: (write: QueuedWrite) => boolean): Promise<void> {
     return this.change(
       [],
-      this.writes.filter((write) => write.id === id && write.problem),
+      this.writes.filter((write) => isApplied(write) && !write.problem && which(write)),
     );
   }
 
-  /** Queues again what a server of another epoch applied; its receipts then tell which of them it lost. */
-  reconcile(epoch: string, now: number): Promise<void> {
-    const applied = this.writes.filter((write) => write.applied && !write.problem);
-    const doubtful = applied.filter((write) => write.applied?.epoch !== epoch);
-    const expired = applied.filter(
-      (write) => write.applied?.epoch === epoch && write.madeAt < now - KEEP_ACKNOWLEDGED_MS,
-    );
-    return this.change(
-      doubtful.map((write) => ({ ...write, applied: undefined })),
-      expired,
-    );
+  dropExpired(now: number): Promise<void> {
+    return this.dropApplied(({ received }) => Number(received?.at) < now - KEEP_APPLIED_MS);
   }
 
-  dropAcknowledged(): Promise<void> {
-    return this.change(
-      [],
-      this.writes.filter((write) => write.applied && !write.problem),
-    );
+  dropDamaged(): Promise<void> {
+    return this.store(new Map([...this.damagedKeys].map((key) => [key, undefined])));
   }
-}
 
-function inOrder(writes: QueuedWrite[]): QueuedWrite[] {
-  return writes.sort((a, b) => a.sequence - b.sequence);
+  private async store(changes: StorageChanges): Promise<void> {
+    if (changes.size === 0) return;
+    await this.storage.write(changes);
+    this.absorb(changes);
+  }
 }

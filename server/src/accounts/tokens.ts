@@ -1,4 +1,4 @@
-import { randomBytes, subtle } from "node:crypto";
+import { createHmac, randomBytes, subtle } from "node:crypto";
 import { Problem } from "@rollbook/core/problems/problem";
 import { errors, type JWTPayload, jwtVerify, SignJWT } from "jose";
 import type { Sql } from "../database/database";
@@ -26,6 +26,8 @@ const ACCESS_SECONDS = 60 * 60;
 export interface Tokens {
   sign<Kind extends keyof Claims>(kind: Kind, claims: Claims[Kind]): Promise<string>;
   verify<Kind extends keyof Claims>(kind: Kind, token: string | undefined): Promise<Claims[Kind]>;
+  /** A short proof that this server vouched for the parts, where a whole token would be too long. */
+  seal(parts: unknown[]): string;
 }
 
 /** Made at first start and kept in the database, so that every server process has the same one. */
@@ -45,11 +47,10 @@ async function loadSigningKey(sql: Sql): Promise<Uint8Array<ArrayBuffer>> {
 }
 
 export async function createTokens(sql: Sql, now: () => number): Promise<Tokens> {
-  const key = await subtle.importKey("raw", await loadSigningKey(sql), { name: "HMAC", hash: "SHA-256" }, false, [
-    "sign",
-    "verify",
-  ]);
+  const secret = await loadSigningKey(sql);
+  const key = await subtle.importKey("raw", secret, { name: "HMAC", hash: "SHA-256" }, false, ["sign", "verify"]);
   return {
+    seal: (parts) => createHmac("sha256", secret).update(JSON.stringify(parts)).digest("base64url").slice(0, 22),
     sign(kind, claims) {
       const token = new SignJWT({ ...claims } as JWTPayload).setProtectedHeader({ alg: "HS256" }).setAudience(kind);
       const seconds = Math.floor(now() / 1000);

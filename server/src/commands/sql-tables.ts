@@ -1,20 +1,34 @@
-import type { AuditEntry, Change, Tables } from "@rollbook/core/commands/tables";
+import type { AuditEntry, Change, RemovedRow, Tables } from "@rollbook/core/commands/tables";
 import type { AnyRow, EntityName } from "@rollbook/core/records/entities";
-import { all, type Filter, is, isIn } from "@rollbook/core/records/filter";
+import { all, type Filter, is, isIn, isNothing } from "@rollbook/core/records/filter";
 import { chunk, compact, pickBy } from "es-toolkit";
 import type { Kysely } from "kysely";
 import { v7 as orderedId } from "uuid";
-import type { Connection, StoredRow } from "../database/database";
-import { encodeFields, keyColumns, upsertRows } from "../database/rows";
+import type { Authorship, Connection, StoredRow } from "../database/database";
+import { encodeFields, insertRows, keyColumns, upsertRows } from "../database/rows";
 import { SqlRows } from "../database/sql-rows";
 import { OPENS, tombstoneOf } from "../sync/tombstones";
 
-export interface Stamp {
+export interface Stamp extends Partial<Authorship> {
   orgId: string;
   version: number;
   userId: string;
   at: string;
 }
+
+const AUDIT_COLUMNS = [
+  "orgId",
+  "id",
+  "userId",
+  "approvedBy",
+  "at",
+  "madeAt",
+  "entity",
+  "entityId",
+  "recordId",
+  "action",
+  "changes",
+];
 
 function byKey(entity: EntityName, row: AnyRow): Filter {
   return all(...keyColumns(entity).map((column) => is(column, String(row[column]))));
@@ -29,10 +43,23 @@ export class SqlTables extends SqlRows implements Tables {
     super(connection, stamp.orgId);
   }
 
+  /** The same transaction's tables, for a write that another user made, or made earlier. */
+  as(authorship: Authorship): SqlTables {
+    return new SqlTables(this.connection, { ...this.stamp, ...authorship });
+  }
+
+  findRemoved(entity: EntityName, filter: Filter): Promise<RemovedRow[]> {
+    if (isNothing(filter)) return Promise.resolve([]);
+    return this.from("tombstones", all(is("entity", entity), filter))
+      .select(["beneficiaryId", "madeAt"])
+      .$castTo<RemovedRow>()
+      .execute();
+  }
+
   async apply<E extends EntityName>(entity: E, typedChanges: Change<E>[]): Promise<void> {
     const changes = typedChanges as { before?: AnyRow; after?: AnyRow }[];
     const { sql } = this.connection;
-    const { orgId, version } = this.stamp;
+    const { orgId, version, at, madeAt = at } = this.stamp;
     const [{ before, after } = {}] = changes;
     if (changes.length === 1 && before && after) {
       // Naming only the changed columns spares the indexes of the others.
@@ -51,7 +78,7 @@ export class SqlTables extends SqlRows implements Tables {
       compact(changes.map((change) => tombstoneOf(entity, change.before, change.after))),
       500,
     )) {
-      const values = tombstones.map((tombstone) => ({ ...tombstone, orgId, version }));
+      const values = tombstones.map((tombstone) => ({ ...tombstone, orgId, version, madeAt }));
       await sql
         .insertInto("tombstones")
         .values(values)
@@ -66,10 +93,13 @@ export class SqlTables extends SqlRows implements Tables {
     await this.update(opened.entity, isIn("id", ids), {});
   }
 
-  async audit({ changes, ...entry }: AuditEntry): Promise<void> {
-    const { orgId, userId, at } = this.stamp;
-    const row = { ...entry, orgId, userId, at, id: orderedId(), changes: JSON.stringify(changes) };
-    await this.connection.sql.insertInto("audit").values(row).execute();
+  async audit(entries: AuditEntry[]): Promise<void> {
+    const { orgId, userId, at, madeAt = at, approvedBy = null } = this.stamp;
+    const rows = entries.map(({ entity, entityId, recordId = entityId, action, changes }) => [
+      ...[orgId, orderedId(), userId, approvedBy, at, madeAt],
+      ...[entity, entityId, recordId, action, JSON.stringify(changes)],
+    ]);
+    await insertRows(this.connection, "audit", AUDIT_COLUMNS, rows);
   }
 
   async storePhoto(beneficiaryId: string, jpeg: string | null): Promise<void> {

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import type { Actor } from "@rollbook/core/access/actor";
 import type { CommandInput, CommandName } from "@rollbook/core/commands/registry";
 import { COMMANDS } from "@rollbook/core/commands/registry";
 import type { AuditEntry } from "@rollbook/core/commands/tables";
@@ -40,6 +41,24 @@ export async function withOrganizationLocked<Result>(
   return result;
 }
 
+/** Resolves to the command's notice, if it left one. */
+export async function runCommand(
+  tables: SqlTables,
+  actor: Actor,
+  { name, input }: { name: CommandName; input: unknown },
+  occasion: Occasion,
+  approvedBy: string | null = null,
+): Promise<Problem | undefined> {
+  const authorship = {
+    userId: String(actor.member.userId),
+    madeAt: new Date(occasion.madeAt).toISOString(),
+    approvedBy,
+  };
+  const transaction = new Transaction(tables.as(authorship), actor, occasion);
+  await COMMANDS[name].run(transaction, input);
+  return transaction.notice;
+}
+
 export interface Writer extends Omit<LockedOrganization, "tables"> {
   reader: ScopedReader;
   /** For a change to something that is no entity. Commands audit themselves. */
@@ -63,12 +82,9 @@ export function writeAs<Result>(
     return work({
       ...locked,
       reader: new ScopedReader(tables, actor),
-      audit: (entry) => tables.audit(entry),
-      async run(name, input, occasion = { commandId: randomUUID(), madeAt: locked.now, origin: "direct" }) {
-        const transaction = new Transaction(tables, actor, occasion);
-        await COMMANDS[name].run(transaction, input);
-        return transaction.notice;
-      },
+      audit: (entry) => tables.audit([entry]),
+      run: (name, input, occasion = { commandId: randomUUID(), madeAt: locked.now, origin: "direct" }) =>
+        runCommand(tables, actor, { name, input }, occasion),
     });
   });
 }

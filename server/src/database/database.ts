@@ -1,3 +1,5 @@
+import type { HoldReason } from "@rollbook/core/approvals/api";
+import type { CommandName } from "@rollbook/core/commands/registry";
 import type { AuditEntry } from "@rollbook/core/commands/tables";
 import type { Organization } from "@rollbook/core/organizations/organization";
 import type { EntityName } from "@rollbook/core/records/entities";
@@ -16,6 +18,35 @@ export interface OrganizationRow extends Organization {
   lastBeneficiaryNumber: number;
 }
 
+/** A queued write that waits for an Admin. Ids rise in the order of arrival. */
+export interface HeldRow {
+  orgId: string;
+  id: string;
+  userId: string;
+  memberId: string;
+  envelopeId: string;
+  attempt: number;
+  name: CommandName;
+  input: string;
+  reason: HoldReason;
+  madeAt: string;
+  arrivedAt: string;
+}
+
+interface AuditRow extends Omit<Required<AuditEntry>, "changes">, Authorship {
+  orgId: string;
+  id: string;
+  at: string;
+  changes: string;
+}
+
+/** Who made a write and when, which for a queued one is earlier than its arrival. */
+export interface Authorship {
+  userId: string;
+  madeAt: string;
+  approvedBy: string | null;
+}
+
 /** The tables that only the server has. */
 interface ServerTables {
   settings: { name: string; value: string };
@@ -27,7 +58,8 @@ interface ServerTables {
   photos: { orgId: string; beneficiaryId: string; jpeg: Buffer };
   invitations: { orgId: string; memberId: string; codeHash: string; expiresAt: string };
   receipts: { orgId: string; id: string; userId: string; outcome: string };
-  audit: Omit<AuditEntry, "changes"> & { orgId: string; id: string; userId: string; at: string; changes: string };
+  heldWrites: HeldRow;
+  audit: AuditRow;
   tombstones: StoredRow;
 }
 

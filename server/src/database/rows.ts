@@ -1,9 +1,9 @@
 import { type AnyRow, type EntityName, fieldsOf, joinedId } from "@rollbook/core/records/entities";
 import type { Field } from "@rollbook/core/records/field";
-import { chunk, difference, mapValues, range, union } from "es-toolkit";
+import { chunk, difference, flatten, mapValues, union } from "es-toolkit";
 import { CompiledQuery } from "kysely";
 import { toParameter } from "./compile-filter";
-import type { Connection, Engine, StoredRow } from "./database";
+import type { Connection, StoredRow } from "./database";
 
 /** Below SQLite's limit of 32,766 parameters, for the widest table. */
 const ROWS_PER_STATEMENT = 500;
@@ -33,29 +33,41 @@ export function decodeRows(entity: EntityName, rows: StoredRow[]): AnyRow[] {
   return rows as AnyRow[];
 }
 
-/** Written as text, because the query builder takes longer over many rows than the database does. */
-function upsertStatement(engine: Engine, entity: EntityName, columns: string[], rowCount: number): string {
-  const key = ["orgId", ...keyColumns(entity)];
-  const list = (names: string[]): string => names.map((name) => `"${name}"`).join(", ");
-  const placeholder = (index: number): string => (engine === "postgres" ? `$${index + 1}` : "?");
-  const rows = range(rowCount).map((row) => columns.map((_, column) => placeholder(row * columns.length + column)));
-  const replaced = difference(columns, key).map((name) => `"${name}" = excluded."${name}"`);
-  return `insert into "${entity}" (${list(columns)}) values (${rows.join("), (")})
-    on conflict (${list(key)}) do update set ${replaced.join(", ")}`;
+function quoted(names: string[]): string {
+  return names.map((name) => `"${name}"`).join(", ");
 }
 
-export async function upsertRows(
+/** Written as text, because the query builder takes longer over many rows than the database does. */
+export async function insertRows(
   { engine, sql }: Connection,
+  table: string,
+  columns: string[],
+  rows: unknown[][],
+  onConflict = "",
+): Promise<void> {
+  const placeholder = (index: number): string => (engine === "postgres" ? `$${index + 1}` : "?");
+  for (const part of chunk(rows, ROWS_PER_STATEMENT)) {
+    const places = part.map((_, row) => columns.map((_, column) => placeholder(row * columns.length + column)));
+    const statement = `insert into "${table}" (${quoted(columns)}) values (${places.join("), (")}) ${onConflict}`;
+    await sql.executeQuery(CompiledQuery.raw(statement, flatten(part)));
+  }
+}
+
+export function upsertRows(
+  connection: Connection,
   entity: EntityName,
   rows: AnyRow[],
   { orgId, version }: { orgId: string; version: number },
 ): Promise<void> {
   const fields = fieldsOf(entity);
-  const own = union(keyColumns(entity), Object.keys(fields));
-  for (const part of chunk(rows, ROWS_PER_STATEMENT)) {
-    const parameters: unknown[] = [];
-    for (const row of part) parameters.push(orgId, version, ...own.map((name) => encode(fields[name], row[name])));
-    const statement = upsertStatement(engine, entity, ["orgId", "version", ...own], part.length);
-    await sql.executeQuery(CompiledQuery.raw(statement, parameters));
-  }
+  const key = keyColumns(entity);
+  const own = union(key, Object.keys(fields));
+  const replaced = ["version", ...difference(own, key)].map((name) => `"${name}" = excluded."${name}"`);
+  return insertRows(
+    connection,
+    entity,
+    ["orgId", "version", ...own],
+    rows.map((row) => [orgId, version, ...own.map((name) => encode(fields[name], row[name]))]),
+    `on conflict (${quoted(["orgId", ...key])}) do update set ${replaced.join(", ")}`,
+  );
 }

@@ -1,8 +1,12 @@
+import type { Permission } from "@rollbook/core/access/permissions";
+import { can } from "@rollbook/core/access/permissions";
 import { Problem } from "@rollbook/core/problems/problem";
 import { idSchema } from "@rollbook/core/records/field";
 import { parse, type } from "@rollbook/core/records/schema";
 import type { FastifyRequest } from "fastify";
 import type { Caller } from "../access/caller";
+import { readAs } from "../access/caller";
+import type { ScopedReader } from "../access/scoped-reader";
 import { verifySignIn } from "../accounts/sign-ins";
 import type { AccessClaims } from "../accounts/tokens";
 import type { Services } from "../services";
@@ -24,6 +28,18 @@ export function organizationId(request: FastifyRequest): string {
 export async function callerOf(services: Services, request: FastifyRequest): Promise<Caller> {
   const { sub } = await signedInUser(services, request);
   return { userId: sub, orgId: organizationId(request) };
+}
+
+/** For a read that only some roles may make at all. */
+export async function readPermitted(
+  services: Services,
+  request: FastifyRequest,
+  permission: Permission,
+): Promise<{ caller: Caller; reader: ScopedReader }> {
+  const caller = await callerOf(services, request);
+  const { reader } = await readAs(services, caller);
+  if (!can(reader.actor.member, permission)) throw new Problem("forbidden");
+  return { caller, reader };
 }
 
 /** An id that is no UUID names no record. Only a caller who chooses the id is told why. */

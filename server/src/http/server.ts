@@ -5,8 +5,10 @@ import Fastify, { type FastifyInstance } from "fastify";
 import { passwordRoutes } from "../accounts/password-routes";
 import { type AccountOptions, accountRoutes } from "../accounts/routes";
 import { createTokens } from "../accounts/tokens";
+import { approvalRoutes } from "../approvals/routes";
 import { attendanceRoutes } from "../attendance/routes";
 import type { Database } from "../database/database";
+import { historyRoutes } from "../history/routes";
 import { createMailer, type MailSettings } from "../mail/mailer";
 import { memberRoutes } from "../members/routes";
 import { organizationRoutes } from "../organizations/routes";
@@ -31,6 +33,8 @@ const FEATURE_ROUTES = [
   staffAttendanceRoutes,
   reportRoutes,
   syncRoutes,
+  approvalRoutes,
+  historyRoutes,
 ];
 
 const MAX_REQUEST_BYTES = 2 * 1024 * 1024;
@@ -67,7 +71,14 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
       app.log.error({ fault: describeFault(error) }, what);
   const changeFeed = new ChangeFeed(database, logAs("change feed failed"));
   const mailer = options.mail && (await createMailer(options.mail, logAs("mail failed")));
-  const services: Services = { database, changeFeed, mailer, now, tokens: await createTokens(database.sql, now) };
+  const services: Services = {
+    database,
+    changeFeed,
+    mailer,
+    now,
+    logFault: (what, error) => logAs(what)(error),
+    tokens: await createTokens(database.sql, now),
+  };
   app.setErrorHandler(replyWithProblem);
   app.addHook("onClose", async () => {
     changeFeed.close();

@@ -68,7 +68,7 @@ export function acceptInvitation(services: Services, body: unknown): Promise<Use
         userId: user.id,
         displayName: user.name || before.displayName,
       };
-      await writeAudited(tables, "members", { before, after });
+      await writeAudited(tables, "members", [{ before, after }]);
     });
     return user;
   });

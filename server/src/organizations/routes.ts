@@ -38,9 +38,9 @@ export function organizationRoutes(app: FastifyInstance, services: Services): vo
         { engine: database.engine, sql },
         { orgId: organization.id, version: 1, userId, at: createdAt },
       );
-      await writeAudited(tables, "members", {
-        after: foundingMember(randomUUID(), { id: userId, email, name }, createdAt),
-      });
+      await writeAudited(tables, "members", [
+        { after: foundingMember(randomUUID(), { id: userId, email, name }, createdAt) },
+      ]);
     });
     return organization;
   });

@@ -1,7 +1,6 @@
-import { currentOn } from "@rollbook/core/enrollments/periods";
-import { type Collection, linkKinds, linksOf } from "@rollbook/core/records/collections";
+import { type Collection, linkKinds, linksFrom, linksOf } from "@rollbook/core/records/collections";
 import { type AnyRow, fieldsOf } from "@rollbook/core/records/entities";
-import { all, EVERYTHING, type Filter, is, isIn } from "@rollbook/core/records/filter";
+import { type Filter, is } from "@rollbook/core/records/filter";
 import { groupBy, mapValues } from "es-toolkit";
 import type { ScopedReader } from "../access/scoped-reader";
 import type { Query } from "../database/sql-rows";
@@ -16,16 +15,12 @@ export async function readRecords(
 ): Promise<AnyRow[]> {
   const rows = (await reader.find(collection, filter as never, { refine })) as AnyRow[];
   const records = rows.map((row): AnyRow => ({ ...row, orgId: reader.actor.organization.id }));
-  for (const [name, { through, ownField, otherField }] of Object.entries(linksOf(collection))) {
-    const current = through === "enrollments" ? currentOn(reader.actor.today) : EVERYTHING;
-    const ofRecords = isIn(
-      ownField,
-      records.map(({ id }) => id),
-    );
-    const links = (await reader.find(through, all(ofRecords, current) as never)) as AnyRow[];
-    const byOwner = groupBy(links, (link) => String(link[ownField]));
-    for (const record of records)
-      record[name] = [...new Set(byOwner[record.id]?.map((link) => link[otherField]))].sort();
+  const ids = records.map(({ id }) => id);
+  for (const [name, link] of Object.entries(linksOf(collection))) {
+    const { through, ownField, otherField } = link;
+    const links = (await reader.find(through, linksFrom(link, ids, reader.actor.today) as never)) as AnyRow[];
+    const byOwner = groupBy(links, (row) => String(row[ownField]));
+    for (const record of records) record[name] = [...new Set(byOwner[record.id]?.map((row) => row[otherField]))].sort();
   }
   return records;
 }

@@ -25,6 +25,18 @@ const ACTIONS: { collection: Collection; action: string; command: CommandName; s
   { collection: "sessions", action: "restore", command: "sessions.restore", summary: "Undo a cancellation" },
   { collection: "beneficiaries", action: "restore", command: "beneficiaries.restore", summary: "Undo a soft delete" },
   {
+    collection: "beneficiaries",
+    action: "withdraw-consent",
+    command: "beneficiaries.withdrawConsent",
+    summary: "Hide a person, end their enrollments and delete their photo",
+  },
+  {
+    collection: "beneficiaries",
+    action: "renew-consent",
+    command: "beneficiaries.renewConsent",
+    summary: "Record that consent was given again",
+  },
+  {
     collection: "enrollments",
     action: "end",
     command: "enrollments.end",

@@ -4,9 +4,10 @@ import { ENTITY_NAMES } from "@rollbook/core/records/entities";
 import { EVERYTHING, related } from "@rollbook/core/records/filter";
 import { MemoryOrganization } from "@rollbook/core/store/memory-store";
 import { sortBy } from "es-toolkit";
-import { expect, test } from "vitest";
+import { sql as raw } from "kysely";
+import { expect, test, vi } from "vitest";
 import { SqlRows } from "../database/sql-rows";
-import { openDevice } from "../testing/device";
+import { contentsOf, openDevice } from "../testing/device";
 import { loadWithClients } from "../testing/invented";
 import { randomEdit } from "../testing/random-edits";
 import { DAY, testServer } from "../testing/test-server";
@@ -15,10 +16,6 @@ import { windowOn } from "./departures";
 const server = testServer();
 const SHAPE = { centers: 3, projects: 3, groupsPerCenter: 2, peoplePerGroup: 2, heldSessionsPerGroup: 5 };
 const SEEDS = Array.from({ length: Number(process.env.SYNC_SEEDS ?? 4) }, (_, index) => index + 1);
-const HELD = ENTITY_NAMES.filter((entity) => entity !== "members");
-
-const contentsOf = (store, windowOf = () => EVERYTHING) =>
-  Object.fromEntries(HELD.map((entity) => [entity, sortBy(store.list(entity, windowOf(entity)), ["id"])]));
 
 /** What a member's device should hold, by the scope evaluated in memory over every stored row. */
 async function expectedFor(organization, memberId) {
@@ -109,4 +106,72 @@ test("a member hears nothing of changes outside their scope, not even ids", asyn
 test("a cursor that cannot be read gives a snapshot", async () => {
   const { teacher } = await loadWithClients(server, inventOrganization(SHAPE, 9003, server.now));
   expect((await teacher.get("sync/pull?cursor=rubbish")).snapshot).toBe(true);
+});
+
+test("a snapshot that is cut leaves the rows that were there in use", async () => {
+  const shape = { ...SHAPE, groupsPerCenter: 20, peoplePerGroup: 30, heldSessionsPerGroup: 4 };
+  const { admin } = await loadWithClients(server, inventOrganization(shape, 9004, server.now));
+  const device = await openDevice(admin);
+  const whole = contentsOf(device.store);
+  await server.database.sql
+    .updateTable("organizations")
+    .set({ epoch: crypto.randomUUID() })
+    .where("id", "=", admin.orgId)
+    .execute();
+  device.network = (...request) => {
+    device.goOffline();
+    return fetch(...request);
+  };
+  await device.store.sync();
+  await device.restart();
+  expect(device.store.status.complete).toBe(true);
+  expect(contentsOf(device.store)).toEqual(whole);
+  await device.goOnline();
+  expect(contentsOf(device.store)).toEqual(whole);
+  const downloads = (await device.storage.keys("copy/rows/")).map((key) => key.split("/")[2]);
+  expect(new Set(downloads).size).toBe(1);
+});
+
+test("field case 11: among 20,000 people a teacher is sent their 30, also when the reply is cut halfway", async () => {
+  const shape = { centers: 667, projects: 1, groupsPerCenter: 1, peoplePerGroup: 30, heldSessionsPerGroup: 0 };
+  const { teacher } = await loadWithClients(server, inventOrganization(shape, 9005, server.now));
+  const sent = [];
+  const cut = async (...request) => {
+    const text = await (await fetch(...request)).text();
+    sent.push(...JSON.parse(text).rows.beneficiaries);
+    return new Response(text.slice(0, text.length / 2));
+  };
+  const device = await openDevice(teacher, { network: cut });
+  expect([sent.length, device.store.status.complete]).toEqual([30, false]);
+  await device.restart();
+  await device.goOnline();
+  expect(sortBy(device.store.list("beneficiaries"), ["id"])).toEqual(sortBy(sent, ["id"]));
+});
+
+test.runIf(process.env.TEST_ENGINE === "postgres")("a write that commits late is never skipped by a pull", async () => {
+  const invented = inventOrganization(SHAPE, 9006, server.now);
+  const { admin } = await loadWithClients(server, invented);
+  const [slow, quick] = invented.structure.centers;
+  const device = await openDevice(admin);
+  const { sql } = server.database;
+  let writes;
+  // The first write has its version and then waits for this row, while a second one starts and devices pull.
+  await sql.transaction().execute(async (blocker) => {
+    await blocker.selectFrom("centers").select("id").where("id", "=", slow.id).forUpdate().execute();
+    const waitingOnLocks = async () =>
+      (
+        await raw`select 1 from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`.execute(
+          sql,
+        )
+      ).rows.length;
+    writes = [admin.ok("PATCH", `centers/${slow.id}`, { name: "Slow" })];
+    await vi.waitFor(async () => expect(await waitingOnLocks()).toBe(1), 20_000);
+    let done = false;
+    writes.push(admin.ok("PATCH", `centers/${quick.id}`, { name: "Quick" }).then(() => (done = true)));
+    await vi.waitUntil(async () => done || (await waitingOnLocks()) === 2, 20_000);
+    await device.store.sync();
+  });
+  await Promise.all(writes);
+  await device.store.sync();
+  expect([slow, quick].map(({ id }) => device.store.get("centers", id).name)).toEqual(["Slow", "Quick"]);
 });

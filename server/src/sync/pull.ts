@@ -1,7 +1,7 @@
 import type { AnyRow, EntityName, Visible } from "@rollbook/core/records/entities";
 import { all, atLeast, EVERYTHING, isIn } from "@rollbook/core/records/filter";
 import { totalMarks } from "@rollbook/core/sessions/session";
-import { PULLED_ENTITIES, type PullReply, type RowsByEntity } from "@rollbook/core/sync/protocol";
+import { CARRIED, PULLED_ENTITIES, type PullReply, type RowsByEntity } from "@rollbook/core/sync/protocol";
 import { difference, sumBy, uniqBy } from "es-toolkit";
 import { sql } from "kysely";
 import type { ScopedReader } from "../access/scoped-reader";
@@ -17,13 +17,13 @@ const SESSIONS_PER_QUERY = 100;
 type Pass = NonNullable<Cursor["pass"]>;
 type Page = Pick<PullReply, "rows" | "removed">;
 
-export async function withMarks(reader: ScopedReader, rows: RowsByEntity): Promise<RowsByEntity> {
-  if (!rows.sessions) return rows;
-  const ofSessions = isIn(
-    "sessionId",
-    rows.sessions.map(({ id }) => id),
-  );
-  return { ...rows, attendance: await reader.find("attendance", ofSessions) };
+export async function withCarried(reader: ScopedReader, rows: RowsByEntity): Promise<RowsByEntity> {
+  const whole = { ...rows };
+  for (const { entity, by, field } of CARRIED) {
+    const carried: AnyRow[] = await reader.find(entity, isIn(field, rows[by]?.map(({ id }) => id) ?? []) as never);
+    if (carried.length > 0) whole[entity] = carried;
+  }
+  return whole;
 }
 
 function addRows(page: Page, entity: EntityName, rows: AnyRow[]): void {
@@ -83,7 +83,7 @@ export async function pull(
   reader: ScopedReader,
   organization: OrganizationRow,
   cursorText: unknown,
-): Promise<PullReply> {
+): Promise<Omit<PullReply, "stamp">> {
   const { actor } = reader;
   const { epoch, version } = organization;
   const identity = { epoch, scopeKey: scopeKeyOf(actor) };
@@ -105,7 +105,7 @@ export async function pull(
     ...(!cursor && { snapshot: true }),
     ...(!upToDate && { membership: { organization: actor.organization, member: actor.member } }),
     removed: page.removed,
-    rows: await withMarks(reader, page.rows),
+    rows: await withCarried(reader, page.rows),
     ...(!next && { completeAt: pass.to.version }),
   };
 }

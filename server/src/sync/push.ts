@@ -1,90 +1,104 @@
-import { type CommandInput, type CommandName, isQueueable } from "@rollbook/core/commands/registry";
+import type { CommandInput, CommandName } from "@rollbook/core/commands/registry";
+import { isQueueable } from "@rollbook/core/commands/registry";
 import { photoInput } from "@rollbook/core/photos/commands";
 import { isProblem, Problem } from "@rollbook/core/problems/problem";
 import { parse } from "@rollbook/core/records/schema";
-import { ENVELOPE_FORMAT, type Envelope, type Outcome } from "@rollbook/core/sync/protocol";
+import type { Envelope, Outcome, PushReply, PushRequest, Verdict } from "@rollbook/core/sync/protocol";
+import { ENVELOPE_FORMAT, pushRequest } from "@rollbook/core/sync/protocol";
 import { clamp } from "es-toolkit";
 import type { Caller } from "../access/caller";
-import { writeAs } from "../commands/write";
-import type { Sql } from "../database/database";
+import { readAs } from "../access/caller";
+import type { Dated } from "../approvals/hold";
+import { holdIfDue } from "../approvals/hold";
+import { withOrganizationLocked, writeAs } from "../commands/write";
 import { cleanPhoto } from "../photos/clean-photo";
 import type { Services } from "../services";
-
-/** Receipts are the author's own: another user's envelope of the same id is not a replay of it. */
-async function findReceipts(sql: Sql, { orgId, userId }: Caller, ids: string[]): Promise<Outcome[]> {
-  const receipts = await sql
-    .selectFrom("receipts")
-    .select("outcome")
-    .where("orgId", "=", orgId)
-    .where("userId", "=", userId)
-    .where("id", "in", ids)
-    .execute();
-  return receipts.map(({ outcome }) => JSON.parse(outcome) as Outcome);
-}
-
-async function storeReceipt(sql: Sql, caller: Caller, outcome: Outcome): Promise<void> {
-  const receipt = { ...caller, id: outcome.id, outcome: JSON.stringify(outcome) };
-  await sql
-    .insertInto("receipts")
-    .values(receipt)
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-}
+import { appliedVerdict, earlierVerdict, findReceipts, storeReceipt } from "./receipts";
+import { readStamp } from "./stamp";
 
 /** A queued photo is no more to be trusted than an upload. */
-async function withCleanPhoto({ name, input }: Envelope): Promise<unknown> {
-  if (name !== "beneficiaries.setPhoto") return input;
-  const { id, jpeg } = parse(photoInput, input);
-  return { id, jpeg: jpeg === null ? null : await cleanPhoto(Buffer.from(jpeg, "base64")) };
+async function withCleanPhoto(envelope: Envelope): Promise<Envelope> {
+  if (envelope.name !== "beneficiaries.setPhoto") return envelope;
+  const { id, jpeg } = parse(photoInput, envelope.input);
+  return { ...envelope, input: { id, jpeg: jpeg === null ? null : await cleanPhoto(Buffer.from(jpeg, "base64")) } };
 }
 
 /** Runs an envelope at most once: its receipt is written in the same transaction as its effect. */
-async function applyOnce(services: Services, caller: Caller, envelope: Envelope, madeAt: number): Promise<Outcome> {
-  const { id, name, dependsOn } = envelope;
+function applyOnce(services: Services, caller: Caller, envelope: Envelope, madeAt: number): Promise<Verdict> {
+  const { id, name, input, dependsOn } = envelope;
+  return writeAs(services, caller, async ({ sql, organization, run }) => {
+    const receipts = await findReceipts(sql, caller, [id, ...dependsOn]);
+    const earlier = earlierVerdict(receipts, envelope);
+    if (earlier) return earlier;
+    const applied = new Set(receipts.filter(({ status }) => status === "applied").map((receipt) => receipt.id));
+    if (!dependsOn.every((dependency) => applied.has(dependency))) throw new Problem("dependency-refused");
+    if (!isQueueable(name)) throw new Problem("not-queueable");
+    const notice = await run(name, input as CommandInput<CommandName>, { commandId: id, madeAt, origin: "queue" });
+    return storeReceipt(sql, caller, appliedVerdict(id, organization.version, madeAt, notice));
+  });
+}
+
+async function judge(services: Services, caller: Caller, sent: Envelope, dated: Dated): Promise<Verdict> {
+  let envelope = sent;
   try {
-    const input = await withCleanPhoto(envelope);
-    return await writeAs(services, caller, async ({ sql, organization, run }) => {
-      const receipts = await findReceipts(sql, caller, [id, ...dependsOn]);
-      const earlier = receipts.find((receipt) => receipt.id === id);
+    envelope = await withCleanPhoto(sent);
+    return await applyOnce(services, caller, envelope, dated.madeAt);
+  } catch (problem) {
+    if (!isProblem(problem)) throw problem;
+    return withOrganizationLocked(services, caller, async (locked) => {
+      const { id, attempt = 0 } = envelope;
+      const earlier = earlierVerdict(await findReceipts(locked.sql, caller, [id]), envelope);
       if (earlier) return earlier;
-      const applied = new Set(receipts.filter(({ status }) => status === "applied").map((receipt) => receipt.id));
-      if (!dependsOn.every((dependency) => applied.has(dependency))) throw new Problem("dependency-refused");
-      if (!isQueueable(name)) throw new Problem("unknown-format");
-      const notice = await run(name, input as CommandInput<CommandName>, { commandId: id, madeAt, origin: "queue" });
-      const outcome: Outcome = {
-        id,
-        status: "applied",
-        version: organization.version,
-        madeAt,
-        ...(notice && { notice: notice.toJSON() }),
-      };
-      await storeReceipt(sql, caller, outcome);
-      return outcome;
+      const verdict: Verdict = (await holdIfDue(locked, caller, envelope, dated, problem))
+        ? { id, status: "held", madeAt: dated.madeAt }
+        : { id, status: "refused", attempt, problem: problem.toJSON() };
+      return storeReceipt(locked.sql, caller, verdict);
     });
-  } catch (error) {
-    if (!isProblem(error) || error.code === "not-a-member") throw error;
-    const outcome: Outcome = { id, status: "refused", problem: error.toJSON() };
-    await storeReceipt(services.database.sql, caller, outcome);
-    return outcome;
   }
 }
 
-/** Applies a device's writes in order, each on its own, so a refusal holds up only what depends on it. */
-export async function push(services: Services, caller: Caller, envelopes: Envelope[]): Promise<Outcome[]> {
-  if (envelopes.some(({ format }) => format !== ENVELOPE_FORMAT)) throw new Problem("unknown-format");
+/** Judges a device's writes in order, each on its own, so a refusal holds up only what depends on it. */
+async function judgeAll(services: Services, caller: Caller, envelopes: Envelope[]): Promise<Outcome[]> {
   const arrival = services.now();
   const outcomes: Outcome[] = [];
   let previousMadeAt = 0;
   for (const envelope of envelopes) {
-    const earliest = Math.min(arrival, Math.max(envelope.notBefore, previousMadeAt));
-    const outcome = await applyOnce(
-      services,
-      caller,
-      envelope,
-      Math.round(clamp(arrival - envelope.ageMs, earliest, arrival)),
-    );
-    if (outcome.status === "applied") previousMadeAt = outcome.madeAt;
-    outcomes.push(outcome);
+    const stamp = readStamp(services.tokens, caller, envelope.stamp);
+    const earliest = Math.min(arrival, Math.max(stamp?.at ?? arrival, envelope.notBefore, previousMadeAt));
+    const madeAt = Math.round(clamp(arrival - envelope.ageMs, earliest, arrival));
+    try {
+      const verdict = await judge(services, caller, envelope, { madeAt, role: stamp?.role });
+      if (verdict.status !== "refused") previousMadeAt = verdict.madeAt;
+      outcomes.push(verdict);
+    } catch (fault) {
+      services.logFault("queued write failed", fault as Error);
+      return [...outcomes, { id: envelope.id, status: "deferred" }];
+    }
   }
   return outcomes;
+}
+
+/** Someone who is no longer a member may still hand in what a stamp shows to be from their time as one. */
+async function epochFor(services: Services, caller: Caller, { envelopes }: PushRequest): Promise<string> {
+  const wasMember = envelopes.some(({ stamp }) => readStamp(services.tokens, caller, stamp));
+  if (!wasMember) return (await readAs(services, caller)).organization.epoch;
+  const organization = await services.database.sql
+    .selectFrom("organizations")
+    .select("epoch")
+    .where("id", "=", caller.orgId)
+    .executeTakeFirst();
+  if (!organization) throw new Problem("not-a-member");
+  return organization.epoch;
+}
+
+export async function push(services: Services, caller: Caller, body: unknown): Promise<PushReply> {
+  const request = parse(pushRequest, body);
+  const epoch = await epochFor(services, caller, request);
+  if (request.envelopes.some(({ format }) => format > ENVELOPE_FORMAT)) throw new Problem("server-too-old");
+  const reply = { epoch, serverTime: services.now() };
+  if (request.epoch && request.epoch !== epoch) return { ...reply, outcomes: [] };
+  const decided = (await findReceipts(services.database.sql, caller, request.held ?? [])).filter(
+    ({ status }) => status !== "held",
+  );
+  return { ...reply, outcomes: [...decided, ...(await judgeAll(services, caller, request.envelopes))] };
 }

@@ -1,32 +1,15 @@
 import { randomUUID } from "node:crypto";
+import { COMMANDS } from "@rollbook/core/commands/registry";
 import { is } from "@rollbook/core/records/filter";
-import { afterEach, beforeEach, expect, test, vi } from "vitest";
+import { expect, test, vi } from "vitest";
+import { offlineClassrooms } from "../testing/classroom";
 import { refusal } from "../testing/client";
-import { openDevice } from "../testing/device";
-import { marks, school, statusesOn } from "../testing/school";
+import { envelopeOf, openDevice } from "../testing/device";
+import { marks, statusesOn } from "../testing/school";
 import { DAY, MINUTE, TODAY, testServer } from "../testing/test-server";
 
 const server = testServer();
-// Devices' clocks start at the server's. `pass` moves both.
-beforeEach(() => vi.useFakeTimers({ toFake: ["Date"], now: server.now }));
-afterEach(() => vi.useRealTimers());
-
-function pass(ms) {
-  server.now += ms;
-  vi.setSystemTime(Date.now() + ms);
-}
-
-async function classroom() {
-  const site = await school(server.url);
-  const phone = async (values = { role: "teacher", groupIds: [site.group.id] }) => {
-    const device = await openDevice(await site.admin.invite(values));
-    device.goOffline();
-    return device;
-  };
-  const mark = ({ store }, records, sessionId = site.session.id) =>
-    store.run("attendance.save", { sessionId, records });
-  return { ...site, phone, mark };
-}
+const { pass, classroom } = offlineClassrooms(server);
 
 test("a sheet saved offline survives a restart and arrives later", async () => {
   const { admin, session, people, phone, mark } = await classroom();
@@ -67,6 +50,7 @@ test.each([
   ["a captive portal", () => new Response("<html>Sign in to Wi-Fi</html>")],
   ["another service's JSON", () => Response.json({ ok: true })],
   ["a proxy's 401", () => Response.json({ message: "no" }, { status: 401 })],
+  ["a rate limit", () => Response.json({ code: "throttled", status: 429 }, { status: 429 })],
   ["a server fault", () => Response.json({ code: "internal", status: 500 }, { status: 500 })],
 ])("%s neither drops a write nor signs anyone out", async (_, reply) => {
   const { people, phone, mark } = await classroom();
@@ -77,12 +61,14 @@ test.each([
   expect(device.store.status).toMatchObject({ connection: "offline", waiting: [{}], needsAttention: [] });
 });
 
-test("a refused sheet keeps its content and reason, blocks no other, and can be sent again", async () => {
+test("field case 8: a refused sheet keeps its content and reason, blocks no other, and can be sent again", async () => {
   const { admin, session, people, addSession, phone, mark } = await classroom();
   const second = await addSession("2027-03-09");
+  const third = await addSession("2027-03-08");
   const device = await phone();
   await mark(device, marks(people, "absent"));
   await mark(device, marks(people, "late"), second.id);
+  await mark(device, marks(people, "excused"), third.id);
   await admin.ok("POST", `sessions/${session.id}/cancel`);
   await device.goOnline();
   await device.restart();
@@ -91,14 +77,17 @@ test("a refused sheet keeps its content and reason, blocks no other, and can be 
     problem: { code: "session-cancelled" },
     input: { records: marks(people, "absent") },
   });
-  expect((await statusesOn(admin, second.id))[0]).toBe("late");
+  expect([(await statusesOn(admin, second.id))[0], (await statusesOn(admin, third.id))[0]]).toEqual([
+    "late",
+    "excused",
+  ]);
   await admin.ok("POST", `sessions/${session.id}/restore`);
   await device.store.resend(refused.id);
   await device.store.sync();
   expect([device.store.status.needsAttention, (await statusesOn(admin, session.id))[0]]).toEqual([[], "absent"]);
 });
 
-test("a write that depends on a refused one is held back with it", async () => {
+test("a write that depends on a refused one is held back with it, and follows once that is fixed", async () => {
   const { admin, phone } = await classroom();
   const { store, goOnline } = await phone({ role: "admin" });
   const projectId = randomUUID();
@@ -108,6 +97,13 @@ test("a write that depends on a refused one is held back with it", async () => {
   await goOnline();
   expect(store.status.needsAttention.map(({ problem }) => problem.code)).toEqual(["invalid", "dependency-refused"]);
   expect(store.get("projects", projectId)).toBeUndefined();
+
+  const [{ id, input }] = store.status.needsAttention;
+  await expect(store.resend(id, input)).rejects.toMatchObject({ errors: [{ code: "code-taken" }] });
+  await store.resend(id, { ...input, values: { ...input.values, code: "OTHER" } });
+  await store.sync();
+  expect(store.status).toMatchObject({ waiting: [], needsAttention: [] });
+  expect((await admin.get("programs")).items).toContainEqual(expect.objectContaining({ name: "Term", projectId }));
 });
 
 test.each([[[0, 1]], [[1, 0]]])(
@@ -136,7 +132,7 @@ test.each([[[0, 1]], [[1, 0]]])(
   },
 );
 
-test("a phone whose clock is years ahead does not win for ever", async () => {
+test("field case 7: a phone whose clock is years ahead does not win for ever", async () => {
   const { admin, session, people, phone, mark } = await classroom();
   vi.setSystemTime("2030-01-01");
   const device = await phone();
@@ -176,22 +172,23 @@ test("a sheet made inside the window that only adds marks is accepted late, and 
     status: "absent",
     syncedLate: true,
   });
-  expect(changing.store.status.needsAttention).toMatchObject([{ problem: { code: "edit-window-closed" } }]);
+  expect(changing.store.status).toMatchObject({ held: [{}], needsAttention: [] });
 });
 
-test("one person's move or deletion does not block a queued sheet", async () => {
+test("one person's move, deletion or withdrawal does not block a queued sheet", async () => {
   const { admin, session, people, phone, mark } = await classroom();
   const device = await phone();
   await mark(device, marks(people, "present", "late", "absent", "excused"));
   await admin.ok("PATCH", `enrollments/${people[0].enrollment.id}`, { endDate: "2027-03-01" });
   await admin.ok("DELETE", `beneficiaries/${people[1].id}`);
   await admin.ok("DELETE", `enrollments/${people[2].enrollment.id}`);
+  await admin.ok("POST", `beneficiaries/${people[3].id}/withdraw-consent`);
   await device.goOnline();
-  expect(await statusesOn(admin, session.id)).toEqual(["present", "late", "excused"]);
+  expect(await statusesOn(admin, session.id)).toEqual(["present", "late", "absent"]);
   expect(device.store.status.needsAttention).toMatchObject([{ problem: { code: "marks-left-out" } }]);
 });
 
-test("after the epoch changes, a device takes a fresh snapshot and resends only what the server lost", async () => {
+test("after the epoch changes, a device takes a fresh snapshot and resends only what the server lost, before anything new", async () => {
   const { admin, center, group, phone } = await classroom();
   const device = await phone({ role: "admin" });
   const lostId = randomUUID();
@@ -205,26 +202,19 @@ test("after the epoch changes, a device takes a fresh snapshot and resends only 
   await sql.deleteFrom("departments").where("id", "=", lostId).execute();
   await sql.deleteFrom("receipts").where("id", "=", lostWrite).execute();
   await sql.updateTable("organizations").set({ epoch: randomUUID() }).where("id", "=", admin.orgId).execute();
+  await device.store.save("departments", lostId, { name: "Lost, then renamed" });
   await device.store.sync();
   expect([(await admin.get(`departments/${lostId}`)).name, (await admin.get(`groups/${group.id}`)).name]).toEqual([
-    "Lost",
+    "Lost, then renamed",
     "Renamed since",
   ]);
 });
 
 test("an envelope of an unknown format is turned away whole, and members cannot be changed through the queue", async () => {
   const { admin } = await classroom();
-  const envelope = {
-    format: 1,
-    id: randomUUID(),
-    name: "members.delete",
-    input: { id: randomUUID() },
-    dependsOn: [],
-    ageMs: 0,
-    notBefore: 0,
-  };
+  const envelope = envelopeOf("members.delete", { id: randomUUID() });
   expect(refusal(await admin.send("POST", "sync/push", { envelopes: [{ ...envelope, format: 2 }] }))).toBe(
-    "426 unknown-format",
+    "426 server-too-old",
   );
   expect((await admin.ok("POST", "sync/push", { envelopes: [envelope] })).outcomes).toMatchObject([
     { status: "refused" },
@@ -236,8 +226,150 @@ test("a sheet older than the device's window loads on demand", async () => {
   const old = await addSession("2026-06-01");
   await admin.mark(old.id, marks(people, "late"));
   const device = await phone();
-  expect(await device.store.watchHistory({ sessionId: old.id }).loaded).toBe(false);
+  expect(await device.store.watchOlder({ sessionId: old.id }).loaded).toBe(false);
   expect(device.store.get("sessions", old.id)).toBeUndefined();
   await device.goOnline();
   expect(device.store.list("attendance", is("sessionId", old.id))).toMatchObject([{ status: "late" }]);
+});
+
+test.each([[[0, 1]], [[1, 0]]])(
+  "field case 9: two phones' changes to one saved sheet both survive (arrival order %j)",
+  async (order) => {
+    const { admin, session, people, phone, mark } = await classroom();
+    await admin.mark(session.id, marks(people, "present", "present", "present", "present"));
+    const devices = [await phone(), await phone()];
+    pass(MINUTE);
+    await mark(devices[0], [{ beneficiaryId: people[0].id, status: "absent" }]);
+    await mark(devices[1], [{ beneficiaryId: people[1].id, status: "late" }]);
+    for (const index of order) await devices[index].goOnline();
+    expect(await statusesOn(admin, session.id)).toEqual(["absent", "late", "present", "present"]);
+  },
+);
+
+test("field case 10: people registered and marked on two offline phones get their own codes and marks", async () => {
+  const { admin, session, center, group, phone, mark } = await classroom();
+  const coordinator = { role: "coordinator", centerIds: [center.id] };
+  const devices = [await phone(coordinator), await phone(coordinator)];
+  for (const [index, device] of devices.entries()) {
+    for (const firstName of ["One", "Two", "Three"].map((name) => `${name} ${index}`)) {
+      const id = randomUUID();
+      await device.store.save("beneficiaries", id, { firstName, consent: true, groupIds: [group.id] });
+      expect(device.store.get("beneficiaries", id).code).toBeNull();
+      await mark(device, [{ beneficiaryId: id, status: "present", note: firstName }]);
+    }
+  }
+  await Promise.all(devices.map((device) => device.goOnline()));
+  const marked = (await admin.get(`sessions/${session.id}/attendance`)).records.filter(({ status }) => status);
+  expect(new Set(marked.map(({ code }) => code)).size).toBe(6);
+  expect(marked.map(({ note }) => note)).toEqual(marked.map(({ firstName }) => firstName));
+});
+
+test.each([[[0, 1]], [[1, 0]]])(
+  "a removed mark does not come back through an older write (arrival order %j)",
+  async (order) => {
+    const { admin, session, people, phone, mark } = await classroom();
+    await admin.mark(session.id, marks(people, "present"));
+    const devices = [await phone(), await phone()];
+    pass(MINUTE);
+    await mark(devices[0], marks(people, "absent"));
+    pass(MINUTE);
+    await mark(devices[1], marks(people, null));
+    for (const index of order) await devices[index].goOnline();
+    expect((await statusesOn(admin, session.id))[0]).toBeNull();
+  },
+);
+
+test("a stale edit of a person's groups keeps the group that someone else added", async () => {
+  const { admin, project, center, group, people, phone } = await classroom();
+  const [mine, theirs] = await Promise.all(
+    ["Mine", "Theirs"].map((name) => admin.create("groups", { name, projectId: project.id, centerId: center.id })),
+  );
+  const device = await phone({ role: "admin" });
+  await device.store.save("beneficiaries", people[0].id, { groupIds: [mine.id] });
+  await admin.ok("PATCH", `beneficiaries/${people[0].id}`, { groupIds: [group.id, theirs.id] });
+  await device.goOnline();
+  expect((await admin.get(`beneficiaries/${people[0].id}`)).groupIds).toEqual([mine.id, theirs.id].sort());
+});
+
+test("a write on which the server fails holds up only the later writes to its record, and arrives once the fault is gone", async () => {
+  const { admin, center, group, phone } = await classroom();
+  const device = await phone({ role: "admin" });
+  await device.store.save("centers", center.id, { name: "Poison" });
+  await device.store.save("centers", center.id, { addressText: "Later" });
+  await device.store.save("groups", group.id, { name: "Unrelated" });
+  await admin.ok("PATCH", `groups/${group.id}`, { capacity: 9 });
+  const fault = vi.spyOn(COMMANDS["centers.save"], "run").mockImplementation(async ({ occasion }) => {
+    if (occasion.origin === "queue") throw new Error("A fault that this test plants");
+  });
+  await device.goOnline();
+  fault.mockRestore();
+  expect(device.store.status).toMatchObject({ connection: "online", waiting: [{}, {}], needsAttention: [] });
+  expect([(await admin.get(`groups/${group.id}`)).name, device.store.get("groups", group.id).capacity]).toEqual([
+    "Unrelated",
+    9,
+  ]);
+  await device.store.sync();
+  expect(await admin.get(`centers/${center.id}`)).toMatchObject({ name: "Poison", addressText: "Later" });
+});
+
+test("on a link that carries only small requests, a long queue still gets through", async () => {
+  const { center, phone } = await classroom();
+  const device = await phone({ role: "admin" });
+  for (let count = 0; count < 6; count++) await device.store.save("centers", center.id, { name: `Name ${count}` });
+  device.network = (url, request) =>
+    request.body?.length > 700 ? Promise.reject(new Error("timed out")) : fetch(url, request);
+  for (let round = 0; round < 12; round++) await device.store.sync();
+  expect(device.store.status.waiting).toEqual([]);
+});
+
+test("an app that is too old for the server is told so, and keeps its queue for after the update", async () => {
+  const { admin, session, people, phone, mark } = await classroom();
+  const device = await phone();
+  await mark(device, marks(people, "late"));
+  device.network = (url, request) =>
+    fetch(url, { ...request, headers: { ...request.headers, "x-rollbook-protocol": "0" } });
+  await device.store.sync();
+  expect(device.store.status).toMatchObject({ connection: "app-too-old", waiting: [{}], needsAttention: [] });
+  await device.restart();
+  await device.goOnline();
+  expect((await statusesOn(admin, session.id))[0]).toBe("late");
+});
+
+test("a copy in another format is downloaded afresh, and only a damaged queue entry warns of a loss", async () => {
+  const { admin, session, people, phone, mark } = await classroom();
+  const device = await phone();
+  await mark(device, marks(people, "late"));
+  await device.storage.write(new Map([["copy/state", { format: 0 }]]));
+  await device.restart();
+  expect(device.store.status).toMatchObject({ complete: false, lostWrites: false, waiting: [{}] });
+  await device.storage.write(new Map([["queue/damaged", { id: 7 }]]));
+  await device.restart();
+  await device.goOnline();
+  expect([device.store.status.lostWrites, (await statusesOn(admin, session.id))[0]]).toEqual([true, "late"]);
+  await device.store.acceptLoss();
+  await device.restart();
+  expect(device.store.status).toMatchObject({ complete: true, lostWrites: false });
+});
+
+test("field case 13: a sheet queued by one teacher is neither seen nor sent by the next on that phone", async () => {
+  const { admin, session, group, people, phone, mark } = await classroom();
+  const first = await phone();
+  await mark(first, marks(people, "absent"));
+  const second = await openDevice(await admin.invite({ role: "teacher", groupIds: [group.id] }), {
+    disks: first.disks,
+  });
+  expect([second.store.status.waiting, second.store.list("attendance")]).toEqual([[], []]);
+
+  const own = { ...first.client.session };
+  Object.assign(first.client.session, second.client.session);
+  await first.goOnline();
+  expect([first.store.status.connection, (await statusesOn(admin, session.id))[0]]).toEqual(["signed-out", null]);
+  await first.backend.forgetStore(first.place);
+  Object.assign(first.client.session, own);
+  await first.restart();
+  await first.store.sync();
+  expect((await admin.get(`sessions/${session.id}/attendance`)).records[0]).toMatchObject({
+    status: "absent",
+    recordedBy: own.user.id,
+  });
 });

@@ -1,16 +1,28 @@
+import { can } from "@rollbook/core/access/permissions";
+import { Problem } from "@rollbook/core/problems/problem";
 import { is, NOTHING } from "@rollbook/core/records/filter";
 import { parse, type } from "@rollbook/core/records/schema";
-import { historyQuery, type PushReply, pushRequest, replyFrames } from "@rollbook/core/sync/protocol";
+import type { PullReply } from "@rollbook/core/sync/protocol";
+import {
+  olderQuery,
+  PROTOCOL,
+  PROTOCOL_HEADER,
+  type PushReply,
+  pushRequest,
+  replyFrames,
+} from "@rollbook/core/sync/protocol";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import type { WebSocket } from "ws";
 import { readAs } from "../access/caller";
 import { verifySignIn } from "../accounts/sign-ins";
+import { countHeld } from "../approvals/hold";
 import { documented, jsonSchema, objectOf, TEXT } from "../http/openapi";
 import { callerOf, organizationId, queryOf } from "../http/route";
 import type { Services } from "../services";
 import { CHANGED, REFUSED } from "./change-feed";
-import { pull, withMarks } from "./pull";
+import { pull, withCarried } from "./pull";
 import { push } from "./push";
+import { issueStamp } from "./stamp";
 
 const GREETING_TIMEOUT_MS = 10_000;
 const greeting = type("string.json.parse").to({ accessToken: "string" });
@@ -34,6 +46,11 @@ function admitSocket(services: Services, socket: WebSocket, request: FastifyRequ
   });
 }
 
+function requireSameProtocol({ headers }: FastifyRequest): void {
+  const protocol = Number(headers[PROTOCOL_HEADER] ?? PROTOCOL);
+  if (protocol !== PROTOCOL) throw new Problem(protocol > PROTOCOL ? "server-too-old" : "app-too-old");
+}
+
 export function syncRoutes(app: FastifyInstance, services: Services): void {
   const path = "/orgs/:org/sync";
 
@@ -42,9 +59,15 @@ export function syncRoutes(app: FastifyInstance, services: Services): void {
     query: objectOf({ cursor: TEXT }, []),
     reply: jsonSchema(replyFrames.pull),
   }));
-  app.get(`${path}/pull`, pulling, async (request) => {
-    const { reader, organization } = await readAs(services, await callerOf(services, request));
-    return pull(reader, organization, queryOf(request).cursor);
+  app.get(`${path}/pull`, pulling, async (request): Promise<PullReply> => {
+    requireSameProtocol(request);
+    const caller = await callerOf(services, request);
+    const { reader, organization } = await readAs(services, caller);
+    const { member, now } = reader.actor;
+    const page = await pull(reader, organization, queryOf(request).cursor);
+    const waiting =
+      page.membership && (can(member, "approvals.browse") ? await countHeld(services.database.sql, caller) : 0);
+    return { ...page, approvals: waiting, stamp: issueStamp(services.tokens, caller, { at: now, role: member.role }) };
   });
 
   const pushing = documented(() => ({
@@ -53,25 +76,21 @@ export function syncRoutes(app: FastifyInstance, services: Services): void {
     reply: jsonSchema(replyFrames.push),
   }));
   app.post(`${path}/push`, pushing, async (request): Promise<PushReply> => {
-    const caller = await callerOf(services, request);
-    const { organization } = await readAs(services, caller);
-    return {
-      epoch: organization.epoch,
-      outcomes: await push(services, caller, parse(pushRequest, request.body).envelopes),
-    };
+    requireSameProtocol(request);
+    return push(services, await callerOf(services, request), request.body);
   });
 
-  const history = documented(() => ({
+  const older = documented(() => ({
     summary: "One day's sessions and staff attendance, or one session",
-    query: jsonSchema(historyQuery),
-    reply: jsonSchema(replyFrames.history),
+    query: jsonSchema(olderQuery),
+    reply: jsonSchema(replyFrames.older),
   }));
-  app.get(`${path}/history`, history, async (request) => {
+  app.get(`${path}/older`, older, async (request) => {
     const { reader } = await readAs(services, await callerOf(services, request));
-    const { date, sessionId } = parse(historyQuery, queryOf(request));
+    const { date, sessionId } = parse(olderQuery, queryOf(request));
     const wanted = sessionId ? is("id", sessionId) : date ? is("date", date) : NOTHING;
     const staffAttendance = await reader.find("staffAttendance", date ? is("date", date) : NOTHING);
-    return { rows: await withMarks(reader, { sessions: await reader.find("sessions", wanted), staffAttendance }) };
+    return { rows: await withCarried(reader, { sessions: await reader.find("sessions", wanted), staffAttendance }) };
   });
 
   app.get(`${path}/changes`, { websocket: true }, (socket, request) => admitSocket(services, socket, request));

@@ -1,6 +1,8 @@
 import { randomUUID } from "node:crypto";
+import { envelopeOf } from "./device";
 import { cameraPhoto } from "./photo";
 import { REPORT_ATTEMPTS } from "./report-attempts";
+import { marks } from "./school";
 import { TODAY } from "./test-server";
 
 // Who may do what, written from the manual's table and not read from the code under test.
@@ -103,6 +105,13 @@ const withPhoto = async (site) => {
   return { id };
 };
 
+async function heldSheet({ admin, teacher, addSession, people }) {
+  const { stamp } = await teacher.get("sync/pull");
+  const input = { sessionId: (await addSession("2027-01-05")).id, records: marks(people, "late") };
+  await teacher.ok("POST", "sync/push", { envelopes: [envelopeOf("attendance.save", input, { stamp })] });
+  return { id: (await admin.get("approvals")).items.at(-1).id };
+}
+
 function collectionAttempts(collection) {
   const {
     values,
@@ -154,6 +163,33 @@ export const ATTEMPTS = [
     prepare: idOf("beneficiaries"),
     command: "beneficiaries.restore",
   },
+  {
+    route: "POST /beneficiaries/{id}/withdraw-consent",
+    roles: REGISTRARS,
+    prepare: idOf("beneficiaries"),
+    command: "beneficiaries.withdrawConsent",
+  },
+  {
+    route: "POST /beneficiaries/{id}/renew-consent",
+    roles: ADMIN,
+    prepare: idOf("beneficiaries"),
+    command: "beneficiaries.renewConsent",
+  },
+  {
+    command: "attendance.registerWalkIn",
+    roles: [...REGISTRARS, "teacher"],
+    prepare: idOf("sessions"),
+    input: ({ id }) => ({ id: randomUUID(), sessionId: id, values: { firstName: "W", consent: true } }),
+  },
+  { route: "GET /history/{id}", roles: ADMIN, lists: true, prepare: ({ session }) => ({ id: session.id }) },
+  { route: "GET /approvals", roles: ADMIN, lists: true, prepare: heldSheet },
+  ...["approve", "decline"].map((decision) => ({
+    route: `POST /approvals/${decision}`,
+    roles: ADMIN,
+    lists: true,
+    shows: (text) => !text.includes("not-found"),
+    prepare: async (site) => ({ body: { ids: [(await heldSheet(site)).id] } }),
+  })),
   { route: "POST /enrollments/{id}/end", roles: ORGANIZERS, prepare: idOf("enrollments"), command: "enrollments.end" },
   {
     route: "POST /groups/{id}/enroll",
@@ -259,7 +295,7 @@ export const ATTEMPTS = [
   ...REPORT_ATTEMPTS,
   { route: "GET /sync/pull", roles: EVERYONE, lists: true, prepare: ({ session }) => ({ id: session.id }) },
   {
-    route: "GET /sync/history",
+    route: "GET /sync/older",
     roles: EVERYONE,
     lists: true,
     prepare: ({ session }) => ({ id: session.id, query: `?sessionId=${session.id}` }),

@@ -12,9 +12,10 @@ export async function loadWithClients(server, invented) {
   const now = () => server.now;
   const services = { database, now, tokens: await createTokens(database.sql, now) };
   const clients = {};
-  for (const member of structure.members) {
+  async function signIn(member) {
     const session = await startSignIn(services, { id: member.userId, email: member.email, name: member.displayName });
-    clients[member.role] = { ...clientFor(server.url, session, organization.id), member };
+    return { ...clientFor(server.url, session, organization.id), member, onAnotherDevice: () => signIn(member) };
   }
+  for (const member of structure.members) clients[member.role] = await signIn(member);
   return clients;
 }

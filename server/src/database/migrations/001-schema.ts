@@ -154,6 +154,7 @@ const TABLES: Record<string, TableDefinition> = {
       consentBy: "uuid",
       consentAt: "text",
       deleted: "boolean",
+      withdrawn: "boolean",
       updatedAt: "text",
     },
     { unique: [["code"]] },
@@ -230,11 +231,37 @@ const TABLES: Record<string, TableDefinition> = {
     },
   ),
   audit: owned(
-    { id: "uuid", userId: "uuid", entity: "text", entityId: "text", action: "text", at: "text", changes: "text" },
+    {
+      id: "uuid",
+      userId: "uuid",
+      approvedBy: "uuid?",
+      entity: "text",
+      entityId: "text",
+      recordId: "text",
+      action: "text",
+      at: "text",
+      madeAt: "text",
+      changes: "text",
+    },
     ["id"],
-    { indexes: [["entityId"]] },
+    { indexes: [["recordId", "id"]] },
   ),
   receipts: owned({ userId: "uuid", id: "uuid", outcome: "text" }, ["userId", "id"]),
+  heldWrites: owned(
+    {
+      id: "uuid",
+      userId: "uuid",
+      memberId: "uuid",
+      envelopeId: "uuid",
+      attempt: "integer",
+      name: "text",
+      input: "text",
+      reason: "text",
+      madeAt: "text",
+      arrivedAt: "text",
+    },
+    ["id"],
+  ),
   // Says where a row used to be, so its columns outlive the records that they name.
   tombstones: {
     columns: {
@@ -252,8 +279,13 @@ const TABLES: Record<string, TableDefinition> = {
       staffId: "uuid?",
       memberId: "uuid?",
       date: "text?",
+      madeAt: "text",
     },
     key: ["orgId", "version", "entity", "rowId"],
+    indexes: [
+      ["orgId", "sessionId"],
+      ["orgId", "beneficiaryId"],
+    ],
     references: [TO_ORGANIZATION],
   },
 };
