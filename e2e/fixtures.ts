@@ -79,8 +79,8 @@ export async function choose(page, label, option) {
   await button(page.getByRole("dialog"), "Done").click();
 }
 
-export async function signIn(page, client) {
-  await page.goto("/");
+export async function signIn(page, client, address = "/") {
+  await page.goto(address);
   await field(page, "E-mail address or username").fill(client.session.user.email);
   await field(page, "Password").fill(PASSWORD);
   await page.keyboard.press("Enter");

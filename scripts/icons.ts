@@ -1,4 +1,4 @@
-// Draws the phone app's icons from the web icon. Run it after changing that: npx tsx scripts/icons.ts
+// Draws the installed apps' icons from the web icon. Run it after changing that: npx tsx scripts/icons.ts
 import { readFileSync } from "node:fs";
 import sharp from "sharp";
 
@@ -16,3 +16,4 @@ for (const [name, svg] of Object.entries(VARIANTS)) {
   const image = sharp(Buffer.from(svg), { density: 1536 }).resize(1024, 1024);
   await (name === "icon" ? image.removeAlpha() : image).png({ compressionLevel: 9 }).toFile(`app/assets/${name}.png`);
 }
+await sharp("app/assets/icon.png").resize(512).png({ palette: true }).toFile("app/public/icon-512.png");

@@ -6,6 +6,8 @@
     <meta name="color-scheme" content="light dark" />
     <title>Rollbook</title>
     <link rel="icon" href="/icon.svg" />
+    <link rel="apple-touch-icon" href="/icon-512.png" />
+    <link rel="manifest" href="/manifest.json" />
     <style>
       /* The ground and accent of the theme, for the moment before the app has loaded. */
       :root { --ground: #f7f4ee; --accent: #17593f; }

@@ -1,6 +1,6 @@
 import type { InitialState } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import { type ReactNode, useEffect, useRef } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import type { Account } from "./accounts/account";
 import { AccountContext, useAccount, useAccountState } from "./accounts/use-account";
@@ -11,15 +11,17 @@ import { useColors } from "./kit/theme";
 import { t } from "./messages/i18n";
 import { Navigator } from "./navigation/navigator";
 import { SCREENS } from "./navigation/screens";
-import { guardUnload } from "./platform/guard-unload";
+import { watchForUpdates } from "./platform/app-updates";
 import { ToastHost } from "./platform/toast-host";
+import { UpdatesContext } from "./sync/home-notices";
+import { SlowCallToast } from "./sync/slow-call-toast";
 import { useSyncOnWake } from "./sync/use-sync-on-wake";
 
 function Stage(): ReactNode {
   const account = useAccount();
   const { phase, user, store, organizationId, expired, signInCount } = useAccountState();
   const role = useStoreValue(store, () => store?.membership.member.role);
-  useSyncOnWake(store);
+  useSyncOnWake(account);
   const stage = store ? "working" : user ? "choosing" : "signedOut";
   const memberId = store?.membership.member.id;
   const lastPlace = useRef<{ memberId: string | undefined; state: InitialState }>(undefined);
@@ -58,12 +60,15 @@ function Stage(): ReactNode {
 
 export function App({ account }: { account: Account }): ReactNode {
   useEffect(() => void account.start(), [account]);
-  useEffect(() => guardUnload(() => Object.keys(account.drafts).length > 0), [account]);
+  const [updates] = useState(watchForUpdates);
   return (
     <SafeAreaProvider>
       <AccountContext value={account}>
         <Column grow style={{ backgroundColor: useColors().ground, justifyContent: "center" }}>
-          <Stage />
+          <UpdatesContext value={updates}>
+            <Stage />
+          </UpdatesContext>
+          <SlowCallToast />
         </Column>
       </AccountContext>
       <StatusBar style="auto" />

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from "react";
-import { useCan, useMembership, useSyncStatus } from "../data/use-store";
+import { useCan, useMembership, useStore, useSyncStatus } from "../data/use-store";
 import { Button } from "../kit/button";
 import { RowsCard } from "../kit/card";
 import { ConfirmedButton } from "../kit/dialog";
@@ -20,7 +20,7 @@ export function ProfileScreen(): ReactNode {
   const navigator = useNavigator();
   const can = useCan();
   const [Dialog, setDialog] = useState<typeof DetailsDialog>();
-  const unsent = waiting.length + needsAttention.length;
+  const unsent = waiting.length + needsAttention.length + useStore().draftKeys("").length;
   const signOut = { label: t("accounts.signOut"), onPress: () => attempt(account.signOut()) };
   return (
     <Page narrow title={t("accounts.profile")}>

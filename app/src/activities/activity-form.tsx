@@ -54,7 +54,7 @@ export function ActivityForm(): ReactNode {
         collection="staff"
         create={{ centerId: form.values.centerId ?? undefined }}
       />
-      {form.id && <CheckField {...form.input("archived")} />}
+      {form.id && <CheckField {...form.input("archived")} hint={t("common.archivedHint")} />}
     </RecordFormPage>
   );
 }

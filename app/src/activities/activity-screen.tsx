@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { nameOf } from "../data/labels";
 import { useRecord, useStore } from "../data/use-store";
 import { Facts } from "../kit/facts";
-import { Page } from "../kit/page";
 import { t } from "../messages/i18n";
 import { useParams } from "../navigation/routes";
 import { MissingRecord } from "../records/missing-record";
+import { RecordPage } from "../records/record-page";
 import { useRecordActions } from "../records/use-record-actions";
 import { UpcomingSessions } from "../sessions/upcoming-sessions";
 
@@ -16,7 +16,9 @@ export function ActivityScreen(): ReactNode {
   const activity = useRecord("activities", id);
   if (!activity) return <MissingRecord />;
   return (
-    <Page
+    <RecordPage
+      collection="activities"
+      id={id}
       title={activity.name}
       subtitle={activity.archived ? t("common.archived") : undefined}
       action={actions.edit("activities", id)}
@@ -31,6 +33,6 @@ export function ActivityScreen(): ReactNode {
         ]}
       />
       <UpcomingSessions by="activityId" id={id} action={actions.create("sessions", { activityId: id })} />
-    </Page>
+    </RecordPage>
   );
 }

@@ -1,8 +1,9 @@
 import { sheetLock } from "@rollbook/core/attendance/edit-window";
 import { idSchema } from "@rollbook/core/records/field";
 import { type ReactNode, useState } from "react";
-import { useHistory, useIsBeyondDevice } from "../data/use-history";
+import { useIsBeyondDevice, useOlderRows } from "../data/use-older-rows";
 import { useMembership, useQuery, useRecord, useStore } from "../data/use-store";
+import { HistoryButton } from "../history/history-button";
 import { Badge } from "../kit/badge";
 import { Banner } from "../kit/banner";
 import { Button } from "../kit/button";
@@ -21,7 +22,8 @@ import { CancelledBanner } from "../sessions/cancellation";
 import { linesOf, type Session } from "../sessions/queries";
 import { sessionTime, sessionTitle } from "../sessions/session-row";
 import { AttentionBanner } from "../sync/attention-banner";
-import { pendingStatus, useIsPending } from "../sync/pending";
+import { usePending } from "../sync/pending";
+import { PendingBadge } from "../sync/pending-badge";
 import { EmptyRoll } from "./empty-roll";
 import { MarkRow, ReadOnlyMarkRow } from "./mark-row";
 import { NoteDialog } from "./note-dialog";
@@ -30,7 +32,7 @@ import { type RollCall, useRollCall } from "./use-roll-call";
 
 function Toolbar({ session, rollCall }: { session: Session; rollCall: RollCall }): ReactNode {
   const { entries, unsaved, undoAllPresent, markAllPresent, save } = rollCall;
-  const pending = useIsPending(session.id);
+  const pending = usePending(session.id);
   const incomplete = entries.some(({ status }) => status === null);
   return (
     <Row wrap style={{ justifyContent: "space-between", minHeight: TOUCH_TARGET, paddingHorizontal: space(1) }}>
@@ -45,7 +47,7 @@ function Toolbar({ session, rollCall }: { session: Session; rollCall: RollCall }
       ) : (
         <Row style={{ paddingHorizontal: space(2) }}>
           {unsaved && <Badge icon="edit" tone="warning" label={t("attendance.unsaved")} />}
-          {!unsaved && pending && <Badge {...pendingStatus()} />}
+          {!unsaved && pending && <Badge {...pending} />}
           {!unsaved && !pending && session.status === "held" && (
             <Badge icon="done" tone="accent" label={t("attendance.held")} />
           )}
@@ -84,6 +86,10 @@ function Sheet({ session }: { session: Session }): ReactNode {
       footer={footer}
     >
       <AttentionBanner about={session.id} />
+      {lock && <PendingBadge id={session.id} />}
+      {lines.some(({ mark }) => mark?.syncedLate) && (
+        <Banner tone="info" icon="late" label={t("attendance.syncedLate")} />
+      )}
       {lock === "session-cancelled" && <CancelledBanner session={session} />}
       {(lock === "session-in-future" || lock === "edit-window-closed") && (
         <Banner tone="info" icon="late" label={t(`problems.${lock}`)} />
@@ -94,6 +100,7 @@ function Sheet({ session }: { session: Session }): ReactNode {
         <ListCard
           bleed
           header={!lock && <Toolbar session={session} rollCall={rollCall} />}
+          footer={<HistoryButton collection="sessions" id={session.id} />}
           data={entries}
           keyExtractor={({ person }) => person.id}
           renderItem={({ item }) =>
@@ -113,12 +120,12 @@ function Sheet({ session }: { session: Session }): ReactNode {
 export function SheetScreen(): ReactNode {
   const { id } = useParams();
   const session = useRecord("sessions", id);
-  const history = useHistory("sessionId", id, useIsBeyondDevice(session?.date) && idSchema.allows(id));
+  const older = useOlderRows("sessionId", id, useIsBeyondDevice(session?.date) && idSchema.allows(id));
   if (session) return <Sheet key={id} session={session} />;
-  if (history === "ready") return <MissingRecord />;
+  if (older === "ready") return <MissingRecord />;
   return (
     <Page title={t("sessions.session")}>
-      {history === "loading" ? <Loading /> : <EmptyState icon="offline" title={t("sessions.needsConnection")} />}
+      {older === "loading" ? <Loading /> : <EmptyState icon="offline" title={t("sessions.needsConnection")} />}
     </Page>
   );
 }

@@ -1,14 +1,18 @@
 import type { MarkInput } from "@rollbook/core/attendance/merge-mark";
 import type { SheetLine } from "@rollbook/core/attendance/sheet";
 import type { MarkStatus } from "@rollbook/core/records/choices";
-import { omitBy } from "es-toolkit/object";
-import { useCallback, useEffect, useState } from "react";
-import { useStore } from "../data/use-store";
+import { joinedId } from "@rollbook/core/records/entities";
+import { omit, omitBy } from "es-toolkit/object";
+import { isEqual } from "es-toolkit/predicate";
+import { useCallback, useState } from "react";
+import { useStore, useStoreValue } from "../data/use-store";
 import { t } from "../messages/i18n";
 import { attempt } from "../messages/problems";
 
 /** What the user has changed since the last save, by person. */
 type Edits = Record<string, Omit<MarkInput, "beneficiaryId">>;
+
+const NO_EDITS: Edits = {};
 
 export interface Entry {
   person: SheetLine["person"];
@@ -42,21 +46,29 @@ function entryOf({ person, mark }: SheetLine, edit: Edits[string] | undefined): 
 export function useRollCall(sessionId: string, lines: SheetLine[]): RollCall {
   const store = useStore();
   const draftKey = sheetDraftKey(sessionId);
-  const [{ edits, undoTo }, setState] = useState<{ edits: Edits; undoTo?: Edits }>(() => ({
-    edits: (store.draft(draftKey) ?? {}) as Edits,
-  }));
+  const current = useCallback(() => (store.draft(draftKey) ?? NO_EDITS) as Edits, [store, draftKey]);
+  const edits = useStoreValue(store, current);
+  const [undoTo, setUndoTo] = useState<Edits>();
   const [saving, setSaving] = useState(false);
-  useEffect(() => {
-    const draft = Object.keys(edits).length > 0 ? edits : undefined;
-    if (draft !== store.draft(draftKey)) void attempt(store.keepDraft(draftKey, draft));
-  }, [store, draftKey, edits]);
+  const keep = useCallback(
+    (next: Edits, undo?: Edits) => {
+      setUndoTo(undo);
+      void attempt(store.keepDraft(draftKey, Object.keys(next).length > 0 ? next : undefined));
+    },
+    [store, draftKey],
+  );
 
   const entries = lines.map((line) => entryOf(line, edits[line.person.id]));
-  const mark = useCallback((personId: string, edit: Edits[string]) => {
-    setState(({ edits: earlier }) => ({
-      edits: { ...earlier, [personId]: { ...earlier[personId], byDefault: false, ...edit } },
-    }));
-  }, []);
+  const mark = useCallback(
+    (personId: string, edit: Edits[string]) => {
+      const earlier = current();
+      // Taking back a tap is no removal, which would outrank a colleague's mark that is still on its way.
+      if (edit.status === null && !store.get("attendance", joinedId(sessionId, personId)))
+        keep(omit(earlier, [personId]));
+      else keep({ ...earlier, [personId]: { ...earlier[personId], byDefault: false, ...edit } });
+    },
+    [store, sessionId, current, keep],
+  );
   const withPresent = (chosen: Entry[]): Edits => ({
     ...edits,
     ...Object.fromEntries(
@@ -73,18 +85,15 @@ export function useRollCall(sessionId: string, lines: SheetLine[]): RollCall {
     unsaved: entries.some(({ person }) => person.id in edits),
     saving,
     mark,
-    markAllPresent:
-      notYetPresent.length > 0 ? () => setState({ edits: withPresent(notYetPresent), undoTo: edits }) : undefined,
-    undoAllPresent: undoTo && (() => setState({ edits: undoTo })),
+    markAllPresent: notYetPresent.length > 0 ? () => keep(withPresent(notYetPresent), edits) : undefined,
+    undoAllPresent: undoTo && (() => keep(undoTo)),
     async save({ restPresent }) {
       const sent = restPresent ? withPresent(entries.filter(({ status }) => status === null)) : edits;
       const records = Object.entries(sent).map(([beneficiaryId, edit]) => ({ beneficiaryId, ...edit }));
       setSaving(true);
       if (await attempt(store.run("attendance.save", { sessionId, records }), t("attendance.saved"))) {
         // A tap that came while saving is still unsaved.
-        setState(({ edits: latest }) => ({
-          edits: omitBy(latest, (edit, personId) => edit === edits[personId]) as Edits,
-        }));
+        keep(omitBy(current(), (edit, personId) => isEqual(edit, edits[personId])) as Edits);
       }
       setSaving(false);
     },

@@ -1,7 +1,6 @@
 import { EVERYTHING } from "@rollbook/core/records/filter";
 import type { ReactNode } from "react";
-import { DELETED, namesOf } from "../data/labels";
-import { linkedIds } from "../data/links";
+import { DELETED, namesOf, WITHDRAWN } from "../data/labels";
 import { useCan, useStore } from "../data/use-store";
 import { formatBirthDate } from "../messages/format";
 import { t } from "../messages/i18n";
@@ -10,10 +9,11 @@ import { CollectionPage } from "../records/collection-page";
 export function BeneficiariesScreen(): ReactNode {
   const store = useStore();
   const groupsOf = ({ id }: { id: string }): string =>
-    namesOf(store, "groups", linkedIds(store, "beneficiaries", id, "groupIds"));
+    namesOf(store, "groups", store.linkedIds("beneficiaries", id, "groupIds"));
   const views = [
     { label: t("beneficiaries.current"), filter: EVERYTHING },
     { label: t("common.deleted"), filter: DELETED },
+    { label: t("beneficiaries.withdrawn"), filter: WITHDRAWN },
   ];
   return (
     <CollectionPage

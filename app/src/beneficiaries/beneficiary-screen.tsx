@@ -2,49 +2,37 @@ import { fullName } from "@rollbook/core/beneficiaries/person";
 import { isIn } from "@rollbook/core/records/filter";
 import type { ReactNode } from "react";
 import { nameOf } from "../data/labels";
-import { linkedIds } from "../data/links";
-import { useCan, useRecord, useStore } from "../data/use-store";
-import { Banner } from "../kit/banner";
+import { useRecord, useStore } from "../data/use-store";
 import { Facts } from "../kit/facts";
-import { Page } from "../kit/page";
 import { formatBirthDate } from "../messages/format";
 import { t } from "../messages/i18n";
-import { attempt } from "../messages/problems";
 import { useParams } from "../navigation/routes";
 import { Portrait, usePhoto } from "../photos/portrait";
 import { MissingRecord } from "../records/missing-record";
+import { RecordPage } from "../records/record-page";
 import { RelatedSection } from "../records/related-section";
 import { useRecordActions } from "../records/use-record-actions";
+import { HiddenBanner, WithdrawButton } from "./consent";
 
 export function BeneficiaryScreen(): ReactNode {
   const { id } = useParams();
   const store = useStore();
-  const can = useCan();
   const actions = useRecordActions();
   const person = useRecord("beneficiaries", id);
   const photo = usePhoto(person);
   if (!person) return <MissingRecord />;
-  const restore = {
-    label: t("beneficiaries.restore"),
-    onPress: () => attempt(store.run("beneficiaries.restore", { id })),
-  };
   // Someone who has left the scope comes with a name and code alone, and cannot be edited.
   const editable = !person.deleted && person.consent !== undefined;
   return (
-    <Page
+    <RecordPage
+      collection="beneficiaries"
+      id={id}
       title={fullName(person)}
       tabTitle={t("fields.beneficiaryId")}
       subtitle={person.code ?? t("beneficiaries.codePending")}
       action={editable ? actions.edit("beneficiaries", id) : undefined}
     >
-      {person.deleted && (
-        <Banner
-          tone="warning"
-          icon="alert"
-          label={t("problems.person-deleted")}
-          action={can("beneficiaries.delete") ? restore : undefined}
-        />
-      )}
+      {person.deleted && <HiddenBanner person={person} />}
       <Portrait jpeg={photo} />
       <Facts
         facts={[
@@ -60,9 +48,10 @@ export function BeneficiaryScreen(): ReactNode {
       />
       <RelatedSection
         collection="groups"
-        filter={isIn("id", linkedIds(store, "beneficiaries", id, "groupIds"))}
+        filter={isIn("id", store.linkedIds("beneficiaries", id, "groupIds"))}
         empty={t("beneficiaries.noGroups")}
       />
-    </Page>
+      {editable && <WithdrawButton person={person} />}
+    </RecordPage>
   );
 }

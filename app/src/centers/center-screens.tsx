@@ -1,21 +1,20 @@
 import { is, isIn, related } from "@rollbook/core/records/filter";
 import type { ReactNode } from "react";
 import { namesOf } from "../data/labels";
-import { linkedIds } from "../data/links";
 import { useRecord, useStore } from "../data/use-store";
 import { Facts } from "../kit/facts";
-import { Page } from "../kit/page";
 import { t } from "../messages/i18n";
 import { useParams } from "../navigation/routes";
 import { CollectionPage } from "../records/collection-page";
 import { MissingRecord } from "../records/missing-record";
+import { RecordPage } from "../records/record-page";
 import { RelatedSection } from "../records/related-section";
 import { useRecordActions } from "../records/use-record-actions";
 
 export function CentersScreen(): ReactNode {
   const store = useStore();
   const projectsOf = ({ id }: { id: string }): string =>
-    namesOf(store, "projects", linkedIds(store, "centers", id, "projectIds"));
+    namesOf(store, "projects", store.linkedIds("centers", id, "projectIds"));
   return (
     <CollectionPage
       collection="centers"
@@ -34,7 +33,9 @@ export function CenterScreen(): ReactNode {
   const center = useRecord("centers", id);
   if (!center) return <MissingRecord />;
   return (
-    <Page
+    <RecordPage
+      collection="centers"
+      id={id}
       title={center.name}
       subtitle={center.archived ? t("common.archived") : undefined}
       action={actions.edit("centers", id)}
@@ -42,7 +43,7 @@ export function CenterScreen(): ReactNode {
       <Facts facts={[[t("fields.addressText"), center.addressText]]} />
       <RelatedSection
         collection="projects"
-        filter={isIn("id", linkedIds(store, "centers", id, "projectIds"))}
+        filter={isIn("id", store.linkedIds("centers", id, "projectIds"))}
         empty={t("centers.noProjects")}
       />
       <RelatedSection
@@ -60,6 +61,6 @@ export function CenterScreen(): ReactNode {
         filter={related("id", "staffCenters", "staffId", is("centerId", id))}
         action={actions.create("staff", { centerId: id })}
       />
-    </Page>
+    </RecordPage>
   );
 }

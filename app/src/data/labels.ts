@@ -1,7 +1,7 @@
 import { fullName } from "@rollbook/core/beneficiaries/person";
 import type { SyncedCollection } from "@rollbook/core/commands/registry";
 import type { Visible } from "@rollbook/core/records/entities";
-import { all, EVERYTHING, type Filter, is, not, type Where } from "@rollbook/core/records/filter";
+import { all, EVERYTHING, type Filter, is, type Where } from "@rollbook/core/records/filter";
 import { foldForSearch } from "@rollbook/core/records/search";
 import type { DataStore } from "@rollbook/core/store/data-store";
 import { isEqual } from "es-toolkit/predicate";
@@ -10,7 +10,8 @@ import { t } from "../messages/i18n";
 
 type Describe<C extends SyncedCollection> = (row: Visible<C>, store: DataStore) => string | undefined;
 
-export const DELETED = is("deleted", true);
+export const DELETED = all(is("deleted", true), is("withdrawn", false));
+export const WITHDRAWN = is("withdrawn", true);
 
 const byName = (row: { name: string }): string => row.name;
 
@@ -87,8 +88,8 @@ export function listByName<C extends SyncedCollection>(
   return store
     .list(
       collection,
-      collection === "beneficiaries" && !isEqual(filter, DELETED)
-        ? (all(filter as Filter, not(DELETED)) as Where<C>)
+      collection === "beneficiaries" && ![DELETED, WITHDRAWN].some((hidden) => isEqual(filter, hidden))
+        ? (all(filter as Filter, is("deleted", false)) as Where<C>)
         : filter,
     )
     .map((row) => ({ row, key: sortKey(row) }))

@@ -1,5 +1,5 @@
 import { can, type Permission } from "@rollbook/core/access/permissions";
-import { type Day, dayAt } from "@rollbook/core/calendar/days";
+import type { Day } from "@rollbook/core/calendar/days";
 import type { Membership } from "@rollbook/core/organizations/organization";
 import type { EntityName, Visible } from "@rollbook/core/records/entities";
 import type { DataStore, SyncStatus } from "@rollbook/core/store/data-store";
@@ -14,11 +14,8 @@ export function useStore(): DataStore {
   return store;
 }
 
-/** Follows one plain value of a store, if there is a store. */
-export function useStoreValue<Value extends string | number | boolean | undefined>(
-  store: DataStore | undefined,
-  read: () => Value,
-): Value {
+/** Follows one value of a store, if there is a store. `read` must give the very same value until it changes. */
+export function useStoreValue<Value>(store: DataStore | undefined, read: () => Value): Value {
   return useSyncExternalStore(
     useCallback((notify) => store?.subscribe(notify) ?? (() => {}), [store]),
     read,
@@ -62,12 +59,8 @@ export function useCan(): (permission: Permission) => boolean {
   return (permission) => can(member, permission);
 }
 
-export function todayOf(store: DataStore): Day {
-  return dayAt(store.now(), store.membership.organization.timeZone);
-}
-
 /** Every attempt to sync notifies, so an app that is left open moves on to the next day by itself. */
 export function useToday(): Day {
   const store = useStore();
-  return useStoreValue(store, () => todayOf(store));
+  return useStoreValue(store, () => store.today());
 }

@@ -5,10 +5,10 @@ import { useRecord, useStore } from "../data/use-store";
 import { RecordFormPage } from "../forms/record-form-page";
 import { onlyId, ReferenceField } from "../forms/reference-field";
 import { useRecordForm } from "../forms/use-record-form";
-import { Page } from "../kit/page";
 import { TextField } from "../kit/text-field";
 import { useParams } from "../navigation/routes";
 import { MissingRecord } from "../records/missing-record";
+import { RecordPage } from "../records/record-page";
 import { RelatedSection } from "../records/related-section";
 import { useRecordActions } from "../records/use-record-actions";
 
@@ -20,13 +20,19 @@ export function DepartmentScreen(): ReactNode {
   if (!department) return <MissingRecord />;
   const { name, centerId } = department;
   return (
-    <Page title={name} subtitle={nameOf(store, "centers", centerId)} action={actions.edit("departments", id)}>
+    <RecordPage
+      collection="departments"
+      id={id}
+      title={name}
+      subtitle={nameOf(store, "centers", centerId)}
+      action={actions.edit("departments", id)}
+    >
       <RelatedSection
         collection="groups"
         filter={is("departmentId", id)}
         action={actions.create("groups", { centerId, departmentId: id })}
       />
-    </Page>
+    </RecordPage>
   );
 }
 

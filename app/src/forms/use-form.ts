@@ -1,4 +1,5 @@
-import { type FieldError, isProblem } from "@rollbook/core/problems/problem";
+import type { ProblemDocument } from "@rollbook/core/problems/problem";
+import { type FieldError, isProblem, Problem } from "@rollbook/core/problems/problem";
 import { useRef, useState } from "react";
 import { proxy, useSnapshot } from "valtio";
 import { useAccount } from "../accounts/use-account";
@@ -25,6 +26,10 @@ export interface Form<Values> {
 interface Options<Values> {
   /** The values that the user has not changed. They may follow from the edits, as a center does from a group. */
   defaults(edits: Partial<Values>): Values;
+  /** Edits that the form opens with, such as those of a refused write. */
+  startingEdits?: Partial<Values> | undefined;
+  /** A refusal that it opens with. */
+  startingProblem?: ProblemDocument | undefined;
   /** Keeps the edits under this key when the user leaves. Forms with passwords have none. */
   draftKey?: string;
   /** The form's own name for a field that a refusal names. */
@@ -34,6 +39,8 @@ interface Options<Values> {
 
 export function useForm<Values extends object>({
   defaults,
+  startingEdits,
+  startingProblem,
   draftKey,
   fieldOf = String,
   describeFailure,
@@ -42,9 +49,11 @@ export function useForm<Values extends object>({
   const [drafts] = useState(() => (draftKey ? account.drafts : proxy<typeof account.drafts>({})));
   const key = draftKey ?? "";
   // A text field needs its value in the same tick, or the caret jumps.
-  const edits = { ...useSnapshot(drafts, { sync: true })[key] } as Partial<Values>;
+  const edits = { ...startingEdits, ...useSnapshot(drafts, { sync: true })[key] } as Partial<Values>;
   const [restored, setRestored] = useState(key in drafts);
-  const [refusal, setRefusal] = useState<{ error: unknown; fields: FieldError[] }>();
+  const [refusal, setRefusal] = useState<{ error: unknown; fields: FieldError[] } | undefined>(
+    () => startingProblem && { error: new Problem(startingProblem.code), fields: startingProblem.errors ?? [] },
+  );
   const [corrected, setCorrected] = useState<string[]>([]);
   const [busy, setBusy] = useState(false);
   const submitting = useRef(false);

@@ -16,6 +16,7 @@ import { Column, Row } from "../kit/stack";
 import { t } from "../messages/i18n";
 import { attempt } from "../messages/problems";
 import { useRecordActions } from "../records/use-record-actions";
+import { PendingBadge } from "../sync/pending-badge";
 import { EnrollDialog } from "./enroll-dialog";
 
 type Person = Visible<"beneficiaries">;
@@ -58,6 +59,7 @@ export function EnrolledSection({ group }: { group: Visible<"groups"> }): ReactN
                 <ListRow
                   title={fullName(person)}
                   subtitle={person.code ?? t("beneficiaries.codePending")}
+                  trailing={<PendingBadge id={person.id} />}
                   onPress={actions.open("beneficiaries", person.id)}
                 />
               </Column>

@@ -7,6 +7,7 @@ import { onlyId, ReferenceField } from "../forms/reference-field";
 import { useRecordForm } from "../forms/use-record-form";
 import { CheckField } from "../kit/check-field";
 import { TextField } from "../kit/text-field";
+import { t } from "../messages/i18n";
 
 export function GroupForm(): ReactNode {
   const store = useStore();
@@ -52,7 +53,7 @@ export function GroupForm(): ReactNode {
         value={capacity?.toString()}
         onChange={setCapacity}
       />
-      {form.id && <CheckField {...form.input("archived")} />}
+      {form.id && <CheckField {...form.input("archived")} hint={t("common.archivedHint")} />}
     </RecordFormPage>
   );
 }

@@ -1,20 +1,19 @@
 import type { DataStore } from "@rollbook/core/store/data-store";
 import type { ReactNode } from "react";
 import { nameOf, namesOf } from "../data/labels";
-import { linkedIds } from "../data/links";
 import { useRecord, useStore } from "../data/use-store";
 import { Facts } from "../kit/facts";
-import { Page } from "../kit/page";
 import { t } from "../messages/i18n";
 import { useParams } from "../navigation/routes";
 import { CollectionPage } from "../records/collection-page";
 import { MissingRecord } from "../records/missing-record";
+import { RecordPage } from "../records/record-page";
 import { useRecordActions } from "../records/use-record-actions";
 import { UpcomingSessions } from "../sessions/upcoming-sessions";
 import { EnrolledSection } from "./enrolled-section";
 
 function teachersOf(store: DataStore, groupId: string): string {
-  return namesOf(store, "staff", linkedIds(store, "groups", groupId, "teacherStaffIds"));
+  return namesOf(store, "staff", store.linkedIds("groups", groupId, "teacherStaffIds"));
 }
 
 export function GroupsScreen(): ReactNode {
@@ -38,7 +37,9 @@ export function GroupScreen(): ReactNode {
   const group = useRecord("groups", id);
   if (!group) return <MissingRecord />;
   return (
-    <Page
+    <RecordPage
+      collection="groups"
+      id={id}
       title={group.name}
       subtitle={group.archived ? t("common.archived") : undefined}
       action={actions.edit("groups", id)}
@@ -54,6 +55,6 @@ export function GroupScreen(): ReactNode {
       />
       <EnrolledSection group={group} />
       <UpcomingSessions by="groupId" id={id} />
-    </Page>
+    </RecordPage>
   );
 }

@@ -17,7 +17,7 @@ import { sectionsFor } from "../navigation/sections";
 import { useRecordActions } from "../records/use-record-actions";
 import { sessionsOn } from "../sessions/queries";
 import { SessionRow } from "../sessions/session-row";
-import { AttentionBanner } from "../sync/attention-banner";
+import { HomeNotices } from "../sync/home-notices";
 import { SyncLine } from "../sync/sync-line";
 import { Checklist, stepsLeft } from "./checklist";
 
@@ -56,7 +56,7 @@ export function HomeScreen(): ReactNode {
       subtitle={joinParts(formatDay(today, "full"), t(`roles.${member.role}`))}
       action={wide ? undefined : profile}
     >
-      <AttentionBanner />
+      <HomeNotices />
       {wide && figures}
       {(!settingUp || sessions.length > 0) && (
         <Section title={t("home.today")} action={newSession}>

@@ -20,8 +20,10 @@ import CloudCheck from "lucide-react-native/icons/cloud-check";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import Download from "lucide-react-native/icons/download";
 import FolderKanban from "lucide-react-native/icons/folder-kanban";
+import HistoryIcon from "lucide-react-native/icons/history";
 import House from "lucide-react-native/icons/house";
 import IdCard from "lucide-react-native/icons/id-card";
+import Inbox from "lucide-react-native/icons/inbox";
 import Layers from "lucide-react-native/icons/layers";
 import Link from "lucide-react-native/icons/link";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -45,6 +47,7 @@ const ICONS = {
   activities: BookOpen,
   add: Plus,
   alert: TriangleAlert,
+  approvals: Inbox,
   back: ArrowLeft,
   beneficiaries: UserRound,
   camera: Camera,
@@ -58,6 +61,7 @@ const ICONS = {
   expand: ChevronDown,
   export: Download,
   groups: UsersRound,
+  history: HistoryIcon,
   home: House,
   late: Clock,
   link: Link,

@@ -11,6 +11,8 @@ const DRAW_AHEAD = 600;
 type Props<Item> = Pick<FlashListProps<Item>, "data" | "renderItem" | "keyExtractor"> & {
   /** Stays above the rows while they scroll. */
   header?: ReactNode;
+  /** Follows the last row. */
+  footer?: ReactNode;
   /** Runs to a phone's edges, for rows that need the whole width. */
   bleed?: boolean;
   /** What the list is of, such as a search. When that changes, it goes back to the top. */
@@ -18,7 +20,7 @@ type Props<Item> = Pick<FlashListProps<Item>, "data" | "renderItem" | "keyExtrac
 };
 
 /** A card that fills the rest of a fixed page, and draws only the rows in view. */
-export function ListCard<Item>({ header, bleed, subject, ...list }: Props<Item>): ReactNode {
+export function ListCard<Item>({ header, footer, bleed, subject, ...list }: Props<Item>): ReactNode {
   const { surface, line } = useColors();
   const frame = { backgroundColor: surface, borderColor: line, borderWidth: 1, borderRadius: RADIUS.card };
   const wide = useIsWide();
@@ -39,7 +41,12 @@ export function ListCard<Item>({ header, bleed, subject, ...list }: Props<Item>)
         ref={scroller}
         drawDistance={DRAW_AHEAD}
         ItemSeparatorComponent={Divider}
-        ListFooterComponent={Divider}
+        ListFooterComponent={
+          <>
+            <Divider />
+            {footer}
+          </>
+        }
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
       />

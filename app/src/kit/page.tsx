@@ -34,7 +34,7 @@ function Header({ title, subtitle, action }: Pick<Props, "title" | "subtitle" | 
   const wide = useIsWide();
   const [first] = navigation.getState()?.routes ?? [];
   // On a laptop the sidebar leads to each section, so only what lies within one needs a way back.
-  const isSection = wide && first?.name === "home" && !name.includes(".");
+  const isSection = wide && first?.name === "home" && !name.includes(".") && name !== "history";
   const hasBack = first?.key !== key && !isSection;
   return (
     <Row gap={1} style={{ paddingTop: space(wide ? 7 : 2), paddingBottom: space(wide ? 4 : 2), minHeight: space(15) }}>

@@ -22,31 +22,43 @@ interface Props<Item> {
   columns: ListColumn<Item>[];
   subject: string;
   onOpen(item: Item): void;
+  /** Stands beside an item's name. */
+  badgeOf?(item: Item): ReactNode;
 }
 
 const CELLS = { paddingHorizontal: space(4), paddingVertical: space(3) };
 
 /** A list of any length: rows on a phone, and a table on a laptop. */
-export function RecordList<Item extends { id: string }>({ items, columns, subject, onOpen }: Props<Item>): ReactNode {
+export function RecordList<Item extends { id: string }>({
+  items,
+  columns,
+  subject,
+  onOpen,
+  badgeOf,
+}: Props<Item>): ReactNode {
   const wide = useIsWide();
   const shown = columns.filter((column) => wide || !column.wideOnly);
   const renderItem = ({ item }: { item: Item }): ReactElement => {
     const texts = shown.map((column) => column.text(item));
     if (!wide)
-      return <ListRow title={texts[0] ?? ""} subtitle={joinParts(...texts.slice(1))} onPress={() => onOpen(item)} />;
+      return (
+        <ListRow
+          title={texts[0] ?? ""}
+          subtitle={joinParts(...texts.slice(1))}
+          trailing={badgeOf?.(item)}
+          onPress={() => onOpen(item)}
+        />
+      );
     return (
       <Touchable label={texts.filter(Boolean).join(", ")} onPress={() => onOpen(item)} style={{ outlineOffset: -2 }}>
         <Row gap={4} style={CELLS}>
           {shown.map(({ title, share = 1 }, index) => (
-            <Text
-              key={title}
-              variant={index === 0 ? "label" : "small"}
-              ink={index === 0 ? "text" : "muted"}
-              numberOfLines={2}
-              style={{ flex: share }}
-            >
-              {texts[index]}
-            </Text>
+            <Row key={title} wrap gap={2} style={{ flex: share }}>
+              <Text variant={index === 0 ? "label" : "small"} ink={index === 0 ? "text" : "muted"} numberOfLines={2}>
+                {texts[index]}
+              </Text>
+              {index === 0 && badgeOf?.(item)}
+            </Row>
           ))}
         </Row>
       </Touchable>

@@ -1,5 +1,6 @@
 import { type Day, parseDay } from "@rollbook/core/calendar/days";
 import { formatRate } from "@rollbook/core/reports/attendance";
+import type { DataStore } from "@rollbook/core/store/data-store";
 import { DateTime, type DateTimeFormatOptions } from "luxon";
 import { t } from "./i18n";
 
@@ -48,4 +49,10 @@ export function formatPercent(rate: number | null): string {
 export function joinParts(...parts: (string | false | null | undefined)[]): string {
   const isolate = (part: string): string => (/[\u0590-\u08ff]/.test(part) ? `\u2068${part}\u2069` : part);
   return parts.flatMap((part) => (part ? isolate(part) : [])).join(" · ");
+}
+
+/** A day and a time by the organization's clock, on which all of its members agree. */
+export function formatInstant(instant: string, { membership }: Pick<DataStore, "membership">): string {
+  const moment = DateTime.fromISO(instant, { zone: membership.organization.timeZone });
+  return moment.toLocaleString({ ...DAY_STYLES.medium, ...DateTime.TIME_24_SIMPLE }, { locale: LOCALE });
 }

@@ -2,10 +2,13 @@ import { useNavigation, useRoute } from "@react-navigation/native";
 import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
 import type { ReportRoutes } from "../reports/routes";
 
-/** The collections that have a page to show, create and edit a record. */
-export type Screened = Listed | "departments" | "activities" | "sessions";
-/** Those that also have a searchable list of their own. */
-export type Listed = "projects" | "centers" | "groups" | "beneficiaries" | "programs" | "staff";
+/** The collections that have a searchable list of their own. */
+const LISTED = ["projects", "centers", "groups", "beneficiaries", "programs", "staff"] as const;
+/** Those that have a page to show, create and edit a record. */
+export const SCREENED = [...LISTED, "departments", "activities", "sessions"] as const;
+
+export type Listed = (typeof LISTED)[number];
+export type Screened = (typeof SCREENED)[number];
 
 /** What an invitation's or a reset's link carries. */
 export interface LinkParams {
@@ -23,6 +26,8 @@ export interface FormParams {
   programId?: string | undefined;
   activityId?: string | undefined;
   date?: string | undefined;
+  /** The refused write that the form is to correct. */
+  fixing?: string | undefined;
   /** The unsaved form, and its field, that gets the new record. */
   forDraft?: string | undefined;
   forField?: string | undefined;
@@ -38,15 +43,17 @@ export type Routes = {
   home: undefined;
   profile: undefined;
   sync: undefined;
+  approvals: undefined;
+  history: { collection: Screened; id: string };
   "profile.settings": undefined;
   members: undefined;
   "members.new": { staffId?: string } | undefined;
   "members.show": { id: string };
-  staffAttendance: { date?: string; centerId?: string } | undefined;
+  staffAttendance: { date?: string; centerId?: string; fixing?: string } | undefined;
   sessions: { date?: string } | undefined;
 } & ReportRoutes &
   Record<Listed, undefined> &
-  Record<`${Screened}.show` | `${Screened}.edit`, { id: string }> &
+  Record<`${Screened}.show` | `${Screened}.edit`, { id: string; fixing?: string }> &
   Record<`${Screened}.new`, FormParams | undefined>;
 
 export type RouteName = keyof Routes;

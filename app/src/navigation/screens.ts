@@ -5,6 +5,7 @@ import { ResetScreen } from "../accounts/reset-screen";
 import { AcceptScreen, LoginScreen, RegisterScreen } from "../accounts/sign-in-screens";
 import { ActivityForm } from "../activities/activity-form";
 import { ActivityScreen } from "../activities/activity-screen";
+import { ApprovalsScreen } from "../approvals/approvals-screen";
 import { SheetScreen } from "../attendance/sheet-screen";
 import { BeneficiariesScreen } from "../beneficiaries/beneficiaries-screen";
 import { BeneficiaryForm } from "../beneficiaries/beneficiary-form";
@@ -14,6 +15,7 @@ import { CenterScreen, CentersScreen } from "../centers/center-screens";
 import { DepartmentForm, DepartmentScreen } from "../departments/department-screens";
 import { GroupForm } from "../groups/group-form";
 import { GroupScreen, GroupsScreen } from "../groups/group-screens";
+import { HistoryScreen } from "../history/history-screen";
 import { HomeScreen } from "../home/home-screen";
 import { InviteForm } from "../members/invite-form";
 import { MemberScreen } from "../members/member-screen";
@@ -81,6 +83,8 @@ export const SCREENS = {
     { name: "sync", path: "sync", component: SyncScreen, needsNoRows: true },
     { name: "sessions", path: "attendance", component: SessionsScreen, permission: "sessions.browse" },
     ...REPORT_SCREENS,
+    { name: "approvals", path: "approvals", component: ApprovalsScreen, permission: "approvals.browse" },
+    { name: "history", path: "history/:collection/:id", component: HistoryScreen, permission: "history.browse" },
     { name: "projects", path: "projects", component: ProjectsScreen, permission: "projects.browse" },
     { name: "centers", path: "centers", component: CentersScreen, permission: "centers.browse" },
     { name: "groups", path: "groups", component: GroupsScreen, permission: "groups.browse" },

@@ -12,6 +12,7 @@ const SECTIONS = [
   "staff",
   "staffAttendance",
   "members",
+  "approvals",
 ] as const;
 
 export type Section = (typeof SECTIONS)[number];

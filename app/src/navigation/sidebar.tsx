@@ -27,7 +27,7 @@ export function Sidebar({ container, routeNames }: Props): ReactNode {
   const { organization, member } = useMembership();
   const { surface, line, accentSoft } = useColors();
   const insets = useSafeAreaInsets();
-  const opened = routeNames.filter((name) => !name.includes(".")).at(-1);
+  const opened = routeNames.filter((name) => !name.includes(".") && name !== "history").at(-1);
   const section =
     (opened === "home" ? routeNames[routeNames.lastIndexOf("home") + 1] : opened)?.split(".")[0] ?? "home";
   const current = SECTION_OF[section] ?? section;

@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from "react";
 import { useAccount, useAccountState } from "../accounts/use-account";
+import { Banner } from "../kit/banner";
 import { Button } from "../kit/button";
 import { RowsCard } from "../kit/card";
 import { EmptyState } from "../kit/empty-state";
@@ -14,12 +15,15 @@ import { useNavigator } from "../navigation/routes";
 export function OrganizationsScreen(): ReactNode {
   const account = useAccount();
   const navigator = useNavigator();
-  const { user, memberships } = useAccountState();
+  const { user, memberships, revocation } = useAccountState();
   // Without a connection, the list from the last visit serves.
-  useEffect(() => void account.refreshMemberships().catch(() => {}), [account]);
+  useEffect(() => void account.catchUp(), [account]);
   const empty = memberships.length === 0;
   return (
     <Page narrow title={t("organizations.title")} subtitle={user?.email}>
+      {revocation && (
+        <Banner tone="warning" icon="alert" label={t("organizations.revoked", { count: revocation.handedIn })} />
+      )}
       {empty ? (
         <EmptyState icon="organizations" title={t("organizations.emptyTitle")} body={t("organizations.emptyBody")} />
       ) : (

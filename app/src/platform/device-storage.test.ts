@@ -1,4 +1,5 @@
-import { getItemAsync } from "expo-secure-store";
+import { Queue } from "@rollbook/core/sync/queue";
+import { deleteItemAsync, getItemAsync } from "expo-secure-store";
 import { files } from "expo-sqlite";
 import { openStorage } from "./device-storage";
 import { createTokenVault } from "./token-vault";
@@ -23,9 +24,18 @@ test("writes are all or none, and outlive the connection", async () => {
   await Promise.all([storage.write(new Map([["queue/c", undefined]])), storage.write(new Map([["copy/d", 4]]))]);
   await storage.close();
   const reopened = await openStorage("atomic");
-  expect(Object.fromEntries(await reopened.load())).toEqual({ "copy/a": { name: "ليلى" }, "copy/d": 4, "queue/b": 2 });
+  expect(Object.fromEntries(await reopened.load(""))).toEqual({
+    "copy/a": { name: "ليلى" },
+    "copy/d": 4,
+    "queue/b": 2,
+  });
+  expect([await reopened.keys("copy/"), await reopened.get("queue/b"), await reopened.get("none")]).toEqual([
+    ["copy/a", "copy/d"],
+    2,
+    undefined,
+  ]);
   await reopened.clear("copy/");
-  expect([...(await reopened.load()).keys()]).toEqual(["queue/b"]);
+  expect([...(await reopened.load("")).keys()]).toEqual(["queue/b"]);
 });
 
 test("each database is given its own lasting key from the secure store, before any other statement", async () => {
@@ -43,4 +53,19 @@ test("tokens are given back only for the server that issued them", async () => {
   await createTokenVault("https://one.example").save(tokens);
   expect(await createTokenVault("https://two.example").load()).toBeUndefined();
   expect(await createTokenVault("https://one.example").load()).toEqual(tokens);
+});
+
+test("a database whose key is gone starts over, and its queue reports the loss", async () => {
+  await (await openStorage("restored")).write(new Map([["copy/a", 1]]));
+  expect((await Queue.load(await openStorage("restored"))).damagedKeys.size).toBe(0);
+  await deleteItemAsync("restored.key");
+  const storage = await openStorage("restored");
+  expect([await storage.keys("copy/"), (await Queue.load(storage)).damagedKeys.size]).toEqual([[], 1]);
+});
+
+test("one damaged entry does not keep the others from loading", async () => {
+  const storage = await openStorage("damaged");
+  await storage.write(new Map([["queue/good", 1]]));
+  files.get("damaged.db").database.exec(`insert into entries values ('queue/bad', '{"cut')`);
+  expect(Object.fromEntries(await storage.load("queue/"))).toEqual({ "queue/good": 1, "queue/bad": null });
 });

@@ -6,6 +6,7 @@ import { onlyId, ReferenceField } from "../forms/reference-field";
 import { useRecordForm } from "../forms/use-record-form";
 import { CheckField } from "../kit/check-field";
 import { TextField } from "../kit/text-field";
+import { t } from "../messages/i18n";
 
 export function ProgramForm(): ReactNode {
   const store = useStore();
@@ -19,7 +20,7 @@ export function ProgramForm(): ReactNode {
       <TextField {...form.input("name")} />
       <ReferenceField {...form.input("projectId")} collection="projects" create={{}} />
       <PeriodFields mode="date" start={form.input("startDate")} end={{ ...form.input("endDate"), optional: true }} />
-      {form.id && <CheckField {...form.input("archived")} />}
+      {form.id && <CheckField {...form.input("archived")} hint={t("common.archivedHint")} />}
     </RecordFormPage>
   );
 }

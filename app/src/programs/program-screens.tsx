@@ -3,12 +3,12 @@ import type { ReactNode } from "react";
 import { nameOf } from "../data/labels";
 import { useRecord, useStore } from "../data/use-store";
 import { Facts } from "../kit/facts";
-import { Page } from "../kit/page";
 import { formatPeriod } from "../messages/format";
 import { t } from "../messages/i18n";
 import { useParams } from "../navigation/routes";
 import { CollectionPage } from "../records/collection-page";
 import { MissingRecord } from "../records/missing-record";
+import { RecordPage } from "../records/record-page";
 import { RelatedSection } from "../records/related-section";
 import { useRecordActions } from "../records/use-record-actions";
 
@@ -32,7 +32,9 @@ export function ProgramScreen(): ReactNode {
   const program = useRecord("programs", id);
   if (!program) return <MissingRecord />;
   return (
-    <Page
+    <RecordPage
+      collection="programs"
+      id={id}
       title={program.name}
       subtitle={program.archived ? t("common.archived") : undefined}
       action={actions.edit("programs", id)}
@@ -48,6 +50,6 @@ export function ProgramScreen(): ReactNode {
         filter={is("programId", id)}
         action={actions.create("activities", { programId: id })}
       />
-    </Page>
+    </RecordPage>
   );
 }

@@ -1,7 +1,6 @@
 import { PROJECT_STATUSES } from "@rollbook/core/records/choices";
 import { EVERYTHING, is, isIn } from "@rollbook/core/records/filter";
 import type { ReactNode } from "react";
-import { linkedIds } from "../data/links";
 import { useCan, useRecord, useStore } from "../data/use-store";
 import { ConfirmedButton } from "../kit/dialog";
 import { Facts } from "../kit/facts";
@@ -60,7 +59,7 @@ export function ProjectScreen(): ReactNode {
       <RelatedSection
         collection="centers"
         action={edit && { ...edit, icon: "link", label: t("projects.linkCenters") }}
-        filter={isIn("id", linkedIds(store, "projects", id, "centerIds"))}
+        filter={isIn("id", store.linkedIds("projects", id, "centerIds"))}
         empty={t("projects.noCenters")}
       />
       <RelatedSection

@@ -14,6 +14,7 @@ import { useIsWide } from "../kit/theme";
 import { formatCount } from "../messages/format";
 import { t } from "../messages/i18n";
 import type { Listed } from "../navigation/routes";
+import { PendingBadge } from "../sync/pending-badge";
 import { useRecordActions } from "./use-record-actions";
 
 interface Props<C extends Listed> {
@@ -76,6 +77,7 @@ export function CollectionPage<C extends Listed>(props: Props<C>): ReactNode {
           subject={`${view} ${query}`}
           items={found}
           columns={[name, ...columns]}
+          badgeOf={({ id }) => <PendingBadge id={id} />}
           onOpen={({ id }) => actions.open(collection, id)?.()}
         />
       )}

@@ -9,6 +9,7 @@ import { LongRows } from "../kit/long-rows";
 import { joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
 import type { Screened } from "../navigation/routes";
+import { PendingBadge } from "../sync/pending-badge";
 import { useRecordActions } from "./use-record-actions";
 
 interface Props<C extends Screened> {
@@ -38,6 +39,7 @@ export function RelatedSection<C extends Exclude<Screened, "sessions">>({
             key={id}
             title={label}
             subtitle={joinParts(detail, archived && t("common.archived"))}
+            trailing={<PendingBadge id={id} />}
             onPress={actions.open(collection, id)}
           />
         )}

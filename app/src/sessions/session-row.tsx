@@ -10,7 +10,7 @@ import { ListRow } from "../kit/list-row";
 import { formatDay, joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
 import { useNavigator } from "../navigation/routes";
-import { pendingStatus, useIsPending } from "../sync/pending";
+import { usePending } from "../sync/pending";
 import { linesOf, type Session } from "./queries";
 
 function statusOf(store: DataStore, session: Session, today: string, unsaved: boolean): Status {
@@ -47,7 +47,7 @@ export function SessionRow({ session, withDate }: { session: Session; withDate?:
   const navigator = useNavigator();
   const today = useToday();
   const unsaved = useStoreValue(store, () => store.draft(sheetDraftKey(session.id)) !== undefined);
-  const status = useIsPending(session.id) ? pendingStatus() : statusOf(store, session, today, unsaved);
+  const status = usePending(session.id) ?? statusOf(store, session, today, unsaved);
   return (
     <ListRow
       title={sessionTitle(store, session)}

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { useHistory, useIsBeyondDevice } from "../data/use-history";
+import { useIsBeyondDevice, useOlderRows } from "../data/use-older-rows";
 import { useQuery, useToday } from "../data/use-store";
 import { DayStepper, dayOf } from "../kit/day-stepper";
 import { EmptyState, Loading } from "../kit/empty-state";
@@ -17,7 +17,7 @@ export function SessionsScreen(): ReactNode {
   const today = useToday();
   const { date: typed = today } = useParams<{ date?: string }>();
   const date = dayOf(typed, today);
-  const history = useHistory("date", date, useIsBeyondDevice(date));
+  const older = useOlderRows("date", date, useIsBeyondDevice(date));
   const sessions = useQuery(sessionsOn, date);
   const create = useRecordActions().create("sessions", { date });
   return (
@@ -31,11 +31,11 @@ export function SessionsScreen(): ReactNode {
           renderItem={({ item }) => <SessionRow session={item} />}
         />
       )}
-      {sessions.length === 0 && history === "loading" && <Loading />}
-      {sessions.length === 0 && history === "unavailable" && (
+      {sessions.length === 0 && older === "loading" && <Loading />}
+      {sessions.length === 0 && older === "unavailable" && (
         <EmptyState icon="offline" title={t("sessions.needsConnection")} />
       )}
-      {sessions.length === 0 && history === "ready" && <EmptyState icon="sessions" title={t("sessions.empty")} />}
+      {sessions.length === 0 && older === "ready" && <EmptyState icon="sessions" title={t("sessions.empty")} />}
     </Page>
   );
 }

@@ -2,7 +2,7 @@ import { seesWholeOrganization } from "@rollbook/core/access/reach";
 import { EVERYTHING, isIn } from "@rollbook/core/records/filter";
 import type { DataStore } from "@rollbook/core/store/data-store";
 import type { ReactNode } from "react";
-import { useHistory, useIsBeyondDevice } from "../data/use-history";
+import { useIsBeyondDevice, useOlderRows } from "../data/use-older-rows";
 import { useQuery, useToday } from "../data/use-store";
 import { optionsFrom } from "../forms/reference-field";
 import { DayStepper, dayOf } from "../kit/day-stepper";
@@ -32,7 +32,7 @@ export function StaffAttendanceScreen(): ReactNode {
   const centers = useQuery(ownCenters);
   const { date: typed = today, centerId = centers[0]?.id } = useParams<NonNullable<Routes["staffAttendance"]>>();
   const date = dayOf(typed, today);
-  const history = useHistory("date", date, useIsBeyondDevice(date));
+  const older = useOlderRows("date", date, useIsBeyondDevice(date));
   if (!centerId) {
     return (
       <Page title={t("staffAttendance.title")}>
@@ -42,8 +42,8 @@ export function StaffAttendanceScreen(): ReactNode {
   }
   const obstacle =
     (date > today && <EmptyState icon="late" title={t("staffAttendance.future")} />) ||
-    (history === "loading" && <Loading />) ||
-    (history === "unavailable" && <EmptyState icon="offline" title={t("sessions.needsConnection")} />);
+    (older === "loading" && <Loading />) ||
+    (older === "unavailable" && <EmptyState icon="offline" title={t("sessions.needsConnection")} />);
   return (
     <StaffSheet centerId={centerId} date={date} obstacle={obstacle}>
       <Column gap={3}>

@@ -3,20 +3,19 @@ import { HISTORY_DAYS } from "@rollbook/core/sync/protocol";
 import { orderBy } from "es-toolkit/array";
 import { type ReactNode, useState } from "react";
 import { nameOf, namesOf } from "../data/labels";
-import { linkedIds } from "../data/links";
 import { useRecord, useStore } from "../data/use-store";
 import { Badge } from "../kit/badge";
 import { Section } from "../kit/card";
 import { Facts } from "../kit/facts";
 import { ListRow } from "../kit/list-row";
 import { LongRows } from "../kit/long-rows";
-import { Page } from "../kit/page";
 import { Tabs } from "../kit/tabs";
 import { formatDay, joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
 import { useNavigator, useParams } from "../navigation/routes";
 import { CollectionPage } from "../records/collection-page";
 import { MissingRecord } from "../records/missing-record";
+import { RecordPage } from "../records/record-page";
 import { RelatedSection } from "../records/related-section";
 import { useRecordActions } from "../records/use-record-actions";
 import { AccountSection } from "./account-section";
@@ -34,7 +33,7 @@ export function StaffListScreen(): ReactNode {
         },
         {
           title: t("fields.centerIds"),
-          text: ({ id }) => namesOf(store, "centers", linkedIds(store, "staff", id, "centerIds")),
+          text: ({ id }) => namesOf(store, "centers", store.linkedIds("staff", id, "centerIds")),
           share: 1.6,
         },
         { title: t("fields.phone"), text: ({ phone }) => phone, wideOnly: true },
@@ -78,7 +77,9 @@ export function StaffScreen(): ReactNode {
   // Staff of other centers come by name alone, and cannot be edited.
   const editable = staff.jobRole !== undefined;
   return (
-    <Page
+    <RecordPage
+      collection="staff"
+      id={id}
       title={staff.fullName}
       tabTitle={t("staff.title")}
       subtitle={joinParts(staff.jobRole, !staff.active && t("staff.inactive"))}
@@ -91,7 +92,7 @@ export function StaffScreen(): ReactNode {
         <>
           <Facts
             facts={[
-              [t("fields.centerIds"), namesOf(store, "centers", linkedIds(store, "staff", id, "centerIds"))],
+              [t("fields.centerIds"), namesOf(store, "centers", store.linkedIds("staff", id, "centerIds"))],
               [t("fields.phone"), staff.phone],
               [t("fields.email"), staff.email],
             ]}
@@ -107,6 +108,6 @@ export function StaffScreen(): ReactNode {
           {editable && <AccountSection staff={staff} />}
         </>
       )}
-    </Page>
+    </RecordPage>
   );
 }

@@ -1,15 +1,15 @@
 import { STAFF_STATUSES } from "@rollbook/core/records/choices";
 import type { Visible } from "@rollbook/core/records/entities";
 import { all, any, is, isIn, related } from "@rollbook/core/records/filter";
-import type { StaffMark } from "@rollbook/core/staff/attendance";
+import type { StaffMark, StaffSheetInput } from "@rollbook/core/staff/attendance";
 import type { DataStore } from "@rollbook/core/store/data-store";
+import { staffSheetId } from "@rollbook/core/sync/targets";
 import type { ReactNode } from "react";
 import { listByName } from "../data/labels";
 import { useQuery, useStore } from "../data/use-store";
 import { FormPage } from "../forms/form-page";
 import { PeriodFields } from "../forms/period-fields";
 import { useForm } from "../forms/use-form";
-import { Badge } from "../kit/badge";
 import { Button } from "../kit/button";
 import { Card } from "../kit/card";
 import { ChoiceField } from "../kit/choice-field";
@@ -19,7 +19,9 @@ import { Column, Row } from "../kit/stack";
 import { t } from "../messages/i18n";
 import { toastDone } from "../messages/problems";
 import { useRecordActions } from "../records/use-record-actions";
-import { pendingStatus, useIsPending } from "../sync/pending";
+import { AttentionBanner } from "../sync/attention-banner";
+import { PendingBadge } from "../sync/pending-badge";
+import { useRefused } from "../sync/use-refused";
 
 const FIELDS = ["status", "checkIn", "checkOut"] as const;
 
@@ -62,7 +64,10 @@ export function StaffSheet({ centerId, date, obstacle, children }: Props): React
   const actions = useRecordActions();
   const allLines = useQuery(staffLines, centerId, date);
   const lines = obstacle ? [] : allLines;
-  const pending = useIsPending(`${centerId} ${date}`);
+  const refused = useRefused<StaffSheetInput>((input) => input.centerId === centerId && input.date === date);
+  const refusedValues = (refused?.input.records as StaffMark[] | undefined)?.flatMap(({ staffId, ...mark }) =>
+    Object.entries(mark).map(([name, value]) => [`${staffId}.${name}`, value]),
+  );
   // Values are keyed by person and field, as in "<staff id>.checkIn".
   const form = useForm<Record<string, string | null | undefined>>({
     draftKey: [store.membership.member.id, "staffAttendance", centerId, date].join("/"),
@@ -70,6 +75,7 @@ export function StaffSheet({ centerId, date, obstacle, children }: Props): React
       Object.fromEntries(
         lines.flatMap(({ person, stored }) => FIELDS.map((name) => [`${person.id}.${name}`, stored?.[name]])),
       ),
+    startingEdits: refusedValues && Object.fromEntries(refusedValues),
     // The command names a row by its place in what was sent.
     fieldOf: (path) => path.replace(/^records\.(\d+)/, (_, row: string) => records[Number(row)]?.staffId ?? ""),
   });
@@ -84,8 +90,10 @@ export function StaffSheet({ centerId, date, obstacle, children }: Props): React
   });
   const unmarked = lines.filter(({ person }) => !form.values[`${person.id}.status`]);
   const save = async (): Promise<void> => {
-    if (records.length > 0 && (await form.submit(() => store.run("staffAttendance.save", { centerId, date, records }))))
-      toastDone(t("attendance.saved"));
+    const sheet = { centerId, date, records };
+    const send = (): Promise<void> =>
+      refused ? store.resend(refused.id, sheet) : store.run("staffAttendance.save", sheet);
+    if (records.length > 0 && (await form.submit(send))) toastDone(t("attendance.saved"));
   };
   const field = (person: Line["person"], name: MarkField, label: string): FieldProps<string | null | undefined> =>
     form.field(`${person.id}.${name}`, label);
@@ -98,6 +106,7 @@ export function StaffSheet({ centerId, date, obstacle, children }: Props): React
       idle={records.length === 0}
     >
       {children}
+      {!refused && <AttentionBanner about={staffSheetId(centerId, date)} />}
       {obstacle}
       {!obstacle && lines.length === 0 && (
         <EmptyState icon="staff" title={t("staffAttendance.nobody")} action={actions.create("staff", { centerId })} />
@@ -112,7 +121,7 @@ export function StaffSheet({ centerId, date, obstacle, children }: Props): React
             }
           />
         )}
-        {pending && <Badge {...pendingStatus()} />}
+        <PendingBadge id={staffSheetId(centerId, date)} />
       </Row>
       {lines.map(({ person }) => (
         <Card key={person.id} padded>

@@ -1,14 +1,14 @@
+import { targetsOf } from "@rollbook/core/sync/targets";
 import type { ReactNode } from "react";
 import { useSyncStatus } from "../data/use-store";
 import { Banner } from "../kit/banner";
 import { t } from "../messages/i18n";
 import { useNavigator } from "../navigation/routes";
-import { targetOf } from "./pending";
 
 /** Shown only when the server has refused something: anything, or something `about` one record. */
 export function AttentionBanner({ about }: { about?: string }): ReactNode {
   const navigator = useNavigator();
-  const count = useSyncStatus().needsAttention.filter((write) => !about || targetOf(write) === about).length;
+  const count = useSyncStatus().needsAttention.filter((write) => !about || targetsOf(write).includes(about)).length;
   if (count === 0) return null;
   return (
     <Banner

@@ -1,42 +1,60 @@
 import type { SheetInput } from "@rollbook/core/attendance/commands";
+import type { WalkInInput } from "@rollbook/core/attendance/walk-in";
+import { fullName } from "@rollbook/core/beneficiaries/person";
 import type { SyncedCollection } from "@rollbook/core/commands/registry";
-import { writableKinds } from "@rollbook/core/records/collections";
+import type { ProblemDocument } from "@rollbook/core/problems/problem";
 import type { StaffMark, StaffSheetInput } from "@rollbook/core/staff/attendance";
 import type { DataStore, UnsentWrite } from "@rollbook/core/store/data-store";
-import { nameOf, namesOf } from "../data/labels";
-import { en } from "../messages/en";
+import { nameOf } from "../data/labels";
 import { formatDay, joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
+import { fieldMessage } from "../messages/problems";
+import { describeMark, describeValue, fieldLabel } from "../records/describe-values";
+
+type Write = Pick<UnsentWrite, "name" | "input">;
+type Content = [label: string, value: string][];
 
 export interface WriteDescription {
   title: string;
   /** What the write says, line by line, so that nothing typed is out of reach. */
-  content: [label: string, value: string][];
+  content: Content;
 }
 
-export function fieldLabel(field: string): string {
-  return field in en.fields ? t(`fields.${field as keyof typeof en.fields}`) : field;
+interface RecordWrite {
+  id?: string;
+  ids?: string[];
+  values?: { name?: string; firstName?: string; lastName?: string; fullName?: string };
 }
 
-function describeValues(store: DataStore, collection: SyncedCollection, values: object): WriteDescription["content"] {
-  const kinds = writableKinds(collection);
-  return Object.entries(values).map(([field, value]) => {
-    const referenced = kinds[field]?.references as SyncedCollection | undefined;
-    const text = typeof value === "boolean" ? t(value ? "sync.yes" : "sync.no") : String(value ?? "");
-    return [fieldLabel(field), (referenced ? namesOf(store, referenced, [value].flat()) : text) || t("common.notSet")];
-  });
+function describeValues(store: DataStore, values: object = {}): Content {
+  return Object.entries(values)
+    .filter(([, value]) => value !== undefined)
+    .map(([field, value]) => [fieldLabel(field), describeValue(store, field, value)]);
 }
 
-export function describeWrite(store: DataStore, { name, input }: UnsentWrite): WriteDescription {
-  const unknown = t("sync.writes.record");
+/** What a record that the store does not hold was going to be called. */
+function typedName({ values }: RecordWrite): string | undefined {
+  return (
+    values?.name ??
+    values?.fullName ??
+    (values?.firstName && fullName({ firstName: values.firstName, lastName: values.lastName ?? "" }))
+  );
+}
+
+/** `others` are the writes listed with it, which may be what creates a record that it names. */
+export function describeWrite(store: DataStore, { name, input }: Write, others: Write[] = []): WriteDescription {
+  const named = (collection: SyncedCollection, id: string | undefined): string =>
+    nameOf(store, collection, id) ??
+    [input, ...others.map((other) => other.input)].flatMap(
+      (other) => ((other as RecordWrite).id === id && typedName(other as RecordWrite)) || [],
+    )[0] ??
+    t("sync.writes.record");
+
   if (name === "attendance.save") {
     const { sessionId, records } = input as SheetInput;
     return {
-      title: t("sync.writes.sheet", { name: nameOf(store, "sessions", sessionId) ?? unknown }),
-      content: records.map(({ beneficiaryId, status, note }) => [
-        nameOf(store, "beneficiaries", beneficiaryId) ?? unknown,
-        joinParts(status ? t(`attendance.statuses.${status}`) : t("attendance.unmarked"), note),
-      ]),
+      title: t("sync.writes.sheet", { name: named("sessions", sessionId) }),
+      content: records.map((record) => [named("beneficiaries", record.beneficiaryId), describeMark(record)]),
     };
   }
   if (name === "staffAttendance.save") {
@@ -44,18 +62,33 @@ export function describeWrite(store: DataStore, { name, input }: UnsentWrite): W
     return {
       title: t("sync.writes.staffSheet", { name: joinParts(nameOf(store, "centers", centerId), formatDay(date)) }),
       content: (records as StaffMark[]).map(({ staffId, status, checkIn, checkOut }) => [
-        nameOf(store, "staff", staffId) ?? unknown,
-        joinParts(status && t(`staff.statuses.${status}`), checkIn, checkOut),
+        named("staff", staffId),
+        joinParts(status && describeValue(store, "status", status), checkIn, checkOut),
       ]),
     };
   }
-  if (name === "records.saveBatch")
-    return { title: t("sync.writes.batch", { count: (input as { records: unknown[] }).records.length }), content: [] };
-  const [collection, verb] = name.split(".") as [
-    SyncedCollection,
-    "save" | "delete" | "cancel" | "restore" | "end" | "setPhoto",
-  ];
-  const { id, values = {} } = input as { id: string; values?: { name?: string; firstName?: string } };
-  const recordName = nameOf(store, collection, id) ?? values.name ?? values.firstName ?? unknown;
-  return { title: t(`sync.writes.${verb}`, { name: recordName }), content: describeValues(store, collection, values) };
+  if (name === "attendance.registerWalkIn") {
+    const { sessionId, values } = input as WalkInInput;
+    return {
+      title: t("sync.writes.walkIn", { name: named("sessions", sessionId) }),
+      content: describeValues(store, values),
+    };
+  }
+  if (name === "records.saveBatch") {
+    const { records } = input as { records: RecordWrite[] };
+    return {
+      title: t("sync.writes.batch", { count: records.length }),
+      content: records.flatMap(({ values }) => describeValues(store, values)),
+    };
+  }
+  const [collection, verb] = name.split(".") as [SyncedCollection, "save"];
+  const { id, ids = [id], values } = input as RecordWrite;
+  const names = ids.map((each) => named(collection, each)).join(", ");
+  return { title: t(`sync.writes.${verb}`, { name: names }), content: describeValues(store, values) };
+}
+
+export function describeProblem({ code, errors }: ProblemDocument): string {
+  return (
+    errors?.map((error) => joinParts(fieldLabel(error.field), fieldMessage(error))).join("\n") ?? t(`problems.${code}`)
+  );
 }

@@ -4,6 +4,7 @@ import { EmptyState, Loading } from "../kit/empty-state";
 import { Page } from "../kit/page";
 import { t } from "../messages/i18n";
 import { useNavigator } from "../navigation/routes";
+import { HomeNotices } from "./home-notices";
 
 function Progress(): ReactNode {
   const store = useStore();
@@ -14,7 +15,8 @@ function Progress(): ReactNode {
       title={store.membership.organization.name}
       action={{ icon: "profile", label: t("accounts.profile"), onPress: () => navigator.push("profile") }}
     >
-      {connection === "offline" ? (
+      <HomeNotices />
+      {connection !== "online" && connection !== "connecting" ? (
         <EmptyState
           icon="offline"
           title={t("sync.firstNeedsConnection")}

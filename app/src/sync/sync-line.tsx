@@ -9,26 +9,35 @@ import { RADIUS, space } from "../kit/tokens";
 import { Touchable } from "../kit/touchable";
 import { formatMoment, joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
+import { useHasSlowCall } from "./slow-call-toast";
 
-export function summarize({ connection, waiting, needsAttention, lastSyncedAt }: SyncStatus, now: number): Status {
+export function summarize(
+  { connection, waiting, needsAttention, lastSyncedAt, photosToFetch }: SyncStatus,
+  now: number,
+  slow: boolean,
+): Status {
   if (needsAttention.length > 0)
     return { icon: "alert", tone: "danger", label: t("sync.attention", { count: needsAttention.length }) };
-  if (connection === "online" && waiting.length === 0)
+  if (connection === "app-too-old" || connection === "server-too-old")
+    return { icon: "alert", tone: "warning", label: t("sync.outdated") };
+  if (connection === "online" && waiting.length === 0 && !slow) {
+    if (photosToFetch > 0) return { icon: "syncing", tone: "muted", label: t("sync.photos", { count: photosToFetch }) };
     return { icon: "synced", tone: "muted", label: t("sync.upToDate") };
+  }
   const offline = connection === "offline";
-  const state =
-    waiting.length > 0 ? t("sync.waiting", { count: waiting.length }) : t(offline ? "sync.offline" : "sync.connecting");
+  const quiet = waiting.length === 0 && t("sync.connecting");
+  const state = slow ? t("sync.slowShort") : offline ? t("sync.offline") : quiet;
   const last = lastSyncedAt !== undefined && t("sync.lastSynced", { when: formatMoment(lastSyncedAt, now) });
   return {
     icon: offline ? "offline" : "syncing",
     tone: "muted",
-    label: joinParts(offline && waiting.length > 0 && t("sync.offline"), state, last),
+    label: joinParts(state, waiting.length > 0 && t("sync.waiting", { count: waiting.length }), last),
   };
 }
 
 /** One quiet line, loud only when something needs attention. */
 export function SyncLine({ onPress }: { onPress(): void }): ReactNode {
-  const { icon, tone, label } = summarize(useSyncStatus(), useStore().now());
+  const { icon, tone, label } = summarize(useSyncStatus(), useStore().now(), useHasSlowCall());
   return (
     <Touchable
       label={joinParts(t("sync.title"), label)}

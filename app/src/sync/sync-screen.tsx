@@ -1,59 +1,37 @@
-import type { ProblemDocument } from "@rollbook/core/problems/problem";
 import type { UnsentWrite } from "@rollbook/core/store/data-store";
 import type { ReactNode } from "react";
+import { useAccount } from "../accounts/use-account";
 import { useStore, useSyncStatus } from "../data/use-store";
 import { Banner } from "../kit/banner";
-import { Button } from "../kit/button";
-import { Card, Section } from "../kit/card";
-import { ConfirmedButton } from "../kit/dialog";
-import { Facts } from "../kit/facts";
+import { Section } from "../kit/card";
 import { ListRow } from "../kit/list-row";
 import { LongRows } from "../kit/long-rows";
 import { Page } from "../kit/page";
-import { Row } from "../kit/stack";
-import { Text } from "../kit/text";
-import { formatMoment, joinParts } from "../messages/format";
+import { formatMoment } from "../messages/format";
 import { t } from "../messages/i18n";
-import { attempt, fieldMessage } from "../messages/problems";
-import { describeWrite, fieldLabel } from "./describe-write";
+import { describeWrite } from "./describe-write";
+import { RefusedWrite } from "./refused-write";
+import { useHasSlowCall } from "./slow-call-toast";
 import { summarize } from "./sync-line";
-
-function reasonOf({ code, errors }: ProblemDocument): string {
-  return (
-    errors?.map((error) => joinParts(fieldLabel(error.field), fieldMessage(error))).join("\n") ?? t(`problems.${code}`)
-  );
-}
-
-function RefusedWrite({ write }: { write: UnsentWrite }): ReactNode {
-  const store = useStore();
-  const { title, content } = describeWrite(store, write);
-  return (
-    <Card padded>
-      <Text variant="strong">{title}</Text>
-      {write.problem && <Banner tone="danger" icon="alert" label={reasonOf(write.problem)} />}
-      <Facts facts={content} />
-      <Row wrap gap={2}>
-        <Button label={t("sync.resend")} onPress={() => attempt(store.resend(write.id))} />
-        <ConfirmedButton
-          label={t("common.discard")}
-          title={t("sync.discardTitle")}
-          body={t("sync.discardBody")}
-          onPress={() => attempt(store.discard(write.id))}
-        />
-      </Row>
-    </Card>
-  );
-}
 
 export function SyncScreen(): ReactNode {
   const store = useStore();
+  const { slowCalls } = useAccount();
   const status = useSyncStatus();
+  const slow = useHasSlowCall();
   const now = store.now();
+  const syncNow = (): void => {
+    slowCalls.retry();
+    void store.sync();
+  };
+  const rowOf = (write: UnsentWrite): ReactNode => (
+    <ListRow key={write.id} title={describeWrite(store, write).title} subtitle={formatMoment(write.madeAt, now)} />
+  );
   return (
     <Page narrow title={t("sync.title")}>
       <Banner
-        {...summarize({ ...status, needsAttention: [] }, now)}
-        action={{ label: t("sync.now"), onPress: () => store.sync() }}
+        {...summarize({ ...status, needsAttention: [] }, now, slow)}
+        action={{ label: t(slow ? "common.retry" : "sync.now"), onPress: syncNow }}
       />
       {status.needsAttention.length > 0 && (
         <Section title={t("sync.needsAttention")}>
@@ -62,15 +40,16 @@ export function SyncScreen(): ReactNode {
           ))}
         </Section>
       )}
+      {status.held.length > 0 && (
+        <Section title={t("sync.heldTitle")} note={t("sync.heldNote")}>
+          <LongRows items={status.held} empty="">
+            {rowOf}
+          </LongRows>
+        </Section>
+      )}
       <Section title={t("sync.waitingTitle")}>
         <LongRows items={status.waiting} empty={t("sync.nothingWaiting")}>
-          {(write) => (
-            <ListRow
-              key={write.id}
-              title={describeWrite(store, write).title}
-              subtitle={formatMoment(write.madeAt, now)}
-            />
-          )}
+          {rowOf}
         </LongRows>
       </Section>
     </Page>

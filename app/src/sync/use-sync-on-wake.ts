@@ -1,17 +1,20 @@
-import type { DataStore } from "@rollbook/core/store/data-store";
 import { addNetworkStateListener } from "expo-network";
 import { useEffect } from "react";
 import { AppState } from "react-native";
+import type { Account } from "../accounts/account";
 
 /** Syncs at once when the network changes or the app comes to the front, instead of at the next retry. */
-export function useSyncOnWake(store: DataStore | undefined): void {
+export function useSyncOnWake(account: Account): void {
   useEffect(() => {
-    if (!store) return undefined;
-    const network = addNetworkStateListener(() => void store.sync());
-    const foreground = AppState.addEventListener("change", (state) => state === "active" && void store.sync());
+    const wake = (): void => {
+      void account.state.store?.sync();
+      void account.catchUp();
+    };
+    const network = addNetworkStateListener(wake);
+    const foreground = AppState.addEventListener("change", (state) => state === "active" && wake());
     return () => {
       network.remove();
       foreground.remove();
     };
-  }, [store]);
+  }, [account]);
 }

@@ -23,19 +23,25 @@ jest.mock("expo-secure-store", () => {
   };
 });
 
-// A real SQLite behind expo-sqlite's interface. It has no SQLCipher, so it ignores the key.
+// A real SQLite behind expo-sqlite's interface. It has no SQLCipher, so of the key it only checks that it stays the same.
 jest.mock("expo-sqlite", () => {
   const Sqlite = require("better-sqlite3");
   const files = new Map();
   return {
     files,
+    deleteDatabaseAsync: async (name) => void files.delete(name),
     async openDatabaseAsync(name) {
       const file = files.get(name) ?? files.set(name, { database: new Sqlite(":memory:"), scripts: [] }).get(name);
       const { database, scripts } = file;
       return {
-        execAsync: async (script) => scripts.push(script) && database.exec(script),
+        async execAsync(script) {
+          const keyOf = (text) => text.match(/pragma key = "(.+)"/)?.[1];
+          if (keyOf(script) !== keyOf(scripts[0] ?? script)) throw new Error("file is not a database");
+          scripts.push(script);
+          database.exec(script);
+        },
         runAsync: async (text, ...values) => database.prepare(text).run(...values),
-        getAllAsync: async (text) => database.prepare(text).all(),
+        getAllAsync: async (text, ...values) => database.prepare(text).all(...values),
         async withTransactionAsync(task) {
           database.exec("begin");
           await task().then(

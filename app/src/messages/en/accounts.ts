@@ -37,9 +37,9 @@ export const accounts = {
     signOut: "Sign out",
     unsentTitle: "Sign out with unsent work?",
     unsentBody_one:
-      "{{count}} change has not reached the server. It stays on this device, and is sent when you sign in here again.",
+      "{{count}} change has not reached the server. It stays on this device until you sign in here again.",
     unsentBody_other:
-      "{{count}} changes have not reached the server. They stay on this device, and are sent when you sign in here again.",
+      "{{count}} changes have not reached the server. They stay on this device until you sign in here again.",
     stay: "Stay signed in",
   },
   organizations: {
@@ -48,6 +48,11 @@ export const accounts = {
     emptyTitle: "You are not in an organization yet",
     emptyBody: "Create one and become its Admin, or join one with the code from your invitation.",
     settings: "Organization settings",
+    revoked_zero: "Your access to an organization has ended, and its records were removed from this device.",
+    revoked_one:
+      "Your access to an organization has ended. {{count}} unsent change went to its Admins for approval, and its records were removed from this device.",
+    revoked_other:
+      "Your access to an organization has ended. {{count}} unsent changes went to its Admins for approval, and its records were removed from this device.",
     timeZoneHint: "Decides which day it is, on every device.",
   },
   members: {

@@ -14,6 +14,7 @@ export const attendance = {
     cancelTitle: "Cancel this session?",
     cancelBody: "It will take no attendance and count in no report. You can undo this.",
     restore: "Undo cancellation",
+    statuses: { scheduled: "Scheduled", held: "Held", cancelled: "Cancelled" },
     states: {
       scheduled: "Scheduled",
       held: "Held · {{attended}} of {{marked}} came",
@@ -40,6 +41,7 @@ export const attendance = {
     saved: "Attendance saved",
     unsaved: "Not saved yet",
     held: "Held",
+    syncedLate: "Synced late: marks arrived more than 7 days after the session.",
     noteFor: "Note for {{name}}",
     removeMark: "Remove the mark",
     noteNeedsMark: "Choose a status first; a note is saved with the mark.",

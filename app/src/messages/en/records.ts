@@ -56,6 +56,15 @@ export const records = {
     noGroups: "Not enrolled in any group",
     deleteBody: "They leave lists and new sheets. Past attendance still counts.",
     restore: "Restore",
+    withdrawn: "Consent withdrawn",
+    withdraw: "Withdraw consent",
+    withdrawTitle: "Withdraw consent for {{name}}?",
+    withdrawBody:
+      "They leave every group and list, their photo is deleted, and Admins see them listed for erasure. Past totals stay.",
+    renewConsent: "Consent was given again",
+    renewBody:
+      "They return to the lists, with you as the one who took their consent. Their groups and photo do not come back.",
+    recordConsent: "Record consent",
     genders: { f: "Female", m: "Male", other: "Other", unstated: "Not stated" },
   },
   photos: {

@@ -3,7 +3,7 @@ import { HISTORY_DAYS } from "@rollbook/core/sync/protocol";
 import { useEffect, useState } from "react";
 import { useStore, useSyncStatus, useToday } from "./use-store";
 
-export type HistoryState = "ready" | "loading" | "unavailable";
+export type OlderState = "ready" | "loading" | "unavailable";
 
 export function useIsBeyondDevice(date: Day | undefined): boolean {
   const today = useToday();
@@ -11,13 +11,13 @@ export function useIsBeyondDevice(date: Day | undefined): boolean {
 }
 
 /** While `needed`, keeps a day's sessions, or one session, loaded from the server. */
-export function useHistory(by: "date" | "sessionId", value: string, needed: boolean): HistoryState {
+export function useOlderRows(by: "date" | "sessionId", value: string, needed: boolean): OlderState {
   const store = useStore();
   const { connection } = useSyncStatus();
   const [answer, setAnswer] = useState<{ value: string; loaded: boolean }>();
   useEffect(() => {
     if (!needed) return undefined;
-    const { loaded, stop } = store.watchHistory(by === "date" ? { date: value } : { sessionId: value });
+    const { loaded, stop } = store.watchOlder(by === "date" ? { date: value } : { sessionId: value });
     let current = true;
     void loaded.then((result) => current && setAnswer({ value, loaded: result }));
     return () => {

@@ -1,0 +1,61 @@
+import type { SheetAudit } from "@rollbook/core/attendance/commands";
+import type { HistoryEntry } from "@rollbook/core/history/api";
+import type { AnyRow, EntityName } from "@rollbook/core/records/entities";
+import type { DataStore } from "@rollbook/core/store/data-store";
+import { sortBy } from "es-toolkit/array";
+import { nameOf } from "../data/labels";
+import { t } from "../messages/i18n";
+import { describeMark, describeValue, fieldLabel, isLabelled } from "../records/describe-values";
+import type { WriteDescription } from "../sync/describe-write";
+
+/** Rows that belong to the record on the page, each with the field that names its other end. */
+const OTHER_ENDS: Partial<Record<HistoryEntry["entity"], string>> = {
+  enrollments: "groupId",
+  projectCenters: "centerId",
+  groupTeachers: "staffId",
+  staffCenters: "centerId",
+  staffAttendance: "date",
+};
+const IMPLIED = ["projectId", "centerId", "groupId", "staffId", "beneficiaryId", "date"];
+
+function describeSheet(store: DataStore, { changes }: HistoryEntry): WriteDescription["content"] {
+  const marks = sortBy(Object.entries(changes as SheetAudit), [
+    ([, { before, after }]) => (before ? 0 : after?.status === "present" ? 2 : 1),
+  ]);
+  return marks.map(([personId, { before, after, lost }]) => {
+    const change = { before: describeMark(before), after: describeMark(after) };
+    const value = lost ? t("history.outranked", change) : before ? t("history.change", change) : change.after;
+    return [nameOf(store, "beneficiaries", personId) ?? t("sync.writes.record"), value];
+  });
+}
+
+function otherEndOf(store: DataStore, { entity, entityId, changes }: HistoryEntry, field: string): string {
+  const [before, after] = (changes[field] ?? []) as unknown[];
+  const stored = store.get(entity as EntityName, entityId) as AnyRow | undefined;
+  // A staff day's id begins with its date.
+  return describeValue(store, field, after ?? before ?? stored?.[field] ?? entityId.split("_")[0]);
+}
+
+export function describeEntry(store: DataStore, entry: HistoryEntry): WriteDescription {
+  const { entity, action, changes } = entry;
+  if (entity === "attendance")
+    return {
+      title: t(`history.sheet.${action === "create" ? action : "update"}`),
+      content: describeSheet(store, entry),
+    };
+  const otherEnd = OTHER_ENDS[entity];
+  const shown = Object.entries(changes as Record<string, [unknown, unknown]>).filter(
+    ([field, [, now]]) => isLabelled(field) && !(otherEnd && IMPLIED.includes(field)) && (action !== "create" || now),
+  );
+  const content = shown.map(([field, [was, now]]): [string, string] => {
+    const change = { before: describeValue(store, field, was), after: describeValue(store, field, now) };
+    if (field === "photoPath" && now) return [fieldLabel(field), t("history.newPhoto")];
+    return [
+      fieldLabel(field),
+      { create: change.after, update: t("history.change", change), delete: change.before }[action],
+    ];
+  });
+  if (!otherEnd) return { title: t(`history.actions.${action}`), content };
+  const kind = entity === "enrollments" ? "enrollment" : entity === "staffAttendance" ? "staffDay" : "link";
+  return { title: t(`history.${kind}.${action}`, { name: otherEndOf(store, entry, otherEnd) }), content };
+}

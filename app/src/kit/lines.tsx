@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { useState } from "react";
+import { t } from "../messages/i18n";
+import { Button } from "./button";
+import { Column, Row } from "./stack";
+import { Text } from "./text";
+
+const FIRST = 6;
+
+/** Labels with their values, a line each, for what a change consists of. */
+export function Lines({ lines }: { lines: [label: string, value: string][] }): ReactNode {
+  const [whole, setWhole] = useState(lines.length <= FIRST + 2);
+  return (
+    <Column gap={1}>
+      {(whole ? lines : lines.slice(0, FIRST)).map(([label, value], position) => (
+        // biome-ignore lint/suspicious/noArrayIndexKey: labels may repeat, as namesakes do, and the lines hold no state
+        <Row key={position} gap={3} style={{ alignItems: "flex-start" }}>
+          <Text variant="small" ink="muted" style={{ flex: 2 }}>
+            {label}
+          </Text>
+          <Text variant="small" selectable style={{ flex: 3 }}>
+            {value}
+          </Text>
+        </Row>
+      ))}
+      {!whole && (
+        <Button
+          kind="quiet"
+          label={t("common.showMore", { count: lines.length - FIRST })}
+          onPress={() => setWhole(true)}
+        />
+      )}
+    </Column>
+  );
+}
