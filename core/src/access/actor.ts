@@ -20,6 +20,6 @@ export async function resolveActor(
   now: number,
 ): Promise<Actor> {
   const today = dayAt(now, organization.timeZone);
-  const reach = await resolveReach(member, source);
+  const reach = await resolveReach(member, source, today);
   return { organization, member, now, today, reach, scope: scopeOf(member, reach, today) };
 }

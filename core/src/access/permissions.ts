@@ -57,6 +57,13 @@ const PERMISSIONS = {
   "sessions.update": ORGANIZERS,
   "sessions.delete": PLANNERS,
   "sessions.changeHeld": ADMIN,
+  "timetable.browse": ROLES,
+  "closures.create": REGISTRARS,
+  "closures.update": REGISTRARS,
+  "closures.delete": REGISTRARS,
+  "followUps.create": REGISTRARS,
+  "followUps.update": REGISTRARS,
+  "followUps.delete": REGISTRARS,
   "attendance.take": [...ORGANIZERS, "teacher"],
   "attendance.editLate": ADMIN,
   // Each record of a batch also needs the permission of its own collection.

@@ -1,7 +1,11 @@
-import { uniq } from "es-toolkit/array";
+import { sortBy, uniq } from "es-toolkit/array";
+import { pick } from "es-toolkit/object";
+import type { Day } from "../calendar/days";
+import { addDays } from "../calendar/days";
 import type { RowSource } from "../commands/tables";
-import type { Member } from "../records/entities";
-import { any, is, isIn } from "../records/filter";
+import type { Member, Row } from "../records/entities";
+import { all, any, atLeast, is, isIn } from "../records/filter";
+import { HISTORY_DAYS } from "../sync/protocol";
 
 /**
  * The records that a member's scope leads to through links, resolved to ids.
@@ -15,9 +19,13 @@ export interface Reach {
   taughtGroupIds: string[];
   activityIds: string[];
   groupIds: string[];
+  /** The sessions at which a Teacher stands in, for as long as a device holds them. */
+  covers: Cover[];
 }
 
-const NOWHERE: Reach = { projectIds: [], centerIds: [], taughtGroupIds: [], activityIds: [], groupIds: [] };
+type Cover = Pick<Row<"sessions">, "id" | "date" | "groupId" | "activityId">;
+
+const NOWHERE: Reach = { projectIds: [], centerIds: [], taughtGroupIds: [], activityIds: [], groupIds: [], covers: [] };
 
 export function seesWholeOrganization({ role, wholeOrganization }: Member): boolean {
   return role === "admin" || (wholeOrganization && role !== "teacher");
@@ -27,23 +35,29 @@ function idSet(ids: (string | null)[]): string[] {
   return uniq(ids.filter((id) => id !== null)).sort();
 }
 
-async function teacherReach(member: Member, source: RowSource): Promise<Reach> {
+async function teacherReach(member: Member, source: RowSource, today: Day): Promise<Reach> {
   const [staff] = await source.find("staff", is("memberId", member.id));
   if (!staff) return NOWHERE;
   const taught = await source.find("groupTeachers", is("staffId", staff.id));
   const facilitated = await source.find("activities", is("facilitatorStaffId", staff.id));
-  const places = [...taught, ...facilitated];
+  const covered = await source.find(
+    "sessions",
+    all(is("substituteStaffId", staff.id), atLeast("date", addDays(today, -HISTORY_DAYS))),
+  );
+  const own = [...taught, ...facilitated];
+  const places = [...own, ...covered];
   return {
     projectIds: idSet(places.map((place) => place.projectId)),
     centerIds: idSet(places.map((place) => place.centerId)),
     taughtGroupIds: idSet(taught.map((link) => link.groupId)),
     activityIds: idSet(facilitated.map((activity) => activity.id)),
-    groupIds: idSet(places.map((place) => place.groupId)),
+    groupIds: idSet(own.map((place) => place.groupId)),
+    covers: sortBy(covered, ["id"]).map((session) => pick(session, ["id", "date", "groupId", "activityId"])),
   };
 }
 
-export async function resolveReach(member: Member, source: RowSource): Promise<Reach> {
-  if (member.role === "teacher") return teacherReach(member, source);
+export async function resolveReach(member: Member, source: RowSource, today: Day): Promise<Reach> {
+  if (member.role === "teacher") return teacherReach(member, source, today);
   if (seesWholeOrganization(member)) return NOWHERE;
   const links = await source.find(
     "projectCenters",

@@ -1,6 +1,8 @@
+import { compact } from "es-toolkit/array";
 import type { Day } from "../calendar/days";
-import { currentOn } from "../enrollments/periods";
+import { currentOn, enrolledOn } from "../enrollments/periods";
 import type { EntityName, Member } from "../records/entities";
+import type { Where } from "../records/filter";
 import { all, any, EVERYTHING, type Filter, is, isEverything, isIn, NOTHING, related } from "../records/filter";
 import { FULL, type Mask, NAMES, WITHOUT_DETAILS } from "./mask";
 import { type Reach, seesWholeOrganization } from "./reach";
@@ -23,8 +25,8 @@ function grant(rows: Filter, mask: Mask, narrower: Partial<EntityScope> = {}): E
 
 interface Places {
   homeCenter: Filter<"centerId">;
-  enrollments: Filter<"projectId" | "centerId" | "groupId">;
-  sessions: Filter<"projectId" | "centerId" | "groupId" | "activityId">;
+  enrollments: Where<"enrollments">;
+  sessions: Where<"sessions">;
 }
 
 function marksIn(sessions: Places["sessions"]): Filter<"sessionId"> {
@@ -46,7 +48,14 @@ function peopleScope(places: Places, mask: Mask, today: Day): EntityScope {
 function teacherScope(member: Member, reach: Reach, today: Day): Scope {
   const inGroups = isIn("groupId", reach.groupIds);
   const taught = isIn("groupId", reach.taughtGroupIds);
-  const sessions = any(taught, isIn("activityId", reach.activityIds));
+  const covered = <Field extends keyof Reach["covers"][number]>(field: Field): string[] =>
+    compact(reach.covers.map((cover) => cover[field]));
+  const sessions = any(taught, isIn("activityId", reach.activityIds), isIn("id", covered("id")));
+  // A substitute gets the roll of that one day.
+  const enrollments = any(
+    inGroups,
+    ...reach.covers.flatMap(({ groupId, date }) => (groupId ? enrolledOn(groupId, date) : [])),
+  );
   const pupilMask: Mask = { ...NAMES, alsoFields: ["birthDate", "photoPath"], birthYearOnly: true };
   return {
     members: grant(is("id", member.id), FULL),
@@ -56,12 +65,14 @@ function teacherScope(member: Member, reach: Reach, today: Day): Scope {
     departments: grant(isIn("centerId", reach.centerIds), NAMES),
     staff: grant(any(is("memberId", member.id), related("id", "groupTeachers", "staffId", inGroups)), NAMES),
     staffCenters: grant(NOTHING, NAMES),
-    groups: grant(isIn("id", reach.groupIds), FULL),
+    groups: grant(isIn("id", [...reach.groupIds, ...covered("groupId")]), FULL, { masked: isIn("id", reach.groupIds) }),
     groupTeachers: grant(inGroups, NAMES),
-    beneficiaries: peopleScope({ homeCenter: NOTHING, enrollments: inGroups, sessions }, pupilMask, today),
-    enrollments: grant(inGroups, WITHOUT_DETAILS),
+    beneficiaries: peopleScope({ homeCenter: NOTHING, enrollments, sessions }, pupilMask, today),
+    enrollments: grant(enrollments, WITHOUT_DETAILS),
+    followUps: grant(NOTHING, NAMES),
     programs: grant(isIn("projectId", reach.projectIds), NAMES),
-    activities: grant(any(taught, isIn("id", reach.activityIds)), NAMES),
+    activities: grant(any(taught, isIn("id", [...reach.activityIds, ...covered("activityId")])), NAMES),
+    closures: grant(any(is("centerId", null), isIn("centerId", reach.centerIds)), FULL),
     sessions: grant(sessions, FULL),
     attendance: grant(marksIn(sessions), FULL),
     staffAttendance: grant(NOTHING, NAMES),
@@ -88,6 +99,11 @@ function officeScope(member: Member, reach: Reach, today: Day): Scope {
   const peopleMask = isManager ? { ...NAMES, alsoFields: ["birthDate", "gender"] } : personal;
   const people = peopleScope({ homeCenter: ownCenter, enrollments: placed, sessions: placed }, peopleMask, today);
 
+  const followedUp =
+    personal === FULL
+      ? related("beneficiaryId", "beneficiaries", "id", people.masked as Where<"beneficiaries">)
+      : NOTHING;
+
   return {
     members: grant(isAdmin ? EVERYTHING : is("id", member.id), FULL),
     projects: grant(among("id", reach.projectIds), isCoordinator ? NAMES : FULL, {
@@ -110,6 +126,8 @@ function officeScope(member: Member, reach: Reach, today: Day): Scope {
     groupTeachers: grant(placed, FULL),
     beneficiaries: isAdmin ? grant(EVERYTHING, FULL) : people,
     enrollments: grant(placed, isManager ? FULL : personal),
+    followUps: grant(isAdmin ? EVERYTHING : followedUp, FULL),
+    closures: grant(any(is("centerId", null), linkedCenter), FULL, { writable: ownCenter }),
     programs: grant(among("projectId", reach.projectIds), FULL, { writable: ownProject }),
     activities: grant(placed, FULL),
     sessions: grant(placed, FULL),

@@ -7,7 +7,7 @@ import { hasMarks } from "../sessions/session";
 
 const PLACEMENT = ["programId", "centerId", "groupId"] as const;
 
-const rules: RecordRules<"activities"> = {
+export const activityRules: RecordRules<"activities"> = {
   collection: "activities",
   async suggest({ transaction, draft, errors }) {
     const group = await transaction.get("groups", draft.groupId);
@@ -35,4 +35,7 @@ const rules: RecordRules<"activities"> = {
   },
 };
 
-export const activityCommands = { "activities.save": saveCommand(rules), "activities.delete": deleteCommand(rules) };
+export const activityCommands = {
+  "activities.save": saveCommand(activityRules),
+  "activities.delete": deleteCommand(activityRules),
+};

@@ -21,8 +21,16 @@ export function addDays(day: Day, days: number): Day {
   return toDay(parseDay(day).plus({ days }));
 }
 
+export function daysBetween(from: Day, to: Day): number {
+  return parseDay(to).diff(parseDay(from), "days").days;
+}
+
 export function laterOf(day: Day, other: Day): Day {
   return day.localeCompare(other) > 0 ? day : other;
+}
+
+export function earlierOf(day: Day, other: Day): Day {
+  return laterOf(day, other) === day ? other : day;
 }
 
 export function parseDay(day: Day): DateTime {
@@ -36,6 +44,11 @@ export function toDay(dateTime: DateTime): Day {
 }
 
 /** Both ends are inclusive, and a missing end is open. */
-export function spans(period: { startDate: Day; endDate?: Day | null }, day: Day): boolean {
+export interface Period {
+  startDate: Day;
+  endDate?: Day | null;
+}
+
+export function spans(period: Period, day: Day): boolean {
   return period.startDate <= day && (!period.endDate || day <= period.endDate);
 }

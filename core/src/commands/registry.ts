@@ -4,9 +4,13 @@ import { registerWalkIn } from "../attendance/walk-in";
 import { beneficiaryCommands } from "../beneficiaries/commands";
 import { consentCommands } from "../beneficiaries/consent";
 import { centerCommands } from "../centers/commands";
+import { closureCommands } from "../closures/commands";
 import { enrollByCode } from "../enrollments/by-code";
 import { enrollmentCommands } from "../enrollments/commands";
+import { moveCommands } from "../enrollments/moves";
+import { followUpCommands } from "../follow-ups/commands";
 import { groupCommands } from "../groups/commands";
+import { copyGroup } from "../groups/copy";
 import { memberCommands } from "../members/commands";
 import { photoCommands } from "../photos/commands";
 import { programCommands } from "../programs/commands";
@@ -16,6 +20,7 @@ import { saveInput } from "../records/record-commands";
 import type { SaveInput } from "../records/save-record";
 import { type } from "../records/schema";
 import { sessionCommands } from "../sessions/commands";
+import { seriesCommands } from "../sessions/series-commands";
 import { staffAttendanceCommands } from "../staff/attendance";
 import { staffCommands } from "../staff/commands";
 import { type Command, defineCommand } from "./command";
@@ -38,6 +43,11 @@ const singleCommands = {
   ...staffAttendanceCommands,
   ...photoCommands,
   ...consentCommands,
+  ...seriesCommands,
+  ...closureCommands,
+  ...followUpCommands,
+  ...moveCommands,
+  "groups.copy": copyGroup,
   "attendance.registerWalkIn": registerWalkIn,
   ...memberCommands,
   "enrollments.byCode": enrollByCode,

@@ -5,6 +5,7 @@ import type { AuditEntry, Change, Tables } from "./tables";
 
 const OWNERS: Partial<Record<EntityName, string>> = {
   enrollments: "beneficiaryId",
+  followUps: "beneficiaryId",
   projectCenters: "projectId",
   groupTeachers: "groupId",
   staffCenters: "staffId",

@@ -2,10 +2,11 @@ import { seesWholeOrganization } from "../access/reach";
 import { fullName } from "../beneficiaries/person";
 import { defineCommand } from "../commands/command";
 import { invalid } from "../problems/problem";
-import { idSchema, text } from "../records/field";
+import { text } from "../records/field";
 import { all, any, EVERYTHING, is, isIn, related } from "../records/filter";
 import { parseFields } from "../records/parse-fields";
-import { type } from "../records/schema";
+import type { FormInput } from "../records/record-commands";
+import { formInput } from "../records/record-commands";
 import { foldForSearch } from "../records/search";
 import { enrollFromToday } from "./commands";
 import { currentOn } from "./periods";
@@ -20,8 +21,8 @@ function words(name: string): string {
  * Enrolls someone at a linked center whom the member cannot see yet. It takes their code and their whole
  * name together, and gives one answer for every miss, so it cannot be used to browse.
  */
-export const enrollByCode = defineCommand<{ id: string; values: object }>({
-  input: type({ id: idSchema, values: "object" }),
+export const enrollByCode = defineCommand<FormInput>({
+  input: formInput,
   permission: "enrollments.create",
   serverOnly: true,
   async effect(transaction, { id, values }) {

@@ -1,10 +1,9 @@
 import { addDays, laterOf } from "../calendar/days";
-import { defineCommand } from "../commands/command";
 import type { Transaction } from "../commands/transaction";
 import { Problem } from "../problems/problem";
 import type { Row } from "../records/entities";
 import { all, atMost, EVERYTHING, is, not } from "../records/filter";
-import { byId, deleteCommand, saveCommand } from "../records/record-commands";
+import { deleteCommand, saveCommand } from "../records/record-commands";
 import { changedFields, checkPeriod, type Edit, type RecordRules } from "../records/rules";
 import { currentOn } from "./periods";
 
@@ -16,7 +15,7 @@ async function checkOverlap({ transaction, id, draft, errors }: Edit<"enrollment
   if (await transaction.exists("enrollments", overlapping)) errors.add("startDate", "enrollment-overlap");
 }
 
-const rules: RecordRules<"enrollments"> = {
+export const enrollmentRules: RecordRules<"enrollments"> = {
   collection: "enrollments",
   async suggest({ transaction, draft }) {
     draft.startDate ??= transaction.day;
@@ -74,15 +73,6 @@ export async function setGroups(transaction: Transaction, beneficiaryId: string,
 }
 
 export const enrollmentCommands = {
-  "enrollments.save": saveCommand(rules),
-  "enrollments.delete": deleteCommand(rules),
-  "enrollments.end": defineCommand<{ id: string }>({
-    input: byId,
-    permission: "enrollments.update",
-    async effect(transaction, { id }) {
-      const enrollment = await transaction.target("enrollments", id);
-      const hasEnded = enrollment.endDate !== null && enrollment.endDate < transaction.day;
-      if (!hasEnded) await endFromToday(transaction, enrollment);
-    },
-  }),
+  "enrollments.save": saveCommand(enrollmentRules),
+  "enrollments.delete": deleteCommand(enrollmentRules),
 };

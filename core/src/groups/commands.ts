@@ -12,7 +12,7 @@ export function teacherLink(
   return { id: joinedId(groupId, staffId), version: 0, groupId, staffId, projectId, centerId };
 }
 
-const rules: RecordRules<"groups"> = {
+export const groupRules: RecordRules<"groups"> = {
   collection: "groups",
   async check(edit) {
     const { transaction, id, draft, errors } = edit;
@@ -37,4 +37,4 @@ const rules: RecordRules<"groups"> = {
   },
 };
 
-export const groupCommands = { "groups.save": saveCommand(rules), "groups.delete": deleteCommand(rules) };
+export const groupCommands = { "groups.save": saveCommand(groupRules), "groups.delete": deleteCommand(groupRules) };

@@ -48,19 +48,18 @@ export class PhotoCache {
     this.fetching = true;
     const keys = this.missing.values();
     const work = async (): Promise<void> => {
-      for (const key of keys) await this.fetch(key);
+      for (const key of keys) await this.fetch(key, this.wanted.get(key));
     };
     await Promise.allSettled(range(FETCHED_AT_ONCE).map(work));
     this.fetching = false;
   }
 
-  async read(photoPath: string): Promise<string | undefined> {
+  async read(personId: string, photoPath: string): Promise<string | undefined> {
     const key = PHOTO_PREFIX + photoPath;
-    return ((await this.storage.get(key)) as string | undefined) ?? this.fetch(key);
+    return ((await this.storage.get(key)) as string | undefined) ?? this.fetch(key, personId);
   }
 
-  private async fetch(key: string): Promise<string | undefined> {
-    const personId = this.wanted.get(key);
+  private async fetch(key: string, personId: string | undefined): Promise<string | undefined> {
     if (!personId) return undefined;
     const request = { path: `/sync/photos/${personId}`, frame: replyFrames.photo, unhurried: true };
     const reply = await this.online.call<{ jpeg: string }>(request).catch((error: unknown) => {

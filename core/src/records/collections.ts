@@ -18,6 +18,8 @@ export const COLLECTIONS = [
   "programs",
   "activities",
   "sessions",
+  "closures",
+  "followUps",
   "members",
 ] as const satisfies readonly EntityName[];
 

@@ -6,8 +6,8 @@ import { ENTITY_NAMES, type EntityName, fieldsOf } from "./entities";
 import { EVERYTHING, is, type Where } from "./filter";
 import type { RecordRules } from "./rules";
 
-/** Rows that only join two records, and go with either of them. */
-const JOINS: EntityName[] = ["projectCenters", "staffCenters", "groupTeachers"];
+/** Rows that mean nothing by themselves, and go with a record that they name. */
+const JOINS: EntityName[] = ["projectCenters", "staffCenters", "groupTeachers", "closures"];
 
 function referencesTo(collection: Collection): { entity: EntityName; field: string }[] {
   return ENTITY_NAMES.flatMap((entity) =>

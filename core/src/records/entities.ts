@@ -122,6 +122,12 @@ export const ENTITIES = {
     endDate: classify("structure", optional(day)),
     endReason: classify("detail", optional(text(200))),
   },
+  followUps: {
+    beneficiaryId,
+    notedOn: classify("structure", day),
+    note: classify("detail", text(2000)),
+    authorName: classify("name", derived(text(80))),
+  },
   programs: {
     projectId,
     name,
@@ -139,6 +145,13 @@ export const ENTITIES = {
     facilitatorStaffId: classify("structure", optional(staffId)),
     archived,
   },
+  closures: {
+    /** Null closes every center. */
+    centerId: classify("structure", optional(centerId)),
+    startDate: classify("structure", day),
+    endDate: classify("structure", day),
+    reason: classify("structure", text(120)),
+  },
   sessions: {
     activityId: classify("structure", reference("activities")),
     ...inheritedPlace,
@@ -148,6 +161,11 @@ export const ENTITIES = {
     endTime: classify("structure", time),
     location: classify("internal", optional(text(200))),
     status: classify("structure", derived(withInitial("scheduled", choice(SESSION_STATUSES)))),
+    substituteStaffId: classify("structure", optional(staffId)),
+    /** Shared by the sessions that one repeating form made. */
+    seriesId: classify("structure", derived(optional(id))),
+    /** The closure that cancelled it, and whose undoing brings it back. */
+    closureId: classify("structure", derived(optional(id))),
     // Kept with the session so that a year's totals read one row per sheet, not one per mark.
     present: markCount,
     absent: markCount,

@@ -9,6 +9,14 @@ import { type } from "./schema";
 
 export const byId = type({ id: idSchema });
 
+/** The input of a command that is aimed at one record and has a form of its own. */
+export interface FormInput {
+  id: string;
+  values: object;
+}
+
+export const formInput = type({ id: idSchema, values: "object" });
+
 // `values` is parsed field by field in the effect, so that one reply names every mistake.
 export const saveInput = type({
   id: idSchema,

@@ -23,6 +23,9 @@ const rules: RecordRules<"sessions"> = {
     if (draft.startTime && draft.endTime && draft.endTime <= draft.startTime) {
       errors.add("endTime", "end-time-not-after-start");
     }
+    // A session that is moved off a closed day takes place after all.
+    if (draft.closureId && changedFields(edit, "date", "activityId").length > 0)
+      Object.assign(draft, { closureId: null, status: "scheduled" });
     const activity = await transaction.get("activities", draft.activityId);
     if (!activity) return;
     Object.assign(draft, { projectId: activity.projectId, centerId: activity.centerId, groupId: activity.groupId });
@@ -48,7 +51,10 @@ function setCancelled(cancelled: boolean): Command<{ id: string }> {
     async effect(transaction, { id }) {
       const session = await transaction.target("sessions", id);
       if (hasMarks(session) && !transaction.can("sessions.changeHeld")) throw new Problem("held-session");
-      await transaction.update("sessions", session, { status: cancelled ? "cancelled" : statusByMarks(session) });
+      await transaction.update("sessions", session, {
+        status: cancelled ? "cancelled" : statusByMarks(session),
+        closureId: null,
+      });
     },
   });
 }

@@ -24,3 +24,7 @@ export function statusByMarks(counts: MarkCounts): "held" | "scheduled" {
 export function startsAt({ date, startTime }: { date: string; startTime: string }): string {
   return `${date}T${startTime}`;
 }
+
+export function hasAttended(status: MarkStatus): boolean {
+  return status === "present" || status === "late";
+}

@@ -160,7 +160,9 @@ export class HttpStore extends DataStore {
 
   async photo(beneficiaryId: string): Promise<string | undefined> {
     const path = this.get("beneficiaries", beneficiaryId)?.photoPath;
-    return path ? (this.view.photoOf(beneficiaryId) ?? this.photos.read(path).catch(() => undefined)) : undefined;
+    return path
+      ? (this.view.photoOf(beneficiaryId) ?? this.photos.read(beneficiaryId, path).catch(() => undefined))
+      : undefined;
   }
 
   async close(): Promise<void> {

@@ -1,4 +1,5 @@
 import type { EntityName } from "../records/entities";
+import { is } from "../records/filter";
 import type { MemoryTables } from "../store/memory-tables";
 import type { OnlineApi } from "./online-api";
 import type { OlderQuery, RowsByEntity } from "./protocol";
@@ -30,10 +31,12 @@ export class OlderRows {
     return due.length > 0;
   }
 
+  /** Only what the copy lacks, since the copy may be newer. */
   addTo(tables: MemoryTables): void {
     for (const fetched of this.watched.values()) {
       for (const [entity, rows] of Object.entries(fetched?.rows ?? {}))
-        for (const row of rows) tables.put(entity as EntityName, row);
+        for (const row of rows)
+          if (tables.select(entity as EntityName, is("id", row.id)).length === 0) tables.put(entity as EntityName, row);
     }
   }
 }

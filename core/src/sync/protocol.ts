@@ -18,6 +18,7 @@ export const HISTORY_DAYS = 30;
 /** Rows that travel with another: whenever that one is sent they all come along, and replace those on the device. */
 export const CARRIED: { entity: EntityName; by: EntityName; field: string }[] = [
   { entity: "attendance", by: "sessions", field: "sessionId" },
+  { entity: "followUps", by: "beneficiaries", field: "beneficiaryId" },
 ];
 
 /** Members stay on the server. */
@@ -87,8 +88,16 @@ export interface PullReply {
   completeAt?: number;
 }
 
-export const olderQuery = type({ "date?": daySchema, "sessionId?": idSchema });
-export type OlderQuery = { date: Day } | { sessionId: string };
+export const olderQuery = type({
+  "from?": daySchema,
+  "to?": daySchema,
+  "centerId?": idSchema,
+  "groupId?": idSchema,
+  "sessionId?": idSchema,
+});
+/** One session, or the sessions and staff attendance of up to a month. */
+export type OlderQuery =
+  { sessionId: string } | { from: Day; to: Day; centerId?: string | undefined; groupId?: string | undefined };
 
 const rowsByEntity = type({ "[string]": "Array" });
 

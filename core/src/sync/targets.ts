@@ -10,10 +10,9 @@ interface Write {
 
 interface Aim {
   id?: string;
-  ids?: string[];
   sessionId?: string;
   updateOnly?: boolean;
-  values?: { beneficiaryId?: string };
+  values?: { beneficiaryId?: string; beneficiaryIds?: string[]; copyId?: string };
 }
 
 const SHEETS: CommandName[] = ["attendance.save", "attendance.registerWalkIn", "staffAttendance.save"];
@@ -30,14 +29,16 @@ function aimsOf({ name, input }: Write): Aim[] {
   return name === "records.saveBatch" ? (input as { records: Aim[] }).records : [input as Aim];
 }
 
-/** The records that a write is aimed at. A sheet's is its session, and an enrollment's also its person. */
+/** The records that a write is aimed at. A sheet's is its session, and an enrollment's or a move's also its people. */
 export function targetsOf(write: Write): string[] {
   if (write.name === "staffAttendance.save") {
     const { centerId, date } = write.input as StaffSheetInput;
     return [staffSheetId(centerId, date)];
   }
   return compact(
-    aimsOf(write).flatMap(({ id, ids = [], sessionId, values }) => [id, ...ids, sessionId, values?.beneficiaryId]),
+    aimsOf(write).flatMap(({ id, sessionId, values = {} }) =>
+      [id, sessionId, values.copyId, values.beneficiaryId].concat(values.beneficiaryIds),
+    ),
   );
 }
 

@@ -1,8 +1,9 @@
 import { markList, type SheetInput } from "@rollbook/core/attendance/commands";
+import { personMarks, toPersonMarks } from "@rollbook/core/attendance/person-marks";
 import { rollFilter, sheetLines } from "@rollbook/core/attendance/sheet";
 import { MARK_STATUSES } from "@rollbook/core/records/choices";
 import { joinedId, type Visible } from "@rollbook/core/records/entities";
-import { EVERYTHING, is } from "@rollbook/core/records/filter";
+import { EVERYTHING, is, isIn } from "@rollbook/core/records/filter";
 import { asObject } from "@rollbook/core/records/parse-fields";
 import { pick } from "es-toolkit";
 import type { FastifyInstance } from "fastify";
@@ -69,6 +70,25 @@ export function attendanceRoutes(app: FastifyInstance, services: Services): void
       return readSheet(reader, recordId(request));
     },
   );
+
+  const ofPerson = documented(() => ({ summary: "A person's marks in held sessions", reply: jsonSchema(personMarks) }));
+  app.get("/orgs/:org/beneficiaries/:id/attendance", ofPerson, async (request) => {
+    const { reader } = await readAs(services, await callerOf(services, request));
+    const { id } = await reader.get("beneficiaries", recordId(request));
+    const marks = await reader.find("attendance", is("beneficiaryId", id));
+    return {
+      items: toPersonMarks(
+        marks,
+        await reader.find(
+          "sessions",
+          isIn(
+            "id",
+            marks.map((mark) => mark.sessionId),
+          ),
+        ),
+      ),
+    };
+  });
 
   const save = documented(() => ({
     summary: "Save marks, all or none",

@@ -100,7 +100,7 @@ test("no access outlives a demotion, a revocation, a departure or a deleted cent
   const coordinator = await admin.invite({ role: "coordinator", centerIds: [unused.id, center.id] });
   await admin.ok("DELETE", `centers/${unused.id}`);
   expect((await coordinator.create("beneficiaries", { firstName: "New", consent: true })).centerId).toBe(center.id);
-  await admin.ok("POST", `enrollments/${people[0].enrollment.id}/end`);
+  await admin.ok("PATCH", `enrollments/${people[0].enrollment.id}`, { endDate: "2027-03-09" });
   const again = await coordinator.tryCreate("enrollments", { beneficiaryId: people[0].id, groupId: group.id });
   expect(fieldCodes(again)).toEqual({ beneficiaryId: "unknown-reference" });
 

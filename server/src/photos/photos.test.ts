@@ -50,7 +50,7 @@ test("a photo is served only while its person is in the scope of someone who may
   const teacher = await admin.invite({ role: "teacher", groupIds: [group.id] });
   const trusted = await admin.invite({ role: "viewer", wholeOrganization: true, seesPersonalDetails: true });
   expect([await statusFor(teacher), await statusFor(trusted)]).toEqual([200, 200]);
-  await admin.ok("POST", `enrollments/${people[0].enrollment.id}/end`);
+  await admin.ok("PATCH", `enrollments/${people[0].enrollment.id}`, { endDate: "2027-03-09" });
   expect(await statusFor(teacher)).toBe(404);
 });
 

@@ -1,12 +1,10 @@
 import { can } from "@rollbook/core/access/permissions";
 import type { CommandName } from "@rollbook/core/commands/registry";
-import { BY_CODE_FORM } from "@rollbook/core/enrollments/by-code";
 import { Problem } from "@rollbook/core/problems/problem";
 import { COLLECTIONS, type Collection, writableKinds } from "@rollbook/core/records/collections";
-import { id as idKind, type Kinds, optional } from "@rollbook/core/records/field";
+import { id as idKind, optional } from "@rollbook/core/records/field";
 import { EVERYTHING, is } from "@rollbook/core/records/filter";
 import { asObject, parseFields } from "@rollbook/core/records/parse-fields";
-import { ACCOUNT_FORM } from "@rollbook/core/staff/commands";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import { readAs } from "../access/caller";
 import { writeAs } from "../commands/write";
@@ -14,50 +12,11 @@ import type { Query } from "../database/sql-rows";
 import { documented, formSchema, listOf, objectOf } from "../http/openapi";
 import { callerOf, queryOf, recordId } from "../http/route";
 import type { Services } from "../services";
+import { ACTIONS } from "./actions";
 import { readRecord, readRecords, recordSchema } from "./representation";
 
 const PAGE_SIZE = 500;
 const PAGE_QUERY = { cursor: optional(idKind) };
-
-/** Commands on one record, as `POST /:collection/:id/:action`. */
-const ACTIONS: { collection: Collection; action: string; command: CommandName; summary: string; form?: Kinds }[] = [
-  { collection: "sessions", action: "cancel", command: "sessions.cancel", summary: "Cancel a session" },
-  { collection: "sessions", action: "restore", command: "sessions.restore", summary: "Undo a cancellation" },
-  { collection: "beneficiaries", action: "restore", command: "beneficiaries.restore", summary: "Undo a soft delete" },
-  {
-    collection: "beneficiaries",
-    action: "withdraw-consent",
-    command: "beneficiaries.withdrawConsent",
-    summary: "Hide a person, end their enrollments and delete their photo",
-  },
-  {
-    collection: "beneficiaries",
-    action: "renew-consent",
-    command: "beneficiaries.renewConsent",
-    summary: "Record that consent was given again",
-  },
-  {
-    collection: "enrollments",
-    action: "end",
-    command: "enrollments.end",
-    summary: "End an enrollment as of yesterday",
-  },
-  {
-    collection: "groups",
-    action: "enroll",
-    command: "enrollments.byCode",
-    summary: "Enroll someone by code and name",
-    form: BY_CODE_FORM,
-  },
-  {
-    collection: "staff",
-    action: "account",
-    command: "staff.linkAccount",
-    summary: "Link an account by its sign-in name",
-    form: ACCOUNT_FORM,
-  },
-  { collection: "members", action: "revoke", command: "members.delete", summary: "Revoke a member" },
-];
 
 /** Runs a command on one record, and answers with the record: as it now is, or as it last was. */
 async function change(
@@ -126,7 +85,7 @@ export function recordRoutes(app: FastifyInstance, services: Services): void {
     const documentation = documented(() => ({
       summary,
       reply: recordSchema(collection),
-      ...(form && { body: formSchema(form) }),
+      ...(form && { body: formSchema(form, { partial: command === "sessions.changeFollowing" }) }),
     }));
     app.post(`/orgs/:org/${collection}/:id/${action}`, documentation, (request) =>
       change(services, request, collection, command),

@@ -1,6 +1,5 @@
 import { can } from "@rollbook/core/access/permissions";
 import { Problem } from "@rollbook/core/problems/problem";
-import { is, NOTHING } from "@rollbook/core/records/filter";
 import { parse, type } from "@rollbook/core/records/schema";
 import type { PullReply } from "@rollbook/core/sync/protocol";
 import {
@@ -20,7 +19,8 @@ import { documented, jsonSchema, objectOf, TEXT } from "../http/openapi";
 import { callerOf, organizationId, queryOf } from "../http/route";
 import type { Services } from "../services";
 import { CHANGED, REFUSED } from "./change-feed";
-import { pull, withCarried } from "./pull";
+import { readOlder } from "./older";
+import { pull } from "./pull";
 import { push } from "./push";
 import { issueStamp } from "./stamp";
 
@@ -81,16 +81,13 @@ export function syncRoutes(app: FastifyInstance, services: Services): void {
   });
 
   const older = documented(() => ({
-    summary: "One day's sessions and staff attendance, or one session",
+    summary: "One session, or up to a month of sessions and staff attendance",
     query: jsonSchema(olderQuery),
     reply: jsonSchema(replyFrames.older),
   }));
   app.get(`${path}/older`, older, async (request) => {
     const { reader } = await readAs(services, await callerOf(services, request));
-    const { date, sessionId } = parse(olderQuery, queryOf(request));
-    const wanted = sessionId ? is("id", sessionId) : date ? is("date", date) : NOTHING;
-    const staffAttendance = await reader.find("staffAttendance", date ? is("date", date) : NOTHING);
-    return { rows: await withCarried(reader, { sessions: await reader.find("sessions", wanted), staffAttendance }) };
+    return { rows: await readOlder(reader, queryOf(request)) };
   });
 
   app.get(`${path}/changes`, { websocket: true }, (socket, request) => admitSocket(services, socket, request));

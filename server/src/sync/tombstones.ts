@@ -12,12 +12,15 @@ export const PLACEMENT_COLUMNS = [
   "staffId",
   "memberId",
   "date",
+  "startDate",
+  "endDate",
 ];
 
-/** Rows through which another record comes into scope, so that their change may add or remove it. */
+/** Rows through which another record comes into scope, or which travel with it, so that their change sends it again. */
 export const OPENS: Partial<Record<EntityName, { entity: EntityName; field: string }>> = {
   enrollments: { entity: "beneficiaries", field: "beneficiaryId" },
   attendance: { entity: "beneficiaries", field: "beneficiaryId" },
+  followUps: { entity: "beneficiaries", field: "beneficiaryId" },
   staffCenters: { entity: "staff", field: "staffId" },
   groupTeachers: { entity: "staff", field: "staffId" },
 };

@@ -91,6 +91,26 @@ export const COLLECTION_RULES = {
     update: ORGANIZERS,
     remove: PLANNERS,
   },
+  closures: {
+    values: ({ center }) => ({
+      centerId: center.id,
+      startDate: "2028-05-01",
+      endDate: "2028-05-02",
+      reason: "Holiday",
+    }),
+    change: () => ({ reason: unique() }),
+    create: REGISTRARS,
+    update: REGISTRARS,
+    remove: REGISTRARS,
+  },
+  followUps: {
+    values: ({ people }) => ({ beneficiaryId: people[0].id, note: "Asthma follow-up" }),
+    change: () => ({ note: unique() }),
+    read: REGISTRARS,
+    create: REGISTRARS,
+    update: REGISTRARS,
+    remove: REGISTRARS,
+  },
 };
 
 const fresh = async (site, collection) =>
@@ -117,6 +137,7 @@ function collectionAttempts(collection) {
     values,
     existing,
     change = () => ({ name: unique() }),
+    read = EVERYONE,
     create,
     update,
     remove,
@@ -128,8 +149,8 @@ function collectionAttempts(collection) {
   // A new project or center lies in nobody's scope, and mentions nothing that could be another organization's.
   const unplaced = collection === "projects" || collection === "centers";
   return [
-    { route: `GET /${collection}`, roles: EVERYONE, prepare: target, lists: true, seenEverywhereBy },
-    { route: `GET /${collection}/{id}`, roles: EVERYONE, prepare: target, seenEverywhereBy },
+    { route: `GET /${collection}`, roles: EVERYONE, prepare: target, lists: true, listedFor: read, seenEverywhereBy },
+    { route: `GET /${collection}/{id}`, roles: read, prepare: target, seenEverywhereBy },
     {
       route: `PUT /${collection}/{id}`,
       roles: create,
@@ -190,7 +211,59 @@ export const ATTEMPTS = [
     shows: (text) => !text.includes("not-found"),
     prepare: async (site) => ({ body: { ids: [(await heldSheet(site)).id] } }),
   })),
-  { route: "POST /enrollments/{id}/end", roles: ORGANIZERS, prepare: idOf("enrollments"), command: "enrollments.end" },
+  { route: "GET /beneficiaries/{id}/attendance", roles: EVERYONE, prepare: ({ people }) => ({ id: people[0].id }) },
+  ...["cancel", "restore"].map((verb) => ({
+    route: `POST /sessions/{id}/${verb}-following`,
+    roles: ORGANIZERS,
+    prepare: idOf("sessions"),
+    command: `sessions.${verb}Following`,
+  })),
+  ...[
+    [
+      "activities/{id}/series",
+      "activities.addSeries",
+      ({ activity }) => [
+        activity,
+        { date: TODAY, untilDate: TODAY, weekdays: [3], startTime: "07:00", endTime: "08:00" },
+      ],
+    ],
+    [
+      "sessions/{id}/change-following",
+      "sessions.changeFollowing",
+      async (site) => [await fresh(site, "sessions"), { location: unique() }],
+    ],
+    [
+      "groups/{id}/leave",
+      "groups.releasePeople",
+      async (site) => [site.group, { beneficiaryIds: [(await fresh(site, "beneficiaries")).id], date: TODAY }],
+    ],
+    [
+      "groups/{id}/move",
+      "groups.movePeople",
+      async (site) => [
+        site.group,
+        {
+          beneficiaryIds: [(await fresh(site, "beneficiaries")).id],
+          date: TODAY,
+          toGroupId: (await fresh(site, "groups")).id,
+        },
+      ],
+    ],
+    [
+      "groups/{id}/copy",
+      "groups.copy",
+      async (site) => [await fresh(site, "groups"), { copyId: randomUUID(), name: "Next", startDate: TODAY }],
+    ],
+  ].map(([path, command, make]) => ({
+    route: `POST /${path}`,
+    roles: ORGANIZERS,
+    command,
+    input: ({ id, body }) => ({ id, values: body }),
+    async prepare(site) {
+      const [{ id }, body] = await make(site);
+      return { id, body };
+    },
+  })),
   {
     route: "POST /groups/{id}/enroll",
     roles: ORGANIZERS,

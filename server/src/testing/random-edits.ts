@@ -83,6 +83,25 @@ export async function randomEdit(admin, random, now, memberIds) {
     async () => change("sessions", { activityId: (await any("activities")).id }),
     async () => admin.send("POST", `sessions/${(await any("sessions")).id}/cancel`),
     () => remove("sessions"),
+    async () => change("sessions", { substituteStaffId: random.pick([null, (await any("staff")).id]) }),
+    async () => create("followUps", { beneficiaryId: (await any("beneficiaries")).id, note: "Called" }),
+    () => remove("followUps"),
+    async () =>
+      create("closures", {
+        centerId: random.pick([null, (await any("centers")).id]),
+        startDate: day(-3, 0),
+        endDate: day(0, 3),
+        reason: "Storm",
+      }),
+    () => remove("closures"),
+    async () => {
+      const { groupId, beneficiaryId } = await any("enrollments");
+      return admin.send("POST", `groups/${groupId}/move`, {
+        beneficiaryIds: [beneficiaryId],
+        toGroupId: (await any("groups")).id,
+        date: day(-9, 3),
+      });
+    },
     async () =>
       admin.send("PATCH", `members/${random.pick(memberIds)}`, {
         centerIds: await some("centers"),
