@@ -54,6 +54,8 @@ test("marks saved offline survive closing the page, show on an offline start, an
   await markAyaAbsent(page);
   await page.close();
 
+  // A new page is not offline from its very first request, so the network is cut outright.
+  await context.route("**/*", (route) => route.abort());
   const reopened = await context.newPage();
   await reopened.goto(`/sessions/${session.id}`);
   await expect(status(reopened, "Aya", "Absent")).toBeChecked();
@@ -64,6 +66,7 @@ test("marks saved offline survive closing the page, show on an offline start, an
   await signIn(secondPage, admin);
   await button(secondPage, /^Reading · Falcons/).click();
   await expect(shown(secondPage, "2 unmarked")).toBeVisible();
+  await context.unroute("**/*");
   await context.setOffline(false);
   await expect(status(secondPage, "Aya", "Absent")).toBeChecked();
   await expect(status(secondPage, "Bilal", "Present")).toBeChecked();

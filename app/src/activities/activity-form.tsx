@@ -19,7 +19,8 @@ export function ActivityForm(): ReactNode {
   const store = useStore();
   const form = useRecordForm("activities", (params, edits) => {
     const program = store.get("programs", edits.programId ?? params.programId ?? onlyId(store, "programs"));
-    const groupId = "groupId" in edits ? edits.groupId : onlyId(store, "groups", groupsOf(program?.projectId));
+    const groupId =
+      "groupId" in edits ? edits.groupId : (params.groupId ?? onlyId(store, "groups", groupsOf(program?.projectId)));
     const centerId = store.get("groups", groupId)?.centerId ?? onlyId(store, "centers", centersOf(program?.projectId));
     return { type: "class" as const, programId: program?.id, groupId, centerId };
   });

@@ -4,6 +4,8 @@ import type { DataStore } from "@rollbook/core/store/data-store";
 import { sortBy, uniqBy } from "es-toolkit/array";
 import type { ReactNode } from "react";
 import { useCan, useQuery, useStore } from "../data/use-store";
+import type { Action } from "../kit/button";
+import { Button } from "../kit/button";
 import { EmptyState } from "../kit/empty-state";
 import { t } from "../messages/i18n";
 import { attempt } from "../messages/problems";
@@ -18,12 +20,20 @@ function laterEnrollments(store: DataStore, { groupId, date }: Session): Visible
 }
 
 /** Says why a sheet lists nobody, and offers the way out. */
-export function EmptyRoll({ session }: { session: Session }): ReactNode {
+export function EmptyRoll({ session, addPerson }: { session: Session; addPerson: Action | undefined }): ReactNode {
   const store = useStore();
   const can = useCan();
   const actions = useRecordActions();
   const later = useQuery(laterEnrollments, session);
-  if (!session.groupId) return <EmptyState icon="groups" title={t("attendance.noGroup")} />;
+  if (!session.groupId)
+    return (
+      <EmptyState
+        icon="groups"
+        title={t(addPerson ? "attendance.noGroup" : "attendance.nobodyAdded")}
+        action={addPerson}
+      />
+    );
+  const walkIn = addPerson && <Button kind="quiet" {...addPerson} />;
   const openGroup = actions.open("groups", session.groupId);
   if (later.length === 0)
     return (
@@ -31,7 +41,9 @@ export function EmptyRoll({ session }: { session: Session }): ReactNode {
         icon="groups"
         title={t("attendance.nobody")}
         action={can("enrollments.create") && openGroup ? { label: t("groups.enroll"), onPress: openGroup } : undefined}
-      />
+      >
+        {walkIn}
+      </EmptyState>
     );
   const backdated = later.map(({ id }) => ({ id, values: { startDate: session.date } }));
   const enroll = {
@@ -43,6 +55,8 @@ export function EmptyRoll({ session }: { session: Session }): ReactNode {
       icon="groups"
       title={t("attendance.joinedLater")}
       action={can("enrollments.update") ? enroll : undefined}
-    />
+    >
+      {walkIn}
+    </EmptyState>
   );
 }

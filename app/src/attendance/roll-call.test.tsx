@@ -53,7 +53,7 @@ test("a saved sheet that some people are missing from shows as incomplete", asyn
 
 test("a session that is cancelled while it is open loses its controls", async () => {
   const { store } = await openAppAs("admin");
-  await press(/Take attendance$/);
+  await press(/^Reading.*Take attendance$/);
   await toggles("Present");
   await act(() => store.run("sessions.cancel", { id: todaysSession(store).id }));
   await screen.findByText("This session is cancelled and takes no attendance");

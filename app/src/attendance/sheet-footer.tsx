@@ -1,29 +1,19 @@
-import { MARK_STATUSES } from "@rollbook/core/records/choices";
 import { countMarks, totalMarks } from "@rollbook/core/sessions/session";
 import type { ReactNode } from "react";
 import { Badge } from "../kit/badge";
 import { Button } from "../kit/button";
-import { Row } from "../kit/stack";
 import { t } from "../messages/i18n";
 import { useNavigator } from "../navigation/routes";
-import { STATUS_TONES } from "./statuses";
+import { MarkCountBadges } from "./mark-count-badges";
 import type { Entry, RollCall } from "./use-roll-call";
 
 export function RunningCount({ entries }: { entries: Entry[] }): ReactNode {
   const counts = countMarks(entries.map(({ status }) => status));
   const unmarked = entries.length - totalMarks(counts);
   return (
-    <Row wrap gap={1} role="status" aria-live="polite">
-      {MARK_STATUSES.filter((status) => counts[status] > 0).map((status) => (
-        <Badge
-          key={status}
-          icon={status}
-          tone={STATUS_TONES[status]}
-          label={t(`attendance.count.${status}`, { count: counts[status] })}
-        />
-      ))}
+    <MarkCountBadges counts={counts} role="status" aria-live="polite">
       {unmarked > 0 && <Badge icon="open" tone="muted" label={t("attendance.count.unmarked", { count: unmarked })} />}
-    </Row>
+    </MarkCountBadges>
   );
 }
 

@@ -2,7 +2,7 @@ import { sheetLock } from "@rollbook/core/attendance/edit-window";
 import { idSchema } from "@rollbook/core/records/field";
 import { type ReactNode, useState } from "react";
 import { useIsBeyondDevice, useOlderRows } from "../data/use-older-rows";
-import { useMembership, useQuery, useRecord, useStore } from "../data/use-store";
+import { useMembership, useRecord, useStore } from "../data/use-store";
 import { HistoryButton } from "../history/history-button";
 import { Badge } from "../kit/badge";
 import { Banner } from "../kit/banner";
@@ -10,7 +10,7 @@ import { Button } from "../kit/button";
 import { EmptyState, Loading } from "../kit/empty-state";
 import { ListCard } from "../kit/list-card";
 import { Page } from "../kit/page";
-import { Column, Row } from "../kit/stack";
+import { Cell, Column, Row } from "../kit/stack";
 import { useIsWide } from "../kit/theme";
 import { space, TOUCH_TARGET } from "../kit/tokens";
 import { formatDay, joinParts } from "../messages/format";
@@ -19,8 +19,8 @@ import { useParams } from "../navigation/routes";
 import { MissingRecord } from "../records/missing-record";
 import { useRecordActions } from "../records/use-record-actions";
 import { CancelledBanner } from "../sessions/cancellation";
-import { linesOf, type Session } from "../sessions/queries";
-import { sessionTime, sessionTitle } from "../sessions/session-row";
+import type { Session } from "../sessions/queries";
+import { sessionTime, sessionTitle, substituteOf } from "../sessions/session-row";
 import { AttentionBanner } from "../sync/attention-banner";
 import { usePending } from "../sync/pending";
 import { PendingBadge } from "../sync/pending-badge";
@@ -29,13 +29,22 @@ import { MarkRow, ReadOnlyMarkRow } from "./mark-row";
 import { NoteDialog } from "./note-dialog";
 import { FinishButton, RunningCount } from "./sheet-footer";
 import { type RollCall, useRollCall } from "./use-roll-call";
+import { useWalkIns } from "./use-walk-ins";
 
 function Toolbar({ session, rollCall }: { session: Session; rollCall: RollCall }): ReactNode {
   const { entries, unsaved, undoAllPresent, markAllPresent, save } = rollCall;
   const pending = usePending(session.id);
   const incomplete = entries.some(({ status }) => status === null);
   return (
-    <Row wrap style={{ justifyContent: "space-between", minHeight: TOUCH_TARGET, paddingHorizontal: space(1) }}>
+    <Row
+      wrap
+      style={{
+        justifyContent: "space-between",
+        alignContent: "center",
+        minHeight: TOUCH_TARGET,
+        paddingHorizontal: space(1),
+      }}
+    >
       <Row>
         {undoAllPresent && <Button kind="quiet" label={t("attendance.undoAllPresent")} onPress={undoAllPresent} />}
         {!undoAllPresent && markAllPresent && (
@@ -61,8 +70,9 @@ function Sheet({ session }: { session: Session }): ReactNode {
   const store = useStore();
   const { member, organization } = useMembership();
   const edit = useRecordActions().edit("sessions", session.id);
-  const lines = useQuery(linesOf, session);
-  const rollCall = useRollCall(session.id, lines);
+  const rollCall = useRollCall(session);
+  const { lines } = rollCall;
+  const walkIns = useWalkIns(session, rollCall);
   const [noteForId, setNoteForId] = useState<string>();
   const lock = sheetLock(session, member, store.now(), organization.timeZone);
   // A locked sheet shows what is saved, not marks that can no longer be.
@@ -74,14 +84,30 @@ function Sheet({ session }: { session: Session }): ReactNode {
   const footer = entries.length > 0 && (
     <Footer gap={2} style={{ justifyContent: "space-between" }}>
       <RunningCount entries={entries} />
-      {!lock && <FinishButton {...rollCall} />}
+      {!lock && (
+        <Row gap={2}>
+          {!session.groupId && (
+            <Cell minWidth={160}>
+              <Button {...walkIns.add} />
+            </Cell>
+          )}
+          <Cell minWidth={session.groupId ? 300 : 100}>
+            <FinishButton {...rollCall} />
+          </Cell>
+        </Row>
+      )}
     </Footer>
   );
   return (
     <Page
       fixed
       title={sessionTitle(store, session)}
-      subtitle={joinParts(formatDay(session.date, "weekday"), sessionTime(session), session.location)}
+      subtitle={joinParts(
+        formatDay(session.date, "weekday"),
+        sessionTime(session),
+        session.location,
+        substituteOf(store, session),
+      )}
       action={edit}
       footer={footer}
     >
@@ -94,13 +120,19 @@ function Sheet({ session }: { session: Session }): ReactNode {
       {(lock === "session-in-future" || lock === "edit-window-closed") && (
         <Banner tone="info" icon="late" label={t(`problems.${lock}`)} />
       )}
+      {!lock && walkIns.view}
       {entries.length === 0 ? (
-        <EmptyRoll session={session} />
+        <EmptyRoll session={session} addPerson={lock ? undefined : walkIns.add} />
       ) : (
         <ListCard
           bleed
           header={!lock && <Toolbar session={session} rollCall={rollCall} />}
-          footer={<HistoryButton collection="sessions" id={session.id} />}
+          footer={
+            <Row wrap style={{ justifyContent: "space-between" }}>
+              {!lock && session.groupId && <Button kind="quiet" {...walkIns.add} />}
+              <HistoryButton collection="sessions" id={session.id} />
+            </Row>
+          }
           data={entries}
           keyExtractor={({ person }) => person.id}
           renderItem={({ item }) =>
@@ -120,7 +152,7 @@ function Sheet({ session }: { session: Session }): ReactNode {
 export function SheetScreen(): ReactNode {
   const { id } = useParams();
   const session = useRecord("sessions", id);
-  const older = useOlderRows("sessionId", id, useIsBeyondDevice(session?.date) && idSchema.allows(id));
+  const older = useOlderRows({ sessionId: id }, useIsBeyondDevice(session?.date) && idSchema.allows(id));
   if (session) return <Sheet key={id} session={session} />;
   if (older === "ready") return <MissingRecord />;
   return (

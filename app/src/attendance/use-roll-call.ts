@@ -2,12 +2,15 @@ import type { MarkInput } from "@rollbook/core/attendance/merge-mark";
 import type { SheetLine } from "@rollbook/core/attendance/sheet";
 import type { MarkStatus } from "@rollbook/core/records/choices";
 import { joinedId } from "@rollbook/core/records/entities";
+import type { DataStore } from "@rollbook/core/store/data-store";
 import { omit, omitBy } from "es-toolkit/object";
 import { isEqual } from "es-toolkit/predicate";
 import { useCallback, useState } from "react";
-import { useStore, useStoreValue } from "../data/use-store";
+import { useQuery, useStore, useStoreValue } from "../data/use-store";
 import { t } from "../messages/i18n";
 import { attempt } from "../messages/problems";
+import type { Session } from "../sessions/queries";
+import { linesOf } from "../sessions/queries";
 
 /** What the user has changed since the last save, by person. */
 type Edits = Record<string, Omit<MarkInput, "beneficiaryId">>;
@@ -21,6 +24,7 @@ export interface Entry {
 }
 
 export interface RollCall {
+  lines: SheetLine[];
   entries: Entry[];
   unsaved: boolean;
   saving: boolean;
@@ -36,6 +40,11 @@ export function sheetDraftKey(sessionId: string): string {
   return `sheet/${sessionId}`;
 }
 
+/** The walk-ins come as text, so that a tap on anyone else does not sort the sheet again. */
+function linesWith(store: DataStore, session: Session, walkInIds: string): SheetLine[] {
+  return linesOf(store, session, walkInIds.split(","));
+}
+
 function entryOf({ person, mark }: SheetLine, edit: Edits[string] | undefined): Entry {
   // "The rest present" gives way to a mark that has arrived from someone else meanwhile.
   const status = edit && !(edit.byDefault && mark) ? edit.status : mark?.status;
@@ -43,11 +52,19 @@ function entryOf({ person, mark }: SheetLine, edit: Edits[string] | undefined): 
 }
 
 /** Marks are kept on the device from the first tap, so leaving the sheet or the app loses none. */
-export function useRollCall(sessionId: string, lines: SheetLine[]): RollCall {
+export function useRollCall(session: Session): RollCall {
+  const sessionId = session.id;
   const store = useStore();
   const draftKey = sheetDraftKey(sessionId);
   const current = useCallback(() => (store.draft(draftKey) ?? NO_EDITS) as Edits, [store, draftKey]);
   const edits = useStoreValue(store, current);
+  const lines = useQuery(
+    linesWith,
+    session,
+    Object.keys(edits)
+      .filter((id) => edits[id]?.walkIn)
+      .join(),
+  );
   const [undoTo, setUndoTo] = useState<Edits>();
   const [saving, setSaving] = useState(false);
   const keep = useCallback(
@@ -81,6 +98,7 @@ export function useRollCall(sessionId: string, lines: SheetLine[]): RollCall {
   const notYetPresent = entries.filter(({ status }, row) => status !== "present" && !lines[row]?.mark);
 
   return {
+    lines,
     entries,
     unsaved: entries.some(({ person }) => person.id in edits),
     saving,

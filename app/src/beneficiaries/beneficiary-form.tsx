@@ -33,7 +33,7 @@ export function BeneficiaryForm(): ReactNode {
       groupIds: compact([groupId ?? onlyId(store, "groups")]),
       ...carriedOver,
     }),
-    savePhoto,
+    { afterSave: savePhoto },
   );
   const storedPhoto = usePhoto(store.get("beneficiaries", form.id));
   const photo: Form<{ jpeg: string | null | undefined }> = useForm({

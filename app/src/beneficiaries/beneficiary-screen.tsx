@@ -1,17 +1,21 @@
 import { fullName } from "@rollbook/core/beneficiaries/person";
-import { isIn } from "@rollbook/core/records/filter";
 import type { ReactNode } from "react";
 import { nameOf } from "../data/labels";
 import { useRecord, useStore } from "../data/use-store";
+import { EnrollmentsSection } from "../enrollments/enrollments-section";
+import { callAction } from "../follow-ups/call-guardian";
+import { FollowUpsSection } from "../follow-ups/follow-ups-section";
+import { Button } from "../kit/button";
 import { Facts } from "../kit/facts";
+import { Row } from "../kit/stack";
 import { formatBirthDate } from "../messages/format";
 import { t } from "../messages/i18n";
 import { useParams } from "../navigation/routes";
 import { Portrait, usePhoto } from "../photos/portrait";
 import { MissingRecord } from "../records/missing-record";
 import { RecordPage } from "../records/record-page";
-import { RelatedSection } from "../records/related-section";
 import { useRecordActions } from "../records/use-record-actions";
+import { AttendanceCalendar } from "./attendance-calendar";
 import { HiddenBanner, WithdrawButton } from "./consent";
 
 export function BeneficiaryScreen(): ReactNode {
@@ -21,6 +25,7 @@ export function BeneficiaryScreen(): ReactNode {
   const person = useRecord("beneficiaries", id);
   const photo = usePhoto(person);
   if (!person) return <MissingRecord />;
+  const call = callAction(person);
   // Someone who has left the scope comes with a name and code alone, and cannot be edited.
   const editable = !person.deleted && person.consent !== undefined;
   return (
@@ -46,11 +51,14 @@ export function BeneficiaryScreen(): ReactNode {
           [t("fields.notes"), person.notes],
         ]}
       />
-      <RelatedSection
-        collection="groups"
-        filter={isIn("id", store.linkedIds("beneficiaries", id, "groupIds"))}
-        empty={t("beneficiaries.noGroups")}
-      />
+      {call && (
+        <Row>
+          <Button {...call} />
+        </Row>
+      )}
+      <AttendanceCalendar personId={id} />
+      <EnrollmentsSection personId={id} />
+      {person.notes !== undefined && <FollowUpsSection person={person} />}
       {editable && <WithdrawButton person={person} />}
     </RecordPage>
   );

@@ -24,6 +24,8 @@ const NAMES: { [C in SyncedCollection]: Describe<C> } = {
   activities: byName,
   staff: (row) => row.fullName,
   beneficiaries: fullName,
+  closures: (row) => row.reason,
+  followUps: (row, store) => t("followUps.about", { name: nameOf(store, "beneficiaries", row.beneficiaryId) ?? "" }),
   enrollments: (row, store) =>
     joinParts(nameOf(store, "beneficiaries", row.beneficiaryId), nameOf(store, "groups", row.groupId)),
   sessions: (row, store) =>

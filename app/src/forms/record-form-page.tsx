@@ -10,20 +10,20 @@ import { MissingRecord } from "../records/missing-record";
 import { FormPage } from "./form-page";
 import type { RecordForm } from "./use-record-form";
 
-interface Props<C extends Screened> {
-  form: RecordForm<C>;
+interface Props<C extends Screened, Values> {
+  form: RecordForm<C, Values>;
   alternative?: Action | undefined;
   /** What deleting does, where that is not simply final. */
   deleteBody?: string;
   children: ReactNode;
 }
 
-export function RecordFormPage<C extends Screened>({
+export function RecordFormPage<C extends Screened, Values>({
   form,
   alternative,
   deleteBody = t("common.deleteBody"),
   children,
-}: Props<C>): ReactNode {
+}: Props<C, Values>): ReactNode {
   const navigator = useNavigator();
   const store = useStore();
   const can = useCan();

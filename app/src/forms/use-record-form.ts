@@ -1,3 +1,4 @@
+import type { CommandName } from "@rollbook/core/commands/registry";
 import { linksOf, type RecordInput } from "@rollbook/core/records/collections";
 import type { SaveInput } from "@rollbook/core/records/save-record";
 import { mapValues } from "es-toolkit/object";
@@ -9,28 +10,35 @@ import type { en } from "../messages/en";
 import { t } from "../messages/i18n";
 import { toastDone } from "../messages/problems";
 import { type FormParams, type Screened, useParams } from "../navigation/routes";
-import { useRefused } from "../sync/use-refused";
+import { runOrResend, useRefused } from "../sync/use-refused";
 import { type Form, useForm } from "./use-form";
 
-type Labelled<C extends Screened> = keyof RecordInput<C> & keyof typeof en.fields;
+/** What a form sends: the values of an ordinary save, or another command in its place. */
+export type FormWrite = { values: object } | { name: CommandName; input: object };
 
-export interface RecordForm<C extends Screened> extends Form<RecordInput<C>> {
+interface Options<Values> {
+  /** Runs once the record is saved, and cannot undo that. */
+  afterSave?(id: string): Promise<void>;
+  toWrite?(values: Values, id: string | undefined): FormWrite;
+}
+
+export interface RecordForm<C extends Screened, Values = RecordInput<C>> extends Form<Values> {
   collection: C;
   /** Set when an existing record is being edited. */
   id: string | undefined;
   draftKey: string;
   /** Like `field`, with the field's usual label. */
-  input<Name extends Labelled<C>>(name: Name): FieldProps<RecordInput<C>[Name]>;
+  input<Name extends keyof Values & keyof typeof en.fields>(name: Name): FieldProps<Values[Name]>;
   save(): Promise<boolean>;
 }
 
 /** The form of the current route, for a new record or an existing one. `defaults` fills a new one. */
-export function useRecordForm<C extends Screened>(
+export function useRecordForm<C extends Screened, Extra = unknown>(
   collection: C,
-  defaults: (params: FormParams, edits: RecordInput<C>) => RecordInput<C>,
-  /** Runs once the record is saved, and cannot undo that. */
-  afterSave?: (id: string) => Promise<void>,
-): RecordForm<C> {
+  defaults: (params: FormParams, edits: RecordInput<C> & NoInfer<Extra>) => RecordInput<C> & NoInfer<Extra>,
+  { afterSave, toWrite = (values) => ({ values }) }: Options<RecordInput<C> & NoInfer<Extra>> = {},
+): RecordForm<C, RecordInput<C> & Extra> {
+  type Values = RecordInput<C> & Extra;
   const { drafts } = useAccount();
   const store = useStore();
   const params = useParams<FormParams>();
@@ -39,11 +47,11 @@ export function useRecordForm<C extends Screened>(
   const record = useRecord(collection, id);
   const lists = mapValues(linksOf(collection), (_, list) => (id ? store.linkedIds(collection, id, list) : []));
   const draftKey = [store.membership.member.id, collection, id, ...Object.values(under)].join("/");
-  const form = useForm<RecordInput<C>>({
+  const form = useForm<Values>({
     draftKey,
-    startingEdits: refused?.input.values as RecordInput<C> | undefined,
+    startingEdits: refused?.input.values as Values | undefined,
     startingProblem: refused?.problem,
-    defaults: (edits) => ({ ...lists, ...(id ? record : defaults(params, edits)) }) as RecordInput<C>,
+    defaults: (edits) => ({ ...lists, ...(id ? record : defaults(params, edits as Values)) }) as Values,
   });
 
   const handToParent = (createdId: string): void => {
@@ -53,10 +61,13 @@ export function useRecordForm<C extends Screened>(
     parent[forField] = Array.isArray(chosen) ? [...chosen, createdId] : createdId;
   };
   const save = async (): Promise<void> => {
-    const savedId = id ?? refused?.input.id ?? newId();
+    const refusedSave = refused?.name === `${collection}.save` ? refused : undefined;
+    const savedId = id ?? refusedSave?.input.id ?? newId();
     // Only edits are sent, so that two people can change different fields. JSON drops the draft's proxies.
-    const values = JSON.parse(JSON.stringify(id ? form.edits : form.values));
-    await (refused ? store.resend(refused.id, { ...refused.input, values }) : store.save(collection, savedId, values));
+    const write = toWrite(JSON.parse(JSON.stringify(id ? form.edits : form.values)), id);
+    if ("name" in write) await runOrResend(store, write, refused);
+    else if (refusedSave) await store.resend(refusedSave.id, { ...refusedSave.input, ...write });
+    else await store.save(collection, savedId, write.values as RecordInput<C>);
     handToParent(savedId);
     toastDone(t("common.saved"));
     await afterSave?.(savedId);

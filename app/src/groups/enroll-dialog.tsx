@@ -2,10 +2,11 @@ import { xor } from "es-toolkit/array";
 import { type ReactNode, useMemo, useState } from "react";
 import { v4 as newId } from "uuid";
 import { useOnline } from "../data/use-online";
-import { useStore } from "../data/use-store";
+import { useStore, useToday } from "../data/use-store";
 import { FormDialog } from "../forms/form-dialog";
 import { optionsFrom } from "../forms/reference-field";
 import { useForm } from "../forms/use-form";
+import { CalendarField } from "../kit/calendar-field";
 import { OptionDialog } from "../kit/option-dialog";
 import { Text } from "../kit/text";
 import { TextField } from "../kit/text-field";
@@ -44,6 +45,7 @@ export function EnrollDialog({ groupId, enrolledIds, onClose }: Props & { enroll
   const register = useRecordActions().create("beneficiaries", { groupId });
   const [byCode, setByCode] = useState(false);
   const [chosen, setChosen] = useState<string[]>([]);
+  const [startDate, setStartDate] = useState<string | null | undefined>(useToday());
   const [enrolledAtFirst] = useState(enrolledIds);
   const options = useMemo(
     () => optionsFrom(store, "beneficiaries").filter(({ id }) => !enrolledAtFirst.includes(id)),
@@ -55,7 +57,7 @@ export function EnrollDialog({ groupId, enrolledIds, onClose }: Props & { enroll
     register?.onPress();
   };
   const enroll = async (): Promise<void> => {
-    const writes = chosen.map((beneficiaryId) => ({ id: newId(), values: { beneficiaryId, groupId } }));
+    const writes = chosen.map((beneficiaryId) => ({ id: newId(), values: { beneficiaryId, groupId, startDate } }));
     if (writes.length === 0 || (await attempt(store.saveBatch("enrollments", writes), t("common.saved")))) onClose();
   };
   return (
@@ -71,6 +73,8 @@ export function EnrollDialog({ groupId, enrolledIds, onClose }: Props & { enroll
           ? { ...register, onPress: closeAndRegister }
           : { icon: "search", label: t("groups.byCode"), onPress: () => setByCode(true) }
       }
-    />
+    >
+      <CalendarField mode="date" label={t("groups.enrollFrom")} value={startDate} onChange={setStartDate} />
+    </OptionDialog>
   );
 }

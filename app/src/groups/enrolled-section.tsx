@@ -3,46 +3,56 @@ import { currentOn } from "@rollbook/core/enrollments/periods";
 import type { Visible } from "@rollbook/core/records/entities";
 import { all, is, isIn } from "@rollbook/core/records/filter";
 import type { DataStore } from "@rollbook/core/store/data-store";
-import { type ReactNode, useState } from "react";
+import { keyBy } from "es-toolkit/array";
+import type { ReactNode } from "react";
+import { useState } from "react";
 import { listByName } from "../data/labels";
-import { useCan, useQuery, useStore, useToday } from "../data/use-store";
+import { useCan, useQuery, useToday } from "../data/use-store";
 import { Banner } from "../kit/banner";
 import { IconButton } from "../kit/button";
 import { Section } from "../kit/card";
-import { ConfirmDialog } from "../kit/dialog";
 import { ListRow } from "../kit/list-row";
 import { LongRows } from "../kit/long-rows";
 import { Column, Row } from "../kit/stack";
+import { formatDay, joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
-import { attempt } from "../messages/problems";
+import { useNavigator } from "../navigation/routes";
 import { useRecordActions } from "../records/use-record-actions";
 import { PendingBadge } from "../sync/pending-badge";
 import { EnrollDialog } from "./enroll-dialog";
 
-type Person = Visible<"beneficiaries">;
+interface Enrolled {
+  person: Visible<"beneficiaries">;
+  enrollment: Visible<"enrollments"> | undefined;
+}
 
-function enrolledIn(store: DataStore, groupId: string, today: string): Person[] {
-  const ids = store.list("enrollments", all(is("groupId", groupId), currentOn(today))).map((row) => row.beneficiaryId);
-  return listByName(store, "beneficiaries", isIn("id", ids));
+function enrolledIn(store: DataStore, groupId: string, today: string): Enrolled[] {
+  const enrollments = keyBy(
+    store.list("enrollments", all(is("groupId", groupId), currentOn(today))),
+    (row) => row.beneficiaryId,
+  );
+  return listByName(store, "beneficiaries", isIn("id", Object.keys(enrollments))).map((person) => ({
+    person,
+    enrollment: enrollments[person.id],
+  }));
+}
+
+/** Only what is still to come is worth a mention. */
+function describeComing(enrollment: Enrolled["enrollment"], today: string): string | undefined {
+  if (enrollment && enrollment.startDate > today)
+    return t("groups.joins", { date: formatDay(enrollment.startDate, "short") });
+  return enrollment?.endDate ? t("groups.until", { date: formatDay(enrollment.endDate, "short") }) : undefined;
 }
 
 export function EnrolledSection({ group }: { group: Visible<"groups"> }): ReactNode {
-  const store = useStore();
   const today = useToday();
+  const navigator = useNavigator();
   const actions = useRecordActions();
   const mayEnroll = useCan()("enrollments.create");
-  const people = useQuery(enrolledIn, group.id, today);
+  const enrolled = useQuery(enrolledIn, group.id, today);
   const [adding, setAdding] = useState(false);
-  const [leaving, setLeaving] = useState<Person>();
-  const { capacity } = group;
-  const count = people.length;
-  const remove = async ({ id: beneficiaryId }: Person): Promise<void> => {
-    const current = store.list(
-      "enrollments",
-      all(is("beneficiaryId", beneficiaryId), is("groupId", group.id), currentOn(today)),
-    );
-    for (const { id } of current) await attempt(store.run("enrollments.end", { id }));
-  };
+  const { id, capacity } = group;
+  const count = enrolled.length;
   return (
     <Section
       title={t("groups.enrolled", { count })}
@@ -52,22 +62,22 @@ export function EnrolledSection({ group }: { group: Visible<"groups"> }): ReactN
         {capacity && count > capacity ? (
           <Banner tone="warning" icon="alert" label={t("groups.overCapacity", { count, capacity })} />
         ) : null}
-        <LongRows items={people} empty={t("groups.nobody")}>
-          {(person) => (
+        <LongRows items={enrolled} empty={t("groups.nobody")}>
+          {({ person, enrollment }) => (
             <Row key={person.id}>
               <Column grow>
                 <ListRow
                   title={fullName(person)}
-                  subtitle={person.code ?? t("beneficiaries.codePending")}
+                  subtitle={joinParts(person.code ?? t("beneficiaries.codePending"), describeComing(enrollment, today))}
                   trailing={<PendingBadge id={person.id} />}
                   onPress={actions.open("beneficiaries", person.id)}
                 />
               </Column>
               {mayEnroll && (
                 <IconButton
-                  icon="remove"
-                  label={t("groups.removePerson", { name: fullName(person) })}
-                  onPress={() => setLeaving(person)}
+                  icon="move"
+                  label={t("moves.person", { name: fullName(person) })}
+                  onPress={() => navigator.push("groups.move", { id, personId: person.id })}
                 />
               )}
             </Row>
@@ -75,15 +85,10 @@ export function EnrolledSection({ group }: { group: Visible<"groups"> }): ReactN
         </LongRows>
       </Column>
       {adding && (
-        <EnrollDialog groupId={group.id} enrolledIds={people.map(({ id }) => id)} onClose={() => setAdding(false)} />
-      )}
-      {leaving && (
-        <ConfirmDialog
-          title={t("groups.removePerson", { name: fullName(leaving) })}
-          body={t("groups.removeBody")}
-          label={t("groups.remove")}
-          onPress={() => remove(leaving)}
-          onClose={() => setLeaving(undefined)}
+        <EnrollDialog
+          groupId={id}
+          enrolledIds={enrolled.map(({ person }) => person.id)}
+          onClose={() => setAdding(false)}
         />
       )}
     </Section>

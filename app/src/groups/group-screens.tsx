@@ -1,3 +1,4 @@
+import type { Visible } from "@rollbook/core/records/entities";
 import type { DataStore } from "@rollbook/core/store/data-store";
 import type { ReactNode } from "react";
 import { nameOf, namesOf } from "../data/labels";
@@ -11,9 +12,15 @@ import { RecordPage } from "../records/record-page";
 import { useRecordActions } from "../records/use-record-actions";
 import { UpcomingSessions } from "../sessions/upcoming-sessions";
 import { EnrolledSection } from "./enrolled-section";
+import { GroupTools } from "./group-tools";
 
 function teachersOf(store: DataStore, groupId: string): string {
   return namesOf(store, "staff", store.linkedIds("groups", groupId, "teacherStaffIds"));
+}
+
+/** A substitute has the name of the group, and one of its sheets. */
+function isOnlyCovered(group: Visible<"groups">): boolean {
+  return group.capacity === undefined;
 }
 
 export function GroupsScreen(): ReactNode {
@@ -21,6 +28,7 @@ export function GroupsScreen(): ReactNode {
   return (
     <CollectionPage
       collection="groups"
+      hidden={isOnlyCovered}
       columns={[
         { title: t("fields.centerId"), text: ({ centerId }) => nameOf(store, "centers", centerId), share: 1.4 },
         { title: t("fields.projectId"), text: ({ projectId }) => nameOf(store, "projects", projectId), share: 1.4 },
@@ -35,7 +43,7 @@ export function GroupScreen(): ReactNode {
   const store = useStore();
   const actions = useRecordActions();
   const group = useRecord("groups", id);
-  if (!group) return <MissingRecord />;
+  if (!group || isOnlyCovered(group)) return <MissingRecord />;
   return (
     <RecordPage
       collection="groups"
@@ -53,8 +61,9 @@ export function GroupScreen(): ReactNode {
           [t("fields.capacity"), group.capacity],
         ]}
       />
+      <GroupTools group={group} />
       <EnrolledSection group={group} />
-      <UpcomingSessions by="groupId" id={id} />
+      <UpcomingSessions by="groupId" id={id} action={actions.create("sessions", { groupId: id })} />
     </RecordPage>
   );
 }

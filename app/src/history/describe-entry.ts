@@ -55,6 +55,7 @@ export function describeEntry(store: DataStore, entry: HistoryEntry): WriteDescr
       { create: change.after, update: t("history.change", change), delete: change.before }[action],
     ];
   });
+  if (entity === "followUps") return { title: t(`history.followUp.${action}`), content };
   if (!otherEnd) return { title: t(`history.actions.${action}`), content };
   const kind = entity === "enrollments" ? "enrollment" : entity === "staffAttendance" ? "staffDay" : "link";
   return { title: t(`history.${kind}.${action}`, { name: otherEndOf(store, entry, otherEnd) }), content };

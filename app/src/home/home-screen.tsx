@@ -2,6 +2,7 @@ import { is } from "@rollbook/core/records/filter";
 import type { DataStore } from "@rollbook/core/store/data-store";
 import type { ReactNode } from "react";
 import { useCan, useMembership, useQuery, useToday } from "../data/use-store";
+import { AtRiskSection } from "../follow-ups/at-risk-section";
 import { RowsCard, Section } from "../kit/card";
 import { Figure } from "../kit/facts";
 import { Icon } from "../kit/icon";
@@ -15,6 +16,7 @@ import { t } from "../messages/i18n";
 import { useNavigator } from "../navigation/routes";
 import { sectionsFor } from "../navigation/sections";
 import { useRecordActions } from "../records/use-record-actions";
+import { NotRecorded } from "../sessions/not-recorded";
 import { sessionsOn } from "../sessions/queries";
 import { SessionRow } from "../sessions/session-row";
 import { HomeNotices } from "../sync/home-notices";
@@ -41,6 +43,15 @@ export function HomeScreen(): ReactNode {
   const newSession = useRecordActions().create("sessions");
   const profile = { icon: "profile", label: t("accounts.profile"), onPress: () => navigator.push("profile") } as const;
 
+  const mayFollowUp = useCan()("followUps.create");
+  const toDo = (
+    <>
+      {mayFollowUp && <AtRiskSection />}
+      <NotRecorded />
+    </>
+  );
+  // On a phone an Admin's or a manager's way to the sections comes first.
+  const toDoFirst = wide || member.role === "coordinator" || member.role === "teacher";
   const figures = (
     <Row wrap gap={3}>
       {(["projects", "centers", "beneficiaries"] as const).map((kind) => (
@@ -71,6 +82,7 @@ export function HomeScreen(): ReactNode {
         </Section>
       )}
       {settingUp && <Checklist left={left} />}
+      {toDoFirst && toDo}
       {!wide && (
         <RowsCard>
           {sectionsFor(member.role).map((section) => (
@@ -83,6 +95,7 @@ export function HomeScreen(): ReactNode {
           ))}
         </RowsCard>
       )}
+      {!toDoFirst && toDo}
       {!wide && figures}
     </Page>
   );

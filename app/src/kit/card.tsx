@@ -44,6 +44,17 @@ export function RowsCard({ empty, children }: { empty?: string; children: ReactN
   );
 }
 
+/** Names the rows that follow it in a card. */
+export function RowsHeading({ children }: { children: string }): ReactNode {
+  return (
+    <Column style={{ backgroundColor: useColors().sunken, paddingHorizontal: space(4), paddingVertical: space(2) }}>
+      <Text variant="label" role="heading" aria-level={3}>
+        {children}
+      </Text>
+    </Column>
+  );
+}
+
 interface SectionProps {
   title: string;
   note?: string;

@@ -1,3 +1,4 @@
+import { xor } from "es-toolkit/array";
 import type { ReactNode } from "react";
 import { FieldFrame, type FieldProps, useField } from "./field-frame";
 import { Icon } from "./icon";
@@ -7,28 +8,33 @@ import { useColors } from "./theme";
 import { RADIUS, space } from "./tokens";
 import { Touchable, type ViewInstance } from "./touchable";
 
-interface Props<Choice> extends FieldProps<Choice | null | undefined> {
+interface Props<Choice, Value> extends FieldProps<Value> {
   choices: readonly Choice[];
   labelOf(choice: Choice): string;
 }
 
-/** A few choices, each one tap away. */
-export function ChoiceField<Choice extends string>({ choices, labelOf, ...field }: Props<Choice>): ReactNode {
+/** A few choices, each one tap away. A value that is a list allows several. */
+export function ChoiceField<Choice extends string, Value extends string | string[] | null | undefined>({
+  choices,
+  labelOf,
+  ...field
+}: Props<Choice, Value>): ReactNode {
   const { frame, control } = useField<ViewInstance>(field);
   const { accent, accentSoft, outline, surface } = useColors();
+  const several = Array.isArray(field.value) ? (field.value as Choice[]) : undefined;
   return (
     <FieldFrame {...field} {...frame}>
-      <Row wrap gap={2} role="radiogroup" aria-label={field.label}>
+      <Row wrap gap={2} role={several ? "group" : "radiogroup"} aria-label={field.label}>
         {choices.map((choice, index) => {
-          const chosen = choice === field.value;
+          const chosen = several?.includes(choice) ?? choice === (field.value as unknown);
           return (
             <Touchable
               key={choice}
               ref={index === 0 ? control.ref : undefined}
-              role="radio"
+              role={several ? "checkbox" : "radio"}
               aria-checked={chosen}
               label={labelOf(choice)}
-              onPress={() => field.onChange(choice)}
+              onPress={() => field.onChange((several ? xor(several, [choice]) : choice) as unknown as Value)}
               fill={chosen ? accentSoft : surface}
               style={{
                 borderWidth: 1,

@@ -15,9 +15,10 @@ interface Props {
   title: string;
   body?: string;
   action?: Action | undefined;
+  children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, body, action }: Props): ReactNode {
+export function EmptyState({ icon, title, body, action, children }: Props): ReactNode {
   const { accentSoft } = useColors();
   return (
     <Column gap={3} style={FRAME}>
@@ -33,6 +34,7 @@ export function EmptyState({ icon, title, body, action }: Props): ReactNode {
         </Text>
       )}
       {action && <Button kind="primary" {...action} />}
+      {children}
     </Column>
   );
 }

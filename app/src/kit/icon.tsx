@@ -1,9 +1,11 @@
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
+import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";
 import Ban from "lucide-react-native/icons/ban";
 import BookOpen from "lucide-react-native/icons/book-open";
 import Building from "lucide-react-native/icons/building";
 import Building2 from "lucide-react-native/icons/building-2";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
+import CalendarRange from "lucide-react-native/icons/calendar-range";
 import Camera from "lucide-react-native/icons/camera";
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import Check from "lucide-react-native/icons/check";
@@ -18,6 +20,7 @@ import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
 import Clock from "lucide-react-native/icons/clock";
 import CloudCheck from "lucide-react-native/icons/cloud-check";
 import CloudOff from "lucide-react-native/icons/cloud-off";
+import Copy from "lucide-react-native/icons/copy";
 import Download from "lucide-react-native/icons/download";
 import FolderKanban from "lucide-react-native/icons/folder-kanban";
 import HistoryIcon from "lucide-react-native/icons/history";
@@ -27,6 +30,7 @@ import Inbox from "lucide-react-native/icons/inbox";
 import Layers from "lucide-react-native/icons/layers";
 import Link from "lucide-react-native/icons/link";
 import Pencil from "lucide-react-native/icons/pencil";
+import Phone from "lucide-react-native/icons/phone";
 import Plus from "lucide-react-native/icons/plus";
 import Printer from "lucide-react-native/icons/printer";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
@@ -35,7 +39,6 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import StickyNote from "lucide-react-native/icons/sticky-note";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import UserRound from "lucide-react-native/icons/user-round";
-import UserRoundMinus from "lucide-react-native/icons/user-round-minus";
 import UsersRound from "lucide-react-native/icons/users-round";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
@@ -50,6 +53,10 @@ const ICONS = {
   approvals: Inbox,
   back: ArrowLeft,
   beneficiaries: UserRound,
+  call: Phone,
+  copy: Copy,
+  move: ArrowRightLeft,
+  timetable: CalendarRange,
   camera: Camera,
   cancelled: Ban,
   centers: Building2,
@@ -77,7 +84,6 @@ const ICONS = {
   profile: CircleUser,
   programs: Layers,
   projects: FolderKanban,
-  remove: UserRoundMinus,
   reports: ChartColumn,
   search: Search,
   sessions: CalendarDays,

@@ -9,16 +9,17 @@ const FIRST = 6;
 
 /** Labels with their values, a line each, for what a change consists of. */
 export function Lines({ lines }: { lines: [label: string, value: string][] }): ReactNode {
-  const [whole, setWhole] = useState(lines.length <= FIRST + 2);
+  const [expanded, setExpanded] = useState(false);
+  const whole = expanded || lines.length <= FIRST + 2;
   return (
     <Column gap={1}>
       {(whole ? lines : lines.slice(0, FIRST)).map(([label, value], position) => (
         // biome-ignore lint/suspicious/noArrayIndexKey: labels may repeat, as namesakes do, and the lines hold no state
         <Row key={position} gap={3} style={{ alignItems: "flex-start" }}>
-          <Text variant="small" ink="muted" style={{ flex: 2 }}>
+          <Text variant="small" ink="muted" style={{ flex: 1 }}>
             {label}
           </Text>
-          <Text variant="small" selectable style={{ flex: 3 }}>
+          <Text variant="small" selectable style={{ flex: 1 }}>
             {value}
           </Text>
         </Row>
@@ -27,7 +28,7 @@ export function Lines({ lines }: { lines: [label: string, value: string][] }): R
         <Button
           kind="quiet"
           label={t("common.showMore", { count: lines.length - FIRST })}
-          onPress={() => setWhole(true)}
+          onPress={() => setExpanded(true)}
         />
       )}
     </Column>

@@ -10,7 +10,7 @@ interface Props<Item> {
   empty: string;
   first?: number;
   /** Must give each row a key. */
-  children(item: Item): ReactNode;
+  children(item: Item, index: number): ReactNode;
 }
 
 /** A card within a page that shows its first rows, and more on request. */

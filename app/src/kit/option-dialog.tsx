@@ -29,12 +29,23 @@ interface Props {
   onClose(): void;
   /** Leads to what the list lacks. */
   create?: Action | undefined;
+  /** Stands below the list. */
+  children?: ReactNode;
 }
 
 const SEARCH_FROM = 8;
 const ROW_HEIGHT = space(14);
 
-export function OptionDialog({ title, options, chosenIds, finish, onChoose, onClose, create }: Props): ReactNode {
+export function OptionDialog({
+  title,
+  options,
+  chosenIds,
+  finish,
+  onChoose,
+  onClose,
+  create,
+  children,
+}: Props): ReactNode {
   const [query, setQuery] = useState("");
   // What was chosen on opening comes first, and stays put while the choice changes.
   const [chosenAtFirst] = useState(chosenIds);
@@ -91,6 +102,7 @@ export function OptionDialog({ title, options, chosenIds, finish, onChoose, onCl
           )}
         />
       </View>
+      {children}
       {create && <Button {...create} />}
       {finish && <Button kind="primary" {...finish} />}
     </Dialog>

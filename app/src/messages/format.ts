@@ -11,6 +11,8 @@ const DAY_STYLES = {
   full: { weekday: "long", day: "numeric", month: "long" },
   medium: { day: "numeric", month: "short", year: "numeric" },
   weekday: { weekday: "short", day: "numeric", month: "short" },
+  weekdayAlone: { weekday: "short" },
+  monthInFull: { month: "long", year: "numeric" },
   short: { day: "numeric", month: "short" },
   month: { month: "short", year: "2-digit" },
 } satisfies Record<string, DateTimeFormatOptions>;
@@ -26,6 +28,7 @@ export function formatBirthDate(birthDate: string | null | undefined): string | 
 export function formatPeriod({ startDate, endDate }: { startDate?: Day; endDate?: Day | null }): string | undefined {
   if (!startDate) return undefined;
   const from = formatDay(startDate);
+  if (endDate === startDate) return from;
   return endDate ? t("common.period", { from, to: formatDay(endDate) }) : t("common.fromDate", { from });
 }
 

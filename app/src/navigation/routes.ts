@@ -44,6 +44,10 @@ export type Routes = {
   profile: undefined;
   sync: undefined;
   approvals: undefined;
+  timetable: Partial<Record<"date" | "centerId" | "groupId" | "staffId", string | undefined>> | undefined;
+  "closures.new": { date?: string } | undefined;
+  "groups.move": { id: string; personId?: string; fixing?: string };
+  "groups.copy": { id: string; fixing?: string };
   history: { collection: Screened; id: string };
   "profile.settings": undefined;
   members: undefined;

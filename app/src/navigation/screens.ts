@@ -12,7 +12,10 @@ import { BeneficiaryForm } from "../beneficiaries/beneficiary-form";
 import { BeneficiaryScreen } from "../beneficiaries/beneficiary-screen";
 import { CenterForm } from "../centers/center-form";
 import { CenterScreen, CentersScreen } from "../centers/center-screens";
+import { ClosureForm } from "../closures/closure-form";
 import { DepartmentForm, DepartmentScreen } from "../departments/department-screens";
+import { MoveForm } from "../enrollments/move-form";
+import { CopyGroupForm } from "../groups/copy-form";
 import { GroupForm } from "../groups/group-form";
 import { GroupScreen, GroupsScreen } from "../groups/group-screens";
 import { HistoryScreen } from "../history/history-screen";
@@ -33,6 +36,7 @@ import { StaffAttendanceScreen } from "../staff/staff-attendance-screen";
 import { StaffForm } from "../staff/staff-form";
 import { StaffListScreen, StaffScreen } from "../staff/staff-screens";
 import { SyncScreen } from "../sync/sync-screen";
+import { TimetableScreen } from "../timetable/timetable-screen";
 import type { RouteName, Screened } from "./routes";
 
 export interface Screen {
@@ -82,6 +86,10 @@ export const SCREENS = {
     { name: "profile", path: "profile", component: ProfileScreen, needsNoRows: true },
     { name: "sync", path: "sync", component: SyncScreen, needsNoRows: true },
     { name: "sessions", path: "attendance", component: SessionsScreen, permission: "sessions.browse" },
+    { name: "timetable", path: "timetable", component: TimetableScreen, permission: "timetable.browse" },
+    { name: "closures.new", path: "closures/new", component: ClosureForm, permission: "closures.create" },
+    { name: "groups.move", path: "groups/:id/move", component: MoveForm, permission: "enrollments.update" },
+    { name: "groups.copy", path: "groups/:id/copy", component: CopyGroupForm, permission: "groups.create" },
     ...REPORT_SCREENS,
     { name: "approvals", path: "approvals", component: ApprovalsScreen, permission: "approvals.browse" },
     { name: "history", path: "history/:collection/:id", component: HistoryScreen, permission: "history.browse" },

@@ -3,6 +3,7 @@ import type { Role } from "@rollbook/core/records/choices";
 
 const SECTIONS = [
   "sessions",
+  "timetable",
   "reports",
   "beneficiaries",
   "groups",

@@ -15,7 +15,7 @@ import { SyncLine } from "../sync/sync-line";
 import type { RouteName, Routes } from "./routes";
 import { sectionsFor } from "./sections";
 
-const SECTION_OF: Record<string, RouteName> = { activities: "programs", departments: "centers" };
+const SECTION_OF: Record<string, RouteName> = { activities: "programs", departments: "centers", closures: "timetable" };
 
 interface Props {
   container: NavigationContainerRef<Routes>;

@@ -1,7 +1,7 @@
 import type { Visible } from "@rollbook/core/records/entities";
 import { type ReactNode, useEffect, useState } from "react";
 import { Image } from "react-native";
-import { useStore } from "../data/use-store";
+import { useStore, useStoreValue } from "../data/use-store";
 import { RADIUS, space } from "../kit/tokens";
 import { t } from "../messages/i18n";
 
@@ -10,9 +10,11 @@ export function usePhoto(person: Visible<"beneficiaries"> | undefined): string |
   const store = useStore();
   const [loaded, setLoaded] = useState<{ path: string; jpeg: string | undefined }>();
   const { id, photoPath: path } = person ?? {};
+  const connected = useStoreValue(store, () => store.status.connection === "online");
+  // biome-ignore lint/correctness/useExhaustiveDependencies: a connection that comes back is a reason to try again
   useEffect(() => {
     if (id && path) void store.photo(id).then((jpeg) => setLoaded({ path, jpeg }));
-  }, [store, id, path]);
+  }, [store, id, path, connected]);
   return loaded?.path === path ? loaded?.jpeg : undefined;
 }
 

@@ -3,8 +3,6 @@ import type { ReactNode } from "react";
 import { useColors } from "../kit/theme";
 import { space, WEB_FONT } from "../kit/tokens";
 
-const BELOW_HEADER = space(16);
-
 export function ToastHost(): ReactNode {
   const { surface, text, line } = useColors();
   // A toast must never swallow a tap that is meant for the screen under it.
@@ -13,7 +11,7 @@ export function ToastHost(): ReactNode {
       position="top-center"
       theme="system"
       visibleToasts={1}
-      mobileOffset={{ top: BELOW_HEADER }}
+      mobileOffset={{ top: space(1), left: space(12), right: space(12) }}
       toastOptions={{
         style: { pointerEvents: "none", fontFamily: WEB_FONT, background: surface, color: text, borderColor: line },
       }}

@@ -22,18 +22,21 @@ interface Props<C extends Listed> {
   /** Those after the name. */
   columns: ListColumn<Visible<C>>[];
   searchLabel?: string;
+  /** Must be a function of the module. */
+  hidden?(row: Visible<C>): boolean;
   /** Tabs that narrow the list. Their filters must be constants. */
   views?: { label: string; filter: Where<C> }[] | undefined;
 }
 
 /** A collection as a searchable list, with its empty state and its way to create. */
 export function CollectionPage<C extends Listed>(props: Props<C>): ReactNode {
-  const { collection, columns, views, searchLabel = t("common.search") } = props;
+  const { collection, columns, views, hidden, searchLabel = t("common.search") } = props;
   const store = useStore();
   const wide = useIsWide();
   const actions = useRecordActions();
   const [view, setView] = useState(0);
-  const records = useQuery(listByName<C>, collection, views?.[view]?.filter ?? EVERYTHING);
+  const named = useQuery(listByName<C>, collection, views?.[view]?.filter ?? EVERYTHING);
+  const records = useMemo(() => (hidden ? named.filter((row) => !hidden(row)) : named), [named, hidden]);
   const [query, setQuery] = useState("");
   const search = useMemo(
     () => searcher(records, (row) => `${labelOf(store, collection, row)} ${detailOf(store, collection, row) ?? ""}`),

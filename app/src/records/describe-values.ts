@@ -1,5 +1,6 @@
-import { isDay } from "@rollbook/core/calendar/days";
+import { addDays, isDay } from "@rollbook/core/calendar/days";
 import type { SyncedCollection } from "@rollbook/core/commands/registry";
+import { MOVE_FORM } from "@rollbook/core/enrollments/moves";
 import type { MarkStatus } from "@rollbook/core/records/choices";
 import { COLLECTIONS, linkKinds } from "@rollbook/core/records/collections";
 import { ENTITY_NAMES, fieldsOf } from "@rollbook/core/records/entities";
@@ -11,7 +12,7 @@ import { i18n, t } from "../messages/i18n";
 
 /** A field's name means the same in every entity, so it alone tells what its ids refer to. */
 const REFERENCES = Object.fromEntries(
-  [...ENTITY_NAMES.map(fieldsOf), ...COLLECTIONS.map(linkKinds)]
+  [...ENTITY_NAMES.map(fieldsOf), ...COLLECTIONS.map(linkKinds), MOVE_FORM]
     .flatMap((kinds) => Object.entries(kinds))
     .map(([field, { references }]) => [field, references]),
 );
@@ -23,6 +24,8 @@ const CHOICES: Record<string, string[]> = {
   role: ["roles"],
   status: ["projects.statuses", "staff.statuses", "sessions.statuses"],
 };
+
+const A_SUNDAY = "2023-01-01";
 
 export function isLabelled(field: string): field is keyof typeof en.fields {
   return field in en.fields;
@@ -42,6 +45,8 @@ export function describeValue(store: DataStore, field: string, value: unknown): 
   if (value == null || value === "") return t("common.notSet");
   if (typeof value === "boolean") return t(value ? "common.yes" : "common.no");
   if (field === "photoPath" || field === "memberId") return t("common.yes");
+  if (field === "weekdays")
+    return (value as number[]).map((weekday) => formatDay(addDays(A_SUNDAY, weekday), "weekdayAlone")).join(", ");
   const referenced = REFERENCES[field] as SyncedCollection | undefined;
   if (referenced) {
     const ids = [value as string | string[]].flat();

@@ -8,7 +8,7 @@ import { sortBy } from "es-toolkit/array";
 
 export type Session = Visible<"sessions">;
 
-function inOrder(store: DataStore, filter: Where<"sessions">): Session[] {
+export function inOrder(store: DataStore, filter: Where<"sessions">): Session[] {
   return sortBy(store.list("sessions", filter), [startsAt, "id"]);
 }
 
@@ -20,8 +20,9 @@ export function sessionsFrom(store: DataStore, by: "groupId" | "activityId", id:
   return inOrder(store, all(is(by, id), atLeast("date", from)));
 }
 
-export function linesOf(store: DataStore, session: Session): SheetLine[] {
+/** `addedIds` are people whom the user has put on the sheet without saving yet. */
+export function linesOf(store: DataStore, session: Session, addedIds: string[] = []): SheetLine[] {
   const marks = store.list("attendance", is("sessionId", session.id));
   const personIds = [...store.list("enrollments", rollFilter(session)), ...marks].map((row) => row.beneficiaryId);
-  return sheetLines(store.list("beneficiaries", isIn("id", personIds)), marks);
+  return sheetLines(store.list("beneficiaries", isIn("id", [...personIds, ...addedIds])), marks);
 }

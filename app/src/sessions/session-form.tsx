@@ -1,44 +1,132 @@
+import { laterOf, parseDay } from "@rollbook/core/calendar/days";
+import type { RecordInput } from "@rollbook/core/records/collections";
+import type { Visible } from "@rollbook/core/records/entities";
+import { EVERYTHING, is } from "@rollbook/core/records/filter";
+import type { DataStore } from "@rollbook/core/store/data-store";
+import { pick } from "es-toolkit/object";
 import { DateTime } from "luxon";
 import type { ReactNode } from "react";
 import { useStore, useToday } from "../data/use-store";
 import { PeriodFields } from "../forms/period-fields";
 import { RecordFormPage } from "../forms/record-form-page";
 import { onlyId, ReferenceField } from "../forms/reference-field";
+import type { FormWrite } from "../forms/use-record-form";
 import { useRecordForm } from "../forms/use-record-form";
 import { CalendarField } from "../kit/calendar-field";
+import { CheckField } from "../kit/check-field";
+import { ChoiceField } from "../kit/choice-field";
+import { dayOf } from "../kit/day-stepper";
+import type { FieldProps } from "../kit/field-frame";
 import { TextField } from "../kit/text-field";
 import { formatPeriod } from "../messages/format";
-import { useNavigator } from "../navigation/routes";
+import { t } from "../messages/i18n";
+import type { FormParams } from "../navigation/routes";
+import { useNavigator, useParams } from "../navigation/routes";
 import { CancelButton } from "./cancellation";
+import { SessionPreview } from "./session-preview";
+import { WeekdaysField } from "./weekdays-field";
+
+interface Repeating {
+  /** Set while the form makes a series. */
+  weekdays: number[] | null;
+  untilDate: string | null;
+  applyTo: "one" | "following" | null;
+}
+
+export type SessionValues = RecordInput<"sessions"> & Partial<Repeating>;
 
 function anHourAfter(time: string): string | null {
   const end = DateTime.fromISO(time, { zone: "utc" }).plus({ hours: 1 }).toISOTime()?.slice(0, 5) ?? null;
   return end && end < time ? "23:59" : end;
 }
 
+function programOf(store: DataStore, activityId: string | null | undefined): Visible<"programs"> | undefined {
+  return store.get("programs", store.get("activities", activityId)?.programId);
+}
+
+function toWrite({ applyTo, weekdays, untilDate, ...values }: SessionValues, id: string | undefined): FormWrite {
+  const timing = pick(values, ["date", "startTime", "endTime", "location"]);
+  if (id && applyTo === "following") return { name: "sessions.changeFollowing", input: { id, values: timing } };
+  if (!weekdays || !values.activityId) return { values };
+  return { name: "activities.addSeries", input: { id: values.activityId, values: { ...timing, weekdays, untilDate } } };
+}
+
 export function SessionForm(): ReactNode {
   const store = useStore();
   const navigator = useNavigator();
   const today = useToday();
-  const form = useRecordForm("sessions", ({ activityId, date }, { startTime }) => ({
-    activityId: activityId ?? onlyId(store, "activities"),
-    date: date ?? today,
-    startTime: "09:00",
-    endTime: anHourAfter(startTime ?? "09:00"),
-  }));
+  const { groupId } = useParams<FormParams>();
+  const ofGroup = groupId ? is("groupId", groupId) : EVERYTHING;
+  const form = useRecordForm<"sessions", Partial<Repeating>>(
+    "sessions",
+    (params, edits) => {
+      const activityId = edits.activityId ?? params.activityId ?? onlyId(store, "activities", ofGroup);
+      const program = programOf(store, activityId);
+      const date = params.date ?? laterOf(today, program?.startDate ?? today);
+      return {
+        activityId,
+        date,
+        startTime: "09:00",
+        endTime: anHourAfter(edits.startTime ?? "09:00"),
+        untilDate: program?.endDate,
+      };
+    },
+    { toWrite },
+  );
+  const { weekdays, applyTo, activityId, date } = form.values;
   const session = store.get("sessions", form.id);
-  const program = store.get("programs", store.get("activities", form.values.activityId)?.programId);
-  const activity = form.input("activityId");
-  const date = form.input("date");
-  // The program's dates are on another screen, so the error has to bring them along.
-  const dateError = date.error && program ? `${date.error} (${formatPeriod(program)})` : date.error;
+  const program = programOf(store, activityId);
+  const following = applyTo === "following";
+  // The program's dates are on another screen, so an error has to bring them along.
+  const withProgramDates = <Value,>(field: FieldProps<Value>): FieldProps<Value> =>
+    field.error === t("fieldErrors.outside-program") && program
+      ? { ...field, error: `${field.error} (${formatPeriod(program)})` }
+      : field;
+  const setRepeating = (repeats: unknown): void =>
+    form.set({ weekdays: repeats ? [parseDay(dayOf(date ?? "", today)).weekday] : null });
   return (
     <RecordFormPage form={form}>
-      <ReferenceField {...activity} collection="activities" create={{}} />
-      <CalendarField {...date} mode="date" error={dateError} />
+      {session?.seriesId && (
+        <ChoiceField
+          {...form.field("applyTo", t("series.applyTo"))}
+          value={applyTo ?? "one"}
+          choices={["one", "following"] as const}
+          labelOf={(choice) => t(`series.${choice}`)}
+          hint={following ? t("series.followingHint") : undefined}
+        />
+      )}
+      {!following && (
+        <ReferenceField {...form.input("activityId")} collection="activities" filter={ofGroup} create={{ groupId }} />
+      )}
+      <CalendarField {...withProgramDates(form.input("date"))} mode="date" />
       <PeriodFields mode="time" start={form.input("startTime")} end={form.input("endTime")} />
+      {!session && <CheckField label={t("series.repeat")} value={!!weekdays} onChange={setRepeating} />}
+      {weekdays && (
+        <>
+          <WeekdaysField {...form.input("weekdays")} />
+          <CalendarField {...withProgramDates(form.input("untilDate"))} mode="date" />
+        </>
+      )}
+      <SessionPreview values={form.values} session={session} quiet={form.hasErrors} />
       <TextField {...form.input("location")} optional />
-      {session && <CancelButton session={session} onCancelled={navigator.goBack} />}
+      {!weekdays && !following && (
+        <ReferenceField
+          {...form.input("substituteStaffId")}
+          optional
+          collection="staff"
+          hint={t("sessions.substituteHint")}
+        />
+      )}
+      {session && (
+        <CancelButton
+          session={session}
+          following={following}
+          onDone={() => {
+            form.reset();
+            navigator.goBack();
+          }}
+        />
+      )}
     </RecordFormPage>
   );
 }

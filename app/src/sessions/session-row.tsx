@@ -42,12 +42,22 @@ export function sessionTime({ startTime, endTime }: Session): string {
   return `${startTime}–${endTime}`;
 }
 
+export function useSessionStatus(session: Session): Status {
+  const store = useStore();
+  const today = useToday();
+  const unsaved = useStoreValue(store, () => store.draft(sheetDraftKey(session.id)) !== undefined);
+  return usePending(session.id) ?? statusOf(store, session, today, unsaved);
+}
+
+export function substituteOf(store: DataStore, { substituteStaffId }: Session): string | undefined {
+  const name = nameOf(store, "staff", substituteStaffId);
+  return name && t("sessions.substitute", { name });
+}
+
 export function SessionRow({ session, withDate }: { session: Session; withDate?: boolean }): ReactNode {
   const store = useStore();
   const navigator = useNavigator();
-  const today = useToday();
-  const unsaved = useStoreValue(store, () => store.draft(sheetDraftKey(session.id)) !== undefined);
-  const status = usePending(session.id) ?? statusOf(store, session, today, unsaved);
+  const status = useSessionStatus(session);
   return (
     <ListRow
       title={sessionTitle(store, session)}
@@ -55,6 +65,7 @@ export function SessionRow({ session, withDate }: { session: Session; withDate?:
         withDate && formatDay(session.date, "weekday"),
         sessionTime(session),
         nameOf(store, "centers", session.centerId),
+        substituteOf(store, session),
       )}
       trailing={<Badge {...status} />}
       trailingLabel={status.label}

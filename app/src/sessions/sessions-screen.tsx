@@ -17,7 +17,7 @@ export function SessionsScreen(): ReactNode {
   const today = useToday();
   const { date: typed = today } = useParams<{ date?: string }>();
   const date = dayOf(typed, today);
-  const older = useOlderRows("date", date, useIsBeyondDevice(date));
+  const older = useOlderRows({ from: date, to: date }, useIsBeyondDevice(date));
   const sessions = useQuery(sessionsOn, date);
   const create = useRecordActions().create("sessions", { date });
   return (

@@ -32,7 +32,7 @@ export function StaffAttendanceScreen(): ReactNode {
   const centers = useQuery(ownCenters);
   const { date: typed = today, centerId = centers[0]?.id } = useParams<NonNullable<Routes["staffAttendance"]>>();
   const date = dayOf(typed, today);
-  const older = useOlderRows("date", date, useIsBeyondDevice(date));
+  const older = useOlderRows({ from: date, to: date, centerId }, useIsBeyondDevice(date));
   if (!centerId) {
     return (
       <Page title={t("staffAttendance.title")}>

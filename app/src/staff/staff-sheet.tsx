@@ -21,7 +21,7 @@ import { toastDone } from "../messages/problems";
 import { useRecordActions } from "../records/use-record-actions";
 import { AttentionBanner } from "../sync/attention-banner";
 import { PendingBadge } from "../sync/pending-badge";
-import { useRefused } from "../sync/use-refused";
+import { runOrResend, useRefused } from "../sync/use-refused";
 
 const FIELDS = ["status", "checkIn", "checkOut"] as const;
 
@@ -90,9 +90,8 @@ export function StaffSheet({ centerId, date, obstacle, children }: Props): React
   });
   const unmarked = lines.filter(({ person }) => !form.values[`${person.id}.status`]);
   const save = async (): Promise<void> => {
-    const sheet = { centerId, date, records };
     const send = (): Promise<void> =>
-      refused ? store.resend(refused.id, sheet) : store.run("staffAttendance.save", sheet);
+      runOrResend(store, { name: "staffAttendance.save", input: { centerId, date, records } }, refused);
     if (records.length > 0 && (await form.submit(send))) toastDone(t("attendance.saved"));
   };
   const field = (person: Line["person"], name: MarkField, label: string): FieldProps<string | null | undefined> =>

@@ -9,7 +9,7 @@ import { nameOf } from "../data/labels";
 import { formatDay, joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
 import { fieldMessage } from "../messages/problems";
-import { describeMark, describeValue, fieldLabel } from "../records/describe-values";
+import { describeMark, describeValue, fieldLabel, isLabelled } from "../records/describe-values";
 
 type Write = Pick<UnsentWrite, "name" | "input">;
 type Content = [label: string, value: string][];
@@ -22,13 +22,12 @@ export interface WriteDescription {
 
 interface RecordWrite {
   id?: string;
-  ids?: string[];
   values?: { name?: string; firstName?: string; lastName?: string; fullName?: string };
 }
 
 function describeValues(store: DataStore, values: object = {}): Content {
   return Object.entries(values)
-    .filter(([, value]) => value !== undefined)
+    .filter(([field, value]) => isLabelled(field) && value !== undefined)
     .map(([field, value]) => [fieldLabel(field), describeValue(store, field, value)]);
 }
 
@@ -82,9 +81,8 @@ export function describeWrite(store: DataStore, { name, input }: Write, others: 
     };
   }
   const [collection, verb] = name.split(".") as [SyncedCollection, "save"];
-  const { id, ids = [id], values } = input as RecordWrite;
-  const names = ids.map((each) => named(collection, each)).join(", ");
-  return { title: t(`sync.writes.${verb}`, { name: names }), content: describeValues(store, values) };
+  const { id, values } = input as RecordWrite;
+  return { title: t(`sync.writes.${verb}`, { name: named(collection, id) }), content: describeValues(store, values) };
 }
 
 export function describeProblem({ code, errors }: ProblemDocument): string {

@@ -69,6 +69,12 @@ function FixButton({ write }: { write: UnsentWrite }): ReactNode {
         )}
       </>
     );
+  const target = { id: String(id), fixing: write.id };
+  if (write.name === "activities.addSeries" && can("sessions.create"))
+    return fix(() => navigator.push("sessions.new", { activityId: id, fixing: write.id }));
+  if (write.name === "groups.copy" && can("groups.create")) return fix(() => navigator.push("groups.copy", target));
+  if (/^groups\.\w+People$/.test(write.name) && can("enrollments.update"))
+    return fix(() => navigator.push("groups.move", target));
   const collection = SCREENED.find((screened) => write.name === `${screened}.save`);
   if (!collection || !id) return null;
   if (!updateOnly)

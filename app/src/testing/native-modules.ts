@@ -56,7 +56,13 @@ jest.mock("expo-sqlite", () => {
 });
 
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
-jest.mock("expo-print", () => ({ printAsync: jest.fn() }));
+jest.mock("expo-print", () => ({
+  printAsync: jest.fn(),
+  async printToFileAsync(page) {
+    require("expo-file-system").disk.set("file:///cache/Print/page.pdf", page);
+    return { uri: "file:///cache/Print/page.pdf" };
+  },
+}));
 
 jest.mock("expo-file-system", () => {
   const disk = new Map();
@@ -72,6 +78,10 @@ jest.mock("expo-file-system", () => {
     }
     async write(bytes) {
       disk.set(this.uri, bytes);
+    }
+    async move(destination) {
+      disk.set(destination.uri, disk.get(this.uri));
+      this.delete();
     }
     delete() {
       if (!this.exists) throw new Error("No such file");

@@ -4,6 +4,7 @@ import { common } from "./common";
 import { records } from "./records";
 import { reports } from "./reports";
 import { sync } from "./sync";
+import { term } from "./term";
 
 /** Every text that the app shows. Refusals are worded in core, because the API says them too. */
-export const en = { ...common, ...accounts, ...records, ...attendance, ...reports, ...sync };
+export const en = { ...common, ...accounts, ...records, ...attendance, ...reports, ...sync, ...term };

@@ -1,0 +1,35 @@
+import { fullName } from "@rollbook/core/beneficiaries/person";
+import { hasAttended } from "@rollbook/core/sessions/session";
+import type { ReactNode } from "react";
+import { usePersonMarks } from "../beneficiaries/use-person-marks";
+import { Banner } from "../kit/banner";
+import { formatDay } from "../messages/format";
+import { t } from "../messages/i18n";
+import type { Session } from "../sessions/queries";
+import type { Entry } from "./use-roll-call";
+
+interface Props {
+  session: Session;
+  entry: Entry;
+  onRemove(): void;
+}
+
+/** Warns if the person who was just added has been served at another session of this activity. */
+export function ServedWarning({ session, entry: { person }, onRemove }: Props): ReactNode {
+  const { marks } = usePersonMarks(person.id);
+  const earlier = marks
+    .filter(
+      ({ activityId, sessionId, status }) =>
+        activityId === session.activityId && sessionId !== session.id && hasAttended(status),
+    )
+    .at(-1);
+  if (!earlier) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="alert"
+      label={t("walkIns.served", { name: fullName(person), date: formatDay(earlier.startsAt.slice(0, 10)) })}
+      action={{ label: t("walkIns.takeOff"), onPress: onRemove }}
+    />
+  );
+}

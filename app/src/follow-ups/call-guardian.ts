@@ -1,0 +1,16 @@
+import type { Visible } from "@rollbook/core/records/entities";
+import { Linking } from "react-native";
+import type { Action } from "../kit/button";
+import { t } from "../messages/i18n";
+import { toastFailure } from "../messages/problems";
+
+/** Undefined for someone without any number. */
+export function callAction({ guardianPhone, phone }: Visible<"beneficiaries">): Required<Action> | undefined {
+  const number = guardianPhone ?? phone;
+  if (!number) return undefined;
+  return {
+    icon: "call",
+    label: t(guardianPhone ? "followUps.callGuardian" : "followUps.call"),
+    onPress: () => Linking.openURL(`tel:${number}`).catch(() => toastFailure(t("followUps.cannotCall", { number }))),
+  };
+}

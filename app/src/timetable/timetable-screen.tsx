@@ -1,0 +1,110 @@
+import type { Day } from "@rollbook/core/calendar/days";
+import { addDays, earlierOf, laterOf } from "@rollbook/core/calendar/days";
+import { closureOn } from "@rollbook/core/closures/closures";
+import { all, EVERYTHING, is, isIn } from "@rollbook/core/records/filter";
+import type { DataStore } from "@rollbook/core/store/data-store";
+import { uniq } from "es-toolkit/array";
+import type { ReactNode } from "react";
+import { ClosuresSection } from "../closures/closures-section";
+import { useIsBeyondDevice, useOlderRows } from "../data/use-older-rows";
+import { useMembership, useQuery, useStore, useToday } from "../data/use-store";
+import { optionsFrom } from "../forms/reference-field";
+import { Banner } from "../kit/banner";
+import { dayOf } from "../kit/day-stepper";
+import { Loading } from "../kit/empty-state";
+import type { Option } from "../kit/option-dialog";
+import { Page } from "../kit/page";
+import { PickerField } from "../kit/picker-field";
+import { Cell, Column, Row } from "../kit/stack";
+import { Stepper } from "../kit/stepper";
+import { formatDay, joinParts } from "../messages/format";
+import { t } from "../messages/i18n";
+import type { Routes } from "../navigation/routes";
+import { useNavigator, useParams } from "../navigation/routes";
+import { useRecordActions } from "../records/use-record-actions";
+import { teacherIdsOf } from "../sessions/clashes";
+import type { Session } from "../sessions/queries";
+import { inOrder } from "../sessions/queries";
+import { Week } from "./week";
+import { weekAround } from "./weeks";
+
+const KINDS = { centers: "centerId", groups: "groupId", staff: "staffId" } as const;
+
+type Params = NonNullable<Routes["timetable"]>;
+
+/** Every center, group and teacher, each under an id that says which it is. */
+function subjectsIn(store: DataStore): Option[] {
+  return (["centers", "groups", "staff"] as const).flatMap((collection) =>
+    optionsFrom(store, collection)
+      .filter(({ archived }) => !archived)
+      .map(({ id, label, detail }) => ({
+        id: `${KINDS[collection]} ${id}`,
+        label,
+        detail: joinParts(t(`timetable.kinds.${collection}`), collection === "groups" && detail),
+      })),
+  );
+}
+
+function sessionsOf(store: DataStore, from: Day, subject: string | undefined): Session[] {
+  const [field, id = ""] = subject?.split(" ") ?? [];
+  const place = field === "centerId" || field === "groupId" ? is(field, id) : EVERYTHING;
+  const sessions = inOrder(store, all(isIn("date", weekAround(from)), place));
+  return field === "staffId" ? sessions.filter((session) => teacherIdsOf(store, session).includes(id)) : sessions;
+}
+
+export function TimetableScreen(): ReactNode {
+  const store = useStore();
+  const navigator = useNavigator();
+  const today = useToday();
+  const { member } = useMembership();
+  const params = useParams<Params>();
+  const date = dayOf(params.date ?? "", today);
+  const days = weekAround(date);
+  const [from = date, to = date] = [days[0], days.at(-1)];
+  const subjects = useQuery(subjectsIn);
+  const teaches = member.role === "teacher";
+  const chosen = Object.values(KINDS).find((field) => params[field]);
+  const usual = subjects.find(({ id }) => id === `centerId ${member.centerIds[0]}`) ?? subjects[0];
+  const subject = chosen ? `${chosen} ${params[chosen]}` : teaches ? undefined : usual?.id;
+  const [field, id] = subject?.split(" ") ?? [];
+  const sessions = useQuery(sessionsOf, from, subject);
+  const place = field === "staffId" || !field ? {} : { [field]: id };
+  const older = useOlderRows({ from, to, ...place }, useIsBeyondDevice(from));
+
+  const centerIds =
+    field === "centerId"
+      ? [String(id)]
+      : field === "groupId"
+        ? [String(store.get("groups", id)?.centerId)]
+        : sessions.map((session) => session.centerId);
+  const closedFor = (day: Day): string | undefined =>
+    uniq(centerIds)
+      .map((centerId) => closureOn(store.list("closures"), { centerId, date: day }))
+      .find(Boolean)?.reason;
+  const choose = (choice: string | undefined): void => {
+    const [kind = "", chosenId] = choice?.split(" ") ?? [];
+    navigator.setParams({ centerId: undefined, groupId: undefined, staffId: undefined, [kind]: chosenId });
+  };
+  return (
+    <Page title={t("timetable.title")} action={useRecordActions().create("sessions", { groupId: params.groupId })}>
+      <Row wrap gap={3} style={{ alignItems: "flex-end" }}>
+        {!teaches && (
+          <Cell minWidth={260}>
+            <PickerField label={t("timetable.subject")} value={subject} options={subjects} onChange={choose} />
+          </Cell>
+        )}
+        <Column style={{ flexGrow: 1, flexBasis: 280 }}>
+          <Stepper
+            label={t("common.period", { from: formatDay(from, "short"), to: formatDay(to) })}
+            previousLabel={t("timetable.previousWeek")}
+            nextLabel={t("timetable.nextWeek")}
+            onStep={(direction) => navigator.setParams({ date: addDays(date, 7 * direction) })}
+          />
+        </Column>
+      </Row>
+      {older === "unavailable" && <Banner tone="info" icon="offline" label={t("sessions.needsConnection")} />}
+      {older === "loading" ? <Loading /> : <Week days={days} sessions={sessions} closedFor={closedFor} />}
+      <ClosuresSection from={earlierOf(from, today)} newFrom={laterOf(from, today)} />
+    </Page>
+  );
+}
