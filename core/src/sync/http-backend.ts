@@ -90,9 +90,7 @@ export class HttpBackend implements Backend {
   async surrenderStore(place: Place): Promise<number> {
     await this.forgetStore(place);
     return this.withQueue(place, async (queue, storage) => {
-      // What was refused earlier would otherwise go with the rest, unseen by anyone who could still use it.
-      for (const refused of queue.writes.filter(({ problem, received }) => problem && !received))
-        await queue.resend(refused);
+      await queue.resendAll();
       await new Sender(queue, onlineAt(this.api, place)).sendWaiting();
       await storage.clear("");
       return queue.writes.filter(isHeld).length;

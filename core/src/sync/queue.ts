@@ -86,6 +86,12 @@ export class Queue {
     );
   }
 
+  /** Has every unreceived write judged afresh, also one whose refusal was lost on its way here. */
+  resendAll(): Promise<void> {
+    const unreceived = this.writes.filter(({ received }) => !received);
+    return this.change(unreceived.map((write) => ({ ...write, attempt: write.attempt + 1, problem: undefined })));
+  }
+
   /** Of an applied write only the notice goes. */
   discard(write: QueuedWrite): Promise<void> {
     return write.received ? this.change([{ ...write, problem: undefined }]) : this.change([], [write]);

@@ -148,3 +148,15 @@ test("field case 12: a Coordinator who is moved has the new center's people and 
   await decideAll(admin, "approve");
   expect((await statusesOn(admin, session.id))[0]).toBe("absent");
 });
+
+test("a write whose refusal never reached a revoked device is handed in with the rest", async () => {
+  const { admin, session, people, phone, mark } = await classroom();
+  const device = await phone();
+  await mark(device, marks(people, "late"));
+  await admin.ok("POST", `sessions/${session.id}/cancel`);
+  device.network = (...request) => fetch(...request).then(() => Promise.reject(new TypeError("connection reset")));
+  await device.store.sync();
+  await admin.ok("POST", `members/${device.client.member.id}/revoke`);
+  device.network = fetch;
+  expect(await device.backend.surrenderStore(device.place)).toBe(1);
+});
