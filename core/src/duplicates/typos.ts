@@ -38,10 +38,10 @@ function swapsTwoLetters(word: string, other: string): boolean {
 
 /** One letter is wrong, missing or added, or two neighbours have changed places. */
 export function isTypo(word: string, other: string): boolean {
-  if (Math.max(word.length, other.length) < SHORTEST_WITH_TYPO || !canHoldTypo(word) || !canHoldTypo(other))
-    return false;
+  if (word === other || Math.abs(word.length - other.length) > 1) return false;
   const edits = distance(word, other);
-  return edits === 1 || (edits === 2 && swapsTwoLetters(word, other));
+  if (edits > 2 || (edits === 2 && !swapsTwoLetters(word, other))) return false;
+  return Math.max(word.length, other.length) >= SHORTEST_WITH_TYPO && canHoldTypo(word) && canHoldTypo(other);
 }
 
 /** Stricter, since the first name is all that tells twins apart: Lina and Dina, Amir and Amira, Salma and Salwa. */
