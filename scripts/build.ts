@@ -27,7 +27,7 @@ async function bundleServer(): Promise<void> {
     banner,
     splitting: true,
     outdir: "dist",
-    entryPoints: { rollbook: "server/src/cli/main.ts" },
+    entryPoints: { rollbook: "server/src/cli/main.ts", "roster-thread": "server/src/rosters/run-job.ts" },
   });
   await build({ ...common, outfile: "dist/sqlite-thread.mjs", entryPoints: ["server/src/database/sqlite-thread.mjs"] });
 }

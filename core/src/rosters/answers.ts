@@ -1,0 +1,27 @@
+import { type } from "../records/schema";
+import type { RosterField } from "./fields";
+
+/** The schema of what a user may answer, for a route to check it with. */
+export const rosterAnswers = type({
+  "+": "reject",
+  "sheet?": "string",
+  /** The number of the row with the column titles, or 0 if there is none. */
+  "headerRow?": "number.integer >= 0",
+  /** By column letter. Null leaves a column out, and a column that is not named keeps its own match. */
+  "columns?": type({ "[string]": type("string | null").as<RosterField | null>() }),
+  "dateOrder?": "'day-first' | 'month-first'",
+  /** Whether to undo a spreadsheet program's swap of day and month. */
+  "swapDates?": "boolean",
+  /** The gender that the letter M stands for. */
+  "letterM?": "'m' | 'f'",
+});
+
+export type RosterAnswers = typeof rosterAnswers.infer;
+export type DateOrder = NonNullable<RosterAnswers["dateOrder"]>;
+
+/** The answers so far, with a choice's `answer` or a remapping added. */
+export function withAnswer(answers: RosterAnswers, answer: RosterAnswers): RosterAnswers {
+  // What was said about one sheet does not hold for another.
+  if (answer.sheet !== undefined && answer.sheet !== answers.sheet) return answer;
+  return { ...answers, ...answer, columns: { ...answers.columns, ...answer.columns } };
+}

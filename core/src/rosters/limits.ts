@@ -1,0 +1,11 @@
+export const MEGABYTE = 1024 * 1024;
+
+export const ROSTER_LIMITS = {
+  bytes: 20 * MEGABYTE,
+  unpackedBytes: 200 * MEGABYTE,
+  /** Filled rows below the column titles. */
+  rows: 100_000,
+  columns: 500,
+  /** The rectangles from A1 to each sheet's last filled row and column, which are held in memory whole. */
+  cells: 20_000_000,
+} as const;
