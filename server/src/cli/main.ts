@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { InvalidArgumentError, Option, program } from "commander";
 import { version } from "../../../package.json";
+import { checkRosterCommand } from "./check-roster";
 import { demo } from "./demo";
 import { OperatorError } from "./operator-error";
 import { resetPassword } from "./reset-password";
@@ -48,6 +49,8 @@ program
   .argument("<name>", "the account's e-mail address or username")
   .option("--data <folder>", "folder of the SQLite database", "rollbook-data")
   .action(resetPassword);
+
+program.addCommand(checkRosterCommand());
 
 try {
   await program.parseAsync();
