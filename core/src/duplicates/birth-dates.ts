@@ -2,7 +2,7 @@
 export const BIRTH_DATE_LIKENESSES = ["same", "swapped", "year", "unknown"] as const;
 export type BirthDateLikeness = (typeof BIRTH_DATE_LIKENESSES)[number];
 
-type BirthDate = string | null | undefined;
+export type BirthDate = string | null | undefined;
 
 function isYear(birthDate: string): boolean {
   return birthDate.length === 4;

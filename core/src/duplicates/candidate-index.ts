@@ -1,42 +1,56 @@
 import { memoize } from "es-toolkit/function";
-import { isFullDate, shelvesOf, shelvesToSearch } from "./birth-dates";
-import { type Candidate, shortenedKeys } from "./likeness";
-import { mistypedKeyFinder } from "./mistyped-keys";
-import { file } from "./shelves";
+import { type BirthDate, isFullDate, shelvesOf, shelvesToSearch } from "./birth-dates";
+import { type Candidate, MOST_WORDS_TO_SHORTEN } from "./likeness";
+import { file, hashOf, keyOf, plus } from "./shelves";
+import { indexTypos } from "./typo-index";
 
 // Reading a whole shelf would take quadratic time where thousands have the same name and birth date.
 const MOST_FROM_ONE_SHELF = 10;
 
-/** Finds the few of `candidates` that are worth comparing with someone, without looking at the others. */
-export function indexCandidates<Entry extends Candidate>(candidates: Entry[]): (sought: Candidate) => Set<Entry> {
-  const byName = new Map<string, Map<string, Entry[]>>();
-  const byShortenedName = new Map<string, Entry[]>();
-  for (const entry of candidates) {
-    const { name, person } = entry;
-    const namesakes = byName.get(name.key) ?? new Map<string, Entry[]>();
-    byName.set(name.key, namesakes);
-    for (const shelf of shelvesOf(person.birthDate)) file(namesakes, shelf, entry, MOST_FROM_ONE_SHELF);
-    if (isFullDate(person.birthDate))
-      for (const key of shortenedKeys(name)) file(byShortenedName, person.birthDate + key, entry, MOST_FROM_ONE_SHELF);
+/** The keys of a name without some of its words. The first word and one other always stay. */
+function shortenedKeys(words: string[]): number[] {
+  if (words.length < 3 || words.length > MOST_WORDS_TO_SHORTEN) return [];
+  const keys = [hashOf(words[0] ?? "")];
+  for (const word of words.slice(1)) {
+    const hash = hashOf(word);
+    keys.push(...keys.map((key) => plus(key, hash)));
   }
-  const mistypedKeys = mistypedKeyFinder(byName.keys());
-  const shelvesFor = memoize(shelvesToSearch);
+  return keys.slice(1, -1);
+}
 
-  return ({ name, person: { birthDate } }) => {
-    const found = new Set<Entry>();
+/** Finds the few of `candidates` that are worth comparing with someone, without looking at the others. */
+export function indexCandidates<Entry extends Candidate>(candidates: Entry[]): (sought: Candidate) => Entry[] {
+  const names = new Map<number, string[]>();
+  const byName = new Map<number, Entry[]>();
+  const byShortenedName = new Map<number, Entry[]>();
+  const filedUnder = memoize((birthDate: BirthDate) => shelvesOf(birthDate).map(hashOf));
+  const soughtUnder = memoize((birthDate: BirthDate) => shelvesToSearch(birthDate).map(hashOf));
+  for (const entry of candidates) {
+    const { words } = entry.name;
+    const { birthDate } = entry.person;
+    const key = keyOf(words);
+    names.set(key, words);
+    for (const shelf of filedUnder(birthDate)) file(byName, plus(key, shelf), entry, MOST_FROM_ONE_SHELF);
+    if (!isFullDate(birthDate)) continue;
+    const date = hashOf(birthDate);
+    for (const short of shortenedKeys(words)) file(byShortenedName, plus(short, date), entry, MOST_FROM_ONE_SHELF);
+  }
+  const mistypedKeys = indexTypos(names);
+
+  return ({ name: { words }, person: { birthDate } }) => {
+    const found: Entry[] = [];
     const take = (shelf: Entry[] | undefined): void => {
-      if (shelf) for (const entry of shelf) found.add(entry);
+      if (shelf) found.push(...shelf);
     };
-    const takeNamesakes = (key: string): void => {
-      const namesakes = byName.get(key);
-      if (namesakes) for (const shelf of shelvesFor(birthDate)) take(namesakes.get(shelf));
-    };
-    takeNamesakes(name.key);
-    for (const key of mistypedKeys(name.key)) takeNamesakes(key);
+    const key = keyOf(words);
+    const shelves = soughtUnder(birthDate);
+    for (const near of [key, ...mistypedKeys(words, key)])
+      for (const shelf of shelves) take(byName.get(plus(near, shelf)));
     if (isFullDate(birthDate)) {
-      take(byShortenedName.get(birthDate + name.key));
-      for (const key of shortenedKeys(name)) take(byName.get(key)?.get(birthDate));
+      const date = hashOf(birthDate);
+      take(byShortenedName.get(plus(key, date)));
+      for (const short of shortenedKeys(words)) take(byName.get(plus(short, date)));
     }
-    return found;
+    return found.length > 1 ? [...new Set(found)] : found;
   };
 }

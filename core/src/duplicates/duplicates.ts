@@ -14,7 +14,7 @@ export const MOST_DUPLICATES_EACH = 5;
 
 function closest<Person extends Comparable, Other extends Comparable>(
   sought: Candidate<Person>,
-  candidates: Iterable<Candidate<Other>>,
+  candidates: Candidate<Other>[],
 ): Duplicate<Person, Other>[] {
   const duplicates: Duplicate<Person, Other>[] = [];
   for (const candidate of candidates) {
@@ -58,13 +58,19 @@ export function duplicatesBetween<Person extends Comparable, Other extends Compa
   });
 }
 
-/** The pairs within one list, each once: `other` is the one that comes first in it. */
-export function duplicatesWithin<Person extends Comparable>(people: readonly Person[]): Duplicate<Person>[] {
+/**
+ * The pairs within one list, each once: `other` is the one that comes first in it.
+ * Pairs among the first `alreadyChecked` people are left out, so one search serves for newcomers added to a list.
+ */
+export function duplicatesWithin<Person extends Comparable>(
+  people: readonly Person[],
+  alreadyChecked = 0,
+): Duplicate<Person>[] {
   const readName = nameReader();
   const entries = people.map((person, position) => ({ person, position, name: readName(person) }));
   const candidatesFor = indexCandidates(entries);
-  return entries.flatMap((entry) => {
-    const earlier = [...candidatesFor(entry)].filter(({ position }) => position < entry.position);
+  return entries.slice(alreadyChecked).flatMap((entry) => {
+    const earlier = candidatesFor(entry).filter(({ position }) => position < entry.position);
     return closest(entry, earlier);
   });
 }

@@ -1,7 +1,7 @@
 import type { Gender } from "../records/choices";
 import { foldForSearch } from "../records/search";
 import { BIRTH_DATE_LIKENESSES, type BirthDateLikeness, compareBirthDates } from "./birth-dates";
-import { keyOf, type Name, type Named } from "./names";
+import type { Name, Named } from "./names";
 import { isFirstNameTypo, isTypo } from "./typos";
 
 /** All that is compared. Phones and guardians are not, because a family shares them. */
@@ -24,16 +24,8 @@ export interface Candidate<Person extends Comparable = Comparable> {
   name: Name;
 }
 
-// The shortened forms of a name double with each word.
-const MOST_WORDS_TO_SHORTEN = 6;
-
-/** The keys of a name without some of its words. The first word and one other always stay. */
-export function shortenedKeys({ words }: Name): string[] {
-  if (words.length < 3 || words.length > MOST_WORDS_TO_SHORTEN) return [];
-  let forms = [words.slice(0, 1)];
-  for (const word of words.slice(1)) forms = forms.concat(forms.map((form) => [...form, word]));
-  return forms.slice(1, -1).map(keyOf);
-}
+/** The shortened forms that an index must hold double with each word. */
+export const MOST_WORDS_TO_SHORTEN = 6;
 
 /** The words of `name` that `other` lacks, counting repeats. */
 function unmatchedWords(name: Name, other: Name): string[] {
@@ -42,20 +34,24 @@ function unmatchedWords(name: Name, other: Name): string[] {
   return unmatched;
 }
 
-function differsByTypo(one: Name, other: Name): boolean {
-  const [word, second] = unmatchedWords(one, other);
-  if (word === undefined || second !== undefined) return false;
-  const [otherWord = ""] = unmatchedWords(other, one);
-  const inFirstName =
-    one.words.indexOf(word) < one.firstNameWords || other.words.indexOf(otherWord) < other.firstNameWords;
-  return inFirstName ? isFirstNameTypo(word, otherWord) : isTypo(word, otherWord);
+/** The longer name has the same first word and all the others, as when a father's name or a second surname is left out. */
+function isShortened(short: Name, long: Name): boolean {
+  const fits = short.words.length >= 2 && long.words.length <= MOST_WORDS_TO_SHORTEN;
+  return fits && short.words[0] === long.words[0] && unmatchedWords(short, long).length === 0;
 }
 
 function compareNames(one: Name, other: Name, birthDate: BirthDateLikeness): NameLikeness | undefined {
-  if (one.key === other.key) return one.key ? "same" : undefined;
-  if (one.words.length === other.words.length) return differsByTypo(one, other) ? "typo" : undefined;
-  if (birthDate !== "same" || one.words[0] !== other.words[0]) return undefined;
-  return shortenedKeys(one).includes(other.key) || shortenedKeys(other).includes(one.key) ? "shortened" : undefined;
+  if (one.words.length !== other.words.length) {
+    const [short, long] = one.words.length < other.words.length ? [one, other] : [other, one];
+    return birthDate === "same" && isShortened(short, long) ? "shortened" : undefined;
+  }
+  const [word, second] = unmatchedWords(one, other);
+  if (word === undefined) return one.words.length > 0 ? "same" : undefined;
+  if (second !== undefined) return undefined;
+  const [otherWord = ""] = unmatchedWords(other, one);
+  const inFirstName =
+    one.words.indexOf(word) < one.firstNameWords || other.words.indexOf(otherWord) < other.firstNameWords;
+  return (inFirstName ? isFirstNameTypo : isTypo)(word, otherWord) ? "typo" : undefined;
 }
 
 /** A sister and a brother may be a letter apart, as Samar and Samer are. */

@@ -12,8 +12,6 @@ export interface Name {
   words: string[];
   /** How many of `words`, from the start, are the first name. */
   firstNameWords: number;
-  /** The same for every order of the words. */
-  key: string;
 }
 
 type Rewrite = [pattern: RegExp, replacement: string];
@@ -51,10 +49,6 @@ export function commonSpelling(foldedWord: string): string {
   return rewrite(foldedWord, SPELLINGS);
 }
 
-export function keyOf(words: readonly string[]): string {
-  return [...words].sort().join(" ");
-}
-
 /** Remembers its work, because a list has far fewer names and words than people. */
 export function nameReader(): (person: Named) => Name {
   const spell = memoize(commonSpelling);
@@ -67,6 +61,6 @@ export function nameReader(): (person: Named) => Name {
   return ({ firstName, lastName = "" }) => {
     const first = wordsOf(firstName);
     const words = first.concat(wordsOf(lastName));
-    return { words, firstNameWords: first.length, key: keyOf(words) };
+    return { words, firstNameWords: first.length };
   };
 }

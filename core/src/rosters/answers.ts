@@ -1,6 +1,8 @@
 import { type } from "../records/schema";
 import type { RosterField } from "./fields";
 
+export const DATE_ORDERS = ["day-first", "month-first"] as const;
+
 /** The schema of what a user may answer, for a route to check it with. */
 export const rosterAnswers = type({
   "+": "reject",
@@ -9,7 +11,7 @@ export const rosterAnswers = type({
   "headerRow?": "number.integer >= 0",
   /** By column letter. Null leaves a column out, and a column that is not named keeps its own match. */
   "columns?": type({ "[string]": type("string | null").as<RosterField | null>() }),
-  "dateOrder?": "'day-first' | 'month-first'",
+  "dateOrder?": type.enumerated(...DATE_ORDERS),
   /** Whether to undo a spreadsheet program's swap of day and month. */
   "swapDates?": "boolean",
   /** The gender that the letter M stands for. */
@@ -17,7 +19,7 @@ export const rosterAnswers = type({
 });
 
 export type RosterAnswers = typeof rosterAnswers.infer;
-export type DateOrder = NonNullable<RosterAnswers["dateOrder"]>;
+export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** The answers so far, with a choice's `answer` or a remapping added. */
 export function withAnswer(answers: RosterAnswers, answer: RosterAnswers): RosterAnswers {

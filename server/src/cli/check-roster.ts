@@ -1,6 +1,6 @@
 import { readFile, stat } from "node:fs/promises";
 import { dayAt, isDay } from "@rollbook/core/calendar/days";
-import type { RosterAnswers } from "@rollbook/core/rosters/answers";
+import { DATE_ORDERS, type RosterAnswers } from "@rollbook/core/rosters/answers";
 import { ROSTER_KINDS, type RosterField, type RosterKind } from "@rollbook/core/rosters/fields";
 import { ROSTER_LIMITS } from "@rollbook/core/rosters/limits";
 import { ROSTER_REFUSALS } from "@rollbook/core/rosters/messages";
@@ -70,7 +70,7 @@ export function checkRosterCommand(): Command {
       "what a column holds, like B=fullName; B= leaves it out; repeatable",
       parseColumn,
     )
-    .addOption(new Option("--date-order <order>", "how to read 03/04/2015").choices(["day-first", "month-first"]))
+    .addOption(new Option("--date-order <order>", "how to read 03/04/2015").choices(DATE_ORDERS))
     .option("--swap-dates", "undo a spreadsheet program's swap of day and month")
     .option("--no-swap-dates", "take date cells as they are")
     .addOption(new Option("--letter-m <gender>", "the gender that M stands for").choices(["m", "f"]))

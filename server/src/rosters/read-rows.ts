@@ -6,11 +6,10 @@ import type { Table } from "./columns/table";
 import { isName } from "./columns/titles";
 import { columnLetter, isFilled } from "./files/sheet";
 import { type Complain, personFrom, type RowValues } from "./person";
+import { IDENTIFIERS } from "./roster-duplicates";
 import { readerOf } from "./values/cell-readers";
 import type { Conventions } from "./values/conventions";
 import { Fault } from "./values/fault";
-
-const IDENTIFIERS = ["id", "code", "externalId"] as const;
 
 /** Two rows that would update the same person cannot both be meant. */
 function repeatChecker(): (values: RowValues, row: number, complain: Complain) => void {

@@ -2,7 +2,7 @@ import { foldForSearch } from "@rollbook/core/records/search";
 import type { RosterAnswers } from "@rollbook/core/rosters/answers";
 import { ROSTER_LIMITS } from "@rollbook/core/rosters/limits";
 import type { RosterQuestion } from "@rollbook/core/rosters/roster";
-import { cellText, type Sheet, type SheetRow } from "../files/sheet";
+import { type Cell, cellText, isFilled, type Sheet, type SheetRow } from "../files/sheet";
 import { ask, choose, chooseText } from "../questions";
 import { Refusal } from "../refusal";
 import { findHeader, rateAsHeader, titlesOf, wideRows } from "./header";
@@ -16,6 +16,8 @@ export interface Table {
   rows: SheetRow[];
 }
 
+// A question mark may be all that is left of a name.
+const SOMETHING = /[\p{L}\p{N}?]/u;
 const TOTAL = /^((grand |sub-?|sous-)?total( general)?|(ال)?(مجموع|اجمالي)( الكلي| العام)?)[\s:]*\d*$/;
 
 function listsPeople({ rows }: Sheet): boolean {
@@ -31,18 +33,27 @@ function candidateSheets(sheets: Sheet[], wanted: string | undefined): Sheet[] {
   return lists.length > 0 ? lists : sheets;
 }
 
-/** A printed list repeats its titles on each page and ends in a total, and may have rules drawn in dashes. */
+/** A rule drawn in dashes, or a total. */
+function isFurniture({ cells }: SheetRow): boolean {
+  const [first, ...rest] = cells.filter(isFilled);
+  const says = (cell: Cell | undefined, pattern: RegExp): boolean => pattern.test(cellText(cell));
+  if (!says(first, SOMETHING) && !rest.some((cell) => says(cell, SOMETHING))) return true;
+  return !rest.some((cell) => says(cell, /\p{L}/u)) && TOTAL.test(foldForSearch(cellText(first)));
+}
+
+function holdsTitles(row: SheetRow): boolean {
+  // Titles have no digits, and sparing the other rows the look-up saves most of the time.
+  if (row.cells.some((cell) => typeof cell !== "string" || /\d/.test(cell))) return false;
+  return rateAsHeader(row) > Math.max(2, row.cells.filter(isFilled).length * 0.6);
+}
+
+/** A printed list repeats its titles on each page. Other titles would have the rows below them misread. */
 function rowsOfPeople(rows: SheetRow[], header: SheetRow | undefined): SheetRow[] {
-  const titles = header?.cells.map(cellText) ?? [];
   return rows.filter((row) => {
-    const texts = row.cells.map(cellText);
-    const filled = texts.filter(Boolean);
-    if (!filled.some((text) => /[\p{L}\p{N}?]/u.test(text))) return false;
-    if (filled.every((text, at) => (at === 0 ? TOTAL.test(foldForSearch(text)) : !/\p{L}/u.test(text)))) return false;
-    if (header && texts.every((text, index) => text === (titles[index] ?? ""))) return false;
-    // Titles have no digits, and sparing the other rows the look-up saves most of the time.
-    if (header && !filled.some((text) => /\d/.test(text)) && rateAsHeader(row) > Math.max(2, filled.length * 0.6))
-      throw new Refusal("second-table", { row: row.number, headerRow: header.number });
+    if (isFurniture(row)) return false;
+    if (!header) return true;
+    if (row.cells.every((cell, index) => cell === (header.cells[index] ?? ""))) return false;
+    if (holdsTitles(row)) throw new Refusal("second-table", { row: row.number, headerRow: header.number });
     return true;
   });
 }

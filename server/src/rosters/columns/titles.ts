@@ -1,5 +1,6 @@
 import { foldForSearch } from "@rollbook/core/records/search";
 import { FIELD_TITLES } from "@rollbook/core/rosters/fields";
+import { memoize } from "es-toolkit";
 import { FILLERS, KNOWN_TITLES, type Meaning, phrases, SUBJECTS } from "./known-titles";
 
 const LONGEST_TITLE = 120;
@@ -40,8 +41,7 @@ function lookUp(title: string): Meaning | undefined {
 }
 
 /** Only whole titles match, so that "Mother's date of birth" and "Age (months)" are never taken for the child's. */
-export function meaningOf(title: string): Meaning | undefined {
-  if (title.length > LONGEST_TITLE) return undefined;
+function findMeaning(title: string): Meaning | undefined {
   const whole = lookUp(title.replace(/\([^()]*\)/g, (hint) => (tellingWords(wordsOf(hint)).length > 0 ? hint : "")));
   if (whole) return whole;
   // A title may be given in two languages, as in "Gender / الجنس".
@@ -49,6 +49,13 @@ export function meaningOf(title: string): Meaning | undefined {
   const meanings = new Set(parts.filter((part) => part.trim()).map(lookUp));
   if (meanings.has("firstName") || meanings.has("lastName") || meanings.has("fullName")) meanings.delete("name");
   return meanings.size === 1 ? [...meanings][0] : undefined;
+}
+
+// Each row of a list of bare names is tried as titles, and its words repeat.
+const rememberedMeaning = memoize(findMeaning);
+
+export function meaningOf(title: string): Meaning | undefined {
+  return title === "" || title.length > LONGEST_TITLE ? undefined : rememberedMeaning(title);
 }
 
 export function isName(meaning: string | null | undefined): boolean {

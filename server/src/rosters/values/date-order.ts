@@ -1,7 +1,6 @@
 import { isDay } from "@rollbook/core/calendar/days";
-import type { DateOrder } from "@rollbook/core/rosters/answers";
+import { DATE_ORDERS, type DateOrder } from "@rollbook/core/rosters/answers";
 import type { RosterQuestion } from "@rollbook/core/rosters/roster";
-import { memoize } from "es-toolkit";
 import type { Column } from "../columns/match-columns";
 import { cellText, type SheetRow } from "../files/sheet";
 import { ask, choose, chooseText } from "../questions";
@@ -20,11 +19,14 @@ export interface DateEvidence {
 // The century makes no difference to the order.
 const ANY_CENTURY = { latest: "2099-12-31" };
 
-function orderNeeded(text: string): DateOrder | "either" | undefined {
-  const { "day-first": dayFirst, "month-first": monthFirst } = readDate(text, ANY_CENTURY);
-  if (dayFirst === monthFirst) return undefined;
-  if (isDay(dayFirst)) return isDay(monthFirst) ? "either" : "day-first";
-  return isDay(monthFirst) ? "month-first" : undefined;
+/** Whether the date is a real one is checked only where it would add to the evidence, because that is slow. */
+function addText(evidence: DateEvidence, text: string, row: SheetRow): void {
+  const readings = readDate(text, ANY_CENTURY);
+  if (readings["day-first"] === readings["month-first"]) return;
+  const [order, other] = DATE_ORDERS.filter((candidate) => readings[candidate].slice(5, 7) <= "12");
+  if (!order || (other ? evidence.ambiguous : evidence.orders.has(order)) || !isDay(readings[order])) return;
+  if (other) evidence.ambiguous = row;
+  else evidence.orders.add(order);
 }
 
 export function swapDayAndMonth(date: Date): Date {
@@ -33,7 +35,7 @@ export function swapDayAndMonth(date: Date): Date {
 
 export function gatherEvidence(column: Column, rows: SheetRow[]): DateEvidence {
   const evidence: DateEvidence = { column, orders: new Set() };
-  const needed = memoize(orderNeeded);
+  const seen = new Set<string>();
   let hasLateDay = false;
   for (const row of rows) {
     const cell = row.cells[column.index];
@@ -41,9 +43,9 @@ export function gatherEvidence(column: Column, rows: SheetRow[]): DateEvidence {
       hasLateDay ||= cell.getUTCDate() > 12;
       if (cell.getUTCDate() !== cell.getUTCMonth() + 1) evidence.swappable ??= row;
     }
-    const order = typeof cell === "string" ? needed(cell) : undefined;
-    if (order === "either") evidence.ambiguous ??= row;
-    else if (order) evidence.orders.add(order);
+    if (typeof cell !== "string" || seen.has(cell)) continue;
+    seen.add(cell);
+    addText(evidence, cell, row);
   }
   return hasLateDay ? { ...evidence, swappable: undefined } : evidence;
 }
@@ -55,9 +57,8 @@ export function provenOrder(own: DateEvidence, all: DateEvidence[]): DateOrder |
 }
 
 export function askDateOrder({ column: { column, index } }: DateEvidence, row: SheetRow): RosterQuestion {
-  const orders = ["day-first", "month-first"] as const;
   const params = { example: cellText(row.cells[index]), row: row.number, column };
-  return ask("date-order", params, ...orders.map((dateOrder) => choose(dateOrder, { dateOrder })));
+  return ask("date-order", params, ...DATE_ORDERS.map((dateOrder) => choose(dateOrder, { dateOrder })));
 }
 
 /** Set to the other order, Excel turns 03/04/2015 into a wrong date and leaves 25/04/2015 as text. */

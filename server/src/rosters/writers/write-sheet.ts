@@ -10,7 +10,7 @@ const NEEDS_ESCAPE = /(?![\t\n])[\p{Cc}\p{Noncharacter_Code_Point}\ufffd]|_(?=x[
 function escapeText(text: string): string {
   const escapeUnit = (unit: string): string => `_x${unit.charCodeAt(0).toString(16).toUpperCase().padStart(4, "0")}_`;
   // The library looks texts up in a plain object, and would write a broken file for the job role "constructor".
-  if (text in Object.prototype) return escapeUnit(text) + text.slice(1);
+  if (text in Object.prototype) return `${text} `;
   return text.replace(NEEDS_ESCAPE, (character) => character.split("").map(escapeUnit).join(""));
 }
 

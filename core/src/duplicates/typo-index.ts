@@ -1,0 +1,46 @@
+import { memoize } from "es-toolkit/function";
+import { file, hashOf, plus } from "./shelves";
+import { canHoldTypo, isTypo } from "./typos";
+
+// Up to here, comparing a word with each is quicker than an index of the words.
+const MOST_WORDS_TO_COMPARE = 8;
+
+/** Two words that are a typo apart share one of these: the word itself, and the word without each letter. */
+function deletionsOf(word: string): number[] {
+  if (!canHoldTypo(word)) return [];
+  const deletions = [hashOf(word)];
+  for (let at = 0; at < word.length; at++) deletions.push(hashOf(word.slice(0, at) + word.slice(at + 1)));
+  return deletions;
+}
+
+function typoFinder(vocabulary: Set<string>): (word: string) => string[] {
+  const byDeletion = new Map<number, string[]>();
+  for (const word of vocabulary) for (const deletion of deletionsOf(word)) file(byDeletion, deletion, word);
+  return memoize((word: string) => {
+    const near = new Set<string>();
+    for (const deletion of deletionsOf(word))
+      for (const other of byDeletion.get(deletion) ?? []) if (isTypo(word, other)) near.add(other);
+    return [...near];
+  });
+}
+
+/** Takes the words of each name by its key, and finds the keys of the names that are a typo in one word from another. */
+export function indexTypos(names: Map<number, string[]>): (words: string[], key: number) => number[] {
+  const wordsBeside = new Map<number, string[]>();
+  for (const [key, words] of names) for (const word of words) file(wordsBeside, plus(key, -hashOf(word)), word);
+  const crowded = new Set<string>();
+  for (const words of wordsBeside.values())
+    if (words.length > MOST_WORDS_TO_COMPARE) for (const word of words) crowded.add(word);
+  const typosOf = typoFinder(crowded);
+
+  return (words, key) => {
+    const mistyped: number[] = [];
+    for (const word of words) {
+      const others = plus(key, -hashOf(word));
+      const rivals = wordsBeside.get(others) ?? [];
+      const typos = rivals.length > MOST_WORDS_TO_COMPARE ? typosOf(word) : rivals.filter((one) => isTypo(word, one));
+      for (const typo of typos) mistyped.push(plus(others, hashOf(typo)));
+    }
+    return mistyped.filter((candidate) => names.has(candidate));
+  };
+}
