@@ -39,6 +39,9 @@ export function ProfileScreen(): ReactNode {
         {can("organization.update") && (
           <ListRow title={t("organizations.settings")} onPress={() => navigator.push("profile.settings")} />
         )}
+        {can("customFields.update") && (
+          <ListRow title={t("customFields.title")} onPress={() => navigator.push("profile.customFields")} />
+        )}
         <ListRow title={t("accounts.switchOrganization")} onPress={() => attempt(account.choose(undefined))} />
       </RowsCard>
       <Column gap={2}>

@@ -9,6 +9,7 @@ import { useState } from "react";
 import { v4 as newId } from "uuid";
 import { BirthDateField } from "../beneficiaries/birth-date-field";
 import { useCan, useStore } from "../data/use-store";
+import { DuplicateWarning } from "../duplicates/duplicate-warning";
 import { FormDialog } from "../forms/form-dialog";
 import { optionsFrom } from "../forms/reference-field";
 import { useForm } from "../forms/use-form";
@@ -39,6 +40,11 @@ function RegisterDialog({ session, onAdded, onClose }: Props): ReactNode {
     await store.run("attendance.registerWalkIn", { id, sessionId: session.id, values: form.values });
     onAdded(id, "registered");
   };
+  const takeExisting = (id: string): void => {
+    form.reset();
+    onAdded(id, "found");
+    onClose();
+  };
   return (
     <FormDialog
       title={t("walkIns.register")}
@@ -56,6 +62,10 @@ function RegisterDialog({ session, onAdded, onClose }: Props): ReactNode {
         labelOf={(gender) => t(`beneficiaries.genders.${gender}`)}
       />
       <BirthDateField {...form.field("birthDate", t("fields.birthDate"))} />
+      <DuplicateWarning
+        values={form.values}
+        actionFor={(id) => ({ label: t("duplicates.same"), onPress: () => takeExisting(id) })}
+      />
     </FormDialog>
   );
 }

@@ -1,15 +1,32 @@
 import { EVERYTHING } from "@rollbook/core/records/filter";
+import { compact } from "es-toolkit/array";
 import type { ReactNode } from "react";
 import { DELETED, namesOf, WITHDRAWN } from "../data/labels";
 import { useCan, useStore } from "../data/use-store";
+import type { Action } from "../kit/button";
 import { formatBirthDate } from "../messages/format";
 import { t } from "../messages/i18n";
+import { useNavigator } from "../navigation/routes";
 import { CollectionPage } from "../records/collection-page";
 
 export function BeneficiariesScreen(): ReactNode {
   const store = useStore();
   const groupsOf = ({ id }: { id: string }): string =>
     namesOf(store, "groups", store.linkedIds("beneficiaries", id, "groupIds"));
+  const navigator = useNavigator();
+  const can = useCan();
+  const tools = compact<Action | false>([
+    can("imports.browse") && {
+      icon: "spreadsheet",
+      label: t("imports.open"),
+      onPress: () => navigator.push("beneficiaries.import"),
+    },
+    can("beneficiaries.merge") && {
+      icon: "copy",
+      label: t("duplicates.open"),
+      onPress: () => navigator.push("beneficiaries.duplicates"),
+    },
+  ]);
   const views = [
     { label: t("beneficiaries.current"), filter: EVERYTHING },
     { label: t("common.deleted"), filter: DELETED },
@@ -19,7 +36,8 @@ export function BeneficiariesScreen(): ReactNode {
     <CollectionPage
       collection="beneficiaries"
       searchLabel={t("beneficiaries.search")}
-      views={useCan()("beneficiaries.delete") ? views : undefined}
+      tools={tools}
+      views={can("beneficiaries.delete") ? views : undefined}
       columns={[
         { title: t("fields.code"), text: ({ code }) => code ?? t("beneficiaries.codePending") },
         { title: t("fields.birthDate"), text: ({ birthDate }) => formatBirthDate(birthDate), wideOnly: true },

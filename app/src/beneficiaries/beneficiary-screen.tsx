@@ -1,7 +1,10 @@
 import { fullName } from "@rollbook/core/beneficiaries/person";
+import { customValuesOf } from "@rollbook/core/custom-fields/values";
 import type { ReactNode } from "react";
+import { customFacts } from "../custom-fields/definitions";
 import { nameOf } from "../data/labels";
 import { useRecord, useStore } from "../data/use-store";
+import { MergeButton } from "../duplicates/merge-button";
 import { EnrollmentsSection } from "../enrollments/enrollments-section";
 import { callAction } from "../follow-ups/call-guardian";
 import { FollowUpsSection } from "../follow-ups/follow-ups-section";
@@ -19,8 +22,10 @@ import { AttendanceCalendar } from "./attendance-calendar";
 import { HiddenBanner, WithdrawButton } from "./consent";
 
 export function BeneficiaryScreen(): ReactNode {
-  const { id } = useParams();
   const store = useStore();
+  const asked = useParams().id;
+  // A link to a duplicate leads to the person whom it became.
+  const id = useRecord("beneficiaries", asked)?.mergedInto ?? asked;
   const actions = useRecordActions();
   const person = useRecord("beneficiaries", id);
   const photo = usePhoto(person);
@@ -48,6 +53,8 @@ export function BeneficiaryScreen(): ReactNode {
           [t("fields.phone"), person.phone],
           [t("beneficiaries.homeCenter"), nameOf(store, "centers", person.centerId)],
           [t("fields.externalId"), person.externalId],
+          [t("fields.formerCodes"), person.formerCodes.join(", ")],
+          ...customFacts(store, customValuesOf(person)),
           [t("fields.notes"), person.notes],
         ]}
       />
@@ -59,7 +66,12 @@ export function BeneficiaryScreen(): ReactNode {
       <AttendanceCalendar personId={id} />
       <EnrollmentsSection personId={id} />
       {person.notes !== undefined && <FollowUpsSection person={person} />}
-      {editable && <WithdrawButton person={person} />}
+      {editable && (
+        <Row wrap>
+          <MergeButton id={id} />
+          <WithdrawButton person={person} />
+        </Row>
+      )}
     </RecordPage>
   );
 }

@@ -5,7 +5,6 @@ import { useState } from "react";
 import { useCan, useStore } from "../data/use-store";
 import { Banner } from "../kit/banner";
 import { ConfirmDialog, ConfirmedButton } from "../kit/dialog";
-import { Row } from "../kit/stack";
 import { t } from "../messages/i18n";
 import { attempt } from "../messages/problems";
 
@@ -46,13 +45,11 @@ export function WithdrawButton({ person }: { person: Person }): ReactNode {
   const store = useStore();
   if (!useCan()("beneficiaries.update")) return null;
   return (
-    <Row>
-      <ConfirmedButton
-        label={t("beneficiaries.withdraw")}
-        title={t("beneficiaries.withdrawTitle", { name: fullName(person) })}
-        body={t("beneficiaries.withdrawBody")}
-        onPress={() => attempt(store.run("beneficiaries.withdrawConsent", { id: person.id }))}
-      />
-    </Row>
+    <ConfirmedButton
+      label={t("beneficiaries.withdraw")}
+      title={t("beneficiaries.withdrawTitle", { name: fullName(person) })}
+      body={t("beneficiaries.withdrawBody")}
+      onPress={() => attempt(store.run("beneficiaries.withdrawConsent", { id: person.id }))}
+    />
   );
 }

@@ -10,7 +10,7 @@ import { t } from "../messages/i18n";
 
 type Describe<C extends SyncedCollection> = (row: Visible<C>, store: DataStore) => string | undefined;
 
-export const DELETED = all(is("deleted", true), is("withdrawn", false));
+export const DELETED = all(is("deleted", true), is("withdrawn", false), is("mergedInto", null));
 export const WITHDRAWN = is("withdrawn", true);
 
 const byName = (row: { name: string }): string => row.name;
@@ -24,6 +24,7 @@ const NAMES: { [C in SyncedCollection]: Describe<C> } = {
   activities: byName,
   staff: (row) => row.fullName,
   beneficiaries: fullName,
+  customFields: (row) => row.label,
   closures: (row) => row.reason,
   followUps: (row, store) => t("followUps.about", { name: nameOf(store, "beneficiaries", row.beneficiaryId) ?? "" }),
   enrollments: (row, store) =>
@@ -43,7 +44,7 @@ const DETAILS: { [C in SyncedCollection]?: Describe<C> } = {
   programs: (row, store) => nameOf(store, "projects", row.projectId),
   activities: (row, store) => joinParts(nameOf(store, "groups", row.groupId), nameOf(store, "centers", row.centerId)),
   staff: (row) => row.jobRole,
-  beneficiaries: (row) => row.code ?? t("beneficiaries.codePending"),
+  beneficiaries: (row) => [row.code ?? t("beneficiaries.codePending"), ...row.formerCodes].join(", "),
 };
 
 export function labelOf<C extends SyncedCollection>(store: DataStore, collection: C, row: Visible<C>): string {

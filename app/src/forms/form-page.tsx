@@ -15,6 +15,8 @@ interface Props<Values> {
   form: Form<Values>;
   submit: Action;
   alternative?: Action | undefined;
+  /** Stays in view with the buttons. */
+  aboveButtons?: ReactNode;
   children: ReactNode;
 }
 
@@ -25,12 +27,14 @@ export function FormPage<Values>({
   form,
   submit,
   alternative,
+  aboveButtons,
   children,
 }: Props<Values>): ReactNode {
   const failure = form.failure();
   const footer = (
     <>
       {failure && <Banner tone="danger" icon="alert" label={failure} />}
+      {aboveButtons}
       <Row gap={2} wrap>
         {alternative && (
           <Cell minWidth={200}>

@@ -15,12 +15,14 @@ interface Props<C extends Screened, Values> {
   alternative?: Action | undefined;
   /** What deleting does, where that is not simply final. */
   deleteBody?: string;
+  aboveButtons?: ReactNode;
   children: ReactNode;
 }
 
 export function RecordFormPage<C extends Screened, Values>({
   form,
   alternative,
+  aboveButtons,
   deleteBody = t("common.deleteBody"),
   children,
 }: Props<C, Values>): ReactNode {
@@ -47,6 +49,7 @@ export function RecordFormPage<C extends Screened, Values>({
       form={form}
       submit={{ label: t("common.save"), onPress: save }}
       alternative={alternative}
+      aboveButtons={aboveButtons}
     >
       {children}
       {id && can(`${collection}.delete`) && (

@@ -1,8 +1,10 @@
 import type { SheetAudit } from "@rollbook/core/attendance/commands";
+import type { CustomValues } from "@rollbook/core/custom-fields/values";
 import type { HistoryEntry } from "@rollbook/core/history/api";
 import type { AnyRow, EntityName } from "@rollbook/core/records/entities";
 import type { DataStore } from "@rollbook/core/store/data-store";
 import { sortBy } from "es-toolkit/array";
+import { customFieldsIn, describeCustomValue } from "../custom-fields/definitions";
 import { nameOf } from "../data/labels";
 import { t } from "../messages/i18n";
 import { describeMark, describeValue, fieldLabel, isLabelled } from "../records/describe-values";
@@ -27,6 +29,19 @@ function describeSheet(store: DataStore, { changes }: HistoryEntry): WriteDescri
     const value = lost ? t("history.outranked", change) : before ? t("history.change", change) : change.after;
     return [nameOf(store, "beneficiaries", personId) ?? t("sync.writes.record"), value];
   });
+}
+
+function describeCustom(store: DataStore, { action, changes }: HistoryEntry): WriteDescription["content"] {
+  const { custom = [], privateCustom = [] } = changes as Record<string, (CustomValues | null)[] | undefined>;
+  const [was = {}, now = {}] = [0, 1].map((side) => ({ ...custom[side], ...privateCustom[side] }));
+  return customFieldsIn(store)
+    .filter(({ id }) => was[id] !== now[id])
+    .map((definition) => {
+      const [before = t("common.notSet"), after = t("common.notSet")] = [was, now].map((values) =>
+        describeCustomValue(definition, values[definition.id]),
+      );
+      return [definition.label, action === "create" ? after : t("history.change", { before, after })];
+    });
 }
 
 function otherEndOf(store: DataStore, { entity, entityId, changes }: HistoryEntry, field: string): string {
@@ -55,6 +70,7 @@ export function describeEntry(store: DataStore, entry: HistoryEntry): WriteDescr
       { create: change.after, update: t("history.change", change), delete: change.before }[action],
     ];
   });
+  if (entity === "beneficiaries") content.push(...describeCustom(store, entry));
   if (entity === "followUps") return { title: t(`history.followUp.${action}`), content };
   if (!otherEnd) return { title: t(`history.actions.${action}`), content };
   const kind = entity === "enrollments" ? "enrollment" : entity === "staffAttendance" ? "staffDay" : "link";

@@ -35,9 +35,11 @@ import Plus from "lucide-react-native/icons/plus";
 import Printer from "lucide-react-native/icons/printer";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Search from "lucide-react-native/icons/search";
+import Sheet from "lucide-react-native/icons/sheet";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import StickyNote from "lucide-react-native/icons/sticky-note";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import Upload from "lucide-react-native/icons/upload";
 import UserRound from "lucide-react-native/icons/user-round";
 import UsersRound from "lucide-react-native/icons/users-round";
 import X from "lucide-react-native/icons/x";
@@ -57,6 +59,8 @@ const ICONS = {
   copy: Copy,
   move: ArrowRightLeft,
   timetable: CalendarRange,
+  import: Upload,
+  spreadsheet: Sheet,
   camera: Camera,
   cancelled: Ban,
   centers: Building2,

@@ -17,6 +17,7 @@ const KINDS = {
   long: { multiline: true, textAlignVertical: "top" },
   phone: { autoComplete: "off", inputMode: "tel" },
   number: { autoComplete: "off", inputMode: "numeric" },
+  decimal: { autoComplete: "off", inputMode: "decimal" },
   email: { ...VERBATIM, inputMode: "email", autoComplete: "off" },
   url: { ...VERBATIM, inputMode: "url" },
   signInName: { ...VERBATIM, inputMode: "email", autoComplete: "username" },

@@ -44,6 +44,11 @@ export type Routes = {
   profile: undefined;
   sync: undefined;
   approvals: undefined;
+  "beneficiaries.import": undefined;
+  "beneficiaries.duplicates": undefined;
+  "beneficiaries.merge": { id: string; otherId: string };
+  "staff.import": undefined;
+  "profile.customFields": undefined;
   timetable: Partial<Record<"date" | "centerId" | "groupId" | "staffId", string | undefined>> | undefined;
   "closures.new": { date?: string } | undefined;
   "groups.move": { id: string; personId?: string; fixing?: string };

@@ -13,13 +13,17 @@ import { BeneficiaryScreen } from "../beneficiaries/beneficiary-screen";
 import { CenterForm } from "../centers/center-form";
 import { CenterScreen, CentersScreen } from "../centers/center-screens";
 import { ClosureForm } from "../closures/closure-form";
+import { CustomFieldsScreen } from "../custom-fields/custom-fields-screen";
 import { DepartmentForm, DepartmentScreen } from "../departments/department-screens";
+import { DuplicatesScreen } from "../duplicates/duplicates-screen";
+import { MergeScreen } from "../duplicates/merge-screen";
 import { MoveForm } from "../enrollments/move-form";
 import { CopyGroupForm } from "../groups/copy-form";
 import { GroupForm } from "../groups/group-form";
 import { GroupScreen, GroupsScreen } from "../groups/group-screens";
 import { HistoryScreen } from "../history/history-screen";
 import { HomeScreen } from "../home/home-screen";
+import { ImportBeneficiariesScreen, ImportStaffScreen } from "../imports/import-screen";
 import { InviteForm } from "../members/invite-form";
 import { MemberScreen } from "../members/member-screen";
 import { MembersScreen } from "../members/members-screen";
@@ -90,6 +94,31 @@ export const SCREENS = {
     { name: "closures.new", path: "closures/new", component: ClosureForm, permission: "closures.create" },
     { name: "groups.move", path: "groups/:id/move", component: MoveForm, permission: "enrollments.update" },
     { name: "groups.copy", path: "groups/:id/copy", component: CopyGroupForm, permission: "groups.create" },
+    {
+      name: "beneficiaries.import",
+      path: "beneficiaries/import",
+      component: ImportBeneficiariesScreen,
+      permission: "imports.browse",
+    },
+    { name: "staff.import", path: "staff/import", component: ImportStaffScreen, permission: "imports.browse" },
+    {
+      name: "beneficiaries.duplicates",
+      path: "beneficiaries/duplicates",
+      component: DuplicatesScreen,
+      permission: "beneficiaries.merge",
+    },
+    {
+      name: "beneficiaries.merge",
+      path: "beneficiaries/:id/merge/:otherId",
+      component: MergeScreen,
+      permission: "beneficiaries.merge",
+    },
+    {
+      name: "profile.customFields",
+      path: "settings/fields",
+      component: CustomFieldsScreen,
+      permission: "customFields.update",
+    },
     ...REPORT_SCREENS,
     { name: "approvals", path: "approvals", component: ApprovalsScreen, permission: "approvals.browse" },
     { name: "history", path: "history/:collection/:id", component: HistoryScreen, permission: "history.browse" },

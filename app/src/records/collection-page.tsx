@@ -4,13 +4,16 @@ import { searcher } from "@rollbook/core/records/search";
 import { type ReactNode, useEffect, useMemo, useState } from "react";
 import { detailOf, labelOf, listByName } from "../data/labels";
 import { useQuery, useStore } from "../data/use-store";
+import type { Action } from "../kit/button";
 import { Button } from "../kit/button";
 import { EmptyState } from "../kit/empty-state";
 import { Page } from "../kit/page";
 import { type ListColumn, RecordList } from "../kit/record-list";
 import { SearchBox } from "../kit/search-box";
+import { Cell, Row } from "../kit/stack";
 import { Tabs } from "../kit/tabs";
 import { useIsWide } from "../kit/theme";
+import { space } from "../kit/tokens";
 import { formatCount } from "../messages/format";
 import { t } from "../messages/i18n";
 import type { Listed } from "../navigation/routes";
@@ -22,6 +25,8 @@ interface Props<C extends Listed> {
   /** Those after the name. */
   columns: ListColumn<Visible<C>>[];
   searchLabel?: string;
+  /** Further things to do with the whole list. The first is also offered while it is empty. */
+  tools?: Action[];
   /** Must be a function of the module. */
   hidden?(row: Visible<C>): boolean;
   /** Tabs that narrow the list. Their filters must be constants. */
@@ -30,7 +35,7 @@ interface Props<C extends Listed> {
 
 /** A collection as a searchable list, with its empty state and its way to create. */
 export function CollectionPage<C extends Listed>(props: Props<C>): ReactNode {
-  const { collection, columns, views, hidden, searchLabel = t("common.search") } = props;
+  const { collection, columns, views, hidden, tools = [], searchLabel = t("common.search") } = props;
   const store = useStore();
   const wide = useIsWide();
   const actions = useRecordActions();
@@ -54,7 +59,9 @@ export function CollectionPage<C extends Listed>(props: Props<C>): ReactNode {
   if (records.length === 0 && store.list(collection).length === 0) {
     return (
       <Page title={t(`${section}.title`)}>
-        <EmptyState icon={section} title={t(create ? `${section}.emptyCreate` : `${section}.empty`)} action={create} />
+        <EmptyState icon={section} title={t(create ? `${section}.emptyCreate` : `${section}.empty`)} action={create}>
+          {tools[0] && <Button kind="quiet" {...tools[0]} />}
+        </EmptyState>
       </Page>
     );
   }
@@ -71,7 +78,14 @@ export function CollectionPage<C extends Listed>(props: Props<C>): ReactNode {
       action={wide ? create : undefined}
       footer={!wide && create && <Button kind="primary" {...create} />}
     >
-      <SearchBox label={searchLabel} value={query} onChange={setQuery} />
+      <Row wrap style={{ columnGap: space(2) }}>
+        <Cell minWidth={300}>
+          <SearchBox label={searchLabel} value={query} onChange={setQuery} />
+        </Cell>
+        {tools.map((tool) => (
+          <Button key={tool.label} kind="quiet" {...tool} />
+        ))}
+      </Row>
       {views && <Tabs labels={views.map(({ label }) => label)} current={view} onChange={setView} />}
       {found.length === 0 ? (
         <EmptyState icon="search" title={t(query ? "common.noMatch" : "common.noneHere")} />

@@ -20,7 +20,7 @@ const REFERENCES = Object.fromEntries(
 /** Where the catalogue words each field's choices. */
 const CHOICES: Record<string, string[]> = {
   gender: ["beneficiaries.genders"],
-  type: ["activities.types"],
+  type: ["activities.types", "customFields.types"],
   role: ["roles"],
   status: ["projects.statuses", "staff.statuses", "sessions.statuses"],
 };

@@ -23,9 +23,11 @@ import { staffStatus } from "./statuses";
 
 export function StaffListScreen(): ReactNode {
   const store = useStore();
+  const navigator = useNavigator();
   return (
     <CollectionPage
       collection="staff"
+      tools={[{ icon: "spreadsheet", label: t("imports.open"), onPress: () => navigator.push("staff.import") }]}
       columns={[
         {
           title: t("fields.jobRole"),

@@ -2,9 +2,11 @@ import type { SheetInput } from "@rollbook/core/attendance/commands";
 import type { WalkInInput } from "@rollbook/core/attendance/walk-in";
 import { fullName } from "@rollbook/core/beneficiaries/person";
 import type { SyncedCollection } from "@rollbook/core/commands/registry";
+import { customValuesOf } from "@rollbook/core/custom-fields/values";
 import type { ProblemDocument } from "@rollbook/core/problems/problem";
 import type { StaffMark, StaffSheetInput } from "@rollbook/core/staff/attendance";
 import type { DataStore, UnsentWrite } from "@rollbook/core/store/data-store";
+import { customFacts } from "../custom-fields/definitions";
 import { nameOf } from "../data/labels";
 import { formatDay, joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
@@ -28,7 +30,8 @@ interface RecordWrite {
 function describeValues(store: DataStore, values: object = {}): Content {
   return Object.entries(values)
     .filter(([field, value]) => isLabelled(field) && value !== undefined)
-    .map(([field, value]) => [fieldLabel(field), describeValue(store, field, value)]);
+    .map(([field, value]) => [fieldLabel(field), describeValue(store, field, value)] as [string, string])
+    .concat(customFacts(store, customValuesOf(values)));
 }
 
 /** What a record that the store does not hold was going to be called. */

@@ -55,6 +55,7 @@ jest.mock("expo-sqlite", () => {
   };
 });
 
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-print", () => ({
   printAsync: jest.fn(),
@@ -78,6 +79,12 @@ jest.mock("expo-file-system", () => {
     }
     async write(bytes) {
       disk.set(this.uri, bytes);
+    }
+    get size() {
+      return disk.get(this.uri).length;
+    }
+    async bytes() {
+      return disk.get(this.uri);
     }
     async move(destination) {
       disk.set(destination.uri, disk.get(this.uri));

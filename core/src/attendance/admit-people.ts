@@ -1,10 +1,11 @@
-import { difference } from "es-toolkit/array";
+import { difference, sortBy, uniqBy } from "es-toolkit/array";
 import type { Transaction } from "../commands/transaction";
 import { enrolledOn } from "../enrollments/periods";
 import { FieldErrors, Problem } from "../problems/problem";
 import type { Row } from "../records/entities";
 import { all, any, EVERYTHING, is, isIn, NOTHING, related } from "../records/filter";
 import type { MarkInput } from "./merge-mark";
+import { mergeRank } from "./merge-mark";
 
 export interface Admitted {
   records: MarkInput[];
@@ -58,7 +59,7 @@ export async function admitPeople(
   const seen = new Set<string>();
   records.forEach(({ beneficiaryId, walkIn }, index) => {
     const field = `records.${index}.beneficiaryId`;
-    if (seen.has(beneficiaryId)) errors.add(field, "listed-twice");
+    if (seen.has(beneficiaryId) && transaction.occasion.origin === "direct") errors.add(field, "listed-twice");
     seen.add(beneficiaryId);
     if (transaction.occasion.origin !== "direct" || listed.has(beneficiaryId)) return;
     const person = newcomersById.get(beneficiaryId);
@@ -70,5 +71,6 @@ export async function admitPeople(
   const known = records.filter(({ beneficiaryId }) => listed.has(beneficiaryId) || newcomersById.has(beneficiaryId));
   const admitted = known.filter(({ beneficiaryId }) => !withdrawn.has(beneficiaryId));
   if (admitted.length < records.length) transaction.notice = new Problem("marks-left-out");
-  return { records: admitted, newcomers };
+  // Two people on a queued sheet may have been merged since.
+  return { records: uniqBy(sortBy(admitted, [mergeRank]), ({ beneficiaryId }) => beneficiaryId), newcomers };
 }

@@ -29,3 +29,13 @@ export function noteAfter(input: MarkInput, stored: Mark | undefined): string | 
 export function differs(input: MarkInput, stored: Mark | undefined): boolean {
   return input.status !== (stored?.status ?? null) || noteAfter(input, stored) !== (stored?.note ?? null);
 }
+
+const BEST_FIRST = ["present", "late", "excused", "absent", null];
+
+/**
+ * Lower for the mark to keep when two records turn out to be one person. A child who was there under one name
+ * was missed under the other, but "the rest present" says nothing against a deliberate mark.
+ */
+export function mergeRank({ status, byDefault }: Pick<MarkInput, "status" | "byDefault">): number {
+  return status && byDefault ? BEST_FIRST.length - 1.5 : BEST_FIRST.indexOf(status);
+}

@@ -1,7 +1,7 @@
 import { isEqual } from "es-toolkit/predicate";
 import { type Command, defineCommand } from "../commands/command";
+import { mergeCustomValues } from "../custom-fields/values";
 import { setGroups } from "../enrollments/commands";
-import { Problem } from "../problems/problem";
 import { byId, saveCommand } from "../records/record-commands";
 import type { Edit, RecordRules } from "../records/rules";
 import { beneficiaryCode, requireListed } from "./person";
@@ -17,13 +17,15 @@ async function suggestHomeCenter({ transaction, before, draft, links }: Edit<"be
 export const beneficiaryRules: RecordRules<"beneficiaries"> = {
   collection: "beneficiaries",
   suggest: suggestHomeCenter,
-  async check({ transaction, before, draft, errors }) {
+  async check(edit) {
+    const { transaction, before, draft, errors } = edit;
     if (before) requireListed(before);
     if (!draft.consent) errors.add("consent", "consent-required");
     if (draft.birthDate && draft.birthDate > transaction.actor.today) errors.add("birthDate", "in-future");
+    await mergeCustomValues(edit);
     if (!isEqual(draft, before)) draft.updatedAt = transaction.timestamp;
     if (before) return;
-    const number = await transaction.tables.nextBeneficiaryNumber();
+    const number = await transaction.tables.takeBeneficiaryNumbers(1);
     draft.code = number === null ? null : beneficiaryCode(number);
     draft.consentBy = transaction.userId;
     draft.consentAt = transaction.timestamp;
@@ -40,7 +42,7 @@ function setDeleted(deleted: boolean): Command<{ id: string }> {
     permission: "beneficiaries.delete",
     async effect(transaction, { id }) {
       const person = await transaction.target("beneficiaries", id);
-      if (person.withdrawn) throw new Problem("consent-withdrawn");
+      if (person.withdrawn || person.mergedInto) requireListed(person);
       await transaction.update("beneficiaries", person, { deleted, updatedAt: transaction.timestamp });
     },
   });

@@ -5,6 +5,8 @@ import { beneficiaryCommands } from "../beneficiaries/commands";
 import { consentCommands } from "../beneficiaries/consent";
 import { centerCommands } from "../centers/commands";
 import { closureCommands } from "../closures/commands";
+import { customFieldCommands } from "../custom-fields/commands";
+import { mergeCommands } from "../duplicates/merge";
 import { enrollByCode } from "../enrollments/by-code";
 import { enrollmentCommands } from "../enrollments/commands";
 import { moveCommands } from "../enrollments/moves";
@@ -47,6 +49,8 @@ const singleCommands = {
   ...closureCommands,
   ...followUpCommands,
   ...moveCommands,
+  ...customFieldCommands,
+  ...mergeCommands,
   "groups.copy": copyGroup,
   "attendance.registerWalkIn": registerWalkIn,
   ...memberCommands,

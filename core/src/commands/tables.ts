@@ -38,6 +38,7 @@ export interface Tables extends RowSource {
   ): Promise<RemovedRow[]>;
   /** Takes base64, or null to remove. */
   storePhoto(beneficiaryId: string, jpeg: string | null): Promise<void>;
-  /** Null on a device, which cannot know which numbers are free. */
-  nextBeneficiaryNumber(): Promise<number | null>;
+  findPhoto(beneficiaryId: string): Promise<string | undefined>;
+  /** Gives the first of them. Null on a device, which cannot know which numbers are free. */
+  takeBeneficiaryNumbers(count: number): Promise<number | null>;
 }

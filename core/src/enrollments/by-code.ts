@@ -33,9 +33,10 @@ export const enrollByCode = defineCommand<FormInput>({
     const nearby = seesWholeOrganization(member)
       ? EVERYTHING
       : any(atCenter, related("id", "enrollments", "beneficiaryId", all(atCenter, currentOn(today))));
+    const coded = await transaction.first("beneficiaries", is("code", code.toUpperCase()));
     const person = await transaction.first(
       "beneficiaries",
-      all(is("code", code.toUpperCase()), is("deleted", false), nearby),
+      all(is("id", coded?.mergedInto ?? coded?.id ?? null), is("deleted", false), nearby),
     );
     if (!person || words(fullName(person)) !== words(name)) throw invalid("code", "no-such-person");
     const enrolled = all(is("beneficiaryId", person.id), is("groupId", group.id), currentOn(today));

@@ -1,5 +1,6 @@
 import { requireListed } from "../beneficiaries/person";
 import { defineCommand } from "../commands/command";
+import type { Transaction } from "../commands/transaction";
 import { idSchema } from "../records/field";
 import { type } from "../records/schema";
 
@@ -14,6 +15,11 @@ export interface PhotoInput {
 
 export const photoInput = type({ id: idSchema, jpeg: "string | null" });
 
+/** The command's id makes each photo's path new, which tells devices to fetch it again. */
+export function photoPathFor({ occasion }: Transaction, personId: string): string {
+  return `beneficiaries/${personId}/photo?v=${occasion.commandId}`;
+}
+
 /** A write of its own, so that a photo which fails never holds up the person's record. */
 const setPhoto = defineCommand<PhotoInput>({
   input: photoInput,
@@ -22,8 +28,7 @@ const setPhoto = defineCommand<PhotoInput>({
     const person = await transaction.target("beneficiaries", id);
     requireListed(person);
     await transaction.tables.storePhoto(id, jpeg);
-    // The command's id makes each photo's path new, which tells devices to fetch it again.
-    const photoPath = jpeg === null ? null : `beneficiaries/${id}/photo?v=${transaction.occasion.commandId}`;
+    const photoPath = jpeg === null ? null : photoPathFor(transaction, id);
     await transaction.update("beneficiaries", person, { photoPath });
   },
 });

@@ -20,6 +20,7 @@ export const COLLECTIONS = [
   "sessions",
   "closures",
   "followUps",
+  "customFields",
   "members",
 ] as const satisfies readonly EntityName[];
 

@@ -9,7 +9,7 @@ import type { RecordRules } from "./rules";
 /** Rows that mean nothing by themselves, and go with a record that they name. */
 const JOINS: EntityName[] = ["projectCenters", "staffCenters", "groupTeachers", "closures"];
 
-function referencesTo(collection: Collection): { entity: EntityName; field: string }[] {
+export function referencesTo(collection: Collection): { entity: EntityName; field: string }[] {
   return ENTITY_NAMES.flatMap((entity) =>
     Object.entries(fieldsOf(entity))
       .filter(([, field]) => field.references === collection && field.encoding !== "json")

@@ -1,5 +1,6 @@
 import {
   ACTIVITY_TYPES,
+  CUSTOM_FIELD_TYPES,
   GENDERS,
   MARK_STATUSES,
   MEMBER_STATUSES,
@@ -27,8 +28,10 @@ import {
   referenceList,
   signInName,
   text,
+  textList,
   time,
   type ValuesOf,
+  valuesById,
   withInitial,
 } from "./field";
 
@@ -92,6 +95,14 @@ export const ENTITIES = {
     archived,
   },
   groupTeachers: { groupId, staffId, ...inheritedPlace },
+  customFields: {
+    label: name,
+    type: classify("structure", choice(CUSTOM_FIELD_TYPES)),
+    choices: classify("structure", textList(80, 100)),
+    isPrivate: classify("structure", withInitial(true, flag)),
+    archived,
+    createdAt: classify("structure", instant),
+  },
   beneficiaries: {
     /** Null only on a device, until the server has given one out. */
     code: classify("structure", derived(optional(text(12)))),
@@ -106,12 +117,20 @@ export const ENTITIES = {
     guardianPhone: classify("detail", optional(phone)),
     notes: classify("detail", optional(text(4000))),
     photoPath: classify("detail", derived(optional(text(200)))),
+    custom: classify("profile", valuesById),
+    privateCustom: classify("detail", valuesById),
     consent: classify("internal", flag),
     consentBy: classify("internal", derived(id)),
     consentAt: classify("internal", instant),
     deleted: classify("structure", derived(flag)),
     /** Consent was withdrawn. Such a person is also `deleted`, and waits for erasure. */
     withdrawn: classify("structure", derived(flag)),
+    /** The person whom this duplicate became. It is then also `deleted`. */
+    mergedInto: classify("internal", derived(optional(beneficiaryId))),
+    /** The codes of the duplicates that were merged into this person. */
+    formerCodes: classify("structure", derived(textList(12, 100))),
+    /** People whom an Admin has found to be no duplicate of this one. */
+    distinctFrom: classify("internal", derived(referenceList("beneficiaries"))),
     updatedAt: classify("internal", instant),
   },
   enrollments: {

@@ -92,6 +92,22 @@ export function referenceList(entity: string): Kind<string[]> {
   return { schema: idListSchema, error: "not-ids", blank: [], initial: [], references: entity, encoding: "json" };
 }
 
+/** Without empty entries and repeats. */
+export function textList(maxLength: number, maxEntries: number): Kind<string[]> {
+  const entries = plainText.atMostLength(maxLength).array().atMostLength(maxEntries);
+  const schema = entries.pipe((texts) => uniq(texts.map((entry) => entry.trim()).filter(Boolean)));
+  return { schema, error: "not-texts", blank: [], initial: [], encoding: "json" };
+}
+
+/** By the id of a custom field, whose definition then checks each value. */
+export const valuesById: Kind<Record<string, string | number | boolean>> = {
+  schema: type({ "[string]": "string | number | boolean | null" }).as<Record<string, string | number | boolean>>(),
+  error: "not-values",
+  blank: {},
+  initial: {},
+  encoding: "json",
+};
+
 export const daySchema = type(/^\d{4}-\d\d-\d\d$/).narrow(isDay);
 export const day: Kind<string> = { schema: daySchema, error: "not-date" };
 

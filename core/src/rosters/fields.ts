@@ -1,3 +1,5 @@
+import type { CUSTOM_FIELD_TYPES } from "../records/choices";
+
 export const ROSTER_KINDS = ["beneficiaries", "staff"] as const;
 export type RosterKind = (typeof ROSTER_KINDS)[number];
 
@@ -60,7 +62,7 @@ const IMPORT_ONLY_FIELDS = {
 export interface CustomField {
   id: string;
   label: string;
-  type: "text" | "number" | "date" | "yesNo" | "choice";
+  type: (typeof CUSTOM_FIELD_TYPES)[number];
   choices?: readonly string[];
 }
 

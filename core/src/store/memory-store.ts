@@ -84,7 +84,9 @@ class MemoryStore extends DataStore {
   }
 
   async photo(beneficiaryId: string): Promise<string | undefined> {
-    return this.get("beneficiaries", beneficiaryId)?.photoPath ? this.shared.tables.photoOf(beneficiaryId) : undefined;
+    return this.get("beneficiaries", beneficiaryId)?.photoPath
+      ? this.shared.tables.findPhoto(beneficiaryId)
+      : undefined;
   }
 
   async close(): Promise<void> {

@@ -54,7 +54,7 @@ export class MemoryTables implements Tables {
 
   constructor(
     private readonly below?: MemoryTables,
-    readonly nextBeneficiaryNumber: () => Promise<number | null> = async () => null,
+    readonly takeBeneficiaryNumbers: () => Promise<number | null> = async () => null,
   ) {}
 
   put(entity: EntityName, row: AnyRow): void {
@@ -108,7 +108,7 @@ export class MemoryTables implements Tables {
 
   /** Runs `work` on a layer of its own, and returns that layer for `commit`. */
   async transaction(work: (tables: MemoryTables) => Promise<void>): Promise<MemoryTables> {
-    const layer = new MemoryTables(this, this.nextBeneficiaryNumber);
+    const layer = new MemoryTables(this, this.takeBeneficiaryNumbers);
     await work(layer);
     return layer;
   }
@@ -135,8 +135,10 @@ export class MemoryTables implements Tables {
     this.photos.set(beneficiaryId, jpeg);
   }
 
-  photoOf(beneficiaryId: string): string | undefined {
-    return this.photos.get(beneficiaryId) ?? undefined;
+  async findPhoto(beneficiaryId: string): Promise<string | undefined> {
+    return this.photos.has(beneficiaryId)
+      ? (this.photos.get(beneficiaryId) ?? undefined)
+      : this.below?.findPhoto(beneficiaryId);
   }
 
   /** The records that this layer creates. A row that only joins two others is none. */

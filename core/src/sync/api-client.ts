@@ -7,6 +7,7 @@ import { SlowCalls } from "./slow-calls";
 
 /** Generous, because a first sync on a weak signal is slow but worth finishing. */
 const TIMEOUT_MS = 60_000;
+const UPLOAD_TIMEOUT_MS = 10 * 60_000;
 
 export interface TokenVault {
   /** `cookie` leaves the refresh token to the browser, where no script can read it. */
@@ -16,10 +17,12 @@ export interface TokenVault {
 }
 
 export interface Request {
-  method?: "GET" | "POST" | "PATCH";
+  method?: "GET" | "POST" | "PUT" | "PATCH";
   path: string;
   query?: Record<string, string | null | undefined>;
   body?: unknown;
+  /** A file to send in place of a body. */
+  upload?: Uint8Array<ArrayBuffer>;
   /** Refuses to go under another name, as it otherwise could after a sign-in in another tab. */
   asUser?: string | null;
   /** A reply of this media type is read as bytes. */
@@ -111,7 +114,7 @@ export class ApiClient {
   }
 
   private async exchange(request: Request, accessToken?: string): Promise<{ status: number; reply: unknown }> {
-    const { method = "GET", path, query = {}, body } = request;
+    const { method = "GET", path, query = {}, body, upload } = request;
     const search = new URLSearchParams(Object.entries(query).filter((entry): entry is [string, string] => !!entry[1]));
     const headers: Record<string, string> = {
       [TOKEN_MODE_HEADER]: this.vault.mode,
@@ -119,8 +122,9 @@ export class ApiClient {
     };
     if (accessToken) headers.authorization = `Bearer ${accessToken}`;
     if (body !== undefined) headers["content-type"] = "application/json";
+    if (upload) headers["content-type"] = "application/octet-stream";
     const abort = new AbortController();
-    const timer = setTimeout(() => abort.abort(), TIMEOUT_MS);
+    const timer = setTimeout(() => abort.abort(), upload ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS);
     let repeat = false;
     const restart = (): void => {
       // A POST may have arrived, so its caller decides whether to send it again.
@@ -130,7 +134,12 @@ export class ApiClient {
     const stopWatching = request.binary || request.unhurried ? undefined : this.slowCalls.watch(restart);
     try {
       const url = `${this.baseUrl}${path}?${search}`.replace(/\?$/, "");
-      const response = await this.send(url, { method, headers, body: JSON.stringify(body), signal: abort.signal });
+      const response = await this.send(url, {
+        method,
+        headers,
+        body: upload ?? JSON.stringify(body),
+        signal: abort.signal,
+      });
       // A download that has begun may take as long as it needs.
       if (request.binary) clearTimeout(timer);
       const isBinary = response.headers.get("content-type") === request.binary;

@@ -161,7 +161,7 @@ export class HttpStore extends DataStore {
   async photo(beneficiaryId: string): Promise<string | undefined> {
     const path = this.get("beneficiaries", beneficiaryId)?.photoPath;
     return path
-      ? (this.view.photoOf(beneficiaryId) ?? this.photos.read(beneficiaryId, path).catch(() => undefined))
+      ? ((await this.view.findPhoto(beneficiaryId)) ?? this.photos.read(beneficiaryId, path).catch(() => undefined))
       : undefined;
   }
 

@@ -67,6 +67,10 @@ export class OnlineApi {
     return this.write("POST", `/groups/${groupId}/enroll`, values);
   }
 
+  mergePeople(keptId: string, values: object): Promise<unknown> {
+    return this.write("POST", `/beneficiaries/${keptId}/merge`, values);
+  }
+
   private write<Reply>(method: "POST" | "PATCH", path: string, body: object): Promise<Reply> {
     return this.send({ method, path: this.path(path), body, frame: record });
   }

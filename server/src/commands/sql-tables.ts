@@ -1,7 +1,7 @@
 import type { AuditEntry, Change, RemovedRow, Tables } from "@rollbook/core/commands/tables";
 import type { AnyRow, EntityName } from "@rollbook/core/records/entities";
-import { all, type Filter, is, isIn, isNothing } from "@rollbook/core/records/filter";
-import { chunk, compact, pickBy } from "es-toolkit";
+import { all, type Filter, is, isIn, isNothing, not } from "@rollbook/core/records/filter";
+import { compact, pickBy } from "es-toolkit";
 import type { Kysely } from "kysely";
 import { v7 as orderedId } from "uuid";
 import type { Authorship, Connection, StoredRow } from "../database/database";
@@ -19,6 +19,7 @@ export interface Stamp extends Partial<Authorship> {
 const AUDIT_COLUMNS = [
   "orgId",
   "id",
+  "version",
   "userId",
   "approvedBy",
   "at",
@@ -68,35 +69,43 @@ export class SqlTables extends SqlRows implements Tables {
     } else
       await upsertRows(this.connection, entity, compact(changes.map((change) => change.after)), { orgId, version });
 
-    for (const removed of compact(changes.map((change) => !change.after && change.before))) {
+    const removed = compact(changes.map((change) => !change.after && change.before));
+    const keys =
+      entity === "attendance"
+        ? removed.map((mark) => byKey(entity, mark))
+        : [
+            isIn(
+              "id",
+              removed.map(({ id }) => id),
+            ),
+          ];
+    for (const key of keys.filter((filter) => !isNothing(filter))) {
       await (sql as unknown as Kysely<Record<string, StoredRow>>)
         .deleteFrom(entity as string)
-        .where(this.condition(entity, byKey(entity, removed), "probe"))
+        .where(this.condition(entity, key, "probe"))
         .execute();
     }
-    for (const tombstones of chunk(
-      compact(changes.map((change) => tombstoneOf(entity, change.before, change.after))),
-      500,
-    )) {
-      const values = tombstones.map((tombstone) => ({ ...tombstone, orgId, version, madeAt }));
-      await sql
-        .insertInto("tombstones")
-        .values(values)
-        .onConflict((conflict) => conflict.doNothing())
-        .execute();
-    }
+    const tombstones = compact(changes.map((change) => tombstoneOf(entity, change.before, change.after)));
+    const values = tombstones.map((tombstone) => [orgId, version, madeAt, ...Object.values(tombstone)]);
+    await insertRows(
+      this.connection,
+      "tombstones",
+      ["orgId", "version", "madeAt", ...Object.keys(tombstones[0] ?? {})],
+      values,
+      "on conflict do nothing",
+    );
 
     // A sheet raises its own newcomers' versions, which spares everyone who was on its roll already.
     const opened = entity === "attendance" ? undefined : OPENS[entity];
     if (!opened) return;
     const ids = changes.map((change) => String((change.after ?? change.before)?.[opened.field]));
-    await this.update(opened.entity, isIn("id", ids), {});
+    await this.update(opened.entity, all(isIn("id", ids), not(is("version", version))), {});
   }
 
   async audit(entries: AuditEntry[]): Promise<void> {
-    const { orgId, userId, at, madeAt = at, approvedBy = null } = this.stamp;
+    const { orgId, version, userId, at, madeAt = at, approvedBy = null } = this.stamp;
     const rows = entries.map(({ entity, entityId, recordId = entityId, action, changes }) => [
-      ...[orgId, orderedId(), userId, approvedBy, at, madeAt],
+      ...[orgId, orderedId(), version, userId, approvedBy, at, madeAt],
       ...[entity, entityId, recordId, action, JSON.stringify(changes)],
     ]);
     await insertRows(this.connection, "audit", AUDIT_COLUMNS, rows);
@@ -113,14 +122,19 @@ export class SqlTables extends SqlRows implements Tables {
         .execute();
   }
 
-  async nextBeneficiaryNumber(): Promise<number> {
+  async findPhoto(beneficiaryId: string): Promise<string | undefined> {
+    const photos = this.connection.sql.selectFrom("photos").select("jpeg").where("orgId", "=", this.orgId);
+    return (await photos.where("beneficiaryId", "=", beneficiaryId).executeTakeFirst())?.jpeg.toString("base64");
+  }
+
+  async takeBeneficiaryNumbers(count: number): Promise<number> {
     const { lastBeneficiaryNumber } = await this.connection.sql
       .updateTable("organizations")
-      .set((row) => ({ lastBeneficiaryNumber: row("lastBeneficiaryNumber", "+", 1) }))
+      .set((row) => ({ lastBeneficiaryNumber: row("lastBeneficiaryNumber", "+", count) }))
       .where("id", "=", this.orgId)
       .returning("lastBeneficiaryNumber")
       .executeTakeFirstOrThrow();
-    return lastBeneficiaryNumber;
+    return lastBeneficiaryNumber - count + 1;
   }
 
   private async update(entity: EntityName, filter: Filter, values: StoredRow): Promise<void> {

@@ -4,6 +4,7 @@ import type { CommandInput, CommandName } from "@rollbook/core/commands/registry
 import { COMMANDS } from "@rollbook/core/commands/registry";
 import type { AuditEntry } from "@rollbook/core/commands/tables";
 import { type Occasion, Transaction } from "@rollbook/core/commands/transaction";
+import { followMerges } from "@rollbook/core/duplicates/follow-merges";
 import { Problem } from "@rollbook/core/problems/problem";
 import { actorIn, type Caller } from "../access/caller";
 import { ScopedReader } from "../access/scoped-reader";
@@ -55,7 +56,7 @@ export async function runCommand(
     approvedBy,
   };
   const transaction = new Transaction(tables.as(authorship), actor, occasion);
-  await COMMANDS[name].run(transaction, input);
+  await COMMANDS[name].run(transaction, occasion.origin === "direct" ? input : await followMerges(tables, name, input));
   return transaction.notice;
 }
 

@@ -3,6 +3,7 @@ import type { CommandName } from "@rollbook/core/commands/registry";
 import type { AuditEntry } from "@rollbook/core/commands/tables";
 import type { Organization } from "@rollbook/core/organizations/organization";
 import type { EntityName } from "@rollbook/core/records/entities";
+import type { RosterKind } from "@rollbook/core/rosters/fields";
 import type { Kysely } from "kysely";
 
 export type Engine = "sqlite" | "postgres";
@@ -33,9 +34,24 @@ export interface HeldRow {
   arrivedAt: string;
 }
 
+/** What an import did is in the audit entries of its version. */
+export interface ImportRow {
+  orgId: string;
+  id: string;
+  userId: string;
+  author: string;
+  kind: RosterKind;
+  version: number;
+  at: string;
+  /** Their ids are above this one, which spares a search through all older entries. */
+  auditFrom: string;
+  summary: string;
+}
+
 interface AuditRow extends Omit<Required<AuditEntry>, "changes">, Authorship {
   orgId: string;
   id: string;
+  version: number;
   at: string;
   changes: string;
 }
@@ -59,6 +75,7 @@ interface ServerTables {
   invitations: { orgId: string; memberId: string; codeHash: string; expiresAt: string };
   receipts: { orgId: string; id: string; userId: string; outcome: string };
   heldWrites: HeldRow;
+  imports: ImportRow;
   audit: AuditRow;
   tombstones: StoredRow;
 }

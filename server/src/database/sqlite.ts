@@ -1,18 +1,13 @@
 import { EventEmitter } from "node:events";
 import Sqlite from "better-sqlite3";
-import { Kysely, SqliteAdapter, SqliteDialect } from "kysely";
+import { CompiledQuery, Kysely } from "kysely";
 import type { Database, Sql } from "./database";
+import { sqliteDialect } from "./sqlite-dialect";
 import { withStatementCache } from "./sqlite-statements";
 import { threadDialect } from "./sqlite-thread-dialect";
 
+const OPTIMIZE = "pragma optimize = 0x10002";
 const OPTIMIZE_EVERY_MS = 10 * 60 * 1000;
-
-/** SQLite can roll a migration back, which Kysely does not assume. Half a schema would never open again. */
-class AtomicMigrationDialect extends SqliteDialect {
-  override createAdapter(): SqliteAdapter {
-    return Object.defineProperty(new SqliteAdapter(), "supportsTransactionalDdl", { value: true });
-  }
-}
 
 export function openSqlite(path: string): Database {
   const file = new Sqlite(path);
@@ -24,18 +19,16 @@ export function openSqlite(path: string): Database {
   // A statement that changes over 16 pages, as a sheet's does, would keep its undo log in a temporary file.
   file.pragma("temp_store = MEMORY");
   // Every index starts with the organization's id, so without statistics the planner cannot tell them apart.
-  const optimize = (): void => void file.pragma("optimize = 0x10002");
-  optimize();
+  file.exec(OPTIMIZE);
 
-  const sql: Sql = new Kysely({ dialect: new AtomicMigrationDialect({ database: withStatementCache(file) }) });
+  const sql: Sql = new Kysely({
+    dialect: sqliteDialect(withStatementCache(file), withStatementCache(new Sqlite(path, { readonly: true }))),
+  });
   const reader: Sql = new Kysely({ dialect: threadDialect(path) });
   const changes = new EventEmitter();
   const optimizer = setInterval(() => {
     // Statistics can wait for the next round if the disk is full or busy now.
-    sql
-      .connection()
-      .execute(async () => optimize())
-      .catch(() => {});
+    sql.executeQuery(CompiledQuery.raw(OPTIMIZE)).catch(() => {});
   }, OPTIMIZE_EVERY_MS).unref();
   return {
     engine: "sqlite",

@@ -9,6 +9,7 @@ import { approvalRoutes } from "../approvals/routes";
 import { attendanceRoutes } from "../attendance/routes";
 import type { Database } from "../database/database";
 import { historyRoutes } from "../history/routes";
+import { importRoutes } from "../imports/routes";
 import { createMailer, type MailSettings } from "../mail/mailer";
 import { memberRoutes } from "../members/routes";
 import { organizationRoutes } from "../organizations/routes";
@@ -35,6 +36,7 @@ const FEATURE_ROUTES = [
   syncRoutes,
   approvalRoutes,
   historyRoutes,
+  importRoutes,
 ];
 
 const MAX_REQUEST_BYTES = 2 * 1024 * 1024;

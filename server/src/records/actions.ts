@@ -1,4 +1,5 @@
 import type { CommandName } from "@rollbook/core/commands/registry";
+import { MERGE_FORM, OTHER_FORM } from "@rollbook/core/duplicates/merge";
 import { BY_CODE_FORM } from "@rollbook/core/enrollments/by-code";
 import { LEAVE_FORM, MOVE_FORM } from "@rollbook/core/enrollments/moves";
 import { COPY_FORM } from "@rollbook/core/groups/copy";
@@ -32,6 +33,13 @@ export const ACTIONS = [
   action("beneficiaries/restore", "beneficiaries.restore", "Undo a soft delete"),
   action("beneficiaries/withdraw-consent", "beneficiaries.withdrawConsent", "Record that consent was withdrawn"),
   action("beneficiaries/renew-consent", "beneficiaries.renewConsent", "Record that consent was given again"),
+  action("beneficiaries/merge", "beneficiaries.merge", "Merge a duplicate into this person", MERGE_FORM),
+  action(
+    "beneficiaries/distinct",
+    "beneficiaries.markDistinct",
+    "Record that another person is no duplicate",
+    OTHER_FORM,
+  ),
   action("groups/enroll", "enrollments.byCode", "Enroll someone by code and name", BY_CODE_FORM),
   action("groups/move", "groups.movePeople", "Move people to another group from a date", MOVE_FORM),
   action("groups/leave", "groups.releasePeople", "End people's enrollments on a date", LEAVE_FORM),

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { envelopeOf } from "./device";
+import { IMPORT_ATTEMPTS } from "./import-attempts";
 import { cameraPhoto } from "./photo";
 import { REPORT_ATTEMPTS } from "./report-attempts";
 import { marks } from "./school";
@@ -103,6 +104,16 @@ export const COLLECTION_RULES = {
     update: REGISTRARS,
     remove: REGISTRARS,
   },
+  customFields: {
+    values: () => ({ label: unique(), type: "text" }),
+    existing: (site) => site.customField,
+    change: () => ({ label: unique() }),
+    read: [...ORGANIZERS, "viewer"],
+    seenEverywhereBy: EVERYONE,
+    create: ADMIN,
+    update: ADMIN,
+    remove: ADMIN,
+  },
   followUps: {
     values: ({ people }) => ({ beneficiaryId: people[0].id, note: "Asthma follow-up" }),
     change: () => ({ note: unique() }),
@@ -118,6 +129,10 @@ const fresh = async (site, collection) =>
 const freshMember = async (site) =>
   (await site.admin.invite({ role: "teacher", staffId: (await fresh(site, "staff")).id })).member;
 const idOf = (collection) => async (site) => ({ id: (await fresh(site, collection)).id });
+const twoPeople = async (site) => ({
+  id: (await fresh(site, "beneficiaries")).id,
+  body: { otherId: (await fresh(site, "beneficiaries")).id },
+});
 const memberId = async (site) => ({ id: site.colleague.id });
 const withPhoto = async (site) => {
   const { id } = await fresh(site, "beneficiaries");
@@ -147,7 +162,7 @@ function collectionAttempts(collection) {
   const creation = async (site) => ({ id: randomUUID(), body: await values(site) });
   const command = `${collection}.save`;
   // A new project or center lies in nobody's scope, and mentions nothing that could be another organization's.
-  const unplaced = collection === "projects" || collection === "centers";
+  const unplaced = ["projects", "centers", "customFields"].includes(collection);
   return [
     { route: `GET /${collection}`, roles: EVERYONE, prepare: target, lists: true, listedFor: read, seenEverywhereBy },
     { route: `GET /${collection}/{id}`, roles: read, prepare: target, seenEverywhereBy },
@@ -201,6 +216,14 @@ export const ATTEMPTS = [
     roles: [...REGISTRARS, "teacher"],
     prepare: idOf("sessions"),
     input: ({ id }) => ({ id: randomUUID(), sessionId: id, values: { firstName: "W", consent: true } }),
+  },
+  { route: "POST /beneficiaries/{id}/merge", roles: ADMIN, serverOnly: "beneficiaries.merge", prepare: twoPeople },
+  {
+    route: "POST /beneficiaries/{id}/distinct",
+    roles: ADMIN,
+    command: "beneficiaries.markDistinct",
+    input: ({ id, body }) => ({ id, values: body }),
+    prepare: twoPeople,
   },
   { route: "GET /history/{id}", roles: ADMIN, lists: true, prepare: ({ session }) => ({ id: session.id }) },
   { route: "GET /approvals", roles: ADMIN, lists: true, prepare: heldSheet },
@@ -366,6 +389,7 @@ export const ATTEMPTS = [
   { route: "PATCH ", roles: ADMIN, unplaced: true, prepare: () => ({ body: { name: unique() } }) },
 
   ...REPORT_ATTEMPTS,
+  ...IMPORT_ATTEMPTS,
   { route: "GET /sync/pull", roles: EVERYONE, lists: true, prepare: ({ session }) => ({ id: session.id }) },
   {
     route: "GET /sync/older",

@@ -87,6 +87,10 @@ export async function randomEdit(admin, random, now, memberIds) {
     async () => create("followUps", { beneficiaryId: (await any("beneficiaries")).id, note: "Called" }),
     () => remove("followUps"),
     async () =>
+      admin.send("POST", `beneficiaries/${(await any("beneficiaries")).id}/merge`, {
+        otherId: (await any("beneficiaries")).id,
+      }),
+    async () =>
       create("closures", {
         centerId: random.pick([null, (await any("centers")).id]),
         startDate: day(-3, 0),

@@ -1,10 +1,11 @@
 import { accounts } from "./accounts";
 import { attendance } from "./attendance";
 import { common } from "./common";
+import { imports } from "./imports";
 import { records } from "./records";
 import { reports } from "./reports";
 import { sync } from "./sync";
 import { term } from "./term";
 
 /** Every text that the app shows. Refusals are worded in core, because the API says them too. */
-export const en = { ...common, ...accounts, ...records, ...attendance, ...reports, ...sync, ...term };
+export const en = { ...common, ...accounts, ...records, ...attendance, ...reports, ...sync, ...term, ...imports };

@@ -44,6 +44,7 @@ export const sync = {
       restoreFollowing: "Restoring {{name}} and following",
       movePeople: "Move from {{name}}",
       releasePeople: "Leaving {{name}}",
+      markDistinct: "{{name}} is no duplicate",
       copy: "Copy of {{name}}",
       setPhoto: "Photo of {{name}}",
       withdrawConsent: "Withdrawal of consent for {{name}}",

@@ -14,6 +14,7 @@ const PARENTS: Record<string, string> = {
   substituteStaffId: "staff",
   groupId: "groups",
   beneficiaryId: "beneficiaries",
+  mergedInto: "beneficiaries",
   programId: "programs",
   activityId: "activities",
   sessionId: "sessions",
@@ -137,6 +138,14 @@ const TABLES: Record<string, TableDefinition> = {
   staffCenters: entity({ id: "text", staffId: "uuid", centerId: "uuid" }),
   groups: entity({ ...place, departmentId: "uuid?", name: "text", capacity: "integer?", archived: "boolean" }),
   groupTeachers: entity({ id: "text", groupId: "uuid", staffId: "uuid", ...place }),
+  customFields: entity({
+    label: "text",
+    type: "text",
+    choices: "text",
+    isPrivate: "boolean",
+    archived: "boolean",
+    createdAt: "text",
+  }),
   beneficiaries: entity(
     {
       code: "text",
@@ -156,6 +165,11 @@ const TABLES: Record<string, TableDefinition> = {
       consentAt: "text",
       deleted: "boolean",
       withdrawn: "boolean",
+      mergedInto: "uuid?",
+      formerCodes: "text",
+      distinctFrom: "text",
+      custom: "text",
+      privateCustom: "text",
       updatedAt: "text",
     },
     { unique: [["code"]] },
@@ -239,6 +253,7 @@ const TABLES: Record<string, TableDefinition> = {
   audit: owned(
     {
       id: "uuid",
+      version: "bigint",
       userId: "uuid",
       approvedBy: "uuid?",
       entity: "text",
@@ -253,6 +268,19 @@ const TABLES: Record<string, TableDefinition> = {
     { indexes: [["recordId", "id"]] },
   ),
   receipts: owned({ userId: "uuid", id: "uuid", outcome: "text" }, ["userId", "id"]),
+  imports: owned(
+    {
+      id: "uuid",
+      userId: "uuid",
+      author: "text",
+      kind: "text",
+      version: "bigint",
+      at: "text",
+      auditFrom: "uuid",
+      summary: "text",
+    },
+    ["id"],
+  ),
   heldWrites: owned(
     {
       id: "uuid",

@@ -1,0 +1,103 @@
+import { can } from "@rollbook/core/access/permissions";
+import { beneficiaryCode } from "@rollbook/core/beneficiaries/person";
+import type { Change, Tables } from "@rollbook/core/commands/tables";
+import { writeAudited } from "@rollbook/core/commands/write-audited";
+import type { ImportRecord } from "@rollbook/core/imports/api";
+import { invalid, Problem } from "@rollbook/core/problems/problem";
+import type { EntityName } from "@rollbook/core/records/entities";
+import { ENTITY_NAMES } from "@rollbook/core/records/entities";
+import { chunk, compact, sumBy } from "es-toolkit";
+import { v7 as orderedId } from "uuid";
+import type { Caller } from "../access/caller";
+import { actorIn } from "../access/caller";
+import { withOrganizationLocked } from "../commands/write";
+import type { ImportRow } from "../database/database";
+import type { Services } from "../services";
+import type { Changes, Plan } from "./plan";
+import { breathe, ROWS_PER_BREATH } from "./plan";
+import type { Reading } from "./reading";
+import { planImport } from "./reading";
+
+export function toImportRecord({ id, kind, author, at, summary }: ImportRow): ImportRecord {
+  return { id, kind, author, at, ...JSON.parse(summary) };
+}
+
+/** Writes in parts, between which the server answers others. `onProgress` gets the fraction that is done. */
+export async function writeChanges(
+  tables: Tables,
+  changes: Changes,
+  order: EntityName[],
+  onProgress: (fraction: number) => void = () => {},
+): Promise<void> {
+  const total = sumBy(Object.values(changes), (list) => list.length);
+  let done = 0;
+  for (const entity of order) {
+    for (const part of chunk((changes[entity] ?? []) as Change<EntityName>[], ROWS_PER_BREATH)) {
+      await writeAudited(tables, entity, part);
+      done += part.length;
+      onProgress(done / total);
+      await breathe();
+    }
+  }
+}
+
+async function giveCodes(tables: Tables, { changes }: Plan): Promise<void> {
+  const added = compact((changes.beneficiaries ?? []).map(({ before, after }) => !before && after));
+  const first = Number(await tables.takeBeneficiaryNumbers(added.length));
+  for (const [index, person] of added.entries()) person.code = beneficiaryCode(first + index);
+}
+
+/** All accepted rows in one transaction, planned afresh under the lock. */
+export function applyImport(
+  services: Services,
+  caller: Caller,
+  id: string,
+  reading: Reading,
+  onProgress: (fraction: number) => void,
+): Promise<ImportRecord> {
+  const { roster, options } = reading;
+  if (roster.refusal) throw invalid("file", "not-valid", { reason: roster.refusal.message });
+  if (roster.questions[0]) throw invalid("answers", "not-valid", { reason: roster.questions[0].message });
+  return withOrganizationLocked(services, caller, async ({ sql, tables, organization, now }) => {
+    const actor = await actorIn(tables, organization, caller.userId, now);
+    if (!can(actor.member, "imports.browse")) throw new Problem("forbidden");
+    const earlier = await sql
+      .selectFrom("imports")
+      .selectAll()
+      .where("orgId", "=", caller.orgId)
+      .where("id", "=", id)
+      .executeTakeFirst();
+    if (earlier?.userId === caller.userId) return toImportRecord(earlier);
+    if (earlier) throw new Problem("forbidden");
+
+    const plan = await planImport(tables, actor, reading);
+    if (plan.withoutConsent > 0 && !options.attestsConsent) throw invalid("attestsConsent", "attestation-required");
+    const auditFrom = orderedId();
+    await giveCodes(tables, plan);
+    await writeChanges(tables, plan.changes, ENTITY_NAMES, onProgress);
+
+    const summary = { counts: plan.counts, attestedConsent: plan.withoutConsent > 0, undone: null };
+    const author = actor.member.displayName || actor.member.email;
+    const row = {
+      ...caller,
+      id,
+      kind: options.kind,
+      author,
+      auditFrom,
+      version: organization.version,
+      at: new Date(now).toISOString(),
+      summary: JSON.stringify(summary),
+    };
+    await sql.insertInto("imports").values(row).execute();
+    await tables.audit([
+      {
+        entity: "organizations",
+        entityId: caller.orgId,
+        recordId: id,
+        action: "create",
+        changes: { import: { kind: options.kind, ...plan.counts, attestedConsentFor: plan.withoutConsent } },
+      },
+    ]);
+    return toImportRecord(row);
+  });
+}

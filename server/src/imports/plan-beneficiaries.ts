@@ -1,0 +1,113 @@
+import { seesWholeOrganization } from "@rollbook/core/access/reach";
+import type { Day } from "@rollbook/core/calendar/days";
+import { customValuesOf, storeCustomValues } from "@rollbook/core/custom-fields/values";
+import { FieldErrors } from "@rollbook/core/problems/problem";
+import type { Row } from "@rollbook/core/records/entities";
+import { ENTITIES } from "@rollbook/core/records/entities";
+import { EVERYTHING } from "@rollbook/core/records/filter";
+import { fillOmitted } from "@rollbook/core/records/parse-fields";
+import type { RosterBeneficiary } from "@rollbook/core/rosters/roster";
+import { groupBy, isEqual, keyBy, pick, uniqBy } from "es-toolkit";
+import { v7 as orderedId } from "uuid";
+import { KnownPeople } from "./known-people";
+import { Places } from "./places";
+import type { Planning } from "./plan";
+import { findWritable, Plan, RowFault } from "./plan";
+
+type Person = Row<"beneficiaries">;
+
+const TAKEN_AS_READ = [
+  "firstName",
+  "lastName",
+  "birthDate",
+  "gender",
+  "externalId",
+  "phone",
+  "guardianName",
+  "guardianPhone",
+  "notes",
+] as const;
+
+/** An empty cell changes nothing, and neither does a birth date that says less than the stored one. */
+function valuesOf(read: RosterBeneficiary, before: Person | undefined): Partial<Person> {
+  const values: Partial<Person> = pick(read, TAKEN_AS_READ);
+  const stored = before?.birthDate;
+  if (stored && (read.age !== undefined || stored.startsWith(read.birthDate ?? ""))) values.birthDate = stored;
+  // A merged person is found by either of two numbers, and keeps the one that was chosen.
+  if (before && !read.code) values.externalId = before.externalId;
+  return values;
+}
+
+/** New people have no code yet. An import adds enrollments, and never ends one. */
+export async function planBeneficiaries(planning: Planning, people: RosterBeneficiary[]): Promise<Plan> {
+  const { source, actor, options, duplicateRows } = planning;
+  const plan = new Plan();
+  const [places, known] = [await Places.load(planning, plan), await KnownPeople.load(planning)];
+  const definitions = await source.find("customFields", EVERYTHING);
+  const groupsById = keyBy(places.groups, ({ id }) => id);
+  const enrollments = groupBy(await findWritable(planning, "enrollments"), (row) => row.beneficiaryId);
+  const at = new Date(actor.now).toISOString();
+  const blank = fillOmitted(
+    ENTITIES.beneficiaries,
+    { consent: true, consentBy: String(actor.member.userId), consentAt: at },
+    new FieldErrors(),
+  ) as Person;
+
+  function groupsToJoin(
+    read: RosterBeneficiary,
+    before: Person | undefined,
+    centerId: string | null | undefined,
+    startDate: Day,
+  ): Row<"groups">[] {
+    const own = enrollments[before?.id ?? ""] ?? [];
+    const present = own
+      .filter(({ endDate }) => !endDate || endDate >= actor.today)
+      .map(({ groupId }) => places.keyOf(groupsById[groupId]?.name ?? ""));
+    const names = uniqBy(read.groupNames ?? [], (name) => places.keyOf(name)).filter(
+      (name) => !present.includes(places.keyOf(name)),
+    );
+    const groups = names.map((name) => places.group(name, centerId));
+    if (own.some(({ groupId, endDate }) => groups.some(({ id }) => id === groupId) && String(endDate) >= startDate))
+      throw new RowFault("startDate", "enrollment-overlap");
+    return groups;
+  }
+
+  await plan.addRows(people, (read) => {
+    const before = known.claim(read);
+    if (!before && duplicateRows.has(read.row)) throw new RowFault(null, "duplicate");
+    const startDate = read.startDate ?? options.startDate ?? actor.today;
+    const named = read.centerName ? places.centerId(read.centerName, "centerName", [before?.centerId]) : undefined;
+    const groups = groupsToJoin(read, before, named ?? before?.centerId ?? places.usualCenterId, startDate);
+    const centerId = named ?? (before ? before.centerId : (places.usualCenterId ?? groups[0]?.centerId ?? null));
+    if (!before && !centerId && !seesWholeOrganization(actor.member)) throw new RowFault("centerName", "center-needed");
+
+    const custom =
+      read.custom && storeCustomValues({ ...(before && customValuesOf(before)), ...read.custom }, definitions);
+    const after = {
+      ...(before ?? { ...blank, id: orderedId(), version: 0 }),
+      ...valuesOf(read, before),
+      ...custom,
+      centerId,
+    };
+    const changed = !before || !isEqual(before, after);
+    if (changed) plan.add("beneficiaries", { before, after: { ...after, updatedAt: at } });
+    for (const group of groups) {
+      places.use(group);
+      const place = { groupId: group.id, projectId: group.projectId, centerId: group.centerId };
+      plan.add("enrollments", {
+        after: {
+          id: orderedId(),
+          version: 0,
+          beneficiaryId: after.id,
+          ...place,
+          startDate,
+          endDate: null,
+          endReason: null,
+        },
+      });
+    }
+    if (!before && !read.consent) plan.withoutConsent++;
+    return before ? (changed || groups.length > 0 ? "updated" : "unchanged") : "added";
+  });
+  return plan;
+}

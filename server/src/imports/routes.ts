@@ -1,0 +1,167 @@
+import { importFrame, previewFrame, progressFrame, XLSX } from "@rollbook/core/imports/api";
+import { importOptions } from "@rollbook/core/imports/options";
+import { invalid } from "@rollbook/core/problems/problem";
+import { parse, type } from "@rollbook/core/records/schema";
+import { ROSTER_KINDS } from "@rollbook/core/rosters/fields";
+import { ROSTER_LIMITS } from "@rollbook/core/rosters/limits";
+import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
+import { writeAs } from "../commands/write";
+import { SqlRows } from "../database/sql-rows";
+import { documented, jsonSchema, listOf, objectOf, TEXT } from "../http/openapi";
+import { callerOf, queryOf, readPermitted, recordId } from "../http/route";
+import { writeBadRows, writeList, writeTemplate } from "../rosters/rosters";
+import type { Services } from "../services";
+import { applyImport, toImportRecord } from "./apply";
+import { listRows } from "./lists";
+import { previewOf } from "./preview";
+import { customColumns, planImport, problemsOf, readUpload } from "./reading";
+import { importsOf, undoImport } from "./undo";
+
+const FILE = { type: "string", format: "binary" };
+const WORKBOOK = { content: { [XLSX]: { schema: FILE } } };
+const RECENT = 20;
+const optionsQuery = type({ options: type("string.json.parse").to(importOptions) });
+
+function sendWorkbook(reply: FastifyReply, name: string, file: Buffer): FastifyReply {
+  return reply.type(XLSX).header("content-disposition", `attachment; filename="${name}.xlsx"`).send(file);
+}
+
+/** The file is sent again with each step and never stored, so the server keeps no leftovers and any process can answer. */
+function uploadRoutes(app: FastifyInstance, services: Services, running: Map<string, number>): void {
+  const path = "/orgs/:org/imports";
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser("*", { parseAs: "buffer", bodyLimit: ROSTER_LIMITS.bytes }, (_, body, done) =>
+    done(null, body),
+  );
+  // Before the body is read, so that only someone who may import can make the server take a file in.
+  app.addHook("onRequest", async (request) => void (await readPermitted(services, request, "imports.browse")));
+
+  const about = (summary: string, reply: () => object) =>
+    documented(() => ({
+      summary,
+      query: objectOf({ options: TEXT }),
+      body: { content: { "application/octet-stream": { schema: FILE } } },
+      reply: reply(),
+    }));
+  const read = async (request: FastifyRequest) => {
+    const { caller, reader } = await readPermitted(services, request, "imports.browse");
+    const file = (request.body as Buffer | undefined) ?? Buffer.alloc(0);
+    const reading = await readUpload(reader, file, parse(optionsQuery, queryOf(request)).options);
+    return {
+      caller,
+      file,
+      reading,
+      plan: () => planImport(new SqlRows(services.database, caller.orgId), reader.actor, reading),
+    };
+  };
+
+  app.post(
+    `${path}/preview`,
+    about("What importing a spreadsheet would do", () => jsonSchema(previewFrame)),
+    async (request) => {
+      const { reading, plan } = await read(request);
+      return previewOf(reading, await plan());
+    },
+  );
+
+  app.post(
+    `${path}/bad-rows`,
+    about("The rows that an import leaves out, with their causes", () => WORKBOOK),
+    async (request, reply) => {
+      const { file, reading, plan } = await read(request);
+      if (reading.roster.refusal) throw invalid("file", "not-valid", { reason: reading.roster.refusal.message });
+      return sendWorkbook(
+        reply,
+        "rows-to-fix",
+        await writeBadRows(file, reading.rosterOptions, problemsOf(reading, await plan())),
+      );
+    },
+  );
+
+  app.put(
+    `${path}/:id`,
+    about("Import a spreadsheet's accepted rows, all or none", () => jsonSchema(importFrame)),
+    async (request) => {
+      const id = recordId(request, { chosenByCaller: true });
+      const { caller, reading } = await read(request);
+      const key = `${caller.userId} ${id}`;
+      try {
+        return await applyImport(services, caller, id, reading, (fraction) => running.set(key, fraction));
+      } finally {
+        running.delete(key);
+      }
+    },
+  );
+}
+
+export function importRoutes(app: FastifyInstance, services: Services): void {
+  const path = "/orgs/:org/imports";
+  const running = new Map<string, number>();
+  // In a scope of their own, so that no other route takes files or their larger limit.
+  void app.register(async (uploads) => uploadRoutes(uploads, services, running));
+
+  app.get(
+    path,
+    documented(() => ({ summary: "Recent imports", reply: objectOf({ items: listOf(jsonSchema(importFrame)) }) })),
+    async (request) => {
+      const { reader } = await readPermitted(services, request, "imports.browse");
+      return {
+        items: (
+          await importsOf(services.database.sql, reader.actor).orderBy("version", "desc").limit(RECENT).execute()
+        ).map(toImportRecord),
+      };
+    },
+  );
+
+  const progress = documented(() => ({
+    summary: "How much of a running import this server process has written",
+    reply: jsonSchema(progressFrame),
+  }));
+  app.get(`${path}/:id/progress`, progress, async (request) => {
+    const { caller } = await readPermitted(services, request, "imports.browse");
+    return { fraction: running.get(`${caller.userId} ${recordId(request)}`) ?? null };
+  });
+
+  app.post(
+    `${path}/:id/undo`,
+    documented(() => ({ summary: "Undo an import", reply: jsonSchema(importFrame) })),
+    async (request) => undoImport(services, await callerOf(services, request), recordId(request)),
+  );
+
+  for (const kind of ROSTER_KINDS) {
+    const list = `/orgs/:org/spreadsheets/${kind}`;
+    app.get(
+      `${list}/template`,
+      documented(() => ({ summary: `An empty spreadsheet for ${kind}`, reply: WORKBOOK })),
+      async (request, reply) => {
+        const { reader } = await readPermitted(services, request, "imports.browse");
+        return sendWorkbook(
+          reply,
+          `${kind}-template`,
+          await writeTemplate({ kind, customFields: await customColumns(reader, kind) }),
+        );
+      },
+    );
+    app.get(
+      list,
+      documented(() => ({ summary: `The ${kind} in scope, as a spreadsheet that imports back`, reply: WORKBOOK })),
+      async (request, reply) => {
+        const { caller, reader } = await readPermitted(services, request, "imports.browse");
+        const rows = await listRows(reader, kind);
+        await writeAs(services, caller, ({ audit }) =>
+          audit({
+            entity: "organizations",
+            entityId: caller.orgId,
+            action: "create",
+            changes: { export: { list: kind, rows: rows.length } },
+          }),
+        );
+        return sendWorkbook(
+          reply,
+          kind,
+          await writeList(rows, { kind, customFields: await customColumns(reader, kind) }),
+        );
+      },
+    );
+  }
+}
