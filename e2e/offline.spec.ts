@@ -4,7 +4,7 @@ import { join, resolve } from "node:path";
 import { newAdmin } from "@rollbook/server/testing/client";
 import { cameraPhoto } from "@rollbook/server/testing/photo";
 import { startRollbook } from "../scripts/start-rollbook";
-import { addClass, button, expect, field, heading, shown, signIn, status, test } from "./fixtures";
+import { addClass, button, choose, expect, field, heading, shown, signIn, status, test } from "./fixtures";
 
 const statusesOf = async (admin, { id }) =>
   (await admin.get(`sessions/${id}/attendance`)).records.map((line) => line.status);
@@ -265,4 +265,43 @@ test("a new version waits for the user, then replaces the old one in every tab a
     await server.stop();
     rmSync(folder, { recursive: true });
   }
+});
+
+test("a form keeps the group that a colleague added while it was open, and a refused enrollment is fixed in place", async ({
+  page,
+  context,
+  admin,
+}) => {
+  const { project, center, group, people } = await addClass(admin, ["Aya"]);
+  const [mine, theirs] = [
+    await admin.create("groups", { name: "Mine", projectId: project.id, centerId: center.id }),
+    await admin.create("groups", { name: "Theirs", projectId: project.id, centerId: center.id }),
+  ];
+  await signIn(page, admin);
+  await page.goto(`/beneficiaries/${people[0].id}/edit`);
+  await choose(page, "Groups", "Mine");
+  await admin.ok("PATCH", `beneficiaries/${people[0].id}`, { groupIds: [group.id, theirs.id], lastName: "Arrived" });
+  await expect(field(page, "Last name")).toHaveValue("Arrived");
+  await button(page, "Save").click();
+  await expect
+    .poll(async () => (await admin.get(`beneficiaries/${people[0].id}`)).groupIds)
+    .toEqual([group.id, mine.id, theirs.id].sort());
+
+  const bilal = await admin.create("beneficiaries", { firstName: "Bilal", consent: true });
+  await page.goto(`/groups/${group.id}`);
+  await admin.ok("PATCH", `groups/${group.id}`, { capacity: 77 });
+  await expect(shown(page, "77")).toBeVisible();
+  await context.setOffline(true);
+  await button(page, "Add people").click();
+  await page.getByRole("checkbox", { name: "Bilal" }).click();
+  await button(page, "Enroll 1").click();
+  await admin.create("enrollments", { beneficiaryId: bilal.id, groupId: group.id, endDate: admin.today });
+  await context.setOffline(false);
+  await button(page, "Review").click();
+  await button(page, "Fix").click();
+  await field(page, "Start date").fill("2099-01-01");
+  await button(page.getByRole("dialog"), "Send again").click();
+  await expect
+    .poll(async () => (await admin.get("enrollments")).items.map(({ startDate }) => startDate))
+    .toContain("2099-01-01");
 });

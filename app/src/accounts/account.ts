@@ -1,4 +1,3 @@
-import type { User } from "@rollbook/core/accounts/forms";
 import type { Membership } from "@rollbook/core/organizations/organization";
 import { isProblem } from "@rollbook/core/problems/problem";
 import type { Backend, Place, SignInRequest } from "@rollbook/core/store/backend";
@@ -7,36 +6,23 @@ import type { DataStore } from "@rollbook/core/store/data-store";
 import type { DeviceStorage } from "@rollbook/core/sync/device-storage";
 import { SlowCalls } from "@rollbook/core/sync/slow-calls";
 import { Mutex } from "async-mutex";
-import { uniqWith } from "es-toolkit/array";
-import { isEqual } from "es-toolkit/predicate";
 import { proxy, ref } from "valtio";
 import { deepClone } from "valtio/utils";
 import type { Drafts } from "../forms/kept-drafts";
 import { keepDraftsIn } from "../forms/kept-drafts";
 import { discardExports } from "../platform/hand-over";
 import { SERVER } from "../platform/server-address";
+import type { Remembered } from "./device-memory";
+import { DeviceMemory } from "./device-memory";
 
-const STORAGE_NAME = "rollbook-device";
-const REMEMBERED_KEY = "account";
-
-/** What lets the app start without a connection. */
-interface Remembered {
-  serverUrl: string;
-  user?: User | undefined;
-  memberships: Membership[];
-  organizationId?: string | undefined;
-  /** Every store that this device may hold unsent work in, other users' too. */
-  places: Place[];
-  /** A sign-out that the server has not heard of yet. */
-  signOutOwed?: boolean;
-}
+const TEND_AGAIN_MS = 30_000;
 
 export interface AccountState extends Remembered {
   phase: "starting" | "failed" | "ready";
   /** The server ended the last sign-in. */
   expired: boolean;
-  /** Set once access to an organization has ended, with the number of writes that went to its Admins. */
-  revocation?: { handedIn: number } | undefined;
+  /** Set once access to an organization has ended, with the number of writes that went to its Admins once they have. */
+  revocation?: { handedIn?: number } | undefined;
   /** Tells a new sign-in from the one before, even if it is the same user's. */
   signInCount: number;
   store: DataStore | undefined;
@@ -48,7 +34,6 @@ export class Account {
     phase: "starting",
     serverUrl: SERVER.suggested,
     memberships: [],
-    places: [],
     expired: false,
     signInCount: 0,
     store: undefined,
@@ -57,36 +42,40 @@ export class Account {
   readonly drafts = proxy<Drafts>({});
   readonly slowCalls = new SlowCalls();
   backend: Backend;
-  /** Two connections that write to one SQLite file at once would fail. */
-  private readonly storageLock = new Mutex();
+  private readonly memory: DeviceMemory;
+  /** Keeps a sign-out that is told late from ending the next user's sign-in. */
+  private readonly tokenLock = new Mutex();
   private readonly tendingLock = new Mutex();
+  private nextTending: ReturnType<typeof setTimeout> | undefined;
   private stopKeepingDrafts: (() => void) | undefined;
 
   constructor(
     private readonly connect: (serverUrl: string, slowCalls: SlowCalls) => Backend,
-    private readonly openStorage: (name: string) => Promise<DeviceStorage>,
+    openStorage: (name: string) => Promise<DeviceStorage>,
   ) {
     this.backend = connect(this.state.serverUrl, this.slowCalls);
+    this.memory = new DeviceMemory(openStorage);
   }
 
   async start(): Promise<void> {
     try {
-      Object.assign(this.state, await this.withStorage((storage) => storage.get(REMEMBERED_KEY)));
+      Object.assign(this.state, await this.memory.account());
       this.backend = this.connect(this.state.serverUrl, this.slowCalls);
       // The app may have been ended in the middle of a sign-out.
-      if (!this.state.user) await this.forgetCopies(() => true);
-      await this.choose(this.state.organizationId);
-      this.state.phase = "ready";
+      if (!this.state.user) await this.forgetCopies({ deliberately: await this.memory.owesSignOut() });
     } catch {
       this.state.phase = "failed";
       return;
     }
+    // If the organization cannot be opened, its list is shown, where trying again says why.
+    await this.choose(this.state.organizationId).catch(() => {});
+    this.state.phase = "ready";
     await this.catchUp();
   }
 
   /** Does what had to wait for a connection. What fails is tried again at the next call. */
   async catchUp(): Promise<void> {
-    await (this.state.signOutOwed ? this.tellSignOut() : this.state.user && this.refreshMemberships().catch(() => {}));
+    await (this.state.user ? this.refreshMemberships() : this.tellSignOut()).catch(() => {});
   }
 
   backendAt(serverUrl: string): Backend {
@@ -95,24 +84,19 @@ export class Account {
 
   async signIn(request: SignInRequest, serverUrl = this.state.serverUrl): Promise<void> {
     const backend = this.backendAt(serverUrl);
-    const user = await backend.signIn(request);
+    const user = await this.tokenLock.runExclusive(async () => {
+      const signedIn = await backend.signIn(request);
+      await this.memory.setOwesSignOut(false);
+      return signedIn;
+    });
     const memberships = await backend.listMemberships();
     await this.closeStore();
-    await this.forgetCopies(({ userId }) => userId !== user.id);
+    await this.forgetCopies({ deliberately: false, except: user.id });
     this.backend = backend;
     const [only] = memberships.length === 1 ? memberships : [];
     const store = only && (await this.open(only));
-    await this.remember({
-      serverUrl,
-      user,
-      memberships,
-      organizationId: only?.organization.id,
-      signOutOwed: false,
-      expired: false,
-      revocation: undefined,
-      signInCount: this.state.signInCount + 1,
-      store,
-    });
+    const fresh = { expired: false, revocation: undefined, signInCount: this.state.signInCount + 1 };
+    await this.remember({ serverUrl, user, memberships, organizationId: only?.organization.id, store, ...fresh });
     void this.tendClosedStores();
   }
 
@@ -134,11 +118,19 @@ export class Account {
     }
   }
 
+  /** The writes and drafts of this user that are only on this device, in any organization. */
+  async countUnsent(): Promise<number> {
+    let count = 0;
+    for (const place of await this.ownPlaces()) count += await this.backend.countUnsent(place);
+    return count;
+  }
+
   /** Deletes this user's local copies. Their unsent work stays on the device for their return. */
   async signOut(): Promise<void> {
-    await this.endSignIn({ signOutOwed: true });
+    await this.memory.setOwesSignOut(true);
+    await this.endSignIn({ deliberately: true });
     for (const key of Object.keys(this.drafts)) delete this.drafts[key];
-    await this.tellSignOut();
+    await this.catchUp();
   }
 
   async signOutEverywhere(): Promise<void> {
@@ -155,61 +147,65 @@ export class Account {
       if (this.state.user === user && this.state.memberships.length === known) await this.keepOnly(memberships);
     } catch (error) {
       if (!isProblem(error, "signed-out")) throw error;
-      if (this.state.user === user) await this.endSignIn({ expired: true });
+      if (this.state.user === user) await this.endSignIn({ deliberately: false });
     }
   }
 
   private async keepOnly(memberships: Membership[]): Promise<void> {
     await this.remember({ memberships });
     const { organizationId } = this.state;
-    if (organizationId && !memberships.some(({ organization }) => organization.id === organizationId))
-      await this.choose(undefined);
+    if (organizationId && !this.isMemberOf(organizationId)) await this.choose(undefined);
     await this.tendClosedStores();
   }
 
   /** Sends what waits in the user's other organizations, and gives up those of which they are no longer a member. */
   private tendClosedStores(): Promise<void> {
     return this.tendingLock.runExclusive(async () => {
-      for (const place of deepClone(this.state.places)) {
-        const { user, memberships, organizationId } = this.state;
-        if (place.userId !== user?.id || place.organizationId === organizationId) continue;
-        const isMember = memberships.some(({ organization }) => organization.id === place.organizationId);
-        await (isMember ? this.backend.flushStore(place) : this.surrender(place)).catch(() => {});
+      for (const place of await this.ownPlaces()) {
+        if (place.organizationId === this.state.organizationId) continue;
+        await (this.isMemberOf(place.organizationId) ? this.backend.flushStore(place) : this.surrender(place)).catch(
+          () => {
+            clearTimeout(this.nextTending);
+            this.nextTending = setTimeout(() => this.tendClosedStores(), TEND_AGAIN_MS);
+          },
+        );
       }
     });
   }
 
   private async surrender(place: Place): Promise<void> {
     discardExports();
-    const handedIn = await this.backend.surrenderStore(place);
-    const places = this.state.places.filter((other) => !isEqual({ ...other }, place));
-    await this.remember({ places, revocation: { handedIn } });
+    this.state.revocation = {};
+    this.state.revocation = { handedIn: await this.backend.surrenderStore(place) };
+    await this.memory.removePlace(place);
   }
 
-  private async endSignIn(how: Partial<AccountState>): Promise<void> {
-    const signedOut = { user: undefined, organizationId: undefined, memberships: [], revocation: undefined, ...how };
+  private async endSignIn(how: { deliberately: boolean }): Promise<void> {
+    const signedOut = { user: undefined, organizationId: undefined, memberships: [], revocation: undefined };
     await this.closeStore();
     // On disk before it shows, so that closing the app at once cannot undo it.
-    await this.persist({ ...this.state, ...signedOut });
-    await this.forgetCopies(() => true).finally(() => Object.assign(this.state, signedOut));
+    await this.memory.rememberAccount({ ...this.state, ...signedOut });
+    await this.forgetCopies(how).finally(() => Object.assign(this.state, signedOut, { expired: !how.deliberately }));
     discardExports();
   }
 
-  private async forgetCopies(which: (place: Place) => boolean): Promise<void> {
-    for (const place of deepClone(this.state.places).filter(which)) await this.backend.forgetStore(place);
-  }
-
-  private async tellSignOut(): Promise<void> {
-    try {
-      if (this.state.signOutOwed) await this.backend.signOut();
-      await this.remember({ signOutOwed: false });
-    } catch (error) {
-      if (!isProblem(error)) throw error;
+  /** A server ends all sign-ins when it is restored, which is just when a device's applied writes are needed again. */
+  private async forgetCopies({ deliberately, except }: { deliberately: boolean; except?: string }): Promise<void> {
+    for (const place of await this.memory.places()) {
+      if (place.userId !== except) await this.backend.forgetStore(place, { keepApplied: !deliberately });
     }
   }
 
+  private tellSignOut(): Promise<void> {
+    return this.tokenLock.runExclusive(async () => {
+      if (!(await this.memory.owesSignOut())) return;
+      await this.backend.signOut();
+      await this.memory.setOwesSignOut(false);
+    });
+  }
+
   private async open(membership: Membership): Promise<DataStore> {
-    await this.remember({ places: uniqWith([...deepClone(this.state.places), placeOf(membership)], isEqual) });
+    await this.memory.addPlace(placeOf(membership));
     const store = await this.backend.openStore(membership);
     this.stopKeepingDrafts = keepDraftsIn(store, this.drafts);
     const stopWatching = store.subscribe(() => {
@@ -217,7 +213,7 @@ export class Account {
       if (this.state.store !== store || (connection !== "signed-out" && connection !== "revoked")) return;
       stopWatching();
       const others = this.state.memberships.filter(({ member }) => member.id !== membership.member.id);
-      void (connection === "revoked" ? this.keepOnly(others) : this.endSignIn({ expired: true }));
+      void (connection === "revoked" ? this.keepOnly(others) : this.endSignIn({ deliberately: false }));
     });
     return ref(store);
   }
@@ -229,27 +225,15 @@ export class Account {
     await store?.close();
   }
 
+  private isMemberOf(organizationId: string): boolean {
+    return this.state.memberships.some(({ organization }) => organization.id === organizationId);
+  }
+
+  private async ownPlaces(): Promise<Place[]> {
+    return (await this.memory.places()).filter(({ userId }) => userId === this.state.user?.id);
+  }
+
   private remember(changes: Partial<AccountState>): Promise<void> {
-    return this.persist(Object.assign(this.state, changes));
-  }
-
-  private async persist({
-    serverUrl,
-    user,
-    memberships,
-    organizationId,
-    places,
-    signOutOwed,
-  }: Remembered): Promise<void> {
-    // IndexedDB cannot store a proxy.
-    const remembered = deepClone<Remembered>({ serverUrl, user, memberships, organizationId, places, signOutOwed });
-    await this.withStorage((storage) => storage.write(new Map([[REMEMBERED_KEY, remembered]])));
-  }
-
-  private withStorage<Result>(use: (storage: DeviceStorage) => Promise<Result>): Promise<Result> {
-    return this.storageLock.runExclusive(async () => {
-      const storage = await this.openStorage(STORAGE_NAME);
-      return use(storage).finally(() => storage.close());
-    });
+    return this.memory.rememberAccount(Object.assign(this.state, changes));
   }
 }

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from "react";
-import { useCan, useMembership, useStore, useSyncStatus } from "../data/use-store";
-import { Button } from "../kit/button";
+import { useCan, useMembership } from "../data/use-store";
 import { RowsCard } from "../kit/card";
 import { ConfirmedButton } from "../kit/dialog";
 import { Facts } from "../kit/facts";
@@ -11,17 +10,15 @@ import { t } from "../messages/i18n";
 import { attempt } from "../messages/problems";
 import { useNavigator } from "../navigation/routes";
 import { DetailsDialog, PasswordDialog } from "./profile-dialogs";
+import { SignOutButton } from "./sign-out-button";
 import { useAccount } from "./use-account";
 
 export function ProfileScreen(): ReactNode {
   const account = useAccount();
   const { organization, member } = useMembership();
-  const { waiting, needsAttention } = useSyncStatus();
   const navigator = useNavigator();
   const can = useCan();
   const [Dialog, setDialog] = useState<typeof DetailsDialog>();
-  const unsent = waiting.length + needsAttention.length + useStore().draftKeys("").length;
-  const signOut = { label: t("accounts.signOut"), onPress: () => attempt(account.signOut()) };
   return (
     <Page narrow title={t("accounts.profile")}>
       <Facts
@@ -45,16 +42,7 @@ export function ProfileScreen(): ReactNode {
         <ListRow title={t("accounts.switchOrganization")} onPress={() => attempt(account.choose(undefined))} />
       </RowsCard>
       <Column gap={2}>
-        {unsent > 0 ? (
-          <ConfirmedButton
-            {...signOut}
-            title={t("accounts.unsentTitle")}
-            body={t("accounts.unsentBody", { count: unsent })}
-            keepLabel={t("accounts.stay")}
-          />
-        ) : (
-          <Button kind="quiet" destructive {...signOut} />
-        )}
+        <SignOutButton />
         <ConfirmedButton
           label={t("accounts.signOutEverywhere")}
           title={t("accounts.signOutEverywhere")}

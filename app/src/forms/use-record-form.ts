@@ -1,7 +1,8 @@
 import type { CommandName } from "@rollbook/core/commands/registry";
 import { linksOf, type RecordInput } from "@rollbook/core/records/collections";
 import type { SaveInput } from "@rollbook/core/records/save-record";
-import { mapValues } from "es-toolkit/object";
+import { mapValues, pick } from "es-toolkit/object";
+import { useEffect } from "react";
 import { v4 as newId } from "uuid";
 import { useAccount } from "../accounts/use-account";
 import { useRecord, useStore } from "../data/use-store";
@@ -54,6 +55,14 @@ export function useRecordForm<C extends Screened, Extra = unknown>(
     defaults: (edits) => ({ ...lists, ...(id ? record : defaults(params, edits as Values)) }) as Values,
   });
 
+  // A list may change under an open form, and what arrives then must not count as something that the user removed.
+  const { seen = {}, ...edits } = form.edits as { seen?: Record<string, string[]> };
+  const justEdited = Object.keys(lists).filter((list) => id && list in edits && !seen[list]);
+  useEffect(() => {
+    if (justEdited.length > 0)
+      form.set({ seen: { ...seen, ...pick(lists, justEdited) } } as unknown as Partial<Values>);
+  });
+
   const handToParent = (createdId: string): void => {
     const parent = forDraft && drafts[forDraft];
     if (!parent || !forField) return;
@@ -64,10 +73,10 @@ export function useRecordForm<C extends Screened, Extra = unknown>(
     const refusedSave = refused?.name === `${collection}.save` ? refused : undefined;
     const savedId = id ?? refusedSave?.input.id ?? newId();
     // Only edits are sent, so that two people can change different fields. JSON drops the draft's proxies.
-    const write = toWrite(JSON.parse(JSON.stringify(id ? form.edits : form.values)), id);
+    const write = toWrite(JSON.parse(JSON.stringify(id ? edits : form.values)), id);
     if ("name" in write) await runOrResend(store, write, refused);
     else if (refusedSave) await store.resend(refusedSave.id, { ...refusedSave.input, ...write });
-    else await store.save(collection, savedId, write.values as RecordInput<C>);
+    else await store.save(collection, savedId, write.values as RecordInput<C>, JSON.parse(JSON.stringify(seen)));
     handToParent(savedId);
     toastDone(t("common.saved"));
     await afterSave?.(savedId);

@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect } from "react";
+import { SignOutButton } from "../accounts/sign-out-button";
 import { useAccount, useAccountState } from "../accounts/use-account";
 import { Banner } from "../kit/banner";
 import { Button } from "../kit/button";
@@ -22,7 +23,15 @@ export function OrganizationsScreen(): ReactNode {
   return (
     <Page narrow title={t("organizations.title")} subtitle={user?.email}>
       {revocation && (
-        <Banner tone="warning" icon="alert" label={t("organizations.revoked", { count: revocation.handedIn })} />
+        <Banner
+          tone="warning"
+          icon="alert"
+          label={
+            revocation.handedIn === undefined
+              ? t("organizations.handingIn")
+              : t("organizations.revoked", { count: revocation.handedIn })
+          }
+        />
       )}
       {empty ? (
         <EmptyState icon="organizations" title={t("organizations.emptyTitle")} body={t("organizations.emptyBody")} />
@@ -46,7 +55,7 @@ export function OrganizationsScreen(): ReactNode {
           onPress={() => navigator.push("organizations.new")}
         />
         <Button label={t("accounts.accept")} onPress={() => navigator.push("accept")} />
-        <Button kind="quiet" destructive label={t("accounts.signOut")} onPress={() => attempt(account.signOut())} />
+        <SignOutButton />
       </Column>
     </Page>
   );

@@ -69,3 +69,24 @@ test("one damaged entry does not keep the others from loading", async () => {
   files.get("damaged.db").database.exec(`insert into entries values ('queue/bad', '{"cut')`);
   expect(Object.fromEntries(await storage.load("queue/"))).toEqual({ "queue/good": 1, "queue/bad": null });
 });
+
+test.each([
+  ["the copy", "copy/", ["queue/a", "queue/b"]],
+  ["a queued write", "queue/b", ["queue/a", "queue/lost"]],
+])(
+  "a damaged page under %s costs only what was on it, and a loss of work is reported",
+  async (name, damagedKey, left) => {
+    const storage = await openStorage(name.replaceAll(" ", "-"));
+    await storage.write(
+      new Map([
+        ["copy/rows", 1],
+        ["queue/a", 2],
+        ["queue/b", 3],
+      ]),
+    );
+    files.get(`${name.replaceAll(" ", "-")}.db`).failsOn = (text, [first]) =>
+      text.includes("value") && ["copy/", damagedKey].includes(first);
+    expect((await storage.load("copy/")).size).toBe(0);
+    expect(await storage.keys("queue/")).toEqual(left);
+  },
+);

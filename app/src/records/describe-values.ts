@@ -27,6 +27,10 @@ const CHOICES: Record<string, string[]> = {
 
 const A_SUNDAY = "2023-01-01";
 
+export function referencedBy(field: string): SyncedCollection | undefined {
+  return REFERENCES[field] as SyncedCollection | undefined;
+}
+
 export function isLabelled(field: string): field is keyof typeof en.fields {
   return field in en.fields;
 }
@@ -47,7 +51,7 @@ export function describeValue(store: DataStore, field: string, value: unknown): 
   if (field === "photoPath" || field === "memberId") return t("common.yes");
   if (field === "weekdays")
     return (value as number[]).map((weekday) => formatDay(addDays(A_SUNDAY, weekday), "weekdayAlone")).join(", ");
-  const referenced = REFERENCES[field] as SyncedCollection | undefined;
+  const referenced = referencedBy(field);
   if (referenced) {
     const ids = [value as string | string[]].flat();
     return namesOf(store, referenced, ids) || t(ids.length > 0 ? "sync.writes.record" : "common.notSet");

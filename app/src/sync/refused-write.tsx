@@ -25,6 +25,7 @@ import { attempt } from "../messages/problems";
 import { SCREENED, useNavigator } from "../navigation/routes";
 import { sessionTime } from "../sessions/session-row";
 import { describeProblem, describeWrite } from "./describe-write";
+import { FixDialog, fixableValues } from "./fix-dialog";
 
 /** Other sessions that a sheet could have been meant for, such as the one that replaced a cancelled one. */
 function alternativesTo(store: DataStore, sessionId: string): Option[] {
@@ -54,7 +55,7 @@ function FixButton({ write }: { write: UnsentWrite }): ReactNode {
     return fix(() =>
       navigator.push("staffAttendance", { centerId: String(centerId), date: String(date), fixing: write.id }),
     );
-  if (sessionId)
+  if (sessionId && write.problem?.code !== "invalid")
     return (
       <>
         <Button label={t("sync.otherSession")} onPress={() => setChoosing(true)} />
@@ -76,7 +77,15 @@ function FixButton({ write }: { write: UnsentWrite }): ReactNode {
   if (/^groups\.\w+People$/.test(write.name) && can("enrollments.update"))
     return fix(() => navigator.push("groups.move", target));
   const collection = SCREENED.find((screened) => write.name === `${screened}.save`);
-  if (!collection || !id) return null;
+  if (!collection || !id)
+    return (
+      Object.keys(fixableValues(write)).length > 0 && (
+        <>
+          {fix(() => setChoosing(true))}
+          {choosing && <FixDialog write={write} onClose={() => setChoosing(false)} />}
+        </>
+      )
+    );
   if (!updateOnly)
     return can(`${collection}.create`) && fix(() => navigator.push(`${collection}.new`, { fixing: write.id }));
   return (

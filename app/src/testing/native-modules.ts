@@ -41,7 +41,10 @@ jest.mock("expo-sqlite", () => {
           database.exec(script);
         },
         runAsync: async (text, ...values) => database.prepare(text).run(...values),
-        getAllAsync: async (text, ...values) => database.prepare(text).all(...values),
+        async getAllAsync(text, ...values) {
+          if (file.failsOn?.(text, values)) throw new Error("database disk image is malformed");
+          return database.prepare(text).all(...values);
+        },
         async withTransactionAsync(task) {
           database.exec("begin");
           await task().then(

@@ -3,7 +3,7 @@ import { pick } from "es-toolkit/object";
 import type { SheetAudit } from "../attendance/commands";
 import type { Mark } from "../attendance/merge-mark";
 import { mergeRank } from "../attendance/merge-mark";
-import { spans } from "../calendar/days";
+import { laterOf, spans } from "../calendar/days";
 import type { Transaction } from "../commands/transaction";
 import type { Row } from "../records/entities";
 import { joinedId } from "../records/entities";
@@ -16,6 +16,7 @@ function betterOf(one: Mark, other: Mark): Mark {
   const [best = one] = sortBy([one, other], [mergeRank]);
   return {
     ...best,
+    recordedAt: laterOf(one.recordedAt, other.recordedAt),
     note:
       uniq(compact([one.note, other.note]))
         .join(" / ")

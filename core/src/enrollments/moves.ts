@@ -22,18 +22,21 @@ const { endReason } = ENTITIES.enrollments;
 export const LEAVE_FORM = { beneficiaryIds, date: day, endReason };
 export const MOVE_FORM = { ...LEAVE_FORM, toGroupId: reference("groups") };
 
-/** The people's enrollments in a group that a departure cuts short. Someone who is already gone by then has none. */
-export async function enrollmentsCutBy(
+/** The people's enrollments in a group that a departure cuts short. Each must still be there on `stillThereOn`. */
+async function enrollmentsCutBy(
   transaction: Transaction,
   groupId: string,
   personIds: string[],
   lastDay: Day,
+  stillThereOn: Day,
 ): Promise<Row<"enrollments">[]> {
   if (personIds.length === 0) throw invalid("beneficiaryIds", "required");
   const theirs = await transaction.find("enrollments", all(is("groupId", groupId), isIn("beneficiaryId", personIds)));
   if (new Set(theirs.map((row) => row.beneficiaryId)).size < personIds.length)
     throw invalid("beneficiaryIds", "unknown-reference");
-  const cut = theirs.filter(({ endDate }) => !endDate || endDate >= lastDay);
+  const cut = theirs.filter(({ endDate }) => !endDate || endDate >= stillThereOn);
+  if (new Set(cut.map((row) => row.beneficiaryId)).size < personIds.length)
+    throw invalid("beneficiaryIds", "already-left");
   // An enrollment that has yet to start can simply be called off. One that has run cannot end before it began.
   const latestStart = addDays(lastDay, 1);
   if (cut.some(({ startDate }) => startDate > latestStart && startDate <= transaction.day))
@@ -86,7 +89,7 @@ const movePeople = defineCommand<FormInput>({
     if (!(await transaction.exists("groups", transaction.writable("groups", is("id", form.toGroupId)))))
       throw invalid("toGroupId", "unknown-reference");
     const lastDay = addDays(form.date, -1);
-    const cut = await enrollmentsCutBy(transaction, id, form.beneficiaryIds, lastDay);
+    const cut = await enrollmentsCutBy(transaction, id, form.beneficiaryIds, lastDay, form.date);
     // In this order, because it may be the old enrollment that keeps a person in the author's scope.
     await enrollAll(transaction, form.beneficiaryIds, form.toGroupId, form.date);
     await endEnrollments(transaction, cut, lastDay, form.endReason);
@@ -101,7 +104,7 @@ const releasePeople = defineCommand<FormInput>({
     const form = parseFields(LEAVE_FORM, values);
     await endEnrollments(
       transaction,
-      await enrollmentsCutBy(transaction, id, form.beneficiaryIds, form.date),
+      await enrollmentsCutBy(transaction, id, form.beneficiaryIds, form.date, form.date),
       form.date,
       form.endReason,
     );

@@ -62,7 +62,7 @@ export const copyGroup = defineCommand<FormInput>({
 
     const lastDay = addDays(startDate, -1);
     const listed = related("beneficiaryId", "beneficiaries", "id", is("deleted", false));
-    const current = await transaction.find("enrollments", all(is("groupId", id), currentOn(transaction.day), listed));
+    const current = await transaction.find("enrollments", all(is("groupId", id), currentOn(lastDay), listed));
     if (withPeople) await enrollAll(transaction, uniq(current.map((row) => row.beneficiaryId)), copyId, startDate);
     if (endsOld)
       await endEnrollments(

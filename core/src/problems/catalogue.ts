@@ -33,6 +33,10 @@ export const PROBLEMS = {
     message: "The sheet was saved without some people, who withdrew their consent or are not in your scope",
   },
   declined: { status: 409, message: "An Admin did not approve this change" },
+  "earlier-first": {
+    status: 409,
+    message: "This depends on an earlier change by the same person. Decide on that first.",
+  },
   "not-queueable": { status: 409, message: "The server does not take this kind of change from a device" },
   "person-merged": { status: 409, message: "This record was merged into another" },
   "consent-withdrawn": { status: 409, message: "Consent was withdrawn for this person" },
@@ -120,6 +124,7 @@ export const FIELD_ERRORS = {
   "too-many-sessions": "A series can have at most {{max}} sessions",
   "too-many-days": "Choose at most {{max}} days",
   "same-group": "Choose another group",
+  "already-left": "Someone here has already left or moved by this date",
   "before-enrollment": "Someone here joined the group only after this date",
   "sessions-outside": "The program has sessions outside these dates",
   "enrollment-overlap": "This person is already in the group on some of these days",

@@ -40,7 +40,9 @@ export interface Backend {
   createOrganization(values: object): Promise<Membership>;
   openStore(membership: Membership): Promise<DataStore>;
   /** Deletes the device's copy of an organization. Unsent work stays for the same member's return. */
-  forgetStore(place: Place): Promise<void>;
+  forgetStore(place: Place, options?: { keepApplied: boolean }): Promise<void>;
+  /** The writes and drafts that are only on this device. */
+  countUnsent(place: Place): Promise<number>;
   /** Sends the unsent work of a store that is not open. */
   flushStore(place: Place): Promise<void>;
   /** After a revocation: hands all unsent work to the organization's Admins, then deletes everything. Resolves to how much that was. */

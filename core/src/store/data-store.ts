@@ -41,6 +41,8 @@ export interface SyncStatus {
 export interface RecordWrite<C extends SyncedCollection> {
   id: string;
   values: RecordInput<C>;
+  /** The record's lists as they were when the user began to edit them, if that was not just now. */
+  seen?: SaveInput["seen"];
 }
 
 /**
@@ -100,8 +102,13 @@ export abstract class DataStore {
     return uniq(rows.map((row) => String(row[link.otherField])));
   }
 
-  save<C extends SyncedCollection>(collection: C, id: string, values: RecordInput<C>): Promise<void> {
-    return this.run(`${collection as SyncedCollection}.save`, this.saveInput(collection, { id, values }));
+  save<C extends SyncedCollection>(
+    collection: C,
+    id: string,
+    values: RecordInput<C>,
+    seen?: SaveInput["seen"],
+  ): Promise<void> {
+    return this.run(`${collection as SyncedCollection}.save`, this.saveInput(collection, { id, values, seen }));
   }
 
   /** Saves all of the records or none. */
@@ -142,10 +149,15 @@ export abstract class DataStore {
     for (const listener of this.listeners) listener();
   }
 
-  private saveInput<C extends SyncedCollection>(collection: C, { id, values }: RecordWrite<C>): SaveInput {
+  private saveInput<C extends SyncedCollection>(
+    collection: C,
+    { id, values, seen: earlier }: RecordWrite<C>,
+  ): SaveInput {
     if (!this.get(collection, id)) return { id, values };
     const lists = Object.keys(linksOf(collection)).filter((list) => list in values);
-    const seen = Object.fromEntries(lists.map((list) => [list, this.linkedIds(collection, id, list)]));
+    const seen = Object.fromEntries(
+      lists.map((list) => [list, earlier?.[list] ?? this.linkedIds(collection, id, list)]),
+    );
     return { id, values, updateOnly: true, ...(lists.length > 0 && { seen }) };
   }
 }

@@ -65,6 +65,7 @@ export class MemoryBackend implements Backend {
   // Nothing of a store is kept on the device.
   async forgetStore(): Promise<void> {}
   async flushStore(): Promise<void> {}
+  countUnsent = async (): Promise<number> => 0;
   surrenderStore = async (): Promise<number> => 0;
 
   online({ organization }: Membership): OnlineApi {

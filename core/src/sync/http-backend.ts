@@ -6,7 +6,7 @@ import type { Backend, Place, ServerInfo, SignInRequest } from "../store/backend
 import { placeOf } from "../store/backend";
 import type { DataStore } from "../store/data-store";
 import type { ApiClient } from "./api-client";
-import { COPY_PREFIX, type DeviceStorage, PHOTO_PREFIX } from "./device-storage";
+import { COPY_PREFIX, type DeviceStorage, DRAFT_PREFIX, PHOTO_PREFIX } from "./device-storage";
 import { HttpStore } from "./http-store";
 import type { OnlineApi } from "./online-api";
 import { onlineAt } from "./online-api";
@@ -76,11 +76,19 @@ export class HttpBackend implements Backend {
     return HttpStore.open({ api: this.api, storage, membership, openSocket: this.device.openSocket });
   }
 
-  forgetStore(place: Place): Promise<void> {
+  forgetStore(place: Place, { keepApplied } = { keepApplied: false }): Promise<void> {
     return this.withQueue(place, async (queue, storage) => {
       for (const prefix of [COPY_PREFIX, PHOTO_PREFIX]) await storage.clear(prefix);
-      await queue.dropApplied(() => true);
+      await queue.dropApplied(() => !keepApplied);
     });
+  }
+
+  countUnsent(place: Place): Promise<number> {
+    return this.withQueue(
+      place,
+      async (queue, storage) =>
+        queue.writes.filter(({ received }) => !received).length + (await storage.keys(DRAFT_PREFIX)).length,
+    );
   }
 
   flushStore(place: Place): Promise<void> {

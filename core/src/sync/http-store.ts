@@ -1,5 +1,6 @@
 import { Mutex } from "async-mutex";
 import { sumBy } from "es-toolkit/math";
+import { isEqual } from "es-toolkit/predicate";
 import { v4 as newId } from "uuid";
 import type { CommandInput, CommandName } from "../commands/registry";
 import { isQueueable } from "../commands/registry";
@@ -9,7 +10,6 @@ import type { ProblemCode } from "../problems/catalogue";
 import { isProblem, Problem } from "../problems/problem";
 import type { EntityName } from "../records/entities";
 import type { Filter } from "../records/filter";
-import { all, is, isIn } from "../records/filter";
 import { placeOf } from "../store/backend";
 import type { SyncStatus } from "../store/data-store";
 import { DataStore } from "../store/data-store";
@@ -21,6 +21,7 @@ import { LocalCopy } from "./local-copy";
 import { OlderRows } from "./older-rows";
 import type { OnlineApi } from "./online-api";
 import { onlineAt } from "./online-api";
+import { hasOutstayed } from "./outstayed";
 import { predictIfAble, replay } from "./predict";
 import type { OlderQuery, PullReply } from "./protocol";
 import { ENVELOPE_FORMAT, replyFrames } from "./protocol";
@@ -30,7 +31,7 @@ import { isApplied, isHeld, isWaiting } from "./queued-write";
 import { Sender } from "./sender";
 import type { OpenSocket } from "./sync-triggers";
 import { SyncTriggers } from "./sync-triggers";
-import { savedAsNew, targetsOf } from "./targets";
+import { isSheet, savedAsNew, targetsOf } from "./targets";
 
 const ENDINGS: Partial<Record<ProblemCode, SyncStatus["connection"]>> = {
   "signed-out": "signed-out",
@@ -108,17 +109,14 @@ export class HttpStore extends DataStore {
   async run<Name extends CommandName>(name: Name, input: CommandInput<Name>): Promise<void> {
     if (!isQueueable(name)) throw new Problem("forbidden");
     await this.stateLock.runExclusive(async () => {
-      const write = { id: newId(), name, input, madeAt: this.now() };
+      const write = { id: newId(), name, input, ...this.madeNow() };
       const effect = await predictIfAble(this.view, this.membership, write);
       const queued: QueuedWrite = {
         ...write,
         format: ENVELOPE_FORMAT,
         dependsOn: this.queue.creatorsOf(write),
         creates: effect?.addedIds() ?? savedAsNew(write),
-        sequence: this.queue.nextSequence(),
         attempt: 0,
-        deviceTime: Date.now(),
-        stamp: this.copy.state.synced?.stamp,
       };
       await this.queue.change([queued]);
       if (effect) this.view.commit(effect);
@@ -138,7 +136,12 @@ export class HttpStore extends DataStore {
 
   async resend(writeId: string, corrected?: object): Promise<void> {
     await this.withRefused(writeId, async (refused) => {
-      const write = { ...refused, input: corrected ?? refused.input };
+      const changed = { ...refused, input: corrected ?? refused.input };
+      // A sheet that is put on another session is made now, since that session may be later than the first attempt.
+      const write =
+        !isSheet(refused.name) || isEqual(targetsOf(changed), targetsOf(refused))
+          ? changed
+          : { ...changed, ...this.madeNow() };
       if (corrected) await predictIfAble(this.view, this.membership, write);
       await this.queue.resend(write);
     });
@@ -198,6 +201,11 @@ export class HttpStore extends DataStore {
     };
   }
 
+  private madeNow(): Pick<QueuedWrite, "madeAt" | "deviceTime" | "sequence" | "stamp"> {
+    const { synced } = this.copy.state;
+    return { madeAt: this.now(), deviceTime: Date.now(), sequence: this.queue.nextSequence(), stamp: synced?.stamp };
+  }
+
   private syncSoon(): void {
     if (this.triggers) void this.sync();
   }
@@ -246,12 +254,7 @@ export class HttpStore extends DataStore {
   private async forgetDeparted(): Promise<void> {
     const { tables } = this.copy;
     await this.photos.follow(tables);
-    await this.queue.dropApplied(
-      (write) =>
-        /^beneficiaries\.(save|setPhoto)$/.test(write.name) &&
-        this.copy.includes(write) &&
-        tables.select("beneficiaries", all(isIn("id", targetsOf(write)), is("withdrawn", false))).length === 0,
-    );
+    await this.queue.dropApplied((write) => this.copy.includes(write) && hasOutstayed(write, tables));
   }
 
   private async catchUpWithTab(keys: string[]): Promise<void> {

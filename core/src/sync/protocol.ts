@@ -35,6 +35,8 @@ const envelope = type({
   dependsOn: idSchema.array().atMostLength(5000),
   /** How long ago the write was made. A difference, so the device's clock may be set wrong. */
   ageMs: "number",
+  /** The device's estimate at the time, by the server's clock. It serves if the device's own was set since. */
+  "madeAt?": "number",
   /** When the device's previous write was made, by the server's ruling. */
   notBefore: "number",
   /** From the last pull before the write. Without it, the write counts as made on arrival. */

@@ -88,7 +88,7 @@ export class Queue {
 
   /** Has every unreceived write judged afresh, also one whose refusal was lost on its way here. */
   resendAll(): Promise<void> {
-    const unreceived = this.writes.filter(({ received }) => !received);
+    const unreceived = this.writes.filter(({ received, problem }) => !received && problem?.code !== "declined");
     return this.change(unreceived.map((write) => ({ ...write, attempt: write.attempt + 1, problem: undefined })));
   }
 

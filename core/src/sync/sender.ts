@@ -72,7 +72,7 @@ export class Sender {
     for (const write of this.queue.writes) {
       if (write.received) notBefore = Math.max(notBefore, write.madeAt);
       if (!isWaiting(write)) continue;
-      const { format, id, name, input, dependsOn, attempt, stamp } = write;
+      const { format, id, name, input, dependsOn, attempt, madeAt, stamp } = write;
       if (format > ENVELOPE_FORMAT) throw new Problem("app-too-old");
       if (
         deferred.has(id) ||
@@ -86,7 +86,18 @@ export class Sender {
       characters += JSON.stringify(input).length;
       if (envelopes.length > 0 && characters > MAX_PUSH_CHARACTERS) break;
       const ageMs = Date.now() - write.deviceTime;
-      envelopes.push({ format, id, name, input, dependsOn, attempt, ageMs, notBefore, ...(stamp && { stamp }) });
+      envelopes.push({
+        format,
+        id,
+        name,
+        input,
+        dependsOn,
+        attempt,
+        ageMs,
+        madeAt,
+        notBefore,
+        ...(stamp && { stamp }),
+      });
       if (envelopes.length === this.batchSize) break;
     }
     return envelopes;

@@ -44,7 +44,9 @@ export function targetsOf(write: Write): string[] {
 
 /** The records that a save would create, as far as its input tells. */
 export function savedAsNew(write: Write): string[] {
-  return /\.save/.test(write.name) ? compact(aimsOf(write).map(({ id, updateOnly }) => !updateOnly && id)) : [];
+  return /\.(save|register)/.test(write.name)
+    ? compact(aimsOf(write).map(({ id, updateOnly }) => !updateOnly && id))
+    : [];
 }
 
 export function mentionsAny(input: unknown, ids: string[]): boolean {

@@ -97,6 +97,10 @@ test("after a revocation the queue goes to the Admin and the device is left empt
   expect(await device.backend.surrenderStore(device.place)).toBe(2);
   expect(await device.storage.keys("")).toEqual([]);
   expect(await admin.ids("beneficiaries")).not.toContain(id);
+  const sheetFirst = { ids: [(await admin.get("approvals")).items[1].id] };
+  expect((await admin.ok("POST", "approvals/approve", sheetFirst)).items).toMatchObject([
+    { problem: { code: "earlier-first" } },
+  ]);
   await decideAll(admin, "approve");
   expect((await admin.get(`sessions/${session.id}/attendance`)).records.at(-1)).toMatchObject({
     firstName: "Zaid",

@@ -5,7 +5,7 @@ import type { Decisions } from "@rollbook/core/approvals/api";
 import { isProblem, Problem } from "@rollbook/core/problems/problem";
 import { is } from "@rollbook/core/records/filter";
 import type { Verdict } from "@rollbook/core/sync/protocol";
-import { isSheet } from "@rollbook/core/sync/targets";
+import { isSheet, mentionsAny, savedAsNew } from "@rollbook/core/sync/targets";
 import type { Caller } from "../access/caller";
 import { actorIn } from "../access/caller";
 import type { LockedOrganization } from "../commands/write";
@@ -25,9 +25,24 @@ async function actorFor({ tables }: LockedOrganization, admin: Actor, held: Held
   );
 }
 
+/** A sheet that went first would leave out the person whom an earlier write registers, and its author may be gone. */
+async function requireItsTurn({ sql }: LockedOrganization, { orgId, id, memberId, input }: HeldRow): Promise<void> {
+  const earlier = await sql
+    .selectFrom("heldWrites")
+    .select(["name", "input"])
+    .where("orgId", "=", orgId)
+    .where("memberId", "=", memberId)
+    .where("id", "<", id)
+    .where("name", "!=", "attendance.save")
+    .execute();
+  const created = earlier.flatMap((write) => savedAsNew({ name: write.name, input: JSON.parse(write.input) }));
+  if (mentionsAny(input, created)) throw new Problem("earlier-first");
+}
+
 async function approve(locked: LockedOrganization, admin: Actor, held: HeldRow): Promise<Verdict> {
   const { name, envelopeId } = held;
   const occasion = { commandId: envelopeId, madeAt: Date.parse(held.madeAt), origin: "approval" } as const;
+  await requireItsTurn(locked, held);
   const actor = await actorFor(locked, admin, held);
   const notice = await runCommand(
     locked.tables,

@@ -11,7 +11,7 @@ describe("bad input", () => {
   test.each(COLLECTIONS)("one reply names every invalid field of %s", async (collection) => {
     const admin = await newAdmin(server.url);
     const fields = Object.keys(writableKinds(collection));
-    for (const wrong of [{ nested: 1 }, "\0", 1.5]) {
+    for (const wrong of [{ nested: {} }, "\0", 1.5]) {
       const values = Object.fromEntries([...fields, "typo"].map((field) => [field, wrong]));
       const reply = await (collection === "members"
         ? admin.send("POST", "members", values)

@@ -57,6 +57,20 @@ async function judge(services: Services, caller: Caller, sent: Envelope, dated: 
   }
 }
 
+/** A clock that was set before the write spoils the device's estimate, and one that was set after it spoils the age. */
+function dateOf(
+  { ageMs, madeAt: estimate, notBefore }: Envelope,
+  syncedAt: number,
+  previous: number,
+  arrival: number,
+): number {
+  const plausible = [arrival - ageMs, estimate].find(
+    (time) => time !== undefined && syncedAt <= time && time <= arrival,
+  );
+  const earliest = Math.min(arrival, Math.max(syncedAt, notBefore, previous));
+  return Math.round(clamp(plausible ?? arrival - ageMs, earliest, arrival));
+}
+
 /** Judges a device's writes in order, each on its own, so a refusal holds up only what depends on it. */
 async function judgeAll(services: Services, caller: Caller, envelopes: Envelope[]): Promise<Outcome[]> {
   const arrival = services.now();
@@ -64,8 +78,7 @@ async function judgeAll(services: Services, caller: Caller, envelopes: Envelope[
   let previousMadeAt = 0;
   for (const envelope of envelopes) {
     const stamp = readStamp(services.tokens, caller, envelope.stamp);
-    const earliest = Math.min(arrival, Math.max(stamp?.at ?? arrival, envelope.notBefore, previousMadeAt));
-    const madeAt = Math.round(clamp(arrival - envelope.ageMs, earliest, arrival));
+    const madeAt = dateOf(envelope, stamp?.at ?? arrival, previousMadeAt, arrival);
     try {
       const verdict = await judge(services, caller, envelope, { madeAt, role: stamp?.role });
       if (verdict.status !== "refused") previousMadeAt = verdict.madeAt;

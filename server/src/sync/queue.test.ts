@@ -373,3 +373,51 @@ test("field case 13: a sheet queued by one teacher is neither seen nor sent by t
     recordedBy: own.user.id,
   });
 });
+
+test.each(["2030-01-01", "2020-01-01"])(
+  "a clock that is put right from %s between a write and its sync decides nothing",
+  async (wrongDay) => {
+    const { admin, session, people, phone, mark } = await classroom();
+    vi.setSystemTime(wrongDay);
+    const device = await phone();
+    pass(MINUTE);
+    await admin.mark(session.id, [{ beneficiaryId: people[1].id, status: "present" }]);
+    pass(MINUTE);
+    await mark(device, marks(people, "absent", "late"));
+    pass(MINUTE);
+    await admin.mark(session.id, marks(people, "present"));
+    pass(MINUTE);
+    vi.setSystemTime(server.now);
+    await device.goOnline();
+    expect(await statusesOn(admin, session.id)).toEqual(["present", "late", null, null]);
+  },
+);
+
+test("a refused sheet can be put on a session of a later day", async () => {
+  const { admin, session, people, addSession, phone, mark } = await classroom();
+  const replacement = await addSession("2027-03-11");
+  const device = await phone();
+  await mark(device, marks(people, "late"));
+  await admin.ok("POST", `sessions/${session.id}/cancel`);
+  pass(2 * DAY);
+  await device.goOnline();
+  const [{ id, input }] = device.store.status.needsAttention;
+  await device.store.resend(id, { ...input, sessionId: replacement.id });
+  await device.store.sync();
+  expect(device.store.get("sessions", replacement.id)).toMatchObject({ late: 1 });
+  expect(device.store.status).toMatchObject({ waiting: [], needsAttention: [] });
+});
+
+test("what a device wrote about a child leaves its disk when the child's details do", async () => {
+  const { admin, center, group, people, phone } = await classroom();
+  const device = await phone({ role: "coordinator", centerIds: [center.id] });
+  await device.store.save("beneficiaries", people[0].id, { notes: "Secret one" });
+  await device.store.save("followUps", randomUUID(), { beneficiaryId: people[1].id, note: "Secret two" });
+  await device.goOnline();
+  const stored = () => [...device.storage.disk.values()].join();
+  expect(stored()).toMatch(/Secret/);
+  await admin.ok("POST", `groups/${group.id}/leave`, { beneficiaryIds: [people[0].id], date: "2027-03-01" });
+  await admin.ok("POST", `beneficiaries/${people[1].id}/withdraw-consent`);
+  await device.store.sync();
+  expect(stored()).not.toMatch(/Secret/);
+});

@@ -48,6 +48,8 @@ export const accounts = {
     emptyTitle: "You are not in an organization yet",
     emptyBody: "Create one and become its Admin, or join one with the code from your invitation.",
     settings: "Organization settings",
+    handingIn:
+      "Your access to an organization has ended. Stay connected, so that your unsent changes can go to its Admins.",
     revoked_zero: "Your access to an organization has ended, and its records were removed from this device.",
     revoked_one:
       "Your access to an organization has ended. {{count}} unsent change went to its Admins for approval, and its records were removed from this device.",

@@ -73,6 +73,7 @@ export const term = {
     again: "{{name}} is on this sheet already.",
     servedOn: "served on {{date}}",
     served: "{{name}} was already served on {{date}}.",
+    checkedOffline: "Without a connection, only the last {{count}} days are checked for earlier visits.",
     takeOff: "Take off",
   },
   followUps: {

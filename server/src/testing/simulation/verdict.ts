@@ -17,7 +17,10 @@ export async function checkOutcome({ database }, orgId, devices, { tokens, decli
       );
   }
 
-  const audit = (await table("audit")).map((entry) => ({ ...entry, changes: JSON.parse(entry.changes) }));
+  const entries = (await table("audit")).map((entry) => ({ ...entry, changes: JSON.parse(entry.changes) }));
+  // A merge writes again what others wrote before.
+  const merges = new Set(entries.filter(({ changes }) => changes.mergedInto).map(({ version }) => version));
+  const audit = entries.filter(({ version }) => !merges.has(version));
   const held = await table("heldWrites");
   for (const [token, device] of tokens) {
     const carries = (text) => text.includes(`"${token}"`);
