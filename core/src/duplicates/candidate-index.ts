@@ -20,7 +20,7 @@ function shortenedKeys(words: string[]): number[] {
 
 /** Finds the few of `candidates` that are worth comparing with someone, without looking at the others. */
 export function indexCandidates<Entry extends Candidate>(candidates: Entry[]): (sought: Candidate) => Entry[] {
-  const names = new Map<number, string[]>();
+  const names = new Map<string, string[]>();
   const byName = new Map<number, Entry[]>();
   const byShortenedName = new Map<number, Entry[]>();
   const filedUnder = memoize((birthDate: BirthDate) => shelvesOf(birthDate).map(hashOf));
@@ -29,13 +29,13 @@ export function indexCandidates<Entry extends Candidate>(candidates: Entry[]): (
     const { words } = entry.name;
     const { birthDate } = entry.person;
     const key = keyOf(words);
-    names.set(key, words);
+    names.set(words.join(" "), words);
     for (const shelf of filedUnder(birthDate)) file(byName, plus(key, shelf), entry, MOST_FROM_ONE_SHELF);
     if (!isFullDate(birthDate)) continue;
     const date = hashOf(birthDate);
     for (const short of shortenedKeys(words)) file(byShortenedName, plus(short, date), entry, MOST_FROM_ONE_SHELF);
   }
-  const mistypedKeys = indexTypos(names);
+  const mistypedKeys = indexTypos(names.values());
 
   return ({ name: { words }, person: { birthDate } }) => {
     const found: Entry[] = [];

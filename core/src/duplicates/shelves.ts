@@ -1,6 +1,5 @@
 // An index's keys are sums of hashes. A sum is the same in every word order, and a word can be taken out of it or
-// exchanged without building a string. A collision brings up someone whom the comparison then rules out,
-// or, very rarely, hides a typo.
+// exchanged without building a string. A collision brings up someone whom the comparison then rules out.
 
 // Engines keep integers of up to 30 bits unboxed.
 const KEY_MASK = 2 ** 30 - 1;

@@ -1,5 +1,5 @@
 import { memoize } from "es-toolkit/function";
-import { file, hashOf, plus } from "./shelves";
+import { file, hashOf, keyOf, plus } from "./shelves";
 import { canHoldTypo, isTypo } from "./typos";
 
 // Up to here, comparing a word with each is quicker than an index of the words.
@@ -24,10 +24,15 @@ function typoFinder(vocabulary: Set<string>): (word: string) => string[] {
   });
 }
 
-/** Takes the words of each name by its key, and finds the keys of the names that are a typo in one word from another. */
-export function indexTypos(names: Map<number, string[]>): (words: string[], key: number) => number[] {
+/** Finds the keys of those of `names` that differ from a name by a typo in one word. */
+export function indexTypos(names: Iterable<string[]>): (words: string[], key: number) => number[] {
   const wordsBeside = new Map<number, string[]>();
-  for (const [key, words] of names) for (const word of words) file(wordsBeside, plus(key, -hashOf(word)), word);
+  const keys = new Set<number>();
+  for (const words of names) {
+    const key = keyOf(words);
+    keys.add(key);
+    for (const word of words) file(wordsBeside, plus(key, -hashOf(word)), word);
+  }
   const crowded = new Set<string>();
   for (const words of wordsBeside.values())
     if (words.length > MOST_WORDS_TO_COMPARE) for (const word of words) crowded.add(word);
@@ -41,6 +46,6 @@ export function indexTypos(names: Map<number, string[]>): (words: string[], key:
       const typos = rivals.length > MOST_WORDS_TO_COMPARE ? typosOf(word) : rivals.filter((one) => isTypo(word, one));
       for (const typo of typos) mistyped.push(plus(others, hashOf(typo)));
     }
-    return mistyped.filter((candidate) => names.has(candidate));
+    return mistyped.filter((candidate) => keys.has(candidate));
   };
 }
