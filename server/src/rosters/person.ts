@@ -19,10 +19,18 @@ interface NameParts {
   reversedName?: string;
 }
 
+/** What a full name has besides the part that has a column of its own. */
+function without(whole: string, part: string): string {
+  const words = whole.split(/[\s,]+/).join(" ");
+  return ` ${words} `.replace(` ${part} `, " ").trim();
+}
+
 function nameOf(parts: NameParts): Partial<SplitName> {
   const lastName = compact([parts.lastName, parts.secondLastName]).join(" ");
   const whole = parts.fullName ?? parts.reversedName;
   if (!whole || (parts.firstName && lastName)) return { firstName: parts.firstName, lastName };
+  if (lastName) return { firstName: without(whole, lastName), lastName };
+  if (parts.firstName) return { firstName: parts.firstName, lastName: without(whole, parts.firstName) };
   return splitFullName(whole, parts.fullName ? "first" : "last");
 }
 

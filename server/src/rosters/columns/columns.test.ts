@@ -45,6 +45,15 @@ test("a bare Name takes its sense from the columns beside it", async () => {
   expect(await fieldsOf("Nombre,Edad\nAna Ruiz,9")).toEqual(["fullName", "age"]);
 });
 
+test("a full name beside a first or last name loses no part of either", async () => {
+  for (const file of ["Full name,Last name\nLina Sami,Haddad", "Full name,First name\nLina Sami Haddad,Lina Sami"])
+    expect((await read(file)).people).toEqual([{ row: 2, firstName: "Lina Sami", lastName: "Haddad" }]);
+});
+
+test("a single column of names may have a heading above it", async () => {
+  expect((await read("Class 3B\nName\nLina")).people).toEqual([{ row: 3, firstName: "Lina" }]);
+});
+
 test("a heading above the titles tells the guardian's columns from the child's", async () => {
   expect(await fieldsOf("Child,,Guardian,\nName,Age,Name,Phone\nLina,9,Huda,0791234567")).toEqual([
     "fullName",

@@ -1,3 +1,4 @@
+import { ROSTER_LIMITS } from "@rollbook/core/rosters/limits";
 import { compact, maxBy, uniq } from "es-toolkit";
 import { cellText, isFilled, type SheetRow, TOP_ROWS } from "../files/sheet";
 import { isName, meaningOf } from "./titles";
@@ -25,14 +26,15 @@ export function findHeader(rows: SheetRow[]): SheetRow | undefined {
   if (!best) return undefined;
   const rating = rateAsHeader(best);
   // Further down, one known word is more likely a value, such as "Parent", and the people above it would be lost.
-  return rating >= 2 || (rating > 0 && best === wide[0]) ? best : undefined;
+  const isOnlyNames = rating > 1 && filledCells(best) === 1;
+  return rating >= 2 || isOnlyNames || (rating > 0 && best === wide[0]) ? best : undefined;
 }
 
 /** Higher for rows that were split at the right separator. Where no title is known, the narrowest wide row decides. */
 export function rateAsTable(rows: SheetRow[]): number {
   const header = findHeader(rows);
-  if (header) return rateAsHeader(header) * 1000 + filledCells(header);
-  return rows.length > 0 ? Math.min(...wideRows(rows).map(filledCells)) : 0;
+  if (header) return rateAsHeader(header) * 2 * ROSTER_LIMITS.columns + filledCells(header);
+  return rows.length > 0 ? Math.min(ROSTER_LIMITS.columns, ...wideRows(rows).map(filledCells)) : 0;
 }
 
 /** Takes in a row of headings above the titles where it changes their sense, as "Guardian" does over "Name" and "Phone". */

@@ -37,7 +37,7 @@ function topRows(text: string, delimiter: string): SheetRow[] {
 /** The parser takes a quotation mark as such only straight after the separator, and people type a space there. */
 function closeUpQuotes(text: string, delimiter: string): string {
   if (!text.includes(`${delimiter} "`)) return text;
-  return text.replace(new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*")`, "gm"), "$1$2");
+  return text.replace(new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*){0,1000}")`, "gm"), "$1$2");
 }
 
 /** The separator is the one that gives the best table. A title line above the list misleads the parser's own guess. */

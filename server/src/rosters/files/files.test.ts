@@ -56,6 +56,12 @@ test("answers that do not fit the file are refused", async () => {
 });
 
 describe("a workbook is read as a person sees it", () => {
+  test("rows that are only formatted count for nothing, and later rows keep their numbers", async () => {
+    const empty = Array.from({ length: 100_100 }, (_, at) => `<row r="${at + 11}"><c r="B${at + 11}" s="1"/></row>`);
+    const { people, problems } = await read(withRows(empty.join("") + numberAt("G", 100_111)));
+    expect([people.length, problems]).toMatchObject([7, [{ row: 100_111, field: "firstName" }]]);
+  });
+
   test("a format that shows a leading zero keeps it", async () => {
     const phones = ["0000000000", '0#" "##" "##" "##" "##'].map((format) => ["Lina", { value: 612345678, format }]);
     const { people } = await read(await workbook({ List: [["Name", "Phone"], ...phones] }));

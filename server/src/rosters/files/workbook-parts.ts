@@ -26,7 +26,12 @@ export function attribute(name: string, tag: string): string {
 /** The size is checked before anything is unpacked, and no part can grow past the size that it declares. */
 export function unpack(bytes: Uint8Array): Parts {
   const sizes: [name: string, size: number][] = [];
-  unzipSync(bytes, { filter: ({ name, size, originalSize }) => sizes.push([name, Math.max(size, originalSize)]) < 0 });
+  unzipSync(bytes, {
+    filter({ name, size, originalSize }) {
+      sizes.push([name, Math.max(size, originalSize)]);
+      return false;
+    },
+  });
   if (!sizes.some(([name]) => name === WORKBOOK_PART)) throw new Refusal("other-format");
   if (sum(sizes.map(([, size]) => size)) > ROSTER_LIMITS.unpackedBytes) throw new Refusal("unpacks-too-large");
   return unzipSync(bytes, { filter: ({ name }) => /^xl\/.*\.(xml|rels)$/.test(name) });
@@ -40,6 +45,11 @@ export function sheetPaths(parts: Parts): string[] {
     const target = targets.get(attribute("id", tag)) ?? "";
     return target.startsWith("/") ? target.slice(1) : `xl/${target}`;
   });
+}
+
+/** Formatting a whole sheet can store a million empty rows, on which the library would spend minutes. */
+export function withoutEmptyRows(markup: string): string {
+  return markup.replace(/<c r=[^<>]*\/>/g, "").replace(/<row r=[^<>]*(?:\/>|><\/row>)/g, "");
 }
 
 /** The number of cells from A1 to the last filled row and column. Far quicker than parsing, so a refusal comes at once. */

@@ -4,7 +4,7 @@ import readExcelFile from "read-excel-file/universal";
 import { Refusal } from "../refusal";
 import { type Cell, isFilled, type Sheet, type SheetRow, textCell } from "./sheet";
 import { fillMerged, keepShownText, type Merge, mergesIn, paddedLengths } from "./shown-values";
-import { markupOf, measureSheet, sheetPaths, unpack, WORKBOOK_PART } from "./workbook-parts";
+import { markupOf, measureSheet, sheetPaths, unpack, WORKBOOK_PART, withoutEmptyRows } from "./workbook-parts";
 
 interface Checked {
   /** The workbook again, uncompressed, so that the library sees only what was checked. */
@@ -21,7 +21,7 @@ function check(bytes: Uint8Array): Checked {
     const markup = markupOf(parts[path]);
     cells += measureSheet(markup);
     if (cells > ROSTER_LIMITS.cells) throw new Refusal("too-many-cells");
-    const shown = keepShownText(markup, lengths);
+    const shown = keepShownText(withoutEmptyRows(markup), lengths);
     if (shown !== markup) parts[path] = Buffer.from(shown, "latin1");
     return mergesIn(markup);
   });
