@@ -90,7 +90,7 @@ test("a near-duplicate is flagged offline, listed for the Admin and merged, and 
   await context.setOffline(false);
 
   await button(page, "Duplicates").click();
-  await button(page, /B-00001.*B-00002/).click();
+  await button(page, /B-00001.*B-00002/s).click();
   await page.getByRole("radio", { name: "Hoda Ali" }).click();
   await button(page, "Merge").click();
   await button(page.getByRole("dialog"), "Merge").click();

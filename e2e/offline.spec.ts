@@ -297,6 +297,7 @@ test("a form keeps the group that a colleague added while it was open, and a ref
   await button(page, "Enroll 1").click();
   await admin.create("enrollments", { beneficiaryId: bilal.id, groupId: group.id, endDate: admin.today });
   await context.setOffline(false);
+  await button(page, "Back").click();
   await button(page, "Review").click();
   await button(page, "Fix").click();
   await field(page, "Start date").fill("2099-01-01");

@@ -46,13 +46,13 @@ export function DuplicateWarning({ values, actionFor }: Props): ReactNode {
         key={other.id}
         tone="warning"
         icon="copy"
-        label={t("duplicates.warning", { person: describeForMatch(store, other) })}
+        label={t("duplicates.warning", { person: joinParts(fullName(other), describeRecord(store, other)) })}
         action={actionFor(other.id)}
       />
     ));
 }
 
-export function describeForMatch(store: DataStore, person: Visible<"beneficiaries">): string {
+export function describeRecord(store: DataStore, person: Visible<"beneficiaries">): string {
   const groups = namesOf(store, "groups", store.linkedIds("beneficiaries", person.id, "groupIds"));
-  return joinParts(fullName(person), formatBirthDate(person.birthDate), person.code, groups);
+  return joinParts(person.code, formatBirthDate(person.birthDate), groups);
 }

@@ -1,9 +1,10 @@
+import { fullName } from "@rollbook/core/beneficiaries/person";
 import { duplicatesWithin } from "@rollbook/core/duplicates/duplicates";
 import { rankOf } from "@rollbook/core/duplicates/likeness";
 import type { Visible } from "@rollbook/core/records/entities";
 import { is } from "@rollbook/core/records/filter";
 import type { DataStore } from "@rollbook/core/store/data-store";
-import { sortBy } from "es-toolkit/array";
+import { sortBy, uniq } from "es-toolkit/array";
 import type { ReactNode } from "react";
 import { useEffect, useState } from "react";
 import { useQuery, useStore } from "../data/use-store";
@@ -13,7 +14,7 @@ import { LongRows } from "../kit/long-rows";
 import { Page } from "../kit/page";
 import { t } from "../messages/i18n";
 import { useNavigator } from "../navigation/routes";
-import { describeForMatch } from "./duplicate-warning";
+import { describeRecord } from "./duplicate-warning";
 
 type Person = Visible<"beneficiaries">;
 
@@ -58,8 +59,8 @@ export function DuplicatesScreen(): ReactNode {
           {([one, other]) => (
             <ListRow
               key={one.id + other.id}
-              title={describeForMatch(store, one)}
-              subtitle={describeForMatch(store, other)}
+              title={uniq([one, other].map(fullName)).join(" / ")}
+              subtitle={[one, other].map((person) => describeRecord(store, person)).join("\n")}
               onPress={() => navigator.push("beneficiaries.merge", { id: one.id, otherId: other.id })}
             />
           )}

@@ -126,7 +126,7 @@ export const ENTITIES = {
     /** Consent was withdrawn. Such a person is also `deleted`, and waits for erasure. */
     withdrawn: classify("structure", derived(flag)),
     /** The person whom this duplicate became. It is then also `deleted`. */
-    mergedInto: classify("internal", derived(optional(beneficiaryId))),
+    mergedInto: classify("internal", derived(optional(id))),
     /** The codes of the duplicates that were merged into this person. */
     formerCodes: classify("structure", derived(textList(12, 100))),
     /** People whom an Admin has found to be no duplicate of this one. */

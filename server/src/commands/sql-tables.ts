@@ -3,8 +3,8 @@ import type { AnyRow, EntityName } from "@rollbook/core/records/entities";
 import { all, type Filter, is, isIn, isNothing, not } from "@rollbook/core/records/filter";
 import { compact, pickBy } from "es-toolkit";
 import type { Kysely } from "kysely";
-import { v7 as orderedId } from "uuid";
 import type { Authorship, Connection, StoredRow } from "../database/database";
+import { orderedIds } from "../database/ordered-ids";
 import { encodeFields, insertRows, keyColumns, upsertRows } from "../database/rows";
 import { SqlRows } from "../database/sql-rows";
 import { OPENS, tombstoneOf } from "../sync/tombstones";
@@ -104,6 +104,7 @@ export class SqlTables extends SqlRows implements Tables {
 
   async audit(entries: AuditEntry[]): Promise<void> {
     const { orgId, version, userId, at, madeAt = at, approvedBy = null } = this.stamp;
+    const orderedId = orderedIds();
     const rows = entries.map(({ entity, entityId, recordId = entityId, action, changes }) => [
       ...[orgId, orderedId(), version, userId, approvedBy, at, madeAt],
       ...[entity, entityId, recordId, action, JSON.stringify(changes)],

@@ -3,7 +3,7 @@ import type pg from "pg";
 
 /** A connection keeps its prepared statements while it lives, so their number is bounded. */
 const MAX_STATEMENTS = 200;
-/** Longer ones insert many rows, and hold much memory for a length that rarely comes again. */
+/** Longer ones hold much memory for a length that rarely comes again. */
 const MAX_STATEMENT_LENGTH = 8000;
 /** Once another process has migrated a table, a prepared `select *` fails with this for as long as its connection lives. */
 const RESULT_TYPE_CHANGED = "0A000";

@@ -1,6 +1,6 @@
 import { type AnyRow, type EntityName, fieldsOf, joinedId } from "@rollbook/core/records/entities";
 import type { Field } from "@rollbook/core/records/field";
-import { chunk, difference, flatten, mapValues, union } from "es-toolkit";
+import { chunk, difference, flatten, mapValues, union, zipObject } from "es-toolkit";
 import { CompiledQuery } from "kysely";
 import { toParameter } from "./compile-filter";
 import type { Connection, StoredRow } from "./database";
@@ -45,11 +45,17 @@ export async function insertRows(
   rows: unknown[][],
   onConflict = "",
 ): Promise<void> {
-  const placeholder = (index: number): string => (engine === "postgres" ? `$${index + 1}` : "?");
+  const into = `insert into "${table}" (${quoted(columns)})`;
   for (const part of chunk(rows, ROWS_PER_STATEMENT)) {
-    const places = part.map((_, row) => columns.map((_, column) => placeholder(row * columns.length + column)));
-    const statement = `insert into "${table}" (${quoted(columns)}) values (${places.join("), (")}) ${onConflict}`;
-    await sql.executeQuery(CompiledQuery.raw(statement, flatten(part)));
+    if (engine === "postgres") {
+      // One parameter for any number of rows, so that the statement is planned once.
+      const source = `select ${quoted(columns)} from json_populate_recordset(null::"${table}", $1)`;
+      const records = JSON.stringify(part.map((row) => zipObject(columns, row)));
+      await sql.executeQuery(CompiledQuery.raw(`${into} ${source} ${onConflict}`, [records]));
+    } else {
+      const places = Array(part.length).fill(`(${columns.map(() => "?")})`);
+      await sql.executeQuery(CompiledQuery.raw(`${into} values ${places} ${onConflict}`, flatten(part)));
+    }
   }
 }
 

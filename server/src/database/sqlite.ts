@@ -36,7 +36,7 @@ export function openSqlite(path: string): Database {
     report: (read) => reader.transaction().execute(read),
     publish: async (organizationId) => void changes.emit("change", organizationId),
     subscribe: (listener) => void changes.on("change", listener),
-    analyze: async () => void file.exec("analyze"),
+    analyze: async () => void (await sql.executeQuery(CompiledQuery.raw(OPTIMIZE))),
     async close() {
       clearInterval(optimizer);
       await reader.destroy();

@@ -32,12 +32,19 @@ export async function writeChanges(
   const total = sumBy(Object.values(changes), (list) => list.length);
   let done = 0;
   for (const entity of order) {
-    for (const part of chunk((changes[entity] ?? []) as Change<EntityName>[], ROWS_PER_BREATH)) {
-      await writeAudited(tables, entity, part);
-      done += part.length;
-      onProgress(done / total);
-      await breathe();
-    }
+    // Two parts at a time, so that one is prepared while PostgreSQL stores the other.
+    const parts = chunk((changes[entity] ?? []) as Change<EntityName>[], ROWS_PER_BREATH).values();
+    const write = async (): Promise<void> => {
+      for (const part of parts) {
+        await writeAudited(tables, entity, part);
+        done += part.length;
+        onProgress(done / total);
+        await breathe();
+      }
+    };
+    // Both must have stopped before a failure ends the transaction.
+    for (const outcome of await Promise.allSettled([write(), write()]))
+      if (outcome.status === "rejected") throw outcome.reason;
   }
 }
 

@@ -8,7 +8,7 @@ import { EVERYTHING } from "@rollbook/core/records/filter";
 import { fillOmitted } from "@rollbook/core/records/parse-fields";
 import type { RosterBeneficiary } from "@rollbook/core/rosters/roster";
 import { groupBy, isEqual, keyBy, pick, uniqBy } from "es-toolkit";
-import { v7 as orderedId } from "uuid";
+import { orderedIds } from "../database/ordered-ids";
 import { KnownPeople } from "./known-people";
 import { Places } from "./places";
 import type { Planning } from "./plan";
@@ -42,6 +42,7 @@ function valuesOf(read: RosterBeneficiary, before: Person | undefined): Partial<
 export async function planBeneficiaries(planning: Planning, people: RosterBeneficiary[]): Promise<Plan> {
   const { source, actor, options, duplicateRows } = planning;
   const plan = new Plan();
+  const newId = orderedIds();
   const [places, known] = [await Places.load(planning, plan), await KnownPeople.load(planning)];
   const definitions = await source.find("customFields", EVERYTHING);
   const groupsById = keyBy(places.groups, ({ id }) => id);
@@ -84,7 +85,7 @@ export async function planBeneficiaries(planning: Planning, people: RosterBenefi
     const custom =
       read.custom && storeCustomValues({ ...(before && customValuesOf(before)), ...read.custom }, definitions);
     const after = {
-      ...(before ?? { ...blank, id: orderedId(), version: 0 }),
+      ...(before ?? { ...blank, id: newId(), version: 0 }),
       ...valuesOf(read, before),
       ...custom,
       centerId,
@@ -96,7 +97,7 @@ export async function planBeneficiaries(planning: Planning, people: RosterBenefi
       const place = { groupId: group.id, projectId: group.projectId, centerId: group.centerId };
       plan.add("enrollments", {
         after: {
-          id: orderedId(),
+          id: newId(),
           version: 0,
           beneficiaryId: after.id,
           ...place,

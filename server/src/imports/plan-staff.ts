@@ -5,7 +5,7 @@ import type { Where } from "@rollbook/core/records/filter";
 import { EVERYTHING } from "@rollbook/core/records/filter";
 import type { RosterStaff } from "@rollbook/core/rosters/roster";
 import { compact, groupBy, isEqual, keyBy, pick, uniq } from "es-toolkit";
-import { v7 as orderedId } from "uuid";
+import { orderedIds } from "../database/ordered-ids";
 import { Places } from "./places";
 import type { Planning } from "./plan";
 import { findWritable, Plan, RowFault } from "./plan";
@@ -14,6 +14,7 @@ import { findWritable, Plan, RowFault } from "./plan";
 export async function planStaff(planning: Planning, people: RosterStaff[]): Promise<Plan> {
   const { source, actor, options, duplicateRows } = planning;
   const plan = new Plan();
+  const newId = orderedIds();
   const places = await Places.load(planning, plan);
   const known = keyBy(await findWritable(planning, "staff"), ({ id }) => id);
   const links = groupBy(await source.find("staffCenters", EVERYTHING), ({ staffId }) => staffId);
@@ -33,7 +34,7 @@ export async function planStaff(planning: Planning, people: RosterStaff[]): Prom
     const jobRole = read.jobRole ?? before?.jobRole ?? options.jobRole;
     if (!jobRole) throw new RowFault("jobRole", "job-role-needed");
 
-    const fresh = { id: orderedId(), version: 0, phone: null, email: null, memberId: null, active: true };
+    const fresh = { id: newId(), version: 0, phone: null, email: null, memberId: null, active: true };
     const after = {
       ...(before ?? fresh),
       ...pick(read, ["fullName", "phone", "email", "active"]),

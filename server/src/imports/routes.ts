@@ -19,6 +19,7 @@ import { importsOf, undoImport } from "./undo";
 
 const FILE = { type: "string", format: "binary" };
 const WORKBOOK = { content: { [XLSX]: { schema: FILE } } };
+const MANY_ROWS = 500;
 const RECENT = 20;
 const optionsQuery = type({ options: type("string.json.parse").to(importOptions) });
 
@@ -86,7 +87,11 @@ function uploadRoutes(app: FastifyInstance, services: Services, running: Map<str
       const { caller, reading } = await read(request);
       const key = `${caller.userId} ${id}`;
       try {
-        return await applyImport(services, caller, id, reading, (fraction) => running.set(key, fraction));
+        const record = await applyImport(services, caller, id, reading, (fraction) => running.set(key, fraction));
+        // Queries that were planned for empty tables would now read them whole.
+        if (record.counts.added >= MANY_ROWS)
+          services.database.analyze().catch((error: Error) => services.logFault("analyze failed", error));
+        return record;
       } finally {
         running.delete(key);
       }
