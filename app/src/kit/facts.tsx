@@ -1,8 +1,11 @@
 import { clamp } from "es-toolkit/math";
 import type { ReactNode } from "react";
 import { Card } from "./card";
+import { Icon } from "./icon";
 import { Cell, Column, Row } from "./stack";
 import { Text } from "./text";
+import { space } from "./tokens";
+import { Touchable } from "./touchable";
 
 /** Roughly, so that a long value gets a line of its own instead of wrapping in a narrow cell. */
 const CHARACTER_WIDTH = 11;
@@ -30,21 +33,50 @@ export function Facts({ facts }: { facts: Fact[] }): ReactNode {
   );
 }
 
-export function Figure({ label, value, note }: { label: string; value: string; note?: string }): ReactNode {
+interface FigureProps {
+  label: string;
+  value: string;
+  /** Makes it the leading figure of its row. */
+  note?: string | undefined;
+  /** Opens the rows behind it. */
+  onPress?(): void;
+}
+
+export function Figure({ label, value, note, onPress }: FigureProps): ReactNode {
+  const name = `${label}: ${value}`;
+  const content = (
+    <>
+      <Text variant="small" ink="muted">
+        {label}
+      </Text>
+      <Row style={{ justifyContent: "space-between" }}>
+        <Text variant={onPress && !note ? "title" : "figure"} ink={note ? "accent" : "text"}>
+          {value}
+        </Text>
+        {onPress && <Icon name="next" size={16} />}
+      </Row>
+      {note && (
+        <Text variant="tiny" ink="muted">
+          {note}
+        </Text>
+      )}
+    </>
+  );
+  const frame = { flexGrow: 1, padding: space(4) };
   return (
-    <Cell minWidth={note ? 260 : 140}>
-      <Card padded grow>
-        <Column accessible role="group" aria-label={`${label}: ${value}`}>
-          <Text variant="small" ink="muted">
-            {label}
-          </Text>
-          <Text variant="figure" ink={note ? "accent" : "text"}>
-            {value}
-          </Text>
-          {note && (
-            <Text variant="tiny" ink="muted">
-              {note}
-            </Text>
+    <Cell minWidth={note ? 200 : 140}>
+      <Card grow>
+        <Column accessible={!onPress} role="group" aria-label={name} style={onPress ? { flexGrow: 1 } : frame}>
+          {onPress ? (
+            <Touchable
+              label={note ? `${name}. ${note}` : name}
+              onPress={onPress}
+              style={[frame, { justifyContent: "flex-start", outlineOffset: -2 }]}
+            >
+              {content}
+            </Touchable>
+          ) : (
+            content
           )}
         </Column>
       </Card>

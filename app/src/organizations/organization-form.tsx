@@ -14,7 +14,9 @@ import { TextField } from "../kit/text-field";
 import { t } from "../messages/i18n";
 import { useNavigator } from "../navigation/routes";
 
-type Values = Record<"name" | "country" | "timeZone", string | null | undefined>;
+type Values = Record<"name" | "country" | "timeZone", string | null | undefined> & {
+  ageBands?: string | null | undefined;
+};
 
 function deviceGuess(): { country: string | undefined; timeZone: string | undefined } {
   const timeZone = getCalendars()[0]?.timeZone ?? undefined;
@@ -87,6 +89,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <FormPage title={t("organizations.settings")} form={form} submit={{ label: t("common.save"), onPress: save }}>
       {organizationFields(form)}
+      <TextField {...form.field("ageBands", t("fields.ageBands"))} optional hint={t("reports.ownBandsHint")} />
     </FormPage>
   );
 }

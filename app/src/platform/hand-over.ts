@@ -1,7 +1,10 @@
+import { type ExportFormat, MEDIA_TYPES } from "@rollbook/core/reports/api";
 import { Directory, File, Paths } from "expo-file-system";
 import { printAsync, printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
+
+const APPLE_TYPES = { zip: "public.zip-archive", xlsx: "org.openxmlformats.spreadsheetml.sheet" };
 
 /** In points. */
 const A4 = { short: 595, long: 842 };
@@ -14,10 +17,10 @@ function freshExport(name: string): File {
   return new File(folder, name);
 }
 
-export async function handOverZip(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
+export async function handOverFile(name: string, bytes: Uint8Array<ArrayBuffer>, format: ExportFormat): Promise<void> {
   const file = freshExport(name);
   await file.write(bytes);
-  await shareAsync(file.uri, { mimeType: "application/zip", UTI: "public.zip-archive" });
+  await shareAsync(file.uri, { mimeType: MEDIA_TYPES[format], UTI: APPLE_TYPES[format] });
 }
 
 export function discardExports(): void {
@@ -31,9 +34,11 @@ export async function handOverText(message: string): Promise<"shared" | "copied"
 }
 
 /** Makes a PDF of A4 pages, and opens the share sheet with it. */
-export async function handOverPdf(name: string, html: string, { landscape = false } = {}): Promise<void> {
+export async function handOverPdf(name: string, html: string, { landscape = false, margin = 0 } = {}): Promise<void> {
   const [width, height] = landscape ? [A4.long, A4.short] : [A4.short, A4.long];
-  const printed = new File((await printToFileAsync({ html, width, height })).uri);
+  // Only iOS reads these, and it ignores those of the page's own CSS.
+  const margins = margin ? { top: margin, bottom: margin, left: margin, right: margin } : undefined;
+  const printed = new File((await printToFileAsync({ html, width, height, margins })).uri);
   const file = freshExport(name);
   await printed.move(file);
   await shareAsync(file.uri, { mimeType: "application/pdf", UTI: "com.adobe.pdf" });

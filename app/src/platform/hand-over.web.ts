@@ -1,8 +1,10 @@
+import { type ExportFormat, MEDIA_TYPES } from "@rollbook/core/reports/api";
+
 /** The browser needs a moment to start on a download or a print before its source may go. */
 const RELEASE_MS = 60_000;
 
-export async function handOverZip(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
-  const href = URL.createObjectURL(new Blob([bytes], { type: "application/zip" }));
+export async function handOverFile(name: string, bytes: Uint8Array<ArrayBuffer>, format: ExportFormat): Promise<void> {
+  const href = URL.createObjectURL(new Blob([bytes], { type: MEDIA_TYPES[format] }));
   Object.assign(document.createElement("a"), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), RELEASE_MS);
 }
@@ -24,6 +26,10 @@ export async function printPage(html: string): Promise<void> {
 }
 
 /** A browser makes the PDF in its print dialog, and takes the name and the paper from the page. */
-export function handOverPdf(_name: string, html: string, _options?: { landscape?: boolean }): Promise<void> {
+export function handOverPdf(
+  _name: string,
+  html: string,
+  _options?: { landscape?: boolean; margin?: number },
+): Promise<void> {
   return printPage(html);
 }

@@ -7,6 +7,7 @@ import { RecordFormPage } from "../forms/record-form-page";
 import { onlyId, ReferenceField } from "../forms/reference-field";
 import { useRecordForm } from "../forms/use-record-form";
 import { ChoiceField } from "../kit/choice-field";
+import { NumberField } from "../kit/number-field";
 import { TextField } from "../kit/text-field";
 import { t } from "../messages/i18n";
 
@@ -38,7 +39,13 @@ export function ProjectForm(): ReactNode {
         </>
       )}
       <ReferenceField {...form.input("centerIds")} optional collection="centers" create={{}} />
-      {editsAll && <TextField {...form.input("description")} optional kind="long" />}
+      {editsAll && (
+        <>
+          <NumberField {...form.input("targetReach")} optional hint={t("reports.targets.reachHint")} />
+          <NumberField {...form.input("targetRate")} optional />
+          <TextField {...form.input("description")} optional kind="long" />
+        </>
+      )}
     </RecordFormPage>
   );
 }

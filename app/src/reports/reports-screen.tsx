@@ -1,49 +1,54 @@
-import { isProblem } from "@rollbook/core/problems/problem";
-import { fetchExport } from "@rollbook/core/reports/api";
-import { pick } from "es-toolkit/object";
-import { type ReactNode, useState } from "react";
-import { NoAnswer } from "../data/no-answer";
-import { useOnline } from "../data/use-online";
-import { Banner } from "../kit/banner";
+import type { ReactNode } from "react";
 import { Page } from "../kit/page";
-import { Column } from "../kit/stack";
+import { Tabs } from "../kit/tabs";
 import { t } from "../messages/i18n";
-import { attempt } from "../messages/problems";
-import { useNavigator, useParams } from "../navigation/routes";
-import { handOverZip } from "../platform/hand-over";
-import { ReportBody } from "./report-body";
-import { type Filters, ReportFilters } from "./report-filters";
+import { useParams } from "../navigation/routes";
+import { Answered } from "./answered";
+import { AttendanceTab } from "./attendance-tab";
+import { ExportBar } from "./export-bar";
+import { pinned } from "./links";
+import { useSetParams } from "./parts";
+import { PeopleTab } from "./people";
+import { ReachTab } from "./reach-tab";
+import { ReportFilters } from "./report-filters";
+import type { ReportParams } from "./routes";
+import { StaffTab } from "./staff-tab";
+import { useExport } from "./use-export";
 import { useReport } from "./use-report";
 
+const TABS = { attendance: AttendanceTab, reach: ReachTab, people: PeopleTab, staff: StaffTab };
+const TAB_NAMES = Object.keys(TABS) as (keyof typeof TABS)[];
+
 export function ReportsScreen(): ReactNode {
-  const navigator = useNavigator();
-  const online = useOnline();
-  const asked = pick(useParams<Filters>(), ["from", "to", "projectId", "centerId", "groupId"]);
-  const answer = useReport(asked);
-  const { result: report, error, loading } = answer;
-  const filters = { ...asked, from: asked.from ?? report?.from, to: asked.to ?? report?.to };
-  const fieldErrors = isProblem(error) ? error.errors : [];
-  const [exporting, setExporting] = useState(false);
-  const exportZip = async (): Promise<void> => {
-    setExporting(true);
-    await attempt(
-      fetchExport(online, filters).then((zip) => handOverZip(`rollbook-${filters.from}-to-${filters.to}.zip`, zip)),
-    );
-    setExporting(false);
-  };
+  const params = useParams<ReportParams>();
+  const setParams = useSetParams();
+  const answer = useReport("attendance", params);
+  const exporting = useExport();
+  const { result, loading } = answer;
+  const tab = TAB_NAMES.find((name) => name === params.tab) ?? "attendance";
+  const Tab = TABS[tab];
+  // An export is of the dates on the screen, even if a newer session has arrived since.
+  const onScreen = result && !loading ? { ...params, ...pinned(params, result), period: undefined } : undefined;
   return (
     <Page
       title={t("reports.title")}
-      action={report && !exporting ? { icon: "export", label: t("reports.export"), onPress: exportZip } : undefined}
+      footer={
+        (result || exporting.share !== undefined) && <ExportBar params={params} asked={onScreen} {...exporting} />
+      }
     >
-      {exporting && <Banner tone="info" icon="syncing" label={t("reports.exporting")} />}
-      <ReportFilters filters={filters} errors={fieldErrors} onChange={(changes) => navigator.setParams(changes)} />
-      {report && (
-        <Column gap={5} aria-busy={loading} style={{ opacity: loading ? 0.5 : 1 }}>
-          <ReportBody report={report} />
-        </Column>
-      )}
-      {!report && fieldErrors.length === 0 && <NoAnswer answer={answer} offline={t("reports.needsConnection")} />}
+      <ReportFilters filters={params} answer={answer} />
+      <Answered answer={answer} fields={["from", "to"]}>
+        {(report) => (
+          <>
+            <Tabs
+              labels={TAB_NAMES.map((name) => t(`reports.tabs.${name}`))}
+              current={TAB_NAMES.indexOf(tab)}
+              onChange={(index) => setParams({ tab: TAB_NAMES[index] })}
+            />
+            <Tab report={report} params={params} />
+          </>
+        )}
+      </Answered>
     </Page>
   );
 }

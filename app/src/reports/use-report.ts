@@ -1,12 +1,24 @@
-import { fetchAttendanceReport } from "@rollbook/core/reports/api";
-import { type AttendanceReport, parseReportFilter, type ReportFilter } from "@rollbook/core/reports/attendance";
+import { type FieldError, isProblem } from "@rollbook/core/problems/problem";
+import { fetchReport, type Reply, type ReportName } from "@rollbook/core/reports/api";
+import { type Asked, takenBy } from "@rollbook/core/reports/queries";
 import type { OnlineApi } from "@rollbook/core/sync/online-api";
 import { type Answer, useAnswer } from "../data/use-online";
+import { fieldMessage } from "../messages/problems";
 
-async function fetchReport(online: OnlineApi, filter: Partial<ReportFilter>): Promise<AttendanceReport> {
-  return fetchAttendanceReport(online, parseReportFilter(filter));
+function ask<Name extends ReportName>(online: OnlineApi, [name, asked]: [Name, Asked<Name>]): Promise<Reply<Name>> {
+  return fetchReport(online, name, asked);
 }
 
-export function useReport(filter: Partial<ReportFilter>): Answer<AttendanceReport> {
-  return useAnswer(fetchReport, filter);
+/** Asks again only when something changes that this report takes. */
+export function useReport<Name extends ReportName>(name: Name, asked: Asked<Name>): Answer<Reply<Name>> {
+  return useAnswer(ask<Name>, [name, takenBy(name, asked)]);
+}
+
+export function fieldErrorsOf({ error }: Answer<unknown>): FieldError[] {
+  return isProblem(error) ? error.errors : [];
+}
+
+export function errorAt(field: string, answer: Answer<unknown>): string | undefined {
+  const error = fieldErrorsOf(answer).find((candidate) => candidate.field === field);
+  return error && fieldMessage(error);
 }

@@ -2,6 +2,7 @@ import { isTimeZone } from "../calendar/days";
 import type { Member } from "../records/entities";
 import { type Kind, optional, text } from "../records/field";
 import { type } from "../records/schema";
+import { ageBands } from "../reports/age-bands";
 import { listCountries } from "./countries";
 
 export interface Organization {
@@ -29,4 +30,4 @@ const country: Kind<string> = {
 
 const timeZone: Kind<string> = { schema: type("string <= 64").narrow(isTimeZone), error: "not-time-zone" };
 
-export const ORGANIZATION_FORM = { name: text(80), country, timeZone, ageBands: optional(text(80)) };
+export const ORGANIZATION_FORM = { name: text(80), country, timeZone, ageBands: optional(ageBands) };

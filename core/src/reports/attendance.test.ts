@@ -2,7 +2,6 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 import rules from "../testing/cases/rules.json";
 import { attendanceRate, formatRate } from "./attendance";
-import { ageOn } from "./reach";
 import { trendOf } from "./trend";
 
 test.each(rules.rate)("$present present, $late late, $absent absent and $excused excused is $expected", (counts) => {
@@ -20,26 +19,18 @@ test("the rate is the nearest tenth, with a half rounded up", () => {
   fc.assert(property, { seed: 1, numRuns: 500 });
 });
 
-test("a trend pools counts, and no period starts before the range", () => {
-  const day = (date, present, absent) => ({ date, present, absent, late: 0, excused: 0, sessions: 1 });
-  const trend = trendOf([day("2027-03-03", 1, 0), day("2027-03-07", 0, 3), day("2027-03-08", 2, 0)], {
-    from: "2027-03-03",
-    to: "2027-03-31",
-  });
-  expect(trend).toMatchObject({
+const held = (key, present, absent) => ({ key, state: "held", present, absent, late: 0, excused: 0, sessions: 1 });
+
+test("a trend pools counts, keeps within the range, and sets each period beside the same one of the range before", () => {
+  const cancelled = { ...held("2027-03-30", 9, 0), state: "cancelled" };
+  const days = [held("2027-03-03", 1, 0), held("2027-03-07", 0, 3), held("2027-03-08", 2, 0), cancelled];
+  const before = { from: "2027-02-02", to: "2027-03-02", days: [held("2027-02-09", 1, 1)] };
+  expect(trendOf({ from: "2027-03-03", to: "2027-03-31", days }, before, null)).toMatchObject({
     unit: "week",
     periods: [
-      { start: "2027-03-03", rate: 25, sessionsHeld: 2 },
-      { start: "2027-03-08", rate: 100 },
+      { from: "2027-03-03", to: "2027-03-07", rate: 25, sessionsHeld: 2, previous: null },
+      { from: "2027-03-08", rate: 100, previous: { from: "2027-02-08", to: "2027-02-14", rate: 50 } },
+      { from: "2027-03-29", to: "2027-03-31", rate: null, present: 0, sessionsCancelled: 1 },
     ],
   });
-});
-
-test.each([
-  ["2015-03-10", "2027-03-09", 11],
-  ["2015-03-10", "2027-03-10", 12],
-  ["2016-02-29", "2027-02-28", 10],
-  ["2015", "2027-01-01", 12],
-])("someone born %s is on %s aged %i", (birthDate, day, age) => {
-  expect(ageOn(birthDate, day)).toBe(age);
 });

@@ -1,62 +1,70 @@
-import type { Day } from "../calendar/days";
-import { invalid } from "../problems/problem";
-import { day, id, optional, type ValuesOf } from "../records/field";
-import { parseFields } from "../records/parse-fields";
+import { sumBy } from "es-toolkit/math";
 import { type } from "../records/schema";
 import type { MarkCounts } from "../sessions/session";
 
 /** Someone is at risk with this many absences among their last marks in the range. */
 export const AT_RISK = { absences: 3, amongLast: 5 };
 
-export const REPORT_FILTER = {
-  from: optional(day),
-  to: optional(day),
-  projectId: optional(id),
-  centerId: optional(id),
-  groupId: optional(id),
-};
+export const TREND_UNITS = ["day", "week", "month"] as const;
+export const COMPARISONS = ["center", "group", "project", "gender"] as const;
+export const SESSION_STATES = ["held", "cancelled", "notRecorded"] as const;
+export type SessionState = (typeof SESSION_STATES)[number];
 
-export type ReportFilter = ValuesOf<typeof REPORT_FILTER>;
-
-export function parseReportFilter(input: unknown): ReportFilter {
-  const filter = parseFields(REPORT_FILTER, input);
-  if (filter.from && filter.to && filter.to < filter.from) throw invalid("to", "ends-before-start");
-  return filter;
-}
-
-const figures = {
+export const RANGE = { from: "string", to: "string" } as const;
+export const MARKS = {
   rate: "number | null",
   present: "number",
   late: "number",
   absent: "number",
   excused: "number",
 } as const;
+export const PERSON = {
+  beneficiaryId: "string",
+  code: "string | null",
+  firstName: "string",
+  lastName: "string",
+} as const;
+/** A row of a breakdown. Only a record has a name, and only a group has a detail: its center's name. */
+export const NAMED_KEY = { key: "string", name: "string | null", detail: "string | null" } as const;
+
+/** No rate is given without the sessions that it does and does not rest on. */
+const FIGURES = {
+  ...MARKS,
+  sessionsHeld: "number",
+  sessionsCancelled: "number",
+  sessionsNotRecorded: "number",
+} as const;
+const rangeFigures = type({ ...RANGE, ...FIGURES });
 
 export const attendanceReport = type({
-  from: "string",
-  to: "string",
-  ...figures,
-  sessionsHeld: "number",
-  sessionsNotRecorded: "number",
-  sessionsCancelled: "number",
-  /** The rate over time. Each period is named by its first day. */
+  ...RANGE,
+  ...FIGURES,
+  previous: rangeFigures,
   trend: {
-    unit: "'day' | 'week' | 'month'",
-    periods: type({ start: "string", sessionsHeld: "number", ...figures }).array(),
+    unit: type.enumerated(...TREND_UNITS),
+    periods: type({ ...RANGE, ...FIGURES, previous: rangeFigures.or("null") }).array(),
   },
   /** Person-days. Someone who worked at any center on a day counts as present, once. */
   staff: { present: "number", absent: "number", leave: "number" },
-  atRisk: type({
-    beneficiaryId: "string",
-    code: "string | null",
-    firstName: "string",
-    lastName: "string",
-    absences: "number",
-    left: "boolean",
-  }).array(),
+  atRisk: type({ ...PERSON, absences: "number", left: "boolean" }).array(),
+});
+
+export const comparisonReport = type({
+  ...RANGE,
+  by: type.enumerated(...COMPARISONS),
+  rows: type({ ...NAMED_KEY, ...FIGURES }).array(),
 });
 
 export type AttendanceReport = typeof attendanceReport.infer;
+export type ComparisonReport = typeof comparisonReport.infer;
+export type Figures = Omit<typeof rangeFigures.infer, "from" | "to">;
+
+/** The sessions in one state that share a key, such as a day or a center. */
+export interface SessionTotal extends MarkCounts {
+  key: string;
+  state: SessionState;
+  sessions: number;
+}
 
 /**
  * (present + late) ÷ (recorded − excused) as a percentage with one decimal, or null if nobody was due.
@@ -72,7 +80,20 @@ export function formatRate(rate: number | null): string {
   return rate === null ? "—" : rate.toFixed(1);
 }
 
-export interface DayRange {
-  from: Day;
-  to: Day;
+export function pooled(parts: MarkCounts[]): MarkCounts & { rate: number | null } {
+  const sum = (status: keyof MarkCounts): number => sumBy(parts, (part) => part[status]);
+  const counts = { present: sum("present"), late: sum("late"), absent: sum("absent"), excused: sum("excused") };
+  return { rate: attendanceRate(counts), ...counts };
+}
+
+/** The marks of a cancelled session count nowhere. */
+export function figuresOf(totals: SessionTotal[]): Figures {
+  const inState = (wanted: SessionState): SessionTotal[] => totals.filter(({ state }) => state === wanted);
+  const count = (state: SessionState): number => sumBy(inState(state), ({ sessions }) => sessions);
+  return {
+    ...pooled(inState("held")),
+    sessionsHeld: count("held"),
+    sessionsCancelled: count("cancelled"),
+    sessionsNotRecorded: count("notRecorded"),
+  };
 }

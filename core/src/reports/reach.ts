@@ -1,48 +1,66 @@
-import type { Day } from "../calendar/days";
-import { GENDERS, type Gender } from "../records/choices";
+import { countBy } from "es-toolkit/array";
+import { GENDERS } from "../records/choices";
 import { type } from "../records/schema";
+import { BAND_SETS } from "./age-bands";
+import { NAMED_KEY, RANGE } from "./attendance";
+import { DIMENSION_NAMES, type Participant, SUBSETS } from "./participants";
 
-/** UNHCR's age bands, each with its lowest age. */
-const BANDS = [
-  { band: "0-4", from: 0 },
-  { band: "5-11", from: 5 },
-  { band: "12-17", from: 12 },
-  { band: "18-59", from: 18 },
-  { band: "60+", from: 60 },
-];
-const UNKNOWN = "unknown";
-
-export const reachReport = type({
-  from: "string",
-  to: "string",
+const reach = type({
   total: "number",
+  new: "number",
+  left: "number",
+  /** Only those that are not empty. Everyone is in exactly one, so they add up to the total. */
   cells: type({ gender: type.enumerated(...GENDERS), band: "string", count: "number" }).array(),
 });
 
+export const reachReport = reach.and({
+  ...RANGE,
+  bandSet: type.enumerated(...BAND_SETS),
+  bands: "string[]",
+  by: type.enumerated(...DIMENSION_NAMES, null),
+  /** Someone may be in several rows, and is in the report's own total once. */
+  rows: reach.and(NAMED_KEY).array(),
+});
+
+/** Each project from its first session to the end of the range. */
+export const targetsReport = type({
+  to: "string",
+  projects: type({
+    projectId: "string",
+    name: "string",
+    reached: "number",
+    targetReach: "number | null",
+    rate: "number | null",
+    targetRate: "number | null",
+    /** The reader sees only some of the project's centers. */
+    partial: "boolean",
+  }).array(),
+});
+
+export type Reach = typeof reach.infer;
 export type ReachReport = typeof reachReport.infer;
+export type TargetsReport = typeof targetsReport.infer;
 
-/** For a year alone, the age is the difference in years. */
-export function ageOn(birthDate: string, day: Day): number {
-  const years = Number(day.slice(0, 4)) - Number(birthDate.slice(0, 4));
-  return day.slice(4) < birthDate.slice(4) ? years - 1 : years;
+export function reachOf(people: Participant[], bands: string[]): Reach {
+  const reached = people.filter(SUBSETS.reached);
+  const cells = GENDERS.flatMap((gender) => {
+    const counts = countBy(
+      reached.filter((person) => person.gender === gender),
+      ({ band }) => band,
+    );
+    return bands.map((band) => ({ gender, band, count: counts[band] ?? 0 }));
+  });
+  return {
+    total: reached.length,
+    new: reached.filter(SUBSETS.new).length,
+    left: reached.filter(SUBSETS.left).length,
+    cells: cells.filter(({ count }) => count > 0),
+  };
 }
 
-function bandOn(birthDate: string | null, day: Day): string {
-  const age = birthDate ? ageOn(birthDate, day) : -1;
-  return BANDS.filter(({ from }) => from <= age).at(-1)?.band ?? UNKNOWN;
-}
-
-/** The non-empty cells by gender and age band. Everyone is in exactly one, so they add up to the total. */
-export function reachCells(
-  people: { gender: Gender; birthDate: string | null; count: number }[],
-  day: Day,
-): ReachReport["cells"] {
-  const bands = [...BANDS.map(({ band }) => band), UNKNOWN];
-  const cells = GENDERS.flatMap((gender) => bands.map((band) => ({ gender, band, count: 0 })));
-  for (const { gender, birthDate, count } of people) {
-    const band = bandOn(birthDate, day);
-    const cell = cells.find((candidate) => candidate.gender === gender && candidate.band === band);
-    if (cell) cell.count += count;
-  }
-  return cells.filter(({ count }) => count > 0);
+/** The people of one gender, one band, both or neither. */
+export function countIn({ cells }: Reach, { gender, band }: { gender?: string; band?: string }): number {
+  return cells
+    .filter((cell) => cell.gender === (gender ?? cell.gender) && cell.band === (band ?? cell.band))
+    .reduce((sum, { count }) => sum + count, 0);
 }

@@ -1,15 +1,13 @@
 import { groupBy } from "es-toolkit/array";
-import { sumBy } from "es-toolkit/math";
-import { type Day, laterOf, parseDay, toDay } from "../calendar/days";
-import type { MarkCounts } from "../sessions/session";
-import { type AttendanceReport, attendanceRate, type DayRange } from "./attendance";
+import { laterOf, parseDay, toDay } from "../calendar/days";
+import { type AttendanceReport, type Figures, figuresOf, type SessionTotal } from "./attendance";
+import type { DayRange } from "./ranges";
 
 type Trend = AttendanceReport["trend"];
 
-export function pooled(parts: MarkCounts[]): MarkCounts & { rate: number | null } {
-  const sum = (status: keyof MarkCounts): number => sumBy(parts, (part) => part[status]);
-  const counts = { present: sum("present"), late: sum("late"), absent: sum("absent"), excused: sum("excused") };
-  return { rate: attendanceRate(counts), ...counts };
+/** A range with its totals, whose keys are days, in order. */
+export interface DailyTotals extends DayRange {
+  days: SessionTotal[];
 }
 
 /** The finest unit that keeps a chart to about a dozen bars. */
@@ -18,14 +16,27 @@ function unitFor({ from, to }: DayRange): Trend["unit"] {
   return days < 14 ? "day" : days < 98 ? "week" : "month";
 }
 
-/** Pools days, given in order, into periods. A period without a held session is left out. */
-export function trendOf(days: (MarkCounts & { date: Day; sessions: number })[], range: DayRange): Trend {
-  const unit = unitFor(range);
-  const byStart = groupBy(days, ({ date }) => toDay(parseDay(date).startOf(unit)));
-  const periods = Object.entries(byStart).map(([start, parts]) => ({
-    start: laterOf(start, range.from),
-    sessionsHeld: sumBy(parts, (part) => part.sessions),
-    ...pooled(parts),
+/** The periods that have sessions, each under its position in the range and cut to the range's ends. */
+function periodsOf({ from, to, days }: DailyTotals, unit: Trend["unit"]): Map<number, DayRange & Figures> {
+  const origin = parseDay(from).startOf(unit);
+  const byStart = groupBy(days, ({ key }) => toDay(parseDay(key).startOf(unit)));
+  return new Map(
+    Object.entries(byStart).map(([first, totals]) => {
+      const start = parseDay(first);
+      const last = toDay(start.endOf(unit));
+      const range = { from: laterOf(first, from), to: last < to ? last : to };
+      return [start.diff(origin, unit).get(unit), { ...range, ...figuresOf(totals) }];
+    }),
+  );
+}
+
+/** Sets each period beside the one that has the same position in the previous range. */
+export function trendOf(current: DailyTotals, previous: DailyTotals, chosen: Trend["unit"] | null): Trend {
+  const unit = chosen ?? unitFor(current);
+  const before = periodsOf(previous, unit);
+  const periods = [...periodsOf(current, unit)].map(([position, period]) => ({
+    ...period,
+    previous: before.get(position) ?? null,
   }));
   return { unit, periods };
 }

@@ -11,6 +11,9 @@ import {
   SqliteQueryCompiler,
 } from "kysely";
 
+/** The thread hands each result on at once, so the default room for new objects would only hold 48 MB of garbage. */
+const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 6 };
+
 /** A read-only connection on a thread of its own. Kysely's SQLite adapter lends it to one caller at a time. */
 class ThreadDriver implements Driver, DatabaseConnection {
   private worker: Worker | undefined;
@@ -18,12 +21,12 @@ class ThreadDriver implements Driver, DatabaseConnection {
   constructor(private readonly path: string) {}
 
   async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
-    this.worker ??= new Worker(new URL("./sqlite-thread.mjs", import.meta.url), { workerData: this.path }).on(
-      "error",
-      () => {
-        this.worker = undefined;
-      },
-    );
+    this.worker ??= new Worker(new URL("./sqlite-thread.mjs", import.meta.url), {
+      workerData: this.path,
+      resourceLimits: RESOURCE_LIMITS,
+    }).on("error", () => {
+      this.worker = undefined;
+    });
     this.worker.postMessage({ sql, parameters });
     const [{ rows, failure }] = (await once(this.worker, "message")) as [{ rows: Row[]; failure?: string }];
     if (failure) throw new Error(failure);

@@ -10,12 +10,20 @@ import type { FastifyInstance } from "fastify";
 import { readAs } from "../access/caller";
 import { SqlTables } from "../commands/sql-tables";
 import { writeAs } from "../commands/write";
-import { documented, formSchema, listOf, objectOf, TEXT } from "../http/openapi";
+import { documented, formSchema, kindSchema, listOf, objectOf, TEXT } from "../http/openapi";
 import { callerOf, signedInUser } from "../http/route";
 import { recordSchema } from "../records/representation";
 import type { Services } from "../services";
 
-const ORGANIZATION = objectOf({ id: TEXT, name: TEXT, country: TEXT, timeZone: TEXT, createdAt: TEXT });
+const organizationSchema = (): object =>
+  objectOf({
+    id: TEXT,
+    name: TEXT,
+    country: TEXT,
+    timeZone: TEXT,
+    ageBands: kindSchema(ORGANIZATION_FORM.ageBands),
+    createdAt: TEXT,
+  });
 
 export function organizationRoutes(app: FastifyInstance, services: Services): void {
   const { database } = services;
@@ -23,7 +31,7 @@ export function organizationRoutes(app: FastifyInstance, services: Services): vo
   const create = documented(() => ({
     summary: "Create an organization, as its Admin",
     body: formSchema(ORGANIZATION_FORM),
-    reply: ORGANIZATION,
+    reply: organizationSchema(),
   }));
   app.post("/orgs", create, async (request): Promise<Organization> => {
     const { sub: userId, email, name } = await signedInUser(services, request);
@@ -48,7 +56,7 @@ export function organizationRoutes(app: FastifyInstance, services: Services): vo
   const update = documented(() => ({
     summary: "Change an organization's settings",
     body: formSchema(ORGANIZATION_FORM, { partial: true }),
-    reply: ORGANIZATION,
+    reply: organizationSchema(),
   }));
   app.patch("/orgs/:org", update, async (request) =>
     writeAs(
@@ -76,7 +84,9 @@ export function organizationRoutes(app: FastifyInstance, services: Services): vo
 
   const list = documented(() => ({
     summary: "List the caller's organizations",
-    reply: objectOf({ items: listOf(objectOf({ organization: ORGANIZATION, member: recordSchema("members") })) }),
+    reply: objectOf({
+      items: listOf(objectOf({ organization: organizationSchema(), member: recordSchema("members") })),
+    }),
   }));
   app.get("/orgs", list, async (request) => {
     const { sub: userId } = await signedInUser(services, request);

@@ -1,67 +1,27 @@
-import { fullName } from "@rollbook/core/beneficiaries/person";
-import { all, is, isIn } from "@rollbook/core/records/filter";
-import { AT_RISK, type AttendanceReport } from "@rollbook/core/reports/attendance";
-import { pooled, trendOf } from "@rollbook/core/reports/trend";
-import { groupBy, sumBy } from "es-toolkit";
-import { sql } from "kysely";
-import type { ScopedReader } from "../access/scoped-reader";
-import { type DayTotal, peopleAndMarks, type Selection, totalsByDay } from "./selection";
+import { type AttendanceReport, figuresOf } from "@rollbook/core/reports/attendance";
+import type { ReportQuery } from "@rollbook/core/reports/queries";
+import { previousRange } from "@rollbook/core/reports/ranges";
+import { trendOf } from "@rollbook/core/reports/trend";
+import { findAtRisk } from "./at-risk";
+import type { Selection } from "./selection";
 import { countStaffDays } from "./staff";
+import { totalsBy } from "./totals";
 
-type AtRisk = AttendanceReport["atRisk"];
-
-const NAMING = ["code", "firstName", "lastName"] as const;
-
-async function findAtRisk(reader: ScopedReader, selection: Selection, days: DayTotal[]): Promise<AtRisk> {
-  const { people: candidates, theirMarks } = await peopleAndMarks(
-    reader,
-    selection,
-    days,
-    is("deleted", false),
-    NAMING,
-  );
-  const lastMarks = theirMarks
-    .select("attendance.status")
-    .orderBy("startsAt", "desc")
-    .orderBy("sessionId", "desc")
-    .limit(sql.lit(AT_RISK.amongLast));
-  const absences = sql<number>`(select count(*) from ${lastMarks} as marks where marks.status = 'absent')`;
-  const people = await candidates
-    .select(["id as beneficiaryId", ...NAMING, absences.as("absences")])
-    .where(absences, ">=", AT_RISK.absences)
-    .$castTo<Omit<AtRisk[number], "left">>()
-    .execute();
-
-  const ofPeople = isIn(
-    "beneficiaryId",
-    people.map((person) => person.beneficiaryId),
-  );
-  const enrollments = groupBy(
-    await reader.find("enrollments", all(ofPeople, selection.place)),
-    (row) => row.beneficiaryId,
-  );
-  const hasLeft = (id: string): boolean =>
-    enrollments[id]?.every(({ endDate }) => endDate !== null && endDate < reader.actor.today) ?? false;
-  return people
-    .map((person) => ({ ...person, left: hasLeft(person.beneficiaryId) }))
-    .sort((a, b) => b.absences - a.absences || fullName(a).localeCompare(fullName(b)));
-}
-
-export async function reportAttendance(reader: ScopedReader, selection: Selection): Promise<AttendanceReport> {
-  const days = await totalsByDay(reader, selection);
-  const withStatus = (status: string): DayTotal[] => days.filter((day) => day.status === status);
-  const countSessions = (some: DayTotal[]): number => sumBy(some, (day) => day.sessions);
-  const held = withStatus("held");
-  const totals = pooled(held);
+export async function reportAttendance(
+  selection: Selection,
+  { unit }: Pick<ReportQuery<"attendance">, "unit">,
+): Promise<AttendanceReport> {
+  const { from, to } = selection;
+  const before = previousRange(selection);
+  const days = await totalsBy("date", selection);
+  const daysBefore = await totalsBy("date", { ...selection, ...before });
   return {
-    from: selection.from,
-    to: selection.to,
-    ...totals,
-    sessionsHeld: countSessions(held),
-    sessionsNotRecorded: countSessions(withStatus("scheduled").filter(({ date }) => date < reader.actor.today)),
-    sessionsCancelled: countSessions(withStatus("cancelled")),
-    trend: trendOf(held, selection),
-    staff: await countStaffDays(reader, selection.staffDays),
-    atRisk: await findAtRisk(reader, selection, days),
+    from,
+    to,
+    ...figuresOf(days),
+    previous: { ...before, ...figuresOf(daysBefore) },
+    trend: trendOf({ from, to, days }, { ...before, days: daysBefore }, unit),
+    staff: await countStaffDays(selection),
+    atRisk: await findAtRisk(selection),
   };
 }

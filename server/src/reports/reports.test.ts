@@ -90,6 +90,37 @@ test("a report counts only the reader's scope, and a Teacher gets none", async (
   expect(refusal(await teacher.send("GET", "reports/attendance"))).toBe("403 forbidden");
 });
 
+test("a preset is the organization's month or quarter, or runs from the first session", async () => {
+  const { admin, project, addSession } = await school(server.url);
+  await addSession("2026-04-20");
+  await (await addSite(admin, "South", 0)).addSession("2026-02-02");
+  // Already April in Amman.
+  await server.travel("2027-03-31T22:00:00Z", admin);
+  const rangeOf = async (query) => {
+    const { from, to } = await admin.get(`reports/attendance?${query}`);
+    return `${from} ${to}`;
+  };
+  expect(await rangeOf("period=lastMonth")).toBe("2027-03-01 2027-03-31");
+  expect(await rangeOf("period=thisQuarter")).toBe("2027-04-01 2027-06-30");
+  expect(await rangeOf("period=toDate")).toBe("2026-02-02 2027-04-01");
+  expect(await rangeOf(`period=toDate&projectId=${project.id}`)).toBe("2026-04-20 2027-04-01");
+});
+
+test("staff time adds up the days that have both times, and a day at two centers is one day", async () => {
+  const { admin, center } = await school(server.url);
+  const south = await admin.create("centers", { name: "South" });
+  const staff = await admin.create("staff", { fullName: "Rana", jobRole: "Tutor", centerIds: [center.id, south.id] });
+  for (const [{ id }, date, values] of [
+    [center, "2027-03-01", { status: "present", checkIn: "08:45", checkOut: "12:00" }],
+    [south, "2027-03-01", { status: "present", checkIn: "13:00", checkOut: "14:05" }],
+    [center, "2027-03-02", { status: "present", checkIn: "08:00" }],
+    [center, "2027-03-03", { status: "leave" }],
+  ])
+    await admin.ok("PUT", `centers/${id}/staff-attendance/${date}`, { records: [{ staffId: staff.id, ...values }] });
+  const time = { present: 2, absent: 0, leave: 1, minutes: 260 };
+  expect(await admin.get("reports/staff")).toMatchObject({ ...time, rows: [{ fullName: "Rana", ...time }] });
+});
+
 test("a bad filter is named", async () => {
   const admin = await newAdmin(server.url);
   const codes = async (query) => fieldCodes(await admin.send("GET", `reports/attendance?${query}`));
@@ -99,4 +130,12 @@ test("a bad filter is named", async () => {
     groupId: "not-id",
     center: "unknown-field",
   });
+  expect(fieldCodes(await admin.send("GET", "reports/people?minRate=101&minSessions=1e3&page=0&order=name"))).toEqual({
+    minRate: "not-percent",
+    minSessions: "not-count",
+    page: "not-count",
+    order: "not-choice",
+  });
+  expect(fieldCodes(await admin.send("GET", "reports/reach?bands=own"))).toEqual({ bands: "not-choice" });
+  expect((await admin.get("reports/attendance?from=1900-01-01&to=2999-12-31")).rate).toBeNull();
 });

@@ -1,0 +1,87 @@
+import { addDays } from "@rollbook/core/calendar/days";
+import { currentOn } from "@rollbook/core/enrollments/periods";
+import type { Gender } from "@rollbook/core/records/choices";
+import { all, atLeast, atMost, EVERYTHING, isEverything, isIn, type Where } from "@rollbook/core/records/filter";
+import { type Banding, type BandSet, bandingOn } from "@rollbook/core/reports/age-bands";
+import { type Minimum, meetsMinimum, type Participant, type Setting } from "@rollbook/core/reports/participants";
+
+import { hasMarks } from "@rollbook/core/sessions/session";
+import { difference, memoize, partition } from "es-toolkit";
+import { sql } from "kysely";
+import { atPlace, isAt, type Selection } from "./selection";
+import type { Origin } from "./sheet";
+import { countByPerson, whereAttended } from "./tally";
+
+/** Above this many people, reading the whole organization is quicker than looking each one up. */
+const FEW_PEOPLE = 5000;
+
+export interface Census {
+  people: Participant[];
+  banding: Banding;
+}
+
+type Profile = [id: string, code: string, gender: Gender, birthDate: string];
+
+/** Those whose last day lies in the range and has passed, and who are in none of the report's groups after it. */
+async function findLeavers({ reader, place, from, to }: Selection): Promise<Set<string>> {
+  const dayAfter = to < reader.actor.today ? addDays(to, 1) : reader.actor.today;
+  const enrolled = async (filter: Where<"enrollments">): Promise<string[]> => {
+    const rows = await reader
+      .from("enrollments", all(filter, atPlace(place)))
+      .select("beneficiaryId")
+      .execute();
+    return rows.map(({ beneficiaryId }) => String(beneficiaryId));
+  };
+  const ended = await enrolled(all(atLeast("endDate", from), atMost("endDate", addDays(dayAfter, -1))));
+  const staying = await enrolled(all(isIn("beneficiaryId", ended), atMost("startDate", dayAfter), currentOn(dayAfter)));
+  return new Set(difference(ended, staying));
+}
+
+/** As one text, which takes a third of the time that a row for each person does. None of the fields has a space. */
+async function readProfiles({ reader }: Selection, ids: string[]): Promise<Profile[]> {
+  const readsAll = ids.length > FEW_PEOPLE && isEverything(reader.actor.scope.beneficiaries.rows);
+  const line = sql`cast(id as text) || ' ' || code || ' ' || gender || ' ' || coalesce("birthDate", '')`;
+  const { text } = await reader
+    .from("beneficiaries", readsAll ? EVERYTHING : isIn("id", ids))
+    .select(sql<string | null>`string_agg(${line}, ',')`.as("text"))
+    .executeTakeFirstOrThrow();
+  return text?.split(",").map((person) => person.split(" ") as Profile) ?? [];
+}
+
+async function settingLookup({ reader }: Selection): Promise<(origin: Origin) => Setting> {
+  const activities = await reader.from("activities", EVERYTHING).select(["id", "type"]).execute();
+  const types = new Map(activities.map(({ id, type }) => [id, String(type)]));
+  return memoize((origin: Origin) => ({ ...origin, activityType: types.get(origin.activityId) ?? "other" }));
+}
+
+/** Everyone who has a mark in the selection. Every figure about people is counted from this. */
+export async function takeCensus(selection: Selection, bands: BandSet | null): Promise<Census> {
+  const { reader, ledger, place, from, to } = selection;
+  const banding = bandingOn(to, bands, reader.actor.organization.ageBands);
+  const history = (await ledger.sheets(selection, { to })).filter(({ origin }) => isAt(origin, place));
+  const [within, earlier] = partition(history, ({ date }) => date >= from);
+  const { personIds, personNumbers } = ledger;
+  const countsOf = countByPerson(within, personIds.length);
+  const origins = whereAttended(within, personIds.length);
+  const earlierOrigins = whereAttended(earlier, personIds.length);
+  const markedIds = personIds.filter((_, number) => hasMarks(countsOf(number)));
+
+  const settingOf = await settingLookup(selection);
+  const leavers = await findLeavers(selection);
+  const bandOf = memoize(banding.bandOf);
+  const people: Participant[] = [];
+  for (const [id, code, gender, birthDate] of await readProfiles(selection, markedIds)) {
+    const number = personNumbers.get(id) ?? -1;
+    const counts = countsOf(number);
+    if (!hasMarks(counts)) continue;
+    const { present, late, absent, excused } = counts;
+    const settings = origins[number]?.map(settingOf) ?? [];
+    const [band, attendedBefore, left] = [bandOf(birthDate), !!earlierOrigins[number], leavers.has(id)];
+    people.push({ id, code, gender, band, present, late, absent, excused, settings, attendedBefore, left });
+  }
+  return { people, banding };
+}
+
+export function meeting(minimum: Minimum, { people, banding }: Census): Census {
+  return { people: people.filter((person) => meetsMinimum(person, minimum)), banding };
+}

@@ -1,0 +1,51 @@
+import { can } from "@rollbook/core/access/permissions";
+import { Problem } from "@rollbook/core/problems/problem";
+import { parseQuery, type QueryName, type ReportFilter, type ReportQuery } from "@rollbook/core/reports/queries";
+import type { FastifyRequest } from "fastify";
+import { type Caller, readAs } from "../access/caller";
+import type { ScopedReader } from "../access/scoped-reader";
+import { callerOf, queryOf } from "../http/route";
+import type { Services } from "../services";
+import type { createLedgers } from "./ledgers";
+import { type Selection, select } from "./selection";
+
+export interface ReportServices extends Services {
+  ledgerFor: ReturnType<typeof createLedgers>;
+}
+
+export interface ReportRequest<Name extends QueryName> {
+  caller: Caller;
+  query: ReportQuery<Name>;
+  /** Runs `work` on one snapshot of the database, so that its figures agree with each other. */
+  read<Result>(work: (selection: Selection) => Promise<Result>): Promise<Result>;
+}
+
+export async function admitReader(
+  services: Services,
+  request: FastifyRequest,
+): Promise<{ caller: Caller; reader: ScopedReader }> {
+  const caller = await callerOf(services, request);
+  const { reader } = await readAs(services, caller);
+  if (!can(reader.actor.member, "reports.browse")) throw new Problem("forbidden");
+  return { caller, reader };
+}
+
+export async function openReport<Name extends QueryName>(
+  services: ReportServices,
+  request: FastifyRequest,
+  name: Name,
+): Promise<ReportRequest<Name>> {
+  const { caller, reader } = await admitReader(services, request);
+  const query = parseQuery(name, queryOf(request));
+  return {
+    caller,
+    query,
+    read: (work) =>
+      services.database.report(async (sql) => {
+        const organization = sql.selectFrom("organizations").where("id", "=", caller.orgId);
+        const { epoch, version } = await organization.select(["epoch", "version"]).executeTakeFirstOrThrow();
+        const snapshot = { reader: reader.on(sql), version };
+        return work(await select(snapshot, services.ledgerFor(reader, epoch), query as ReportFilter));
+      }),
+  };
+}

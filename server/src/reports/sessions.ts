@@ -1,0 +1,55 @@
+import { all, EVERYTHING, is, isIn, related } from "@rollbook/core/records/filter";
+import { pooled } from "@rollbook/core/reports/attendance";
+import { PAGE_SIZE, type SessionList } from "@rollbook/core/reports/lists";
+import type { ReportQuery } from "@rollbook/core/reports/queries";
+import { countMarks } from "@rollbook/core/sessions/session";
+import { sql } from "kysely";
+import { lookUpNames, naming } from "./names";
+import { inState, type Selection, sessionsIn } from "./selection";
+
+/** The sessions behind a figure, the latest first. For one person, each row counts that person's mark alone. */
+export async function listSessions(selection: Selection, query: ReportQuery<"sessions">): Promise<SessionList> {
+  const { reader, from, to } = selection;
+  const { state, beneficiaryId, ungrouped, page } = query;
+  const person = beneficiaryId ? naming(await reader.get("beneficiaries", beneficiaryId)) : null;
+  const theirMarks = is("beneficiaryId", beneficiaryId);
+  const filter = all(
+    sessionsIn(selection),
+    inState(state, reader.actor.today),
+    ungrouped ? is("groupId", null) : EVERYTHING,
+    person ? related("id", "attendance", "sessionId", theirMarks) : EVERYTHING,
+  );
+  const { total } = await reader
+    .from("sessions", filter, "collect")
+    .select(sql<number>`count(*)`.as("total"))
+    .executeTakeFirstOrThrow();
+  const sessions = await reader.find("sessions", filter, {
+    relations: "collect",
+    refine: (rows) =>
+      rows
+        .orderBy("date", "desc")
+        .orderBy("startTime", "desc")
+        .orderBy("id")
+        .limit(PAGE_SIZE)
+        .offset((page - 1) * PAGE_SIZE),
+  });
+  const column = (field: "id" | "activityId" | "groupId" | "centerId"): string[] =>
+    sessions.flatMap((session) => session[field] ?? []);
+  const marks = person && (await reader.find("attendance", all(isIn("sessionId", column("id")), theirMarks)));
+  const activities = await lookUpNames(reader, "activities", column("activityId"));
+  const groups = await lookUpNames(reader, "groups", column("groupId"));
+  const centers = await lookUpNames(reader, "centers", column("centerId"));
+  const rows = sessions.map((session) => {
+    const counts = marks ? countMarks([marks.find(({ sessionId }) => sessionId === session.id)?.status]) : session;
+    return {
+      sessionId: session.id,
+      date: session.date,
+      startTime: session.startTime,
+      activity: activities.get(session.activityId) ?? null,
+      group: groups.get(session.groupId ?? "") ?? null,
+      center: centers.get(session.centerId) ?? null,
+      ...pooled(state === "held" ? [counts] : []),
+    };
+  });
+  return { from, to, total, page, person, rows };
+}
