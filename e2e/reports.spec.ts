@@ -38,9 +38,9 @@ test("last month's donor table is three clicks from Home, opens its people, and 
   await expect(figure(page, "People reached: 2")).toBeVisible();
   await expect(page.getByRole("row", { name: /^5–11/ }).getByRole("cell")).toHaveText(["1", "1", "2"]);
 
-  await field(page, "Attended at least (%)").fill("101");
-  await expect(field(page, "Attended at least (%)")).toHaveAccessibleDescription("Enter a whole number from 1 to 100");
-  await field(page, "Attended at least (%)").fill("70");
+  await field(page, "Minimum rate (%)").fill("101");
+  await expect(field(page, "Minimum rate (%)")).toHaveAccessibleDescription("Enter a whole number from 1 to 100");
+  await field(page, "Minimum rate (%)").fill("70");
   await choice(page, "OCHA").click();
   await expect(page).toHaveURL(/period=lastMonth.*bands=ocha/);
   await page.reload();

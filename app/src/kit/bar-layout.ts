@@ -46,7 +46,7 @@ export interface ChartLayout {
 }
 
 export const BEFORE_INK = "outline";
-const PLOT = { top: 20, bottom: 180 };
+const PLOT = { top: 20, bottom: 180, end: 6 };
 const LINE_HEIGHT = 16;
 const STEPS = 4;
 const CHARACTER_WIDTH = 7;
@@ -71,7 +71,7 @@ function valueTexts(bars: Bar[], slot: number): string[] {
 export function layOutBars({ bars, legend, tone = "accent", max = roundTop(bars) }: Chart, width: number): ChartLayout {
   const ticks = range(0, max + 1, max / STEPS);
   const start = widthOf(ticks.map(formatCount)) + 6;
-  const slot = Math.max(width - start, 1) / bars.length;
+  const slot = Math.max(width - start - PLOT.end, 1) / bars.length;
   const yOf = (value: number): number => PLOT.bottom - ((PLOT.bottom - PLOT.top) * value) / max;
   const barWidth = Math.min(slot * (legend ? 0.48 : 0.64), WIDEST_BAR);
   const beforeWidth = legend ? barWidth / 2 : 0;
@@ -87,13 +87,17 @@ export function layOutBars({ bars, legend, tone = "accent", max = roundTop(bars)
   for (const [index, { value, before, label }] of bars.entries()) {
     const middle = start + slot * (index + 0.5);
     const x = middle - (barWidth + beforeWidth) / 2;
-    const column = (top: number) => ({ y: yOf(top), height: yOf(0) - yOf(top) });
+    const column = (size: number) => ({ y: yOf(size), height: yOf(0) - yOf(size) });
     rects.push({ x: x + beforeWidth, width: barWidth, ...column(value), ink: tone });
     if (before) rects.push({ x, width: beforeWidth * 0.85, ...column(before.value), ink: BEFORE_INK });
     const write = (text: string | undefined, y: number, bold = false): void => {
       if (text) texts.push({ x: middle, y, text, ink: bold ? "text" : "muted", anchor: "middle", bold });
     };
-    write(values[index], yOf(Math.max(value, before?.value ?? 0)) - 6, true);
+    const [written, top] = [values[index], yOf(Math.max(value, before?.value ?? 0))];
+    // Keeps a grid line from striking through the value.
+    const clearing = widthOf([written]);
+    if (written) rects.push({ x: middle - clearing / 2, width: clearing, y: top - 17, height: 14, ink: "surface" });
+    write(written, top - 6, true);
     if (index % labelStep !== 0) continue;
     const [name, caption] = label;
     write(name, PLOT.bottom + LINE_HEIGHT);

@@ -25,6 +25,13 @@ function Trend({ report, params }: Props): ReactNode {
   const chart = rateChart(report);
   return (
     <Section title={chart.title} note={t("reports.rateMethod")}>
+      <ParamChoice
+        param="unit"
+        label={t("reports.showBy")}
+        value={report.trend.unit}
+        choices={TREND_UNITS}
+        labelOf={(unit) => t(`reports.units.${unit}`)}
+      />
       <ChartCard chart={chart} />
       <Row wrap gap={1}>
         {MARK_STATUSES.map((status) => (
@@ -36,13 +43,6 @@ function Trend({ report, params }: Props): ReactNode {
           />
         ))}
       </Row>
-      <ParamChoice
-        param="unit"
-        label={t("reports.showBy")}
-        value={report.trend.unit}
-        choices={TREND_UNITS}
-        labelOf={(unit) => t(`reports.units.${unit}`)}
-      />
       <LinkedTable table={trendTable(report, params)} first={14} />
     </Section>
   );

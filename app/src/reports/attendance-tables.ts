@@ -1,7 +1,7 @@
 import type { AttendanceReport, ComparisonReport, Figures } from "@rollbook/core/reports/attendance";
 import { NO_GROUP } from "@rollbook/core/reports/participants";
 import type { Asked } from "@rollbook/core/reports/queries";
-import type { Table } from "../kit/figure-table";
+import type { Table } from "../kit/table-layout";
 import { t } from "../messages/i18n";
 import { type Cell, countCell, rateCell } from "./cells";
 import { type Link, pinned, toPeople, toSessions } from "./links";
@@ -29,14 +29,13 @@ export function trendTable({ trend: { unit, periods } }: AttendanceReport, filte
       rateCell(period.rate, toSessions(within)),
       rateCell(previous?.rate ?? null, previous ? toSessions(pinned(filters, previous)) : undefined),
       ...sessionCells(period, within),
-      countCell(period.absent, toPeople({ ...within, who: "absent", order: "absences" })),
     ];
     return { key: period.from, label: periodNames(period, unit).name, cells };
   });
   return {
     title: t("reports.periodFigures"),
     subject: t(`reports.axis.${unit}`),
-    columns: [t("reports.columns.rate"), t("reports.columns.before"), ...sessionColumns(), t("reports.absences")],
+    columns: [t("reports.columns.rate"), t("reports.columns.before"), ...sessionColumns()],
     rows,
   };
 }

@@ -1,4 +1,4 @@
-import type { TableRow } from "../kit/figure-table";
+import type { TableRow } from "../kit/table-layout";
 import { formatCount, formatPercent } from "../messages/format";
 import type { Link } from "./links";
 

@@ -1,8 +1,14 @@
 import { fullName } from "@rollbook/core/beneficiaries/person";
 import { type MarkStatus, STAFF_STATUSES } from "@rollbook/core/records/choices";
-import { hoursOf, type PeopleList, type SessionList, type StaffReport } from "@rollbook/core/reports/lists";
+import {
+  hoursOf,
+  type PeopleList,
+  type SessionList,
+  type StaffDayList,
+  type StaffReport,
+} from "@rollbook/core/reports/lists";
 import type { MarkCounts } from "@rollbook/core/sessions/session";
-import type { Table } from "../kit/figure-table";
+import type { Table, TableRow } from "../kit/table-layout";
 import { formatDay, joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
 import { type Cell, countCell, rateCell } from "./cells";
@@ -48,21 +54,37 @@ export function sessionTable({ person, rows }: SessionList, title: string, held:
   };
 }
 
-export function staffTable(report: StaffReport, opensStaff: boolean): Table<Link> {
-  const cellsOf = (time: StaffReport | StaffReport["rows"][number]): Cell[] => [
-    ...STAFF_STATUSES.map((status) => countCell(time[status])),
-    countCell(hoursOf(time.minutes)),
-  ];
-  const rows = report.rows.map((row) => ({
-    key: row.staffId,
-    label: row.fullName ?? t("common.notSet"),
-    link: opensStaff && row.fullName ? ({ screen: "staff.show", params: { id: row.staffId } } as const) : undefined,
-    cells: cellsOf(row),
-  }));
+export function staffTable(report: StaffReport, filters: Filters): Table<Link> {
+  const rowOf = (label: string, time: StaffReport | StaffReport["rows"][number], staffId?: string): TableRow<Link> => ({
+    key: staffId ?? "",
+    label,
+    isTotal: !staffId,
+    link: { screen: "reports.staffDays", params: { ...pinned(filters, report), staffId } },
+    cells: [...STAFF_STATUSES.map((status) => countCell(time[status])), countCell(hoursOf(time.minutes))],
+  });
   return {
     title: t("reports.staffTime"),
     subject: t("reports.staffMember"),
     columns: [...STAFF_STATUSES.map((status) => t(`staff.statuses.${status}`)), t("reports.columns.hours")],
-    rows: [{ key: "", label: t("reports.columns.total"), isTotal: true, cells: cellsOf(report) }, ...rows],
+    rows: [
+      rowOf(t("reports.columns.total"), report),
+      ...report.rows.map((row) => rowOf(row.fullName ?? t("common.notSet"), row, row.staffId)),
+    ],
+  };
+}
+
+export function staffDayTable({ rows }: StaffDayList): Table<Link> {
+  return {
+    title: t("staffAttendance.title"),
+    subject: t("fields.date"),
+    columns: [t("fields.status"), t("fields.checkIn"), t("fields.checkOut")],
+    rows: rows.map(({ id, date, fullName: name, center, status, checkIn, checkOut }) => ({
+      key: id,
+      label: formatDay(date),
+      detail: joinParts(name, center),
+      cells: [status && t(`staff.statuses.${status}`), checkIn, checkOut].map((text) => ({
+        text: text ?? t("common.notSet"),
+      })),
+    })),
   };
 }

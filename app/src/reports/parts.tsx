@@ -5,9 +5,9 @@ import type { Chart } from "../kit/bar-layout";
 import { IconButton } from "../kit/button";
 import { Card } from "../kit/card";
 import { ChoiceField } from "../kit/choice-field";
-import { FigureTable, type Table } from "../kit/figure-table";
-import { Sideways } from "../kit/sideways";
+import { FigureTable } from "../kit/figure-table";
 import { Column, Row } from "../kit/stack";
+import type { Table } from "../kit/table-layout";
 import { Text } from "../kit/text";
 import { t } from "../messages/i18n";
 import { useNavigator } from "../navigation/routes";
@@ -58,13 +58,11 @@ export function ParamChoice<Choice extends string>({
 }: ChoiceProps<Choice>): ReactNode {
   const setParams = useSetParams();
   return (
-    <Sideways>
-      <ChoiceField
-        {...field}
-        value={value as Choice}
-        onChange={(choice) => setParams({ ...alsoSet, [param]: choice ?? undefined })}
-      />
-    </Sideways>
+    <ChoiceField
+      {...field}
+      value={value as Choice}
+      onChange={(choice) => setParams({ ...alsoSet, [param]: choice ?? undefined })}
+    />
   );
 }
 

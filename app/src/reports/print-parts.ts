@@ -1,6 +1,6 @@
 import { escape as escapeHtml } from "es-toolkit/string";
 import { BEFORE_INK, type Chart, layOutBars } from "../kit/bar-layout";
-import type { Table } from "../kit/figure-table";
+import type { Table } from "../kit/table-layout";
 import { type Colors, PALETTES, TYPE, WEB_FONT } from "../kit/tokens";
 import type { TargetProgress } from "./wording";
 
@@ -19,7 +19,8 @@ export const STYLE = `<style>
   .figures { display: flex; gap: 6pt; margin-top: 6pt } .figures > div { flex: 1 }
   .figure { border: 1px solid ${PAPER.line}; border-radius: 6pt; padding: 6pt 8pt }
   .figure b { display: block; font-size: 16pt; color: ${PAPER.accent} }
-  table { width: 100%; border-collapse: collapse; margin-top: 4pt; font-variant-numeric: tabular-nums }
+  .new-page { break-before: page }
+  table { width: 100%; border-collapse: collapse; margin: 4pt 0 8pt; font-variant-numeric: tabular-nums }
   th, td { padding: 3pt 6pt; border-bottom: 1px solid ${PAPER.line}; text-align: end; font-weight: normal }
   th:first-child { text-align: start } thead th { color: ${PAPER.muted}; font-size: 8.5pt }
   .total > * { font-weight: bold; background: ${PAPER.sunken} }

@@ -1,7 +1,7 @@
 import { fullName } from "@rollbook/core/beneficiaries/person";
 import { exportName } from "@rollbook/core/reports/api";
 import type { PrintableReport } from "@rollbook/core/reports/printable";
-import type { Table } from "../kit/figure-table";
+import type { Table } from "../kit/table-layout";
 import { formatCount, formatDay, formatPercent, joinParts } from "../messages/format";
 import { i18n, t } from "../messages/i18n";
 import { comparisonTable, trendTable } from "./attendance-tables";
@@ -78,7 +78,14 @@ function attendanceSections({ about, attendance, comparisons }: PrintableReport)
   ].join("");
 }
 
-function peopleSections({ attendance: { atRisk }, staff }: PrintableReport): string {
+function staffSection({ staff }: PrintableReport): string {
+  const total = { ...staffTable({ ...staff, rows: [] }, {}), title: t("staffAttendance.title"), subject: "" };
+  return staff.rows.length > 0 ? tableSection(total, note(t("reports.print.staffMethod"))) : "";
+}
+
+/** Comes last and starts a page, so that the report can be handed on without it. */
+function atRiskSection({ attendance: { atRisk } }: PrintableReport): string {
+  if (atRisk.length === 0) return "";
   const rows = atRisk.map(({ beneficiaryId, code, absences, left, ...name }) => ({
     key: beneficiaryId,
     label: joinParts(code, fullName(name)),
@@ -86,11 +93,7 @@ function peopleSections({ attendance: { atRisk }, staff }: PrintableReport): str
     cells: [{ text: formatCount(absences) }],
   }));
   const listed = { title: t("reports.atRisk"), subject: t("reports.person"), columns: [t("reports.absences")], rows };
-  const staffTotal = { ...staffTable({ ...staff, rows: [] }, false), title: t("staffAttendance.title"), subject: "" };
-  return [
-    staff.rows.length > 0 ? tableSection(staffTotal, note(t("reports.print.staffMethod"))) : "",
-    rows.length > 0 ? tableSection(listed, note(t("reports.atRiskMethod"))) : "",
-  ].join("");
+  return `<div class="new-page">${tableSection(listed, note(t("reports.atRiskMethod")))}</div>`;
 }
 
 /** A page to print or save as PDF. A browser names the file after its title. */
@@ -98,6 +101,6 @@ export function reportHtml(report: PrintableReport): string {
   const definitions = (["rate", "reach", "notRecorded"] as const).map((figure) => note(t(`reports.print.${figure}`)));
   return `<!doctype html><html lang="${i18n.language}" dir="${i18n.dir()}"><meta charset="utf-8">
     <meta name="viewport" content="width=device-width"><title>${exportName(report.attendance, "pdf").replace(".pdf", "")}</title>${STYLE}
-    ${header(report)}${overview(report)}${reachSections(report)}${attendanceSections(report)}
-    ${section(t("reports.print.definitions"), definitions.join(""))}${peopleSections(report)}</html>`;
+    ${header(report)}${overview(report)}${reachSections(report)}${attendanceSections(report)}${staffSection(report)}
+    ${section(t("reports.print.definitions"), definitions.join(""))}${atRiskSection(report)}</html>`;
 }

@@ -3,7 +3,7 @@ import { UNKNOWN_BAND } from "@rollbook/core/reports/age-bands";
 import type { DimensionName } from "@rollbook/core/reports/participants";
 import type { Asked } from "@rollbook/core/reports/queries";
 import { countIn, type Reach, type ReachReport } from "@rollbook/core/reports/reach";
-import type { Table } from "../kit/figure-table";
+import type { Table } from "../kit/table-layout";
 import { t } from "../messages/i18n";
 import { type Cell, countCell } from "./cells";
 import { type Link, pinned, toPeople } from "./links";

@@ -12,7 +12,7 @@ import { PeopleTab } from "./people";
 import { ReachTab } from "./reach-tab";
 import { ReportFilters } from "./report-filters";
 import type { ReportParams } from "./routes";
-import { StaffTab } from "./staff-tab";
+import { StaffTab } from "./staff";
 import { useExport } from "./use-export";
 import { useReport } from "./use-report";
 

@@ -10,5 +10,6 @@ export type ReportRoutes = {
   reports: ReportParams | undefined;
   "reports.people": Asked<"people">;
   "reports.sessions": Asked<"sessions">;
+  "reports.staffDays": Asked<"staff-days">;
   "reports.atRisk": Filters;
 };

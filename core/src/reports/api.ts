@@ -1,7 +1,7 @@
 import { type } from "../records/schema";
 import type { OnlineApi } from "../sync/online-api";
 import { attendanceReport, comparisonReport } from "./attendance";
-import { peopleList, sessionList, staffReport } from "./lists";
+import { peopleList, sessionList, staffDayList, staffReport } from "./lists";
 import { printableReport } from "./printable";
 import { type Asked, type EXPORT_FORMATS, parseQuery, type QueryName, takenBy } from "./queries";
 import type { DayRange } from "./ranges";
@@ -13,6 +13,7 @@ export const REPLIES = {
   reach: reachReport,
   targets: targetsReport,
   staff: staffReport,
+  "staff-days": staffDayList,
   sessions: sessionList,
   people: peopleList,
   printable: printableReport,

@@ -58,6 +58,7 @@ export const QUERIES = {
   reach: { ...counting, by },
   targets: REPORT_FILTER,
   staff: REPORT_FILTER,
+  "staff-days": { ...REPORT_FILTER, staffId: optional(id), page },
   sessions: {
     ...REPORT_FILTER,
     state: withInitial("held", choice(SESSION_STATES)),

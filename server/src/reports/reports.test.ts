@@ -119,6 +119,11 @@ test("staff time adds up the days that have both times, and a day at two centers
     await admin.ok("PUT", `centers/${id}/staff-attendance/${date}`, { records: [{ staffId: staff.id, ...values }] });
   const time = { present: 2, absent: 0, leave: 1, minutes: 260 };
   expect(await admin.get("reports/staff")).toMatchObject({ ...time, rows: [{ fullName: "Rana", ...time }] });
+  expect((await admin.get(`reports/staff-days?staffId=${staff.id}&centerId=${center.id}`)).rows).toMatchObject([
+    { date: "2027-03-03", status: "leave", fullName: "Rana" },
+    { date: "2027-03-02", checkIn: "08:00", checkOut: null },
+    { date: "2027-03-01", center: "North" },
+  ]);
 });
 
 test("a bad filter is named", async () => {

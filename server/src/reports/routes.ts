@@ -14,6 +14,7 @@ import { openReport } from "./request";
 import type { Selection } from "./selection";
 import { listSessions } from "./sessions";
 import { reportStaff } from "./staff";
+import { listStaffDays } from "./staff-days";
 import { reportTargets } from "./targets";
 
 export function reportRoutes(app: FastifyInstance, shared: Services): void {
@@ -42,6 +43,7 @@ export function reportRoutes(app: FastifyInstance, shared: Services): void {
   );
   serve("targets", "Each project's progress against its targets", reportTargets);
   serve("staff", "Days and time worked by each staff member", reportStaff);
+  serve("staff-days", "A page of the marks behind the staff's days and time", listStaffDays);
   serve("people", "A page of the people behind a figure", listPeople);
   serve("sessions", "A page of the sessions behind a figure", listSessions);
   exportRoutes(app, services);

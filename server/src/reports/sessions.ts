@@ -1,10 +1,10 @@
 import { all, EVERYTHING, is, isIn, related } from "@rollbook/core/records/filter";
 import { pooled } from "@rollbook/core/reports/attendance";
-import { PAGE_SIZE, type SessionList } from "@rollbook/core/reports/lists";
+import type { SessionList } from "@rollbook/core/reports/lists";
 import type { ReportQuery } from "@rollbook/core/reports/queries";
 import { countMarks } from "@rollbook/core/sessions/session";
-import { sql } from "kysely";
 import { lookUpNames, naming } from "./names";
+import { readPage } from "./page";
 import { inState, type Selection, sessionsIn } from "./selection";
 
 /** The sessions behind a figure, the latest first. For one person, each row counts that person's mark alone. */
@@ -19,20 +19,7 @@ export async function listSessions(selection: Selection, query: ReportQuery<"ses
     ungrouped ? is("groupId", null) : EVERYTHING,
     person ? related("id", "attendance", "sessionId", theirMarks) : EVERYTHING,
   );
-  const { total } = await reader
-    .from("sessions", filter, "collect")
-    .select(sql<number>`count(*)`.as("total"))
-    .executeTakeFirstOrThrow();
-  const sessions = await reader.find("sessions", filter, {
-    relations: "collect",
-    refine: (rows) =>
-      rows
-        .orderBy("date", "desc")
-        .orderBy("startTime", "desc")
-        .orderBy("id")
-        .limit(PAGE_SIZE)
-        .offset((page - 1) * PAGE_SIZE),
-  });
+  const { total, rows: sessions } = await readPage(reader, "sessions", filter, ["date", "startTime"], page);
   const column = (field: "id" | "activityId" | "groupId" | "centerId"): string[] =>
     sessions.flatMap((session) => session[field] ?? []);
   const marks = person && (await reader.find("attendance", all(isIn("sessionId", column("id")), theirMarks)));

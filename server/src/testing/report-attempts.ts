@@ -13,6 +13,7 @@ export const REPORT_ATTEMPTS = [
     ["people", /"total":[1-9]|beneficiaryId/],
     ["sessions", /"total":[1-9]|sessionId/],
     ["staff", /"present":[1-9]|staffId/],
+    ["staff-days", /"total":[1-9]|fullName/],
     ["printable", /"(total|present)":[1-9]/],
   ].map(([name, content]) => ({
     route: `GET /reports/${name}`,

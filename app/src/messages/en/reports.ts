@@ -83,8 +83,8 @@ export const reports = {
     bands: "Age bands",
     bandSets: { unhcr: "UNHCR", echo: "ECHO", ocha: "OCHA", own: "Our own" },
     ownBandsHint: "For reports. The first age of each band: 0, 6, 13, 18 gives 0–5, 6–12, 13–17 and 18+.",
-    minRate: "Attended at least (%)",
-    minSessions: "At least (sessions)",
+    minRate: "Minimum rate (%)",
+    minSessions: "Minimum sessions",
     withMinRate: "Attended at least {{rate}}%",
     withMinSessions_one: "Attended at least {{count}} session",
     withMinSessions_other: "Attended at least {{count}} sessions",
@@ -114,6 +114,7 @@ export const reports = {
     person: "Person",
     session: "Session",
     mark: "Mark",
+
     nobodyListed: "There is nobody to list.",
     noSessions: "There are no such sessions in this range.",
     withheld_one: "{{count}} more is counted but not listed, because you no longer have access to their details.",

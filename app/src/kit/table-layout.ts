@@ -1,0 +1,60 @@
+import { sum } from "es-toolkit/math";
+import { useWindowDimensions, type ViewStyle } from "react-native";
+import { useIsWide } from "./theme";
+import { space, TOUCH_TARGET } from "./tokens";
+
+export interface TableRow<Link> {
+  key: string;
+  label: string;
+  detail?: string | undefined;
+  link?: Link | undefined;
+  isTotal?: boolean;
+  cells: { text: string; link?: Link | undefined }[];
+}
+
+/** Named rows of figures. A `Link` says what a press on a name or a figure opens. */
+export interface Table<Link> {
+  title: string;
+  /** Above the rows' names. */
+  subject: string;
+  columns: string[];
+  rows: TableRow<Link>[];
+}
+
+const CHARACTER_WIDTH = { heading: 6.4, figure: 8 };
+const NAME_WIDTH = 96;
+
+interface TableLayout {
+  width: number;
+  gutter: number;
+  /** Each name has a line of its own, above its figures. */
+  stacked: boolean;
+  name: ViewStyle;
+  figure(column: number): ViewStyle;
+}
+
+/** Sizes columns by their longest word, because every row must agree on them before any is drawn. */
+export function useTableLayout(columns: string[], rows: TableRow<unknown>[], room: number): TableLayout {
+  const { fontScale } = useWindowDimensions();
+  const wide = useIsWide();
+  const gutter = space(wide ? 3 : 2);
+  const widths = columns.map((column, index) => {
+    const words = column.split(" ").map((word) => word.length * CHARACTER_WIDTH.heading);
+    const figures = rows.map(({ cells }) => (cells[index]?.text.length ?? 0) * CHARACTER_WIDTH.figure);
+    return Math.max(TOUCH_TARGET, Math.ceil(Math.max(...words, ...figures) * fontScale) + space(2));
+  });
+  const figuresWidth = sum(widths) + 2 * gutter;
+  const nameWidth = NAME_WIDTH * fontScale;
+  const stacked = !wide && figuresWidth + nameWidth > room;
+  const name: ViewStyle = stacked
+    ? { flexBasis: "100%", minHeight: 0, paddingTop: space(1) }
+    : { flexBasis: nameWidth, flexGrow: 4 };
+  return {
+    // With a point to spare, so that rounding never wraps the last figure.
+    width: Math.max(room, figuresWidth + (stacked ? 1 : nameWidth)),
+    gutter,
+    stacked,
+    name: { ...name, alignItems: "flex-start" },
+    figure: (column) => ({ flexBasis: widths[column], flexGrow: 1, alignItems: "flex-end" }),
+  };
+}
