@@ -26,9 +26,11 @@ type Profile = [id: string, code: string, gender: Gender, birthDate: string];
 async function findLeavers({ reader, place, from, to }: Selection): Promise<Set<string>> {
   const dayAfter = to < reader.actor.today ? addDays(to, 1) : reader.actor.today;
   const enrolled = async (filter: Where<"enrollments">): Promise<string[]> => {
+    // In the table's own order, or SQLite walks it through the index by person, which takes several times as long.
     const rows = await reader
       .from("enrollments", all(filter, atPlace(place)))
       .select("beneficiaryId")
+      .orderBy("id")
       .execute();
     return rows.map(({ beneficiaryId }) => String(beneficiaryId));
   };

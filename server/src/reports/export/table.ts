@@ -4,7 +4,7 @@ export interface Column {
   name: string;
   /** In characters, for the workbook. */
   width: number;
-  kind?: "date" | "rate";
+  kind?: "date" | "rate" | "number";
 }
 
 /** One CSV file, or one sheet of the workbook. A long one makes its rows as they are read, once. */

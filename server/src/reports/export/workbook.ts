@@ -1,6 +1,7 @@
 import { range } from "es-toolkit";
+import { MAIN, STYLES, XML } from "./styles";
 import { type ArchivedFile, inParts, type Table } from "./table";
-import { MAIN, STYLES, titleOf, worksheetXml, XML } from "./worksheet";
+import { titleOf, worksheetXml } from "./worksheet";
 
 /** A spreadsheet's limit, less the header. A longer table goes on in the next sheet. */
 const MAX_ROWS = 1_048_575;
