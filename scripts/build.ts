@@ -6,8 +6,9 @@ import { brotliCompressSync, constants, gzipSync } from "node:zlib";
 import { build } from "esbuild";
 import { globSync } from "tinyglobby";
 import { dependencies } from "../package.json";
+import { writeServiceWorker } from "./service-worker";
 
-const SHARED_INPUTS = ["core/src/**", "package.json", "package-lock.json", "scripts/build.ts"];
+const SHARED_INPUTS = ["core/src/**", "package.json", "package-lock.json", "scripts/{build,service-worker}.ts"];
 
 async function bundleServer(): Promise<void> {
   for (const stale of globSync("dist/*.{js,mjs}")) rmSync(stale);
@@ -41,6 +42,7 @@ async function exportWebApp(): Promise<void> {
     encoding: "utf8",
     stdio: "pipe",
   });
+  await writeServiceWorker("dist/web");
   for (const file of globSync("dist/web/**/*.{js,css}")) {
     const content = readFileSync(file);
     writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));

@@ -1,5 +1,3 @@
-import { existsSync } from "node:fs";
-
 /** Writes the worker that keeps the built app in the browser. It never stores a reply of the API. */
 export async function writeServiceWorker(webFolder: string): Promise<void> {
   const { generateSW } = await import("workbox-build");
@@ -19,5 +17,3 @@ export async function writeServiceWorker(webFolder: string): Promise<void> {
   });
   if (warnings.length > 0) throw new Error(warnings.join("\n"));
 }
-
-if (existsSync("dist/web") && !existsSync("dist/web/service-worker.js")) await writeServiceWorker("dist/web");

@@ -6,6 +6,7 @@ import { RecordFormPage } from "../forms/record-form-page";
 import { onlyId, ReferenceField } from "../forms/reference-field";
 import { useRecordForm } from "../forms/use-record-form";
 import { CheckField } from "../kit/check-field";
+import { NumberField } from "../kit/number-field";
 import { TextField } from "../kit/text-field";
 import { t } from "../messages/i18n";
 
@@ -19,10 +20,7 @@ export function GroupForm(): ReactNode {
       centerId: params.centerId ?? onlyId(store, "centers", centersOf(projectId)),
     };
   });
-  const { projectId, centerId, capacity } = form.values;
-  // What is not a number stays as typed, so that saving can say what is wrong with it.
-  const setCapacity = (typed: string | null | undefined): void =>
-    form.set({ capacity: (/^\d+$/.test(typed ?? "") ? Number(typed) : typed) as number });
+  const { projectId, centerId } = form.values;
   return (
     <RecordFormPage form={form}>
       <TextField {...form.input("name")} />
@@ -46,13 +44,7 @@ export function GroupForm(): ReactNode {
         collection="staff"
         create={{ centerId: centerId ?? undefined }}
       />
-      <TextField
-        {...form.input("capacity")}
-        optional
-        kind="number"
-        value={capacity?.toString()}
-        onChange={setCapacity}
-      />
+      <NumberField {...form.input("capacity")} optional />
       {form.id && <CheckField {...form.input("archived")} hint={t("common.archivedHint")} />}
     </RecordFormPage>
   );

@@ -18,7 +18,7 @@ import { CheckField } from "../kit/check-field";
 import { ProgressBar } from "../kit/progress-bar";
 import { t } from "../messages/i18n";
 import { attempt } from "../messages/problems";
-import { handOverZip } from "../platform/hand-over";
+import { handOverFile } from "../platform/hand-over";
 import type { PickedFile } from "../platform/pick-file";
 import { ColumnsSection, Questions } from "./columns-section";
 import { ImportSettings } from "./import-settings";
@@ -136,5 +136,5 @@ export function ImportReview({ kind, file, onImported, onCancel }: Props): React
 }
 
 export function handOverBadRows(bytes: Uint8Array<ArrayBuffer>): Promise<void> {
-  return handOverZip("rows-to-fix.xlsx", bytes);
+  return handOverFile("rows-to-fix.xlsx", bytes, "xlsx");
 }

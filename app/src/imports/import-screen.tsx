@@ -15,7 +15,7 @@ import { Page } from "../kit/page";
 import { Text } from "../kit/text";
 import { t } from "../messages/i18n";
 import { attempt } from "../messages/problems";
-import { handOverZip } from "../platform/hand-over";
+import { handOverFile } from "../platform/hand-over";
 import type { PickedFile } from "../platform/pick-file";
 import { pickFile } from "../platform/pick-file";
 import { handOverBadRows, ImportReview } from "./import-review";
@@ -41,7 +41,7 @@ function Spreadsheets({ kind }: { kind: RosterKind }): ReactNode {
     setFetching(true);
     await attempt(
       fetchList(online, kind, what).then((bytes) =>
-        handOverZip(`${kind}-${what === "list" ? today : what}.xlsx`, bytes),
+        handOverFile(`${kind}-${what === "list" ? today : what}.xlsx`, bytes, "xlsx"),
       ),
     );
     setFetching(false);

@@ -4,7 +4,6 @@ import type { ReactNode } from "react";
 import { useCan, useRecord, useStore } from "../data/use-store";
 import { ConfirmedButton } from "../kit/dialog";
 import { Facts } from "../kit/facts";
-import { Page } from "../kit/page";
 import { Row } from "../kit/stack";
 import { formatPeriod } from "../messages/format";
 import { t } from "../messages/i18n";
@@ -12,6 +11,7 @@ import { attempt } from "../messages/problems";
 import { useParams } from "../navigation/routes";
 import { CollectionPage } from "../records/collection-page";
 import { MissingRecord } from "../records/missing-record";
+import { RecordPage } from "../records/record-page";
 import { RelatedSection } from "../records/related-section";
 import { useRecordActions } from "../records/use-record-actions";
 import { AttendanceSummary } from "./attendance-summary";
@@ -46,7 +46,7 @@ export function ProjectScreen(): ReactNode {
   const archive = (): Promise<boolean> =>
     attempt(store.save("projects", id, { status: "archived" }), t("common.archived"));
   return (
-    <Page title={project.name} action={can("projects.update") ? edit : undefined}>
+    <RecordPage collection="projects" id={id} title={project.name} action={can("projects.update") ? edit : undefined}>
       <Facts
         facts={[
           [t("fields.code"), project.code],
@@ -82,6 +82,6 @@ export function ProjectScreen(): ReactNode {
           />
         </Row>
       )}
-    </Page>
+    </RecordPage>
   );
 }

@@ -37,7 +37,7 @@ export function RegisterDialog({ group, onClose }: { group: Visible<"groups">; o
     };
     const filled = kind === "filled";
     const { html, landscape } = registerPage(registerOf(store, group.id, month, filled), heading, filled);
-    await handOverPdf(`register-${month.from.slice(0, 7)}.pdf`, html, { landscape }).then(onClose, () =>
+    await handOverPdf(`register-${month.from.slice(0, 7)}.pdf`, html, { landscape, margin: 28 }).then(onClose, () =>
       toastFailure(t("register.failed")),
     );
   };

@@ -1,4 +1,5 @@
 import { type } from "../records/schema";
+import { MEDIA_TYPES } from "../reports/api";
 import type { RosterField, RosterKind } from "../rosters/fields";
 import type { Message, RowErrorCode } from "../rosters/messages";
 import type { Roster } from "../rosters/roster";
@@ -59,9 +60,8 @@ export const previewFrame = type({
 });
 export const importFrame = type({ id: "string", counts: "object" });
 export const progressFrame = type({ fraction: "number | null" });
-export const XLSX = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
 
-const workbook = { frame: type.instanceOf(Uint8Array), binary: XLSX };
+const workbook = { frame: type.instanceOf(Uint8Array), binary: MEDIA_TYPES.xlsx };
 
 export interface Upload {
   file: Uint8Array<ArrayBuffer>;

@@ -40,6 +40,7 @@ export const PROBLEMS = {
   "not-queueable": { status: 409, message: "The server does not take this kind of change from a device" },
   "person-merged": { status: 409, message: "This record was merged into another" },
   "consent-withdrawn": { status: 409, message: "Consent was withdrawn for this person" },
+  "person-erased": { status: 409, message: "This person's details were erased, and the record cannot change" },
   "dependency-refused": { status: 409, message: "This depends on an earlier change that was refused" },
   "too-large": {
     status: 413,
@@ -58,6 +59,8 @@ export const PROBLEMS = {
   throttled: { status: 429, message: "Too many attempts. Try again in 15 minutes." },
   internal: { status: 500, message: "Something went wrong on the server" },
   unreachable: { status: 503, message: "The server cannot be reached" },
+  "database-away": { status: 503, message: "The server cannot reach its database. Try again shortly." },
+  "disk-full": { status: 507, message: "The server's disk is full, so nothing was saved. Tell whoever hosts it." },
 } as const satisfies Record<string, { status: number; message: string }>;
 
 export type ProblemCode = keyof typeof PROBLEMS;

@@ -5,6 +5,7 @@ import type { Organization } from "@rollbook/core/organizations/organization";
 import type { EntityName } from "@rollbook/core/records/entities";
 import type { RosterKind } from "@rollbook/core/rosters/fields";
 import type { Kysely } from "kysely";
+import type { AccountTables } from "../accounts/tables";
 
 export type Engine = "sqlite" | "postgres";
 
@@ -64,12 +65,8 @@ export interface Authorship {
 }
 
 /** The tables that only the server has. */
-interface ServerTables {
+interface ServerTables extends AccountTables {
   settings: { name: string; value: string };
-  users: { id: string; email: string; name: string; passwordHash: string | null; createdAt: string };
-  signIns: { id: string; userId: string; generation: number; lastUsedAt: string };
-  signInAttempts: { nameHash: string; attempts: number; firstAt: string };
-  resetCodes: { userId: string; origin: string; codeHash: string; expiresAt: string; issuingOrgId: string | null };
   organizations: OrganizationRow;
   photos: { orgId: string; beneficiaryId: string; jpeg: Buffer };
   invitations: { orgId: string; memberId: string; codeHash: string; expiresAt: string };

@@ -1,7 +1,8 @@
-import { importFrame, previewFrame, progressFrame, XLSX } from "@rollbook/core/imports/api";
+import { importFrame, previewFrame, progressFrame } from "@rollbook/core/imports/api";
 import { importOptions } from "@rollbook/core/imports/options";
 import { invalid } from "@rollbook/core/problems/problem";
 import { parse, type } from "@rollbook/core/records/schema";
+import { MEDIA_TYPES } from "@rollbook/core/reports/api";
 import { ROSTER_KINDS } from "@rollbook/core/rosters/fields";
 import { ROSTER_LIMITS } from "@rollbook/core/rosters/limits";
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
@@ -18,13 +19,13 @@ import { customColumns, planImport, problemsOf, readUpload } from "./reading";
 import { importsOf, undoImport } from "./undo";
 
 const FILE = { type: "string", format: "binary" };
-const WORKBOOK = { content: { [XLSX]: { schema: FILE } } };
+const WORKBOOK = { content: { [MEDIA_TYPES.xlsx]: { schema: FILE } } };
 const MANY_ROWS = 500;
 const RECENT = 20;
 const optionsQuery = type({ options: type("string.json.parse").to(importOptions) });
 
 function sendWorkbook(reply: FastifyReply, name: string, file: Buffer): FastifyReply {
-  return reply.type(XLSX).header("content-disposition", `attachment; filename="${name}.xlsx"`).send(file);
+  return reply.type(MEDIA_TYPES.xlsx).header("content-disposition", `attachment; filename="${name}.xlsx"`).send(file);
 }
 
 /** The file is sent again with each step and never stored, so the server keeps no leftovers and any process can answer. */

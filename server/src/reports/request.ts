@@ -1,10 +1,7 @@
-import { can } from "@rollbook/core/access/permissions";
-import { Problem } from "@rollbook/core/problems/problem";
 import { parseQuery, type QueryName, type ReportFilter, type ReportQuery } from "@rollbook/core/reports/queries";
 import type { FastifyRequest } from "fastify";
-import { type Caller, readAs } from "../access/caller";
-import type { ScopedReader } from "../access/scoped-reader";
-import { callerOf, queryOf } from "../http/route";
+import type { Caller } from "../access/caller";
+import { queryOf, readPermitted } from "../http/route";
 import type { Services } from "../services";
 import type { createLedgers } from "./ledgers";
 import { type Selection, select } from "./selection";
@@ -20,22 +17,12 @@ export interface ReportRequest<Name extends QueryName> {
   read<Result>(work: (selection: Selection) => Promise<Result>): Promise<Result>;
 }
 
-export async function admitReader(
-  services: Services,
-  request: FastifyRequest,
-): Promise<{ caller: Caller; reader: ScopedReader }> {
-  const caller = await callerOf(services, request);
-  const { reader } = await readAs(services, caller);
-  if (!can(reader.actor.member, "reports.browse")) throw new Problem("forbidden");
-  return { caller, reader };
-}
-
 export async function openReport<Name extends QueryName>(
   services: ReportServices,
   request: FastifyRequest,
   name: Name,
 ): Promise<ReportRequest<Name>> {
-  const { caller, reader } = await admitReader(services, request);
+  const { caller, reader } = await readPermitted(services, request, "reports.browse");
   const query = parseQuery(name, queryOf(request));
   return {
     caller,

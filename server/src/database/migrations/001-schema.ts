@@ -1,5 +1,6 @@
 import type { Kysely } from "kysely";
 import type { Engine } from "../database";
+import { SERVER_WIDE_TABLES } from "./001-server-wide";
 import { defineTable, type TableDefinition } from "./define-table";
 
 type Columns = TableDefinition["columns"];
@@ -58,41 +59,7 @@ const place: Columns = { projectId: "uuid", centerId: "uuid" };
 const period: Columns = { startDate: "text", endDate: "text?" };
 
 const TABLES: Record<string, TableDefinition> = {
-  settings: { columns: { name: "text", value: "text" }, key: ["name"] },
-  users: {
-    columns: { id: "uuid", email: "text", name: "text", passwordHash: "text?", createdAt: "text" },
-    key: ["id"],
-    unique: [["email"]],
-  },
-  signIns: {
-    columns: { id: "uuid", userId: "uuid", generation: "integer", lastUsedAt: "text" },
-    key: ["id"],
-    references: [{ columns: ["userId"], table: "users", theirs: ["id"] }],
-  },
-  signInAttempts: {
-    columns: { nameHash: "text", attempts: "integer", firstAt: "text" },
-    key: ["nameHash"],
-    indexes: [["firstAt"]],
-  },
-  resetCodes: {
-    columns: { userId: "uuid", origin: "text", codeHash: "text", expiresAt: "text", issuingOrgId: "uuid?" },
-    key: ["userId", "origin"],
-    references: [{ columns: ["userId"], table: "users", theirs: ["id"] }],
-  },
-  organizations: {
-    columns: {
-      id: "uuid",
-      name: "text",
-      country: "text",
-      timeZone: "text",
-      ageBands: "text?",
-      createdAt: "text",
-      version: "bigint",
-      epoch: "uuid",
-      lastBeneficiaryNumber: "integer",
-    },
-    key: ["id"],
-  },
+  ...SERVER_WIDE_TABLES,
   members: alsoIndexed(
     entity(
       {

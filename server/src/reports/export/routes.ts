@@ -9,9 +9,9 @@ import type { FastifyInstance } from "fastify";
 import type { Caller } from "../../access/caller";
 import { writeAs } from "../../commands/write";
 import { documented, formSchema, jsonSchema } from "../../http/openapi";
-import { queryOf } from "../../http/route";
+import { queryOf, readPermitted } from "../../http/route";
 import { takeCensus } from "../census";
-import { admitReader, openReport, type ReportServices } from "../request";
+import { openReport, type ReportServices } from "../request";
 import { csvFiles } from "./csv";
 import { gatherFigures } from "./figures";
 import { ExportProgress } from "./progress";
@@ -59,7 +59,7 @@ export function exportRoutes(app: FastifyInstance, services: ReportServices): vo
     reply: jsonSchema(exportProgress),
   }));
   app.get("/orgs/:org/reports/export-progress", watching, async (request): Promise<typeof exportProgress.infer> => {
-    const { caller } = await admitReader(services, request);
+    const { caller } = await readPermitted(services, request, "reports.browse");
     const { ticket } = parseFields(TICKET, queryOf(request));
     return { share: progress.shareOf(caller, ticket) };
   });
