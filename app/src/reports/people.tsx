@@ -1,5 +1,5 @@
 import type { PeopleList } from "@rollbook/core/reports/lists";
-import { DIMENSION_NAMES, SUBSET_NAMES } from "@rollbook/core/reports/participants";
+import { SUBSET_NAMES } from "@rollbook/core/reports/participants";
 import { type Asked, PEOPLE_ORDERS } from "@rollbook/core/reports/queries";
 import type { ReactNode } from "react";
 import { useStore } from "../data/use-store";
@@ -57,14 +57,14 @@ export function PeopleScreen(): ReactNode {
   const asked = useParams<Asked<"people">>();
   const store = useStore();
   const answer = useReport("people", asked);
-  const { key, gender, band } = asked;
+  const { by, key, gender, band } = asked;
   const who = SUBSET_NAMES.find((name) => name === asked.who) ?? "marked";
-  const by = DIMENSION_NAMES.find((name) => name === asked.by);
   const subtitle =
     answer.result &&
     joinParts(
       formatRange(answer.result),
       placeText(store, asked),
+      key && store.get("customFields", by)?.label,
       by && key && keyName(by, { key, name: placeText(store, { [`${by}Id`]: key }) || null }),
       gender && genderName(gender),
       band && ageText(band),

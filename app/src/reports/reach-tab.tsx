@@ -1,7 +1,9 @@
 import { BAND_SETS } from "@rollbook/core/reports/age-bands";
+import { breakdownFields } from "@rollbook/core/reports/answers";
+import { isDimension } from "@rollbook/core/reports/participants";
 import type { ReachReport } from "@rollbook/core/reports/reach";
 import type { ReactNode } from "react";
-import { useMembership } from "../data/use-store";
+import { useMembership, useStore } from "../data/use-store";
 import { Section } from "../kit/card";
 import { Figure } from "../kit/facts";
 import { Row } from "../kit/stack";
@@ -41,7 +43,9 @@ function ReachFigures({ report, params }: Props): ReactNode {
 }
 
 function ReachTables({ report, params }: Props): ReactNode {
-  const { ageBands } = useMembership().organization;
+  const store = useStore();
+  const { member, organization } = useMembership();
+  const fields = new Map(breakdownFields(member, store.list("customFields")).map(({ id, label }) => [id, label]));
   const { by } = report;
   return (
     <>
@@ -51,7 +55,7 @@ function ReachTables({ report, params }: Props): ReactNode {
           param="bands"
           label={t("reports.bands")}
           value={report.bandSet}
-          choices={BAND_SETS.filter((set) => set !== "own" || ageBands)}
+          choices={BAND_SETS.filter((set) => set !== "own" || organization.ageBands)}
           labelOf={(set) => t(`reports.bandSets.${set}`)}
         />
       </Section>
@@ -61,8 +65,8 @@ function ReachTables({ report, params }: Props): ReactNode {
             param="by"
             label={t("reports.breakDownBy")}
             value={by}
-            choices={BREAKDOWNS}
-            labelOf={(dimension) => t(`reports.dimensions.${dimension}`)}
+            choices={[...BREAKDOWNS, ...fields.keys()]}
+            labelOf={(choice) => (isDimension(choice) ? t(`reports.dimensions.${choice}`) : String(fields.get(choice)))}
           />
           <LinkedTable table={breakdownTable({ ...report, by }, params)} />
         </Section>

@@ -1,6 +1,6 @@
 import { GENDERS, type Gender } from "@rollbook/core/records/choices";
 import { UNKNOWN_BAND } from "@rollbook/core/reports/age-bands";
-import type { DimensionName } from "@rollbook/core/reports/participants";
+import { isDimension } from "@rollbook/core/reports/participants";
 import type { Asked } from "@rollbook/core/reports/queries";
 import { countIn, type Reach, type ReachReport } from "@rollbook/core/reports/reach";
 import type { Table } from "../kit/table-layout";
@@ -48,8 +48,9 @@ export function ageTable(report: ReachReport, asked: Asked<"reach">): Table<Link
   return { title: t("reports.reachByAge"), subject: t("reports.age"), columns: genderColumns(report), rows };
 }
 
-export function breakdownTable(report: ReachReport & { by: DimensionName }, asked: Asked<"reach">): Table<Link> {
+export function breakdownTable(report: ReachReport & { by: string }, asked: Asked<"reach">): Table<Link> {
   const { by } = report;
+  const field = report.fieldLabel ?? by;
   const rows = report.rows.map((row) => {
     const people = { ...reachedIn(report, asked), by, key: row.key };
     const changes = (["new", "left"] as const).map((who) => countCell(row[who], toPeople({ ...people, who })));
@@ -57,8 +58,8 @@ export function breakdownTable(report: ReachReport & { by: DimensionName }, aske
     return { key: row.key, label: keyName(by, row), detail: row.detail ?? undefined, cells };
   });
   return {
-    title: t(`reports.reachBy.${by}`),
-    subject: t(`reports.dimensions.${by}`),
+    title: isDimension(by) ? t(`reports.reachBy.${by}`) : t("reports.reachByField", { field }),
+    subject: isDimension(by) ? t(`reports.dimensions.${by}`) : field,
     columns: [...genderColumns(report), t("reports.columns.new"), t("reports.columns.left")],
     rows,
   };

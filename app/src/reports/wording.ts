@@ -1,8 +1,9 @@
 import { parseDay } from "@rollbook/core/calendar/days";
 import type { ACTIVITY_TYPES, Gender } from "@rollbook/core/records/choices";
 import { UNKNOWN_BAND } from "@rollbook/core/reports/age-bands";
+import { choiceIn, type FIXED_ANSWERS } from "@rollbook/core/reports/answers";
 import type { AttendanceReport } from "@rollbook/core/reports/attendance";
-import type { DimensionName } from "@rollbook/core/reports/participants";
+import { isDimension } from "@rollbook/core/reports/participants";
 import type { DayRange } from "@rollbook/core/reports/ranges";
 import type { TargetsReport } from "@rollbook/core/reports/reach";
 import type { DataStore } from "@rollbook/core/store/data-store";
@@ -41,7 +42,8 @@ export function ageText(band: string): string {
 export const genderName = (gender: string): string => t(`beneficiaries.genders.${gender as Gender}`);
 
 /** A record's name comes with its row. The keys of fixed choices are worded here. */
-export function keyName(by: DimensionName, { key, name }: { key: string; name?: string | null | undefined }): string {
+export function keyName(by: string, { key, name }: { key: string; name?: string | null | undefined }): string {
+  if (!isDimension(by)) return choiceIn(key) ?? t(`reports.answers.${key as (typeof FIXED_ANSWERS)[number]}`);
   if (by === "gender") return genderName(key);
   if (by === "activityType") return t(`activities.types.${key as (typeof ACTIVITY_TYPES)[number]}`);
   return name ?? t(by === "group" ? "reports.noGroup" : "common.notSet");

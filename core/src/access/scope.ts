@@ -45,6 +45,17 @@ function peopleScope(places: Places, mask: Mask, today: Day): EntityScope {
   return grant(ever, mask, { masked: all(is("deleted", false), current), writable: current });
 }
 
+function personalMaskOf({ role, seesPersonalDetails }: Member): Mask {
+  const seesAll = role === "admin" || role === "coordinator" || (role === "viewer" && seesPersonalDetails);
+  return seesAll ? FULL : WITHOUT_DETAILS;
+}
+
+/** What a member sees of the beneficiaries who are in their scope now. */
+export function peopleMaskOf(member: Member): Mask {
+  if (member.role === "teacher") return { ...NAMES, alsoFields: ["birthDate", "photoPath"], birthYearOnly: true };
+  return member.role === "project_manager" ? { ...NAMES, alsoFields: ["birthDate", "gender"] } : personalMaskOf(member);
+}
+
 function teacherScope(member: Member, reach: Reach, today: Day): Scope {
   const inGroups = isIn("groupId", reach.groupIds);
   const taught = isIn("groupId", reach.taughtGroupIds);
@@ -56,7 +67,6 @@ function teacherScope(member: Member, reach: Reach, today: Day): Scope {
     inGroups,
     ...reach.covers.flatMap(({ groupId, date }) => (groupId ? enrolledOn(groupId, date) : [])),
   );
-  const pupilMask: Mask = { ...NAMES, alsoFields: ["birthDate", "photoPath"], birthYearOnly: true };
   return {
     members: grant(is("id", member.id), FULL),
     projects: grant(isIn("id", reach.projectIds), NAMES),
@@ -67,7 +77,7 @@ function teacherScope(member: Member, reach: Reach, today: Day): Scope {
     staffCenters: grant(NOTHING, NAMES),
     groups: grant(isIn("id", [...reach.groupIds, ...covered("groupId")]), FULL, { masked: isIn("id", reach.groupIds) }),
     groupTeachers: grant(inGroups, NAMES),
-    beneficiaries: peopleScope({ homeCenter: NOTHING, enrollments, sessions }, pupilMask, today),
+    beneficiaries: peopleScope({ homeCenter: NOTHING, enrollments, sessions }, peopleMaskOf(member), today),
     enrollments: grant(enrollments, WITHOUT_DETAILS),
     followUps: grant(NOTHING, NAMES),
     customFields: grant(NOTHING, NAMES),
@@ -96,9 +106,12 @@ function officeScope(member: Member, reach: Reach, today: Day): Scope {
   const isManager = member.role === "project_manager";
   const isCoordinator = member.role === "coordinator";
   const keepsRecords = isAdmin || isCoordinator;
-  const personal = keepsRecords || (member.role === "viewer" && member.seesPersonalDetails) ? FULL : WITHOUT_DETAILS;
-  const peopleMask = isManager ? { ...NAMES, alsoFields: ["birthDate", "gender"] } : personal;
-  const people = peopleScope({ homeCenter: ownCenter, enrollments: placed, sessions: placed }, peopleMask, today);
+  const personal = personalMaskOf(member);
+  const people = peopleScope(
+    { homeCenter: ownCenter, enrollments: placed, sessions: placed },
+    peopleMaskOf(member),
+    today,
+  );
 
   const followedUp =
     personal === FULL

@@ -28,13 +28,17 @@ export function customValuesOf({ custom, privateCustom }: Holder): CustomValues 
 }
 
 /** Private values are stored apart, so that the mask for personal details withholds them. */
+export function holderOf({ isPrivate }: Pick<Definition, "isPrivate">): keyof Holder {
+  return isPrivate ? "privateCustom" : "custom";
+}
+
 export function storeCustomValues(
   values: Record<string, unknown>,
   definitions: Definition[],
 ): Required<Holder> & Pick<Row<"beneficiaries">, "custom" | "privateCustom"> {
   const stored = { custom: {} as CustomValues, privateCustom: {} as CustomValues };
   for (const { id, isPrivate } of definitions) {
-    if (values[id] != null) stored[isPrivate ? "privateCustom" : "custom"][id] = values[id] as CustomValues[string];
+    if (values[id] != null) stored[holderOf({ isPrivate })][id] = values[id] as CustomValues[string];
   }
   return stored;
 }

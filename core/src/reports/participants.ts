@@ -26,7 +26,7 @@ export interface Participant extends MarkCounts {
   left: boolean;
 }
 
-interface Dimension {
+export interface Dimension {
   /** Someone counts once under each of their keys. */
   keysOf(person: Participant): string[];
   /** The keys tell something about the person that a mask may withhold. */
@@ -48,10 +48,14 @@ export const DIMENSIONS: Record<DimensionName, Dimension> = {
   gender: { keysOf: ({ gender }) => [gender], personal: true },
 };
 
-export function splitBy(people: Participant[], dimension: DimensionName): Map<string, Participant[]> {
+export function isDimension(by: string): by is DimensionName {
+  return Object.hasOwn(DIMENSIONS, by);
+}
+
+export function splitBy(people: Participant[], dimension: Dimension): Map<string, Participant[]> {
   const byKey = new Map<string, Participant[]>();
   for (const person of people) {
-    for (const key of DIMENSIONS[dimension].keysOf(person)) {
+    for (const key of dimension.keysOf(person)) {
       if (!byKey.get(key)?.push(person)) byKey.set(key, [person]);
     }
   }

@@ -6,6 +6,7 @@ import {
   count,
   day,
   id,
+  idSchema,
   type Kind,
   optional,
   percent,
@@ -42,7 +43,9 @@ export const REPORT_FILTER = {
 
 const unit = optional(choice(TREND_UNITS));
 const page = withInitial(1, inDigits(count));
-const by = optional(choice(DIMENSION_NAMES));
+const dimension = choice<string>(DIMENSION_NAMES);
+/** Or the id of a custom field. */
+const by = optional({ ...dimension, schema: type.enumerated(...DIMENSION_NAMES).or(idSchema) });
 const counting = {
   ...REPORT_FILTER,
   bands: optional(choice(BAND_SETS)),
@@ -72,7 +75,7 @@ export const QUERIES = {
     gender: optional(choice(GENDERS)),
     band: optional(text(12)),
     by,
-    key: optional(text(80)),
+    key: optional(text(100)),
     order: withInitial("code", choice(PEOPLE_ORDERS)),
     page,
   },

@@ -3,7 +3,7 @@ import { GENDERS } from "../records/choices";
 import { type } from "../records/schema";
 import { BAND_SETS } from "./age-bands";
 import { NAMED_KEY, RANGE } from "./attendance";
-import { DIMENSION_NAMES, type Participant, SUBSETS } from "./participants";
+import { type Participant, SUBSETS } from "./participants";
 
 const reach = type({
   total: "number",
@@ -17,7 +17,9 @@ export const reachReport = reach.and({
   ...RANGE,
   bandSet: type.enumerated(...BAND_SETS),
   bands: "string[]",
-  by: type.enumerated(...DIMENSION_NAMES, null),
+  /** A dimension, or the id of the custom field that `fieldLabel` names. */
+  by: "string | null",
+  fieldLabel: "string | null",
   /** Someone may be in several rows, and is in the report's own total once. */
   rows: reach.and(NAMED_KEY).array(),
 });

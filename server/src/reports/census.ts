@@ -4,10 +4,10 @@ import type { Gender } from "@rollbook/core/records/choices";
 import { all, atLeast, atMost, EVERYTHING, isEverything, isIn, type Where } from "@rollbook/core/records/filter";
 import { type Banding, type BandSet, bandingOn } from "@rollbook/core/reports/age-bands";
 import { type Minimum, meetsMinimum, type Participant, type Setting } from "@rollbook/core/reports/participants";
-
 import { hasMarks } from "@rollbook/core/sessions/session";
 import { difference, memoize, partition } from "es-toolkit";
 import { sql } from "kysely";
+import type { ScopedReader } from "../access/scoped-reader";
 import { atPlace, isAt, type Selection } from "./selection";
 import type { Origin } from "./sheet";
 import { countByPerson, whereAttended } from "./tally";
@@ -39,12 +39,16 @@ async function findLeavers({ reader, place, from, to }: Selection): Promise<Set<
   return new Set(difference(ended, staying));
 }
 
+/** At least these people. */
+export function amongPeople({ actor }: ScopedReader, ids: string[]): Where<"beneficiaries"> {
+  return ids.length > FEW_PEOPLE && isEverything(actor.scope.beneficiaries.rows) ? EVERYTHING : isIn("id", ids);
+}
+
 /** As one text, which takes a third of the time that a row for each person does. None of the fields has a space. */
 async function readProfiles({ reader }: Selection, ids: string[]): Promise<Profile[]> {
-  const readsAll = ids.length > FEW_PEOPLE && isEverything(reader.actor.scope.beneficiaries.rows);
   const line = sql`cast(id as text) || ' ' || code || ' ' || gender || ' ' || coalesce("birthDate", '')`;
   const { text } = await reader
-    .from("beneficiaries", readsAll ? EVERYTHING : isIn("id", ids))
+    .from("beneficiaries", amongPeople(reader, ids))
     .select(sql<string | null>`string_agg(${line}, ',')`.as("text"))
     .executeTakeFirstOrThrow();
   return text?.split(",").map((person) => person.split(" ") as Profile) ?? [];

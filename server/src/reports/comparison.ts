@@ -1,5 +1,5 @@
 import { type ComparisonReport, type Figures, figuresOf, pooled } from "@rollbook/core/reports/attendance";
-import { NO_GROUP, splitBy } from "@rollbook/core/reports/participants";
+import { DIMENSIONS, NO_GROUP, splitBy } from "@rollbook/core/reports/participants";
 import { groupBy, mapValues } from "es-toolkit";
 import { type Census, takeCensus } from "./census";
 import { nameKeys } from "./names";
@@ -21,7 +21,7 @@ async function figuresBy(
   // Sessions have no gender, so each row has those of the whole report.
   const whole = figuresOf(await totalsBy("date", selection));
   const { people } = census ?? (await takeCensus(selection, null));
-  return mapValues(Object.fromEntries(splitBy(people, by)), (some) => ({ ...whole, ...pooled(some) }));
+  return mapValues(Object.fromEntries(splitBy(people, DIMENSIONS[by])), (some) => ({ ...whole, ...pooled(some) }));
 }
 
 /** A caller that has taken the census already passes it on. */

@@ -16,7 +16,7 @@ const RECORDS: Partial<Record<DimensionName, "projects" | "centers" | "groups">>
 type Named = NonNullable<SessionList["person"]>;
 export type Names = Map<string, Named>;
 
-interface NamedKey {
+export interface NamedKey {
   key: string;
   name: string | null;
   detail: string | null;

@@ -2,9 +2,10 @@ import { shownFields } from "@rollbook/core/access/mask";
 import { all, isEverything, isIn, not, type Where } from "@rollbook/core/records/filter";
 import { attendanceRate } from "@rollbook/core/reports/attendance";
 import { PAGE_SIZE, type PeopleList } from "@rollbook/core/reports/lists";
-import { DIMENSIONS, type Participant, SUBSETS } from "@rollbook/core/reports/participants";
+import { type Participant, SUBSETS } from "@rollbook/core/reports/participants";
 import type { ReportQuery } from "@rollbook/core/reports/queries";
 import type { ScopedReader } from "../access/scoped-reader";
+import { breakdownBy } from "./breakdown";
 import { meeting, takeCensus } from "./census";
 import { lookUpPeople } from "./names";
 import type { Selection } from "./selection";
@@ -34,23 +35,19 @@ export async function findWithheld(reader: ScopedReader, people: Participant[]):
   return new Set((await reader.from("beneficiaries", namedOnly).select("id").execute()).map(({ id }) => String(id)));
 }
 
-function matches(person: Participant, { who, gender, band, by, key }: Query): boolean {
-  return (
-    SUBSETS[who](person) &&
-    person.gender === (gender ?? person.gender) &&
-    person.band === (band ?? person.band) &&
-    (!by || !key || DIMENSIONS[by].keysOf(person).includes(key))
-  );
+function matches(person: Participant, { who, gender, band }: Query): boolean {
+  return SUBSETS[who](person) && person.gender === (gender ?? person.gender) && person.band === (band ?? person.band);
 }
 
 /** The people behind a figure, with their marks in the whole report. */
 export async function listPeople(selection: Selection, query: Query): Promise<PeopleList> {
   const { reader, from, to } = selection;
   const { gender, band, by, key, order, page } = query;
-  const matching = meeting(query, await takeCensus(selection, query.bands)).people.filter((person) =>
-    matches(person, query),
-  );
-  const listTells = gender || band || (by && key && DIMENSIONS[by].personal);
+  const { people } = meeting(query, await takeCensus(selection, query.bands));
+  const breakdown = by && key ? await breakdownBy(by, reader, people) : undefined;
+  const isInRow = (person: Participant): boolean => breakdown?.keysOf(person).some((own) => own === key) ?? true;
+  const matching = people.filter((person) => matches(person, query) && isInRow(person));
+  const listTells = gender || band || breakdown?.personal;
   const unlisted = await findWithheld(reader, listTells ? matching : []);
   const listed = matching.filter(({ id }) => !unlisted.has(id)).sort(ORDERS[order]);
   const shown = listed.slice((page - 1) * PAGE_SIZE, page * PAGE_SIZE);

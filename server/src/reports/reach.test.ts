@@ -110,3 +110,34 @@ test("a person's marks are listed only to someone who has that person in scope",
   });
   expect((await coordinator.send("GET", `reports/sessions?beneficiaryId=${south.people[0].id}`)).status).toBe(404);
 });
+
+test("reach by a custom field counts everyone in one row, and tells only what the reader may see", async () => {
+  const { admin, center, project, people, addSession } = await school(server.url);
+  const choices = ["Refugee", "Host", "yes"];
+  const status = await admin.create("customFields", { label: "Status", type: "choice", choices, isPrivate: true });
+  const meals = await admin.create("customFields", { label: "Meals", type: "yesNo", isPrivate: false });
+  for (const [index, answer] of ["yes", "Refugee", "Refugee"].entries())
+    await admin.ok("PATCH", `beneficiaries/${people[index].id}`, {
+      custom: { [status.id]: answer, [meals.id]: index > 0 },
+    });
+  await admin.mark((await addSession("2027-03-01")).id, marks(people, "present", "late", "present", "present"));
+  await admin.ok("DELETE", `beneficiaries/${people[2].id}`);
+  const rowsOf = async (client, field) =>
+    (await client.get(`reports/reach?by=${field.id}`)).rows.map(({ key, total }) => `${key} ${total}`);
+
+  expect(await rowsOf(admin, status)).toEqual(["choice:Refugee 2", "choice:yes 1", "unanswered 1"]);
+  const coordinator = await admin.invite({ role: "coordinator", centerIds: [center.id] });
+  expect(await rowsOf(coordinator, status)).toEqual(["choice:Refugee 1", "choice:yes 1", "unanswered 1", "withheld 1"]);
+  expect(await namesIn(coordinator, `by=${status.id}&key=choice:Refugee`)).toEqual(["Bilal"]);
+
+  const viewer = await admin.invite({ role: "viewer", wholeOrganization: true });
+  const manager = await admin.invite({ role: "project_manager", projectIds: [project.id] });
+  expect(await rowsOf(viewer, meals)).toEqual(["yes 1", "no 1", "unanswered 1", "withheld 1"]);
+  for (const [client, { id }] of [
+    [viewer, status],
+    [manager, meals],
+  ]) {
+    for (const route of [`reach?by=${id}`, `people?by=${id}&key=yes`, `printable?by=${id}`])
+      expect(fieldCodes(await client.send("GET", `reports/${route}`))).toEqual({ by: "unknown-reference" });
+  }
+});

@@ -77,6 +77,8 @@ export const reports = {
       activityType: "Reach by activity type",
       gender: "Reach by gender",
     },
+    reachByField: "Reach by “{{field}}”",
+    answers: { yes: "Yes", no: "No", unanswered: "Not answered", withheld: "No longer in your scope" },
     age: "Age",
     aged: "Age {{band}}",
     unknownAge: "Unknown age",

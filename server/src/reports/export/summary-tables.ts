@@ -66,7 +66,9 @@ function reachTable(whole: ReachReport, breakdowns: ReachReport[]): Table {
     }));
   const lines = [
     ...linesOf("total", "Everyone", whole),
-    ...breakdowns.flatMap(({ by, rows }) => rows.flatMap((row) => linesOf(by, row.name ?? row.key, row))),
+    ...breakdowns.flatMap(({ by, fieldLabel, rows }) =>
+      rows.flatMap((row) => linesOf(fieldLabel ?? by, row.name ?? row.key, row)),
+    ),
   ];
   const columns = ["by", "name", "ageBand", "female", "male", "other", "notStated", "total", "new", "left"] as const;
   return tableOf("reach", columns, lines);

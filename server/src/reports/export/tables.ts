@@ -1,6 +1,6 @@
 import type { StaffReport } from "@rollbook/core/reports/lists";
-
 import type { ReportQuery } from "@rollbook/core/reports/queries";
+import { findBreakdownFields } from "../breakdown";
 import { meeting, takeCensus } from "../census";
 import { lookUpNames, lookUpPeople } from "../names";
 import { reportReach } from "../reach";
@@ -37,7 +37,9 @@ export async function gatherTables(selection: Selection, query: ReportQuery<"exp
   const { people } = census;
   const figures = await gatherFigures(selection, census, { ...query, unit: null, by: null });
   const breakdowns = [];
-  for (const by of REACH_BREAKDOWNS) breakdowns.push(await reportReach(selection, meeting(query, census), by));
+  const fieldIds = (await findBreakdownFields(reader)).map(({ id }) => id);
+  for (const by of [...REACH_BREAKDOWNS, ...fieldIds])
+    breakdowns.push(await reportReach(selection, meeting(query, census), by));
   const ids = people.map(({ id }) => id);
   const names = await lookUpPeople(reader, ids);
   const tables = [
