@@ -219,6 +219,8 @@ test("12. A revoked member can no longer load any data", async ({ page, admin, s
   await button(page.getByRole("dialog"), "Revoke access").click();
   await expect(button(page, /^Vera.*Revoked/)).toBeVisible();
   await expect(shown(secondPage, "You are not in an organization yet")).toBeVisible();
-  expect(JSON.stringify(await secondPage.context().storageState({ indexedDB: true }))).not.toContain("Zubaida");
+  await expect
+    .poll(async () => JSON.stringify(await secondPage.context().storageState({ indexedDB: true })))
+    .not.toContain("Zubaida");
   expect((await viewer.send("GET", "beneficiaries")).status).toBe(404);
 });

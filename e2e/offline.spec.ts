@@ -5,6 +5,7 @@ import { newAdmin } from "@rollbook/server/testing/client";
 import { cameraPhoto } from "@rollbook/server/testing/photo";
 import { startRollbook } from "../scripts/start-rollbook";
 import { addClass, button, choose, expect, field, heading, shown, signIn, status, test } from "./fixtures";
+import { lineTo } from "./line";
 
 const statusesOf = async (admin, { id }) =>
   (await admin.get(`sessions/${id}/attendance`)).records.map((line) => line.status);
@@ -44,18 +45,19 @@ async function storedKeys(page) {
 }
 
 test("marks saved offline survive closing the page, show on an offline start, and reach a second device", async ({
-  page,
-  context,
+  browser,
+  baseURL,
   secondPage,
   admin,
 }) => {
+  const line = await lineTo(baseURL);
+  const context = await browser.newContext({ baseURL: line.url });
+  const page = await context.newPage();
   const { session } = await teacherWithClass(page, admin);
-  await context.setOffline(true);
+  line.cut();
   await markAyaAbsent(page);
   await page.close();
 
-  // A new page is not offline from its very first request, so the network is cut outright.
-  await context.route("**/*", (route) => route.abort());
   const reopened = await context.newPage();
   await reopened.goto(`/sessions/${session.id}`);
   await expect(status(reopened, "Aya", "Absent")).toBeChecked();
@@ -66,12 +68,12 @@ test("marks saved offline survive closing the page, show on an offline start, an
   await signIn(secondPage, admin);
   await button(secondPage, /^Reading · Falcons/).click();
   await expect(shown(secondPage, "2 unmarked")).toBeVisible();
-  await context.unroute("**/*");
-  await context.setOffline(false);
+  line.mend();
   await expect(status(secondPage, "Aya", "Absent")).toBeChecked();
   await expect(status(secondPage, "Bilal", "Present")).toBeChecked();
   await button(secondPage, "History").click();
   await expect(shown(secondPage, /^Rana Odeh · /)).toBeVisible();
+  await context.close();
 });
 
 test("a person is registered, enrolled, photographed and marked in one offline stretch", async ({

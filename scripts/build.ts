@@ -42,12 +42,12 @@ async function exportWebApp(): Promise<void> {
     encoding: "utf8",
     stdio: "pipe",
   });
-  await writeServiceWorker("dist/web");
   for (const file of globSync("dist/web/**/*.{js,css}")) {
     const content = readFileSync(file);
     writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));
     writeFileSync(`${file}.br`, brotliCompressSync(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }));
   }
+  await writeServiceWorker("dist/web");
 }
 
 /** Skips a step whose inputs are the same as when it last succeeded. */
