@@ -1,35 +1,11 @@
-import { once } from "node:events";
-import { Worker } from "node:worker_threads";
 import type { RosterKind } from "@rollbook/core/rosters/fields";
 import type { ListRow, Roster, RosterFormat, RosterOptions } from "@rollbook/core/rosters/roster";
-import { Semaphore } from "es-toolkit";
 import type { JobName } from "./jobs";
 import { Refusal, refusedRoster } from "./refusal";
+import { onThread } from "./threads";
 import type { RowCause } from "./writers/write-bad-rows";
 
-// The door to spreadsheets for the rest of the server. Each call runs on a thread of its own, which then ends,
-// so the server keeps answering and holds neither the libraries nor a file's memory while it is idle.
-
-const HEAP_MEGABYTES = 1536;
-const TIMEOUT_MILLISECONDS = 120_000;
-// Memory is the whole process's, so the limit on threads is too.
-const threads = new Semaphore(2);
-
-async function onThread<Result>(name: JobName, ...input: unknown[]): Promise<Result> {
-  await threads.acquire();
-  let worker: Worker | undefined;
-  try {
-    worker = new Worker(new URL("./roster-thread.js", import.meta.url), {
-      workerData: { name, input },
-      resourceLimits: { maxOldGenerationSizeMb: HEAP_MEGABYTES },
-    });
-    const [result] = await once(worker, "message", { signal: AbortSignal.timeout(TIMEOUT_MILLISECONDS) });
-    return result;
-  } finally {
-    await worker?.terminate();
-    threads.release();
-  }
-}
+// The door to spreadsheets for the rest of the server.
 
 async function fileFromThread(name: JobName, ...input: unknown[]): Promise<Buffer> {
   const { buffer, byteOffset, byteLength } = await onThread<Uint8Array>(name, ...input);

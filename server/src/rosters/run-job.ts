@@ -1,6 +1,8 @@
-import { parentPort, workerData } from "node:worker_threads";
+import { parentPort } from "node:worker_threads";
 import { JOBS, type JobName } from "./jobs";
 
-const { name, input } = workerData as { name: JobName; input: unknown[] };
-const job = (await JOBS[name]()) as (...input: unknown[]) => Promise<unknown>;
-parentPort?.postMessage(await job(...input));
+parentPort?.on("message", async ({ name, input }: { name: JobName; input: unknown[] }) => {
+  const job = (await JOBS[name]()) as (...input: unknown[]) => Promise<unknown>;
+  const start = performance.now();
+  parentPort?.postMessage({ result: await job(...input), ms: performance.now() - start });
+});

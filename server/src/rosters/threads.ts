@@ -1,0 +1,52 @@
+import { once } from "node:events";
+import { Worker } from "node:worker_threads";
+import { Semaphore } from "es-toolkit";
+import type { JobName } from "./jobs";
+
+const HEAP_MEGABYTES = 1536;
+const TIMEOUT_MS = 120_000;
+/** An import is several calls in a row, and a new thread takes longer to start than a short list does to read. */
+const KEPT_MS = 15_000;
+/** After a longer job the thread holds much memory, which only its end gives back. */
+const LIGHT_JOB_MS = 250;
+
+// Memory is the whole process's, so the limit on threads is too.
+const turns = new Semaphore(2);
+const idle = new Map<Worker, NodeJS.Timeout>();
+
+function takeThread(): Worker {
+  for (const [worker, retirement] of idle) {
+    clearTimeout(retirement);
+    idle.delete(worker);
+    worker.ref();
+    return worker;
+  }
+  return new Worker(new URL("./roster-thread.js", import.meta.url), {
+    resourceLimits: { maxOldGenerationSizeMb: HEAP_MEGABYTES },
+  });
+}
+
+function keepThread(worker: Worker): void {
+  const retire = (): void => {
+    idle.delete(worker);
+    void worker.terminate();
+  };
+  worker.unref();
+  idle.set(worker, setTimeout(retire, KEPT_MS).unref());
+}
+
+/** The server keeps answering meanwhile, and holds neither the libraries nor a file's memory while it is idle. */
+export async function onThread<Result>(name: JobName, ...input: unknown[]): Promise<Result> {
+  await turns.acquire();
+  let worker: Worker | undefined;
+  try {
+    worker = takeThread();
+    worker.postMessage({ name, input });
+    const [{ result, ms }] = await once(worker, "message", { signal: AbortSignal.timeout(TIMEOUT_MS) });
+    if (ms < LIGHT_JOB_MS) keepThread(worker);
+    return result;
+  } finally {
+    if (worker && !idle.has(worker)) await worker.terminate();
+    turns.release();
+  }
+}
