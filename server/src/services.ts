@@ -1,4 +1,5 @@
 import type { Tokens } from "./accounts/tokens";
+import type { WriteQueue } from "./commands/write-queue";
 import type { Database } from "./database/database";
 import type { Mailer } from "./mail/mailer";
 import type { ChangeFeed } from "./sync/change-feed";
@@ -6,6 +7,7 @@ import type { ChangeFeed } from "./sync/change-feed";
 /** What every route works with. One set per server, so tests can run many servers side by side. */
 export interface Services {
   database: Database;
+  writeQueue: WriteQueue;
   tokens: Tokens;
   changeFeed: ChangeFeed;
   /** Absent unless the operator has set up SMTP. */

@@ -1,4 +1,5 @@
 import { DateTime, IANAZone } from "luxon";
+import memoizeOne from "memoize-one";
 
 /** `YYYY-MM-DD`. Never an instant, so it reads the same in every zone and sorts as text. */
 export type Day = string;
@@ -12,9 +13,15 @@ export function isTimeZone(name: string): boolean {
   return /^[A-Z]/.test(name) && IANAZone.isValidZone(name);
 }
 
+const MINUTE_MS = 60_000;
+// A zone's offset is slow to look up, and every request asks for it several times.
+const dayOfMinute = memoizeOne((minute: number, zone: string) =>
+  toDay(DateTime.fromMillis(minute * MINUTE_MS, { zone })),
+);
+
 /** The day that it is in `timeZone` at an instant given in epoch milliseconds. */
 export function dayAt(instant: number, timeZone: string): Day {
-  return toDay(DateTime.fromMillis(instant, { zone: timeZone }));
+  return dayOfMinute(Math.floor(instant / MINUTE_MS), timeZone);
 }
 
 export function addDays(day: Day, days: number): Day {

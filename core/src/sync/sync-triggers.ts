@@ -1,6 +1,6 @@
 import type { ApiClient } from "./api-client";
 
-const POLL_MS = 30_000;
+export const POLL_MS = 30_000;
 const POLL_WITHOUT_SOCKET_MS = 10_000;
 const FIRST_RETRY_MS = 1000;
 

@@ -3,10 +3,13 @@ import type { AnyRow, EntityName } from "@rollbook/core/records/entities";
 import { all, type Filter, is, isIn, isNothing, not } from "@rollbook/core/records/filter";
 import { compact, pickBy } from "es-toolkit";
 import type { Kysely } from "kysely";
+import { dropAttendees } from "../database/attendee-rows";
 import type { Authorship, Connection, StoredRow } from "../database/database";
 import { orderedIds } from "../database/ordered-ids";
 import { encodeFields, insertRows, keyColumns, upsertRows } from "../database/rows";
 import { SqlRows } from "../database/sql-rows";
+import { runStatement } from "../database/statement";
+import type { Changed } from "../sync/lone-sheet";
 import { OPENS, tombstoneOf } from "../sync/tombstones";
 
 export interface Stamp extends Partial<Authorship> {
@@ -14,6 +17,8 @@ export interface Stamp extends Partial<Authorship> {
   version: number;
   userId: string;
   at: string;
+  /** Gathers what the write applies. */
+  changed?: Changed;
 }
 
 const AUDIT_COLUMNS = [
@@ -59,6 +64,8 @@ export class SqlTables extends SqlRows implements Tables {
 
   async apply<E extends EntityName>(entity: E, typedChanges: Change<E>[]): Promise<void> {
     const changes = typedChanges as { before?: AnyRow; after?: AnyRow }[];
+    if (changes.length === 0) return;
+    this.stamp.changed?.push({ entity, changes });
     const { sql } = this.connection;
     const { orgId, version, at, madeAt = at } = this.stamp;
     const [{ before, after } = {}] = changes;
@@ -85,6 +92,7 @@ export class SqlTables extends SqlRows implements Tables {
         .where(this.condition(entity, key, "probe"))
         .execute();
     }
+    if (entity === "attendance" && removed.length > 0) await dropAttendees(this.connection, orgId, removed);
     const tombstones = compact(changes.map((change) => tombstoneOf(entity, change.before, change.after)));
     const values = tombstones.map((tombstone) => [orgId, version, madeAt, ...Object.values(tombstone)]);
     await insertRows(
@@ -139,10 +147,12 @@ export class SqlTables extends SqlRows implements Tables {
   }
 
   private async update(entity: EntityName, filter: Filter, values: StoredRow): Promise<void> {
-    await this.connection.sql
-      .updateTable(entity)
-      .set({ ...values, version: this.stamp.version })
-      .where(this.condition(entity, filter, "probe"))
-      .execute();
+    const where = this.where(entity, filter, "probe");
+    const columns = Object.entries({ ...values, version: this.stamp.version });
+    await runStatement(
+      this.connection,
+      (bind) =>
+        `update "${entity}" set ${columns.map(([name, value]) => `"${name}" = ${bind(value)}`)} where ${where(bind)}`,
+    );
   }
 }

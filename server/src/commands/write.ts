@@ -10,6 +10,7 @@ import { actorIn, type Caller } from "../access/caller";
 import { ScopedReader } from "../access/scoped-reader";
 import type { OrganizationRow, Sql } from "../database/database";
 import type { Services } from "../services";
+import { type Changed, loneSheet } from "../sync/lone-sheet";
 import { SqlTables } from "./sql-tables";
 
 export interface LockedOrganization {
@@ -22,11 +23,12 @@ export interface LockedOrganization {
 
 /** One SQL transaction that holds the organization's version counter from its first statement on. */
 export async function withOrganizationLocked<Result>(
-  { database, changeFeed, now: clock }: Services,
+  { database, writeQueue, changeFeed, now: clock }: Services,
   { orgId, userId }: Caller,
   work: (locked: LockedOrganization) => Promise<Result>,
 ): Promise<Result> {
-  const result = await database.sql.transaction().execute(async (sql) => {
+  const changed: Changed = [];
+  const result = await writeQueue.add(orgId, async (sql) => {
     const organization = await sql
       .updateTable("organizations")
       .set((row) => ({ version: row("version", "+", 1) }))
@@ -35,10 +37,10 @@ export async function withOrganizationLocked<Result>(
       .executeTakeFirst();
     if (!organization) throw new Problem("not-a-member");
     const now = clock();
-    const stamp = { orgId, version: organization.version, userId, at: new Date(now).toISOString() };
+    const stamp = { orgId, version: organization.version, userId, at: new Date(now).toISOString(), changed };
     return work({ sql, tables: new SqlTables({ engine: database.engine, sql }, stamp), organization, now });
   });
-  changeFeed.announce(orgId);
+  changeFeed.announce(orgId, loneSheet(changed));
   return result;
 }
 

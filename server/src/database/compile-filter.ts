@@ -1,6 +1,7 @@
 import { EVERYTHING, type Filter, type Scalar } from "@rollbook/core/records/filter";
-import { type RawBuilder, type SqlBool, sql } from "kysely";
+import { marksByPerson } from "./attendees";
 import type { Engine } from "./database";
+import type { Bind } from "./statement";
 
 export interface FilterTarget {
   engine: Engine;
@@ -21,50 +22,60 @@ export function toParameter<Value>(value: Value): Value | number {
 }
 
 /** A list is bound as one parameter, so its length meets no limit and the statement can be reused. */
-function among(engine: Engine, column: RawBuilder<unknown>, scalars: readonly Scalar[]): RawBuilder<SqlBool> {
+function among(engine: Engine, column: string, scalars: readonly Scalar[], bind: Bind): string {
   const values = scalars.map(toParameter);
-  if (values.length === 1) return sql`${column} = ${values[0]}`;
-  if (engine === "postgres") return sql`${column} = any(${values})`;
-  return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+  if (values.length === 1) return `${column} = ${bind(values[0])}`;
+  if (engine === "postgres") return `${column} = any(${bind(values)})`;
+  return `${column} in (select value from json_each(${bind(JSON.stringify(values))}))`;
 }
 
-function compile(filter: Filter, target: FilterTarget): RawBuilder<SqlBool> {
-  const column = (field: string): RawBuilder<unknown> => sql.id(target.table, field);
+function follow(relation: Extract<Filter, { op: "related" }>, target: FilterTarget, bind: Bind): string {
+  const table = `${target.table}_${relation.theirField}`;
+  const [ours, theirs] = [`"${target.table}"."${relation.field}"`, `"${table}"."${relation.theirField}"`];
+  const inner: FilterTarget = { ...target, table, relations: target.relations === "probe" ? "probe" : "collect" };
+  const from = (filter: Filter): string =>
+    `from "${relation.entity}" as "${table}" where ${compileFilter(filter, inner, bind)}`;
+  if (target.relations !== "probe") {
+    const collected = `${ours} in (select ${theirs} ${from(relation.filter)})`;
+    // No planner makes a join of a condition that is wrapped like this.
+    return target.relations === "sieve" ? `case when ${collected} then true else false end` : collected;
+  }
+  if (relation.entity === "attendance" && relation.theirField === "beneficiaryId") {
+    const person = `"${table}_t"."orgId" = ${bind(target.orgId)} and "${table}_t"."beneficiaryId" = ${ours}`;
+    return `(select true from ${marksByPerson(table)} and ${person} and ${compile(relation.filter, inner, bind)} limit 1) is true`;
+  }
+  if (relation.theirField !== "id")
+    return `(select true ${from(relation.filter)} and ${theirs} = ${ours} limit 1) is true`;
+  // With the filter out of the condition, no planner can prefer one of its indexes to the primary key.
+  return `(select ${compile(relation.filter, inner, bind)} ${from(EVERYTHING)} and ${theirs} = ${ours}) is true`;
+}
+
+function compile(filter: Filter, target: FilterTarget, bind: Bind): string {
   switch (filter.op) {
     case "in":
-      return among(target.engine, column(filter.field), filter.values);
+      if (target.table === "attendance" && filter.field === "beneficiaryId") {
+        const keys = `select m."sessionId", m."beneficiaryId" from ${marksByPerson("m")}`;
+        const people = compileFilter(filter, { ...target, table: "m_t" }, bind);
+        return `(attendance."sessionId", attendance."beneficiaryId") in (${keys} and ${people})`;
+      }
+      return among(target.engine, `"${target.table}"."${filter.field}"`, filter.values, bind);
     case "null":
-      return sql`${column(filter.field)} is null`;
+      return `"${target.table}"."${filter.field}" is null`;
     case ">=":
     case "<=":
-      return sql`${column(filter.field)} ${sql.raw(filter.op)} ${filter.value}`;
+      return `"${target.table}"."${filter.field}" ${filter.op} ${bind(filter.value)}`;
     case "all":
-    case "any": {
-      if (filter.filters.length === 0) return filter.op === "all" ? sql`true` : sql`false`;
-      const parts = filter.filters.map((part) => compile(part, target));
-      return sql`(${sql.join(parts, filter.op === "all" ? sql` and ` : sql` or `)})`;
-    }
+      return `(${filter.filters.map((part) => compile(part, target, bind)).join(" and ") || "true"})`;
+    case "any":
+      return `(${filter.filters.map((part) => compile(part, target, bind)).join(" or ") || "false"})`;
     case "not":
-      return sql`(${compile(filter.filter, target)}) is not true`;
-    case "related": {
-      const table = `${target.table}_${filter.theirField}`;
-      const theirs = sql.id(table, filter.theirField);
-      const source = sql`${sql.table(filter.entity)} as ${sql.id(table)}`;
-      const inner: FilterTarget = { ...target, table, relations: target.relations === "probe" ? "probe" : "collect" };
-      const rows = sql`${source} where ${compileFilter(filter.filter, inner)}`;
-      const collected = sql<SqlBool>`${column(filter.field)} in (select ${theirs} from ${rows})`;
-      if (target.relations === "collect") return collected;
-      // No planner makes a join of a condition that is wrapped like this.
-      if (target.relations === "sieve") return sql`case when ${collected} then true else false end`;
-      const joined = sql`${theirs} = ${column(filter.field)}`;
-      if (filter.theirField !== "id") return sql`(select true from ${rows} and ${joined} limit 1) is true`;
-      // With the filter out of the condition, no planner can prefer one of its indexes to the primary key.
-      return sql`(select ${compile(filter.filter, inner)} from ${source} where ${compileFilter(EVERYTHING, inner)} and ${joined}) is true`;
-    }
+      return `(${compile(filter.filter, target, bind)}) is not true`;
+    case "related":
+      return follow(filter, target, bind);
   }
 }
 
-/** A filter as an SQL condition, always confined to one organization. */
-export function compileFilter(filter: Filter, target: FilterTarget): RawBuilder<SqlBool> {
-  return sql`${sql.id(target.table, "orgId")} = ${target.orgId} and ${compile(filter, target)}`;
+/** A filter as an SQL condition, always confined to one organization. Its field names come from code, never from input. */
+export function compileFilter(filter: Filter, target: FilterTarget, bind: Bind): string {
+  return `"${target.table}"."orgId" = ${bind(target.orgId)} and ${compile(filter, target, bind)}`;
 }

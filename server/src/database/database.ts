@@ -87,9 +87,9 @@ export interface Connection {
 export interface Database extends Connection {
   /** Runs long reads on one snapshot, without holding up the event loop or any write. */
   report<Result>(read: (sql: Sql) => Promise<Result>): Promise<Result>;
-  /** Tells every server process that an organization has changed. */
-  publish(organizationId: string): Promise<void>;
-  subscribe(listener: (organizationId: string) => void): void;
+  /** Tells every server process of a change. */
+  publish(news: string): Promise<void>;
+  subscribe(listener: (news: string) => void): void;
   /** Updates the planner's statistics, as is due after loading many rows. */
   analyze(): Promise<void>;
   close(): Promise<void>;

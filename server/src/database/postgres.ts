@@ -68,7 +68,7 @@ export function openPostgres(connectionString: string): Database {
           await raw.raw(REPORT_SETTINGS.map((setting) => `set local ${setting}`).join("; ")).execute(snapshot);
           return read(snapshot);
         }),
-    publish: async (organizationId) => void (await raw`select pg_notify(${CHANNEL}, ${organizationId})`.execute(sql)),
+    publish: async (news) => void (await raw`select pg_notify(${CHANNEL}, ${news})`.execute(sql)),
     subscribe: (listener) => void changes.on("change", listener),
     analyze: async () => void (await raw`vacuum analyze`.execute(sql)),
     async close() {

@@ -2,6 +2,7 @@ import { type AnyRow, type EntityName, fieldsOf, joinedId } from "@rollbook/core
 import type { Field } from "@rollbook/core/records/field";
 import { chunk, difference, flatten, mapValues, union, zipObject } from "es-toolkit";
 import { CompiledQuery } from "kysely";
+import { addAttendees } from "./attendee-rows";
 import { toParameter } from "./compile-filter";
 import type { Connection, StoredRow } from "./database";
 
@@ -59,7 +60,7 @@ export async function insertRows(
   }
 }
 
-export function upsertRows(
+export async function upsertRows(
   connection: Connection,
   entity: EntityName,
   rows: AnyRow[],
@@ -69,11 +70,12 @@ export function upsertRows(
   const key = keyColumns(entity);
   const own = union(key, Object.keys(fields));
   const replaced = ["version", ...difference(own, key)].map((name) => `"${name}" = excluded."${name}"`);
-  return insertRows(
+  await insertRows(
     connection,
     entity,
     ["orgId", "version", ...own],
     rows.map((row) => [orgId, version, ...own.map((name) => encode(fields[name], row[name]))]),
     `on conflict (${quoted(["orgId", ...key])}) do update set ${replaced.join(", ")}`,
   );
+  if (entity === "attendance" && rows.length > 0) await addAttendees(connection, orgId, rows);
 }

@@ -58,7 +58,8 @@ test("every reference has a foreign key, and every foreign key an index", async 
   const foreign = all.filter(({ kind }) => kind === "foreign");
   for (const entity of ENTITY_NAMES) {
     const references = Object.entries(fieldsOf(entity)).filter(([, field]) => field.references && !field.encoding);
-    const constrained = foreign.filter(({ table }) => table === entity).map(({ columns }) => columns.at(-1));
+    const tables = entity === "attendance" ? [entity, "attendees"] : [entity];
+    const constrained = foreign.filter(({ table }) => tables.includes(table)).map(({ columns }) => columns.at(-1));
     expect(constrained).toEqual(expect.arrayContaining(references.map(([name]) => name)));
   }
   const indexed = (key) =>

@@ -5,6 +5,7 @@ import type { RawBuilder, SelectQueryBuilder, SqlBool } from "kysely";
 import { compileFilter, type FilterTarget } from "./compile-filter";
 import type { Connection, StoredRow } from "./database";
 import { decodeRows } from "./rows";
+import { asCondition, runStatement, type Statement } from "./statement";
 
 export type Query<Output = object> = SelectQueryBuilder<Record<string, StoredRow>, string, Output>;
 export type Relations = FilterTarget["relations"];
@@ -21,7 +22,7 @@ export class SqlRows implements RowSource {
   ) {}
 
   condition(table: string, filter: Filter, relations: Relations): RawBuilder<SqlBool> {
-    return compileFilter(filter, { engine: this.connection.engine, orgId: this.orgId, table, relations });
+    return asCondition(this.where(table, filter, relations));
   }
 
   from(table: EntityName | "tombstones", filter: Filter, relations = relationsFor(filter)): Query {
@@ -30,7 +31,14 @@ export class SqlRows implements RowSource {
 
   async find<E extends EntityName>(entity: E, filter: Where<E>, limit?: number): Promise<Row<E>[]> {
     if (isNothing(filter)) return [];
-    const query = this.from(entity, filter).selectAll();
-    return decodeRows(entity, await (limit ? query.limit(limit) : query).execute()) as Row<E>[];
+    const where = this.where(entity, filter, relationsFor(filter));
+    const select: Statement = (bind) =>
+      `select * from "${entity}" where ${where(bind)}${limit ? ` limit ${limit}` : ""}`;
+    return decodeRows(entity, await runStatement(this.connection, select)) as Row<E>[];
+  }
+
+  protected where(table: string, filter: Filter, relations: Relations): Statement {
+    return (bind) =>
+      compileFilter(filter, { engine: this.connection.engine, orgId: this.orgId, table, relations }, bind);
   }
 }

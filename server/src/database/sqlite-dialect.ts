@@ -25,8 +25,7 @@ class LazyConnection implements DatabaseConnection {
 
   async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
     const { writer, spare, turn } = this.shared;
-    if (!this.release && query.query.kind === "SelectQueryNode")
-      return (turn.isLocked() ? spare : writer).executeQuery(query);
+    if (!this.release && query.sql.startsWith("select ")) return (turn.isLocked() ? spare : writer).executeQuery(query);
     this.release ??= await turn.acquire();
     return writer.executeQuery(query);
   }

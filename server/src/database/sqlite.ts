@@ -1,13 +1,21 @@
 import { EventEmitter } from "node:events";
 import Sqlite from "better-sqlite3";
-import { CompiledQuery, Kysely } from "kysely";
+import { Kysely } from "kysely";
 import type { Database, Sql } from "./database";
 import { sqliteDialect } from "./sqlite-dialect";
 import { withStatementCache } from "./sqlite-statements";
 import { threadDialect } from "./sqlite-thread-dialect";
 
-const OPTIMIZE = "pragma optimize = 0x10002";
 const OPTIMIZE_EVERY_MS = 10 * 60 * 1000;
+
+/** Every index starts with the organization's id, so without statistics the planner cannot tell them apart. */
+function optimize(file: Sqlite.Database): void {
+  file.pragma("optimize = 0x10002");
+  const has = (rows: string): boolean => !!file.prepare(`select 1 from ${rows}`).get();
+  // With samples of values, SQLite plans a statement afresh each time that it is run.
+  if (has("sqlite_schema where name = 'sqlite_stat4'") && has("sqlite_stat4"))
+    file.exec("delete from sqlite_stat4; analyze sqlite_schema");
+}
 
 export function openSqlite(path: string): Database {
   const file = new Sqlite(path);
@@ -18,25 +26,25 @@ export function openSqlite(path: string): Database {
   file.pragma("cache_size = -48000");
   // A statement that changes over 16 pages, as a sheet's does, would keep its undo log in a temporary file.
   file.pragma("temp_store = MEMORY");
-  // Every index starts with the organization's id, so without statistics the planner cannot tell them apart.
-  file.exec(OPTIMIZE);
+  optimize(file);
 
   const sql: Sql = new Kysely({
     dialect: sqliteDialect(withStatementCache(file), withStatementCache(new Sqlite(path, { readonly: true }))),
   });
   const reader: Sql = new Kysely({ dialect: threadDialect(path) });
   const changes = new EventEmitter();
+  const analyze = (): Promise<void> => sql.transaction().execute(async () => optimize(file));
   const optimizer = setInterval(() => {
     // Statistics can wait for the next round if the disk is full or busy now.
-    sql.executeQuery(CompiledQuery.raw(OPTIMIZE)).catch(() => {});
+    analyze().catch(() => {});
   }, OPTIMIZE_EVERY_MS).unref();
   return {
     engine: "sqlite",
     sql,
     report: (read) => reader.transaction().execute(read),
-    publish: async (organizationId) => void changes.emit("change", organizationId),
+    publish: async (news) => void changes.emit("change", news),
     subscribe: (listener) => void changes.on("change", listener),
-    analyze: async () => void (await sql.executeQuery(CompiledQuery.raw(OPTIMIZE))),
+    analyze,
     async close() {
       clearInterval(optimizer);
       await reader.destroy();

@@ -2,42 +2,17 @@ import compress from "@fastify/compress";
 import cookie from "@fastify/cookie";
 import websocket from "@fastify/websocket";
 import Fastify, { type FastifyInstance } from "fastify";
-import { passwordRoutes } from "../accounts/password-routes";
 import { type AccountOptions, accountRoutes } from "../accounts/routes";
 import { createTokens } from "../accounts/tokens";
-import { approvalRoutes } from "../approvals/routes";
-import { attendanceRoutes } from "../attendance/routes";
+import { WriteQueue } from "../commands/write-queue";
 import type { Database } from "../database/database";
-import { historyRoutes } from "../history/routes";
-import { importRoutes } from "../imports/routes";
 import { createMailer, type MailSettings } from "../mail/mailer";
-import { memberRoutes } from "../members/routes";
-import { organizationRoutes } from "../organizations/routes";
-import { photoRoutes } from "../photos/routes";
-import { recordRoutes } from "../records/routes";
-import { reportRoutes } from "../reports/routes";
 import type { Services } from "../services";
-import { staffAttendanceRoutes } from "../staff/routes";
 import { ChangeFeed } from "../sync/change-feed";
-import { syncRoutes } from "../sync/routes";
 import { describeFault, replyWithProblem } from "./errors";
+import { FEATURE_ROUTES } from "./feature-routes";
 import { documented, objectOf, registerOpenApi, TEXT } from "./openapi";
 import { registerWebApp } from "./web-app";
-
-const FEATURE_ROUTES = [
-  passwordRoutes,
-  organizationRoutes,
-  recordRoutes,
-  memberRoutes,
-  photoRoutes,
-  attendanceRoutes,
-  staffAttendanceRoutes,
-  reportRoutes,
-  syncRoutes,
-  approvalRoutes,
-  historyRoutes,
-  importRoutes,
-];
 
 const MAX_REQUEST_BYTES = 2 * 1024 * 1024;
 
@@ -75,6 +50,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   const mailer = options.mail && (await createMailer(options.mail, logAs("mail failed")));
   const services: Services = {
     database,
+    writeQueue: new WriteQueue(database.sql),
     changeFeed,
     mailer,
     now,

@@ -1,5 +1,6 @@
 import { can } from "@rollbook/core/access/permissions";
 import { Problem } from "@rollbook/core/problems/problem";
+import type { Filter } from "@rollbook/core/records/filter";
 import { parse, type } from "@rollbook/core/records/schema";
 import type { PullReply } from "@rollbook/core/sync/protocol";
 import {
@@ -34,10 +35,12 @@ function admitSocket(services: Services, socket: WebSocket, request: FastifyRequ
     try {
       const { sub: userId, sid } = await verifySignIn(services, parse(greeting, String(message)).accessToken);
       const orgId = organizationId(request);
-      await readAs(services, { userId, orgId });
+      const findScope = async (): Promise<Filter> =>
+        (await readAs(services, { userId, orgId })).reader.actor.scope.sessions.rows;
+      await findScope();
       clearTimeout(timeout);
       if (socket.readyState !== socket.OPEN) return;
-      services.changeFeed.add(orgId, { socket, signInId: sid });
+      services.changeFeed.add(orgId, { socket, signInId: sid, findScope });
       // Covers whatever changed between the device's last pull and this moment.
       socket.send(CHANGED);
     } catch {

@@ -183,23 +183,26 @@ const TABLES: Record<string, TableDefinition> = {
       ],
     },
   ),
-  attendance: owned(
-    {
-      sessionId: "uuid",
-      beneficiaryId: "uuid",
-      version: "bigint",
-      startsAt: "text",
-      status: "text",
-      note: "text?",
-      byDefault: "boolean",
-      syncedLate: "boolean",
-      recordedBy: "uuid",
-      recordedAt: "text",
-    },
-    ["sessionId", "beneficiaryId"],
-    // Finds a person's last marks without reading the table.
-    { indexes: [["beneficiaryId", "startsAt", "sessionId", "status"]] },
-  ),
+  attendance: {
+    ...owned(
+      {
+        sessionId: "uuid",
+        beneficiaryId: "uuid",
+        version: "bigint",
+        startsAt: "text",
+        status: "text",
+        note: "text?",
+        byDefault: "boolean",
+        syncedLate: "boolean",
+        recordedBy: "uuid",
+        recordedAt: "text",
+      },
+      ["sessionId", "beneficiaryId"],
+    ),
+    // The reference to the person is that of `attendees`, which every mark has a row in.
+    references: [{ columns: ["orgId", "sessionId"], table: "sessions", theirs: ["orgId", "id"] }],
+  },
+  attendees: owned({ activityId: "uuid", beneficiaryId: "uuid" }, ["activityId", "beneficiaryId"]),
   staffAttendance: entity(
     {
       id: "text",

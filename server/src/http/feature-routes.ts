@@ -1,0 +1,27 @@
+import { passwordRoutes } from "../accounts/password-routes";
+import { approvalRoutes } from "../approvals/routes";
+import { attendanceRoutes } from "../attendance/routes";
+import { historyRoutes } from "../history/routes";
+import { importRoutes } from "../imports/routes";
+import { memberRoutes } from "../members/routes";
+import { organizationRoutes } from "../organizations/routes";
+import { photoRoutes } from "../photos/routes";
+import { recordRoutes } from "../records/routes";
+import { reportRoutes } from "../reports/routes";
+import { staffAttendanceRoutes } from "../staff/routes";
+import { syncRoutes } from "../sync/routes";
+
+export const FEATURE_ROUTES = [
+  passwordRoutes,
+  organizationRoutes,
+  recordRoutes,
+  memberRoutes,
+  photoRoutes,
+  attendanceRoutes,
+  staffAttendanceRoutes,
+  reportRoutes,
+  syncRoutes,
+  approvalRoutes,
+  historyRoutes,
+  importRoutes,
+];
