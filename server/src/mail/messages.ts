@@ -1,28 +1,37 @@
+import type { Language } from "@rollbook/core/languages/languages";
+import { translator } from "../languages/translator";
+import { MAIL_WORDING } from "./wording";
+
 export interface Mail {
   subject: string;
   /** Plain text, so that an organization's name stays text. */
   text: string;
 }
 
-export function invitationMail(publicUrl: string, organizationName: string, code: string): Mail {
+const inLanguage = translator(MAIL_WORDING);
+
+/** A link or a code stands on a line of its own, where right-to-left text cannot reorder it. */
+const paragraphs = (...texts: string[]): string => texts.join("\n\n");
+
+export function invitationMail(publicUrl: string, organization: string, code: string, language: Language = "en"): Mail {
+  const t = inLanguage(language);
   return {
-    subject: `Join ${organizationName} on Rollbook`,
-    text: [
-      `You are invited to ${organizationName} on Rollbook. Open this link, and enter this e-mail address:`,
+    subject: t("invitation.subject", { organization }),
+    text: paragraphs(
+      t("invitation.open", { organization }),
       `${publicUrl}/join?code=${code}`,
-      `In the phone app, choose "Join with a code". The server is ${publicUrl} and the code is ${code}.`,
-      "The code works once, for 14 days.",
-    ].join("\n\n"),
+      t("invitation.inApp"),
+      `${publicUrl}\n${code}`,
+      t("invitation.validity"),
+    ),
   };
 }
 
-export function resetMail(publicUrl: string, code: string): Mail {
+export function resetMail(publicUrl: string, code: string, language: Language = "en"): Mail {
+  const t = inLanguage(language);
+  const link = `${publicUrl}/reset-password?code=${code}`;
   return {
-    subject: "Reset your Rollbook password",
-    text: [
-      `To choose a new password, open this link or enter the code ${code} in the app:`,
-      `${publicUrl}/reset-password?code=${code}`,
-      "The code works once, for an hour. If you did not ask for it, you need do nothing.",
-    ].join("\n\n"),
+    subject: t("reset.subject"),
+    text: paragraphs(t("reset.open"), link, t("reset.inApp"), code, t("reset.validity")),
   };
 }
