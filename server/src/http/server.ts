@@ -12,15 +12,21 @@ import { ChangeFeed } from "../sync/change-feed";
 import { describeFault, replyWithProblem } from "./errors";
 import { FEATURE_ROUTES } from "./feature-routes";
 import { documented, objectOf, registerOpenApi, TEXT } from "./openapi";
+import { refuseOtherSites } from "./origins";
+import { registerSecurityHeaders } from "./security-headers";
 import { registerWebApp } from "./web-app";
 
 const MAX_REQUEST_BYTES = 2 * 1024 * 1024;
+/** Time to send a request, which for a spreadsheet on a weak signal is long. Without a limit, a stalled one stays for ever. */
+const REQUEST_TIMEOUT_MS = 10 * 60_000;
 
 export interface ServerOptions extends AccountOptions {
   database: Database;
   /** The folder of the built web app. Without it, only the API is served. */
   webFolder?: string;
   mail?: MailSettings | undefined;
+  /** The addresses whose `X-Forwarded-*` headers are believed. By default, nobody's are. */
+  trustProxy?: string[] | undefined;
   now?: () => number;
 }
 
@@ -40,6 +46,8 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   const app = Fastify({
     bodyLimit: MAX_REQUEST_BYTES,
     logger: { level: "warn", stream: process.stderr },
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: options.trustProxy ?? false,
     frameworkErrors: replyWithProblem,
   });
   const logAs =
@@ -64,9 +72,11 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   });
 
   acceptOnlyJson(app);
+  await registerSecurityHeaders(app);
   await app.register(cookie);
   await app.register(compress, { encodings: ["br", "gzip"], globalDecompression: false });
   await app.register(websocket, { options: { maxPayload: 4096 } });
+  refuseOtherSites(app, options.publicUrl);
   await registerWebApp(app, options.webFolder);
   await registerOpenApi(app);
 

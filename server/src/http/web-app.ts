@@ -12,7 +12,6 @@ export async function registerWebApp(app: FastifyInstance, folder: string | unde
   app.addHook("onRequest", async ({ url }, reply) => {
     // Files under /_expo are named after their content. Nothing else may be kept: it may be personal.
     reply.header("cache-control", url.startsWith("/_expo/") ? "public, max-age=31536000, immutable" : "no-store");
-    reply.header("x-content-type-options", "nosniff").header("x-frame-options", "DENY");
   });
   app.setNotFoundHandler((request, reply) => {
     const wantsPage = request.method === "GET" && request.headers.accept?.includes("text/html");

@@ -1,0 +1,35 @@
+import helmet from "@fastify/helmet";
+import type { FastifyInstance } from "fastify";
+
+const [SELF, NONE] = ["'self'", "'none'"];
+
+/** A page runs only the built app's own files, and can send nothing to any other address. */
+const CONTENT_POLICY = {
+  defaultSrc: [NONE],
+  scriptSrc: [SELF],
+  // React Native for Web, the toasts and the printed pages write their styles at run time.
+  styleSrc: [SELF, "'unsafe-inline'"],
+  // Photos come from the local copy and from the camera.
+  imgSrc: [SELF, "data:", "blob:"],
+  fontSrc: [SELF],
+  connectSrc: [SELF],
+  manifestSrc: [SELF],
+  objectSrc: [NONE],
+  baseUri: [NONE],
+  formAction: [NONE],
+  frameAncestors: [NONE],
+};
+
+const PERMISSIONS_POLICY = "camera=(self), microphone=(), geolocation=()";
+
+export async function registerSecurityHeaders(app: FastifyInstance): Promise<void> {
+  await app.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
+    xFrameOptions: { action: "deny" },
+    // For Internet Explorer and Flash. Every reply would carry them over a metered signal.
+    xDownloadOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
+  });
+  app.addHook("onRequest", async (_, reply) => void reply.header("permissions-policy", PERMISSIONS_POLICY));
+}
