@@ -74,6 +74,8 @@ interface ServerTables extends AccountTables {
   heldWrites: HeldRow;
   imports: ImportRow;
   audit: AuditRow;
+  ledgers: { orgId: string; version: number };
+  ledgerPages: StoredRow;
   tombstones: StoredRow;
 }
 

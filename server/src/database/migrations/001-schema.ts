@@ -266,6 +266,16 @@ const TABLES: Record<string, TableDefinition> = {
     },
     ["id"],
   ),
+  ledgers: owned({ version: "bigint" }, []),
+  // Lags behind the sessions, so it may name records that are gone.
+  ledgerPages: {
+    ...owned(
+      { id: "uuid", ...place, groupId: "uuid?", activityId: "uuid", ...period, people: "text", sheets: "text" },
+      ["activityId", "id"],
+      { indexes: [["centerId"], ["projectId"]] },
+    ),
+    references: [TO_ORGANIZATION],
+  },
   // Says where a row used to be, so its columns outlive the records that they name.
   tombstones: {
     columns: {
