@@ -23,6 +23,16 @@ export async function handOverFile(name: string, bytes: Uint8Array<ArrayBuffer>,
   await shareAsync(file.uri, { mimeType: MEDIA_TYPES[format], UTI: APPLE_TYPES[format] });
 }
 
+/** Streams to disk, so the file's size costs no memory. The share sheet tells its type from its name. */
+export async function handOverDownload(name: string, url: string): Promise<void> {
+  const file = await File.downloadFileAsync(url, freshExport(name)).catch((error: unknown) => {
+    // Android leaves what it had received.
+    discardExports();
+    throw error;
+  });
+  await shareAsync(file.uri);
+}
+
 export function discardExports(): void {
   const folder = new Directory(Paths.cache, "exports");
   if (folder.exists) folder.delete();

@@ -3,9 +3,13 @@ import { type ExportFormat, MEDIA_TYPES } from "@rollbook/core/reports/api";
 /** The browser needs a moment to start on a download or a print before its source may go. */
 const RELEASE_MS = 60_000;
 
+export async function handOverDownload(name: string, url: string): Promise<void> {
+  Object.assign(document.createElement("a"), { href: url, download: name }).click();
+}
+
 export async function handOverFile(name: string, bytes: Uint8Array<ArrayBuffer>, format: ExportFormat): Promise<void> {
   const href = URL.createObjectURL(new Blob([bytes], { type: MEDIA_TYPES[format] }));
-  Object.assign(document.createElement("a"), { href, download: name }).click();
+  await handOverDownload(name, href);
   setTimeout(() => URL.revokeObjectURL(href), RELEASE_MS);
 }
 

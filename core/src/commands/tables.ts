@@ -8,7 +8,7 @@ export interface Change<E extends EntityName> {
 }
 
 export interface AuditEntry {
-  entity: EntityName | "organizations";
+  entity: EntityName | "organizations" | "signIns" | "imports" | "exports";
   entityId: string;
   /** The record in whose history it appears, if that is another: a person's, for an enrollment. */
   recordId?: string;

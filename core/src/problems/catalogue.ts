@@ -2,8 +2,10 @@
 export const PROBLEMS = {
   "bad-request": { status: 400, message: "The request could not be read" },
   "wrong-credentials": { status: 401, message: "That e-mail address or password is not right" },
+  "two-step-code-needed": { status: 401, message: "Enter the code from your authenticator app" },
   "signed-out": { status: 401, message: "Your sign-in has ended. Sign in again." },
   forbidden: { status: 403, message: "You don't have access" },
+  "two-step-required": { status: 403, message: "This organization requires two-step sign-in of its Admins" },
   "sign-up-closed": { status: 403, message: "This server takes new accounts by invitation only" },
   "edit-window-closed": {
     status: 403,
@@ -11,6 +13,7 @@ export const PROBLEMS = {
   },
   "held-session": { status: 403, message: "Only an Admin can cancel or move a session that was held" },
   "not-found": { status: 404, message: "That record does not exist, or you don't have access to it" },
+  "download-expired": { status: 404, message: "This download was used or has expired. Start it again." },
   "no-such-route": { status: 404, message: "There is nothing at this address" },
   "not-a-member": { status: 404, message: "You are not a member of this organization" },
   "in-use": { status: 409, message: "Other records depend on this one. Archive it instead." },
@@ -27,6 +30,8 @@ export const PROBLEMS = {
     message: "This account also belongs to another organization, so an Admin cannot reset it",
   },
   "not-joined": { status: 409, message: "Only an active member has a password to reset" },
+  "two-step-on": { status: 409, message: "Two-step sign-in is already on" },
+  "two-step-off": { status: 409, message: "Set up two-step sign-in for your own account first" },
   "last-admin": { status: 409, message: "An organization needs at least one active Admin" },
   "marks-left-out": {
     status: 409,
@@ -96,6 +101,8 @@ export const FIELD_ERRORS = {
   "not-time-zone": "Choose a time zone",
   "not-valid": "This is not valid: {{reason}}",
   "short-password": "Use at least 10 characters",
+  "common-password": "This password is too easy to guess. Try three or four unrelated words.",
+  "bad-two-step-code": "This code is wrong or was already used. Try the next one.",
   "unknown-reference": "Choose one that exists and that you have access to",
   "ends-before-start": "The end date must be on or after the start date",
   "end-time-not-after-start": "The end time must be after the start time",
