@@ -1,3 +1,4 @@
+import { requireListed } from "../beneficiaries/person";
 import { addDays, laterOf } from "../calendar/days";
 import type { Transaction } from "../commands/transaction";
 import { Problem } from "../problems/problem";
@@ -25,9 +26,9 @@ export const enrollmentRules: RecordRules<"enrollments"> = {
     for (const field of changedFields(edit, "beneficiaryId", "groupId")) errors.add(field, "has-history");
     const group = await transaction.get("groups", draft.groupId);
     if (group) Object.assign(draft, { projectId: group.projectId, centerId: group.centerId });
-    if (!before && (await transaction.get("beneficiaries", draft.beneficiaryId))?.deleted) {
-      throw new Problem("person-deleted");
-    }
+    const person = await transaction.get("beneficiaries", draft.beneficiaryId);
+    if (!before && person?.deleted) throw new Problem("person-deleted");
+    if (person?.withdrawn) requireListed(person);
     // Enrolling someone who has left the scope would bring their personal details back into it.
     const admits = !before || changedFields(edit, "endDate").length > 0;
     if (

@@ -1,4 +1,5 @@
 import { difference } from "es-toolkit/array";
+import { requireListed } from "../beneficiaries/person";
 import type { Day } from "../calendar/days";
 import { addDays } from "../calendar/days";
 import { defineCommand } from "../commands/command";
@@ -37,6 +38,8 @@ async function enrollmentsCutBy(
   const cut = theirs.filter(({ endDate }) => !endDate || endDate >= stillThereOn);
   if (new Set(cut.map((row) => row.beneficiaryId)).size < personIds.length)
     throw invalid("beneficiaryIds", "already-left");
+  const withdrawn = await transaction.first("beneficiaries", all(isIn("id", personIds), is("withdrawn", true)));
+  if (withdrawn) requireListed(withdrawn);
   // An enrollment that has yet to start can simply be called off. One that has run cannot end before it began.
   const latestStart = addDays(lastDay, 1);
   if (cut.some(({ startDate }) => startDate > latestStart && startDate <= transaction.day))
