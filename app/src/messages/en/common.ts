@@ -26,6 +26,7 @@ export const common = {
     clear: "Clear",
     none: "None",
     undo: "Undo",
+    undone: "Undone",
     yes: "Yes",
     no: "No",
     unknown: "Not known",
