@@ -14,15 +14,15 @@ import {
 /** The thread hands each result on at once, so the default room for new objects would only hold 48 MB of garbage. */
 const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 6 };
 
-/** A read-only connection on a thread of its own. Kysely's SQLite adapter lends it to one caller at a time. */
+/** A connection on a thread of its own. Kysely's SQLite adapter lends it to one caller at a time. */
 class ThreadDriver implements Driver, DatabaseConnection {
   private worker: Worker | undefined;
 
-  constructor(private readonly path: string) {}
+  constructor(private readonly file: { path: string; readonly: boolean }) {}
 
   async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
     this.worker ??= new Worker(new URL("./sqlite-thread.mjs", import.meta.url), {
-      workerData: this.path,
+      workerData: this.file,
       resourceLimits: RESOURCE_LIMITS,
     }).on("error", () => {
       this.worker = undefined;
@@ -62,9 +62,9 @@ class ThreadDriver implements Driver, DatabaseConnection {
   }
 }
 
-export function threadDialect(path: string): Dialect {
+export function threadDialect(path: string, { readonly = true } = {}): Dialect {
   return {
-    createDriver: () => new ThreadDriver(path),
+    createDriver: () => new ThreadDriver({ path, readonly }),
     createAdapter: () => new SqliteAdapter(),
     createQueryCompiler: () => new SqliteQueryCompiler(),
     createIntrospector: (database) => new SqliteIntrospector(database),

@@ -2,7 +2,7 @@
 import { parentPort, workerData } from "node:worker_threads";
 import Sqlite from "better-sqlite3";
 
-const file = new Sqlite(workerData, { readonly: true });
+const file = new Sqlite(workerData.path, { readonly: workerData.readonly });
 
 parentPort?.on("message", (/** @type {{ sql: string, parameters: unknown[] }} */ { sql, parameters }) => {
   try {
