@@ -5,8 +5,10 @@ import { EVERYTHING, related } from "@rollbook/core/records/filter";
 import { MemoryOrganization } from "@rollbook/core/store/memory-store";
 import { sortBy } from "es-toolkit";
 import { sql as raw } from "kysely";
-import { expect, test, vi } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
+import { openDatabase } from "../database/open";
 import { SqlRows } from "../database/sql-rows";
+import { createServer } from "../http/server";
 import { contentsOf, openDevice } from "../testing/device";
 import { loadWithClients } from "../testing/invented";
 import { randomEdit } from "../testing/random-edits";
@@ -154,6 +156,15 @@ test.runIf(process.env.TEST_ENGINE === "postgres")("a write that commits late is
   const [slow, quick] = invented.structure.centers;
   const device = await openDevice(admin);
   const { sql } = server.database;
+  // One process lines its writes up, so it takes a second one to overtake.
+  const other = await createServer({ database: await openDatabase(server.location), now: () => server.now });
+  onTestFinished(() => other.close());
+  const renameQuick = {
+    method: "PATCH",
+    url: `/orgs/${invented.organization.id}/centers/${quick.id}`,
+    headers: { authorization: `Bearer ${admin.session.accessToken}` },
+    body: { name: "Quick" },
+  };
   let writes;
   // The first write has its version and then waits for this row, while a second one starts and devices pull.
   await sql.transaction().execute(async (blocker) => {
@@ -167,7 +178,7 @@ test.runIf(process.env.TEST_ENGINE === "postgres")("a write that commits late is
     writes = [admin.ok("PATCH", `centers/${slow.id}`, { name: "Slow" })];
     await vi.waitFor(async () => expect(await waitingOnLocks()).toBe(1), 20_000);
     let done = false;
-    writes.push(admin.ok("PATCH", `centers/${quick.id}`, { name: "Quick" }).then(() => (done = true)));
+    writes.push(other.inject(renameQuick).then(() => (done = true)));
     await vi.waitUntil(async () => done || (await waitingOnLocks()) === 2, 20_000);
     await device.store.sync();
   });
