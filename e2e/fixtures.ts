@@ -30,6 +30,10 @@ export const test = base.extend({
   async page({ page }, provide) {
     const faults = [];
     page.on("pageerror", (error) => faults.push(error.message));
+    page.on(
+      "console",
+      (line) => /Content Security Policy|Permissions.Policy/i.test(line.text()) && faults.push(line.text()),
+    );
     await provide(page);
     expect(faults).toEqual([]);
   },
