@@ -1,5 +1,4 @@
-import "intl-pluralrules";
-import "./src/platform/random-values";
+import "./src/platform/polyfills";
 import { registerRootComponent } from "expo";
 import { createElement } from "react";
 import { Account } from "./src/accounts/account";

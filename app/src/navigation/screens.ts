@@ -1,8 +1,6 @@
 import type { Permission } from "@rollbook/core/access/permissions";
 import type { ComponentType } from "react";
 import { ProfileScreen } from "../accounts/profile-screen";
-import { ResetScreen } from "../accounts/reset-screen";
-import { AcceptScreen, LoginScreen, RegisterScreen } from "../accounts/sign-in-screens";
 import { ActivityForm } from "../activities/activity-form";
 import { ActivityScreen } from "../activities/activity-screen";
 import { ApprovalsScreen } from "../approvals/approvals-screen";
@@ -42,6 +40,7 @@ import { StaffListScreen, StaffScreen } from "../staff/staff-screens";
 import { SyncScreen } from "../sync/sync-screen";
 import { TimetableScreen } from "../timetable/timetable-screen";
 import type { RouteName, Screened } from "./routes";
+import { FROM_LINKS, SIGNED_OUT } from "./screens-signed-out";
 
 export interface Screen {
   name: RouteName;
@@ -52,6 +51,9 @@ export interface Screen {
   /** Can be shown before the first download is whole. */
   needsNoRows?: true;
 }
+
+/** The first is where the stage starts. */
+export type Screens = [Screen, ...Screen[]];
 
 function recordScreens(
   collection: Screened,
@@ -67,19 +69,9 @@ function recordScreens(
   ];
 }
 
-/** A link can arrive at any stage. */
-const FROM_LINKS: Screen[] = [
-  { name: "accept", path: "join", component: AcceptScreen, needsNoRows: true },
-  { name: "reset", path: "reset-password", component: ResetScreen, needsNoRows: true },
-];
-
-/** The screens of each stage of being signed in. The first of each is where it starts. */
+/** The screens of each stage after sign-in. Only `loadScreens` may import them, or a first visit would wait for them. */
 export const SCREENS = {
-  signedOut: [
-    { name: "login", path: "", component: LoginScreen },
-    { name: "register", path: "create-account", component: RegisterScreen },
-    ...FROM_LINKS,
-  ],
+  signedOut: SIGNED_OUT,
   choosing: [
     { name: "organizations", path: "", component: OrganizationsScreen },
     { name: "organizations.new", path: "organizations/new", component: OrganizationForm },
@@ -154,4 +146,4 @@ export const SCREENS = {
     ...recordScreens("activities", ActivityScreen, ActivityForm, "programs.browse"),
     ...recordScreens("sessions", SheetScreen, SessionForm, "sessions.browse"),
   ],
-} satisfies Record<string, [Screen, ...Screen[]]>;
+} satisfies Record<string, Screens>;

@@ -1,0 +1,2 @@
+// A browser lacks nothing that the app needs.
+export {};
