@@ -61,6 +61,8 @@ export abstract class DataStore {
   /** Epoch milliseconds, by the server's clock as far as it is known. */
   abstract now(): number;
   abstract run<Name extends CommandName>(name: Name, input: CommandInput<Name>): Promise<void>;
+  /** Rejects as `run` would, and changes nothing. */
+  abstract rehearse<Name extends CommandName>(name: Name, input: CommandInput<Name>): Promise<void>;
   /** Sends what is waiting and fetches what is new. Never rejects: `status` tells how it went. */
   abstract sync(): Promise<void>;
   /** Sends a write that needs attention again, as it was or with corrected input. */

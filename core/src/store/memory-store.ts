@@ -60,13 +60,21 @@ class MemoryStore extends DataStore {
   run<Name extends CommandName>(name: Name, input: CommandInput<Name>): Promise<void> {
     const { tables, stores, writeLock } = this.shared;
     return writeLock.runExclusive(async () => {
-      const actor = await this.shared.actorFor(this.actor.member.id);
-      const occasion = { commandId: newId(), madeAt: actor.now, origin: "direct" } as const;
-      tables.commit(
-        await tables.transaction((layer) => COMMANDS[name].run(new Transaction(layer, actor, occasion), input)),
-      );
+      tables.commit(await this.effectOf(name, input));
       for (const store of stores) await store.sync();
     });
+  }
+
+  async rehearse<Name extends CommandName>(name: Name, input: CommandInput<Name>): Promise<void> {
+    await this.shared.writeLock.runExclusive(() => this.effectOf(name, input));
+  }
+
+  private async effectOf(name: CommandName, input: unknown): Promise<MemoryTables> {
+    const actor = await this.shared.actorFor(this.actor.member.id);
+    const occasion = { commandId: newId(), madeAt: actor.now, origin: "direct" } as const;
+    return this.shared.tables.transaction((layer) =>
+      COMMANDS[name].run(new Transaction(layer, actor, occasion), input),
+    );
   }
 
   async sync(): Promise<void> {

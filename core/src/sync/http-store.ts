@@ -125,6 +125,11 @@ export class HttpStore extends DataStore {
     this.syncSoon();
   }
 
+  async rehearse<Name extends CommandName>(name: Name, input: CommandInput<Name>): Promise<void> {
+    const write = { id: newId(), name, input, madeAt: this.now() };
+    await this.stateLock.runExclusive(() => predictIfAble(this.view, this.membership, write));
+  }
+
   sync(): Promise<void> {
     // Calls during a round share one more round after it, which sees whatever prompted them.
     this.nextRound ??= this.roundLock.runExclusive(async () => {
