@@ -19,6 +19,7 @@ export interface SignInValues {
 export function toServerUrl(typed: string): string {
   const [, scheme = "https://", host] = /^(https?:\/\/)?([^\s/]+)\/?$/i.exec(typed.trim()) ?? [];
   if (!host) throw invalid("server", typed.trim() ? "not-address" : "required");
+  if (SERVER.httpsOnly && scheme.toLowerCase() !== "https://") throw invalid("server", "not-https");
   return `${scheme}${host}`.toLowerCase();
 }
 
