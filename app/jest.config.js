@@ -13,10 +13,15 @@ const ES_MODULES = [
   "uuid",
 ];
 
+const SOURCE = "\\.[jt]sx?$";
+
 function project(platform) {
+  const [babel, options] = require(`jest-expo/${platform}/jest-preset`).transform[SOURCE];
   return {
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/src/**/*.test.{ts,tsx}"],
+    // Jest cannot run `import()` as it stands.
+    transform: { [SOURCE]: [babel, { ...options, plugins: ["@babel/plugin-transform-dynamic-import"] }] },
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES.join("|")})`],
     moduleNameMapper: {
       "^lucide-react-native/icons/(.*)$": "<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js",
