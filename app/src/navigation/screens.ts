@@ -69,7 +69,7 @@ function recordScreens(
   ];
 }
 
-/** The screens of each stage after sign-in. Only `loadScreens` may import them, or a first visit would wait for them. */
+/** The screens of each stage after sign-in. Only `useScreens` may import them, or a first visit would wait for them. */
 export const SCREENS = {
   signedOut: SIGNED_OUT,
   choosing: [
