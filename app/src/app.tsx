@@ -1,14 +1,16 @@
 import type { InitialState } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import { type ReactNode, useEffect, useRef, useState } from "react";
+import { type ReactNode, use, useEffect, useRef, useState } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import type { Account } from "./accounts/account";
 import { AccountContext, useAccount, useAccountState } from "./accounts/use-account";
 import { StoreContext, useStoreValue } from "./data/use-store";
+import { Directed } from "./kit/directed";
 import { EmptyState, Loading } from "./kit/empty-state";
 import { Column } from "./kit/stack";
 import { useColors } from "./kit/theme";
 import { t } from "./messages/i18n";
+import { LanguageContext, LanguageProvider } from "./messages/language-provider";
 import { Navigator } from "./navigation/navigator";
 import { SCREENS } from "./navigation/screens";
 import { watchForUpdates } from "./platform/app-updates";
@@ -17,24 +19,27 @@ import { UpdatesContext } from "./sync/home-notices";
 import { SlowCallToast } from "./sync/slow-call-toast";
 import { useSyncOnWake } from "./sync/use-sync-on-wake";
 
-function Stage(): ReactNode {
+function Stage({ languageTag }: { languageTag: string }): ReactNode {
   const account = useAccount();
   const { phase, user, store, organizationId, expired, signInCount } = useAccountState();
   const role = useStoreValue(store, () => store?.membership.member.role);
   useSyncOnWake(account);
   const stage = store ? "working" : user ? "choosing" : "signedOut";
   const memberId = store?.membership.member.id;
-  const lastPlace = useRef<{ memberId: string | undefined; state: InitialState }>(undefined);
+  const visit = `${stage} ${organizationId} ${signInCount}`;
+  const lastPlace = useRef<{ visit: string; memberId: string | undefined; state: InitialState }>(undefined);
   const interrupted = useRef<typeof lastPlace.current>(undefined);
   const onMove = (state: InitialState): void => {
     const previous = lastPlace.current;
     if (memberId) interrupted.current = undefined;
     else if (previous?.memberId && expired) interrupted.current = previous;
-    lastPlace.current = { memberId, state };
+    lastPlace.current = { visit, memberId, state };
   };
   // The opening address counts once. After an expired sign-in, the same member is taken back to where they were.
   const resumed = memberId && interrupted.current?.memberId === memberId ? interrupted.current.state : undefined;
-  const startAt = resumed ?? (lastPlace.current && { routes: [{ name: SCREENS[stage][0].name }] });
+  // A new language draws the same screens afresh.
+  const kept = lastPlace.current?.visit === visit ? lastPlace.current.state : undefined;
+  const startAt = resumed ?? kept ?? (lastPlace.current && { routes: [{ name: SCREENS[stage][0].name }] });
   if (phase === "failed") {
     return (
       <EmptyState
@@ -47,14 +52,21 @@ function Stage(): ReactNode {
   if (phase === "starting" || (organizationId && !store)) return <Loading />;
   return (
     <StoreContext value={store}>
-      <Navigator
-        key={`${stage} ${organizationId} ${signInCount}`}
-        stage={stage}
-        role={role}
-        startAt={startAt}
-        onMove={onMove}
-      />
+      <Navigator key={`${visit} ${languageTag}`} stage={stage} role={role} startAt={startAt} onMove={onMove} />
     </StoreContext>
+  );
+}
+
+function Shell(): ReactNode {
+  const { tag } = use(LanguageContext);
+  return (
+    <Directed>
+      <Column grow style={{ backgroundColor: useColors().ground, justifyContent: "center" }}>
+        <Stage languageTag={tag} />
+        <SlowCallToast />
+      </Column>
+      <ToastHost />
+    </Directed>
   );
 }
 
@@ -62,17 +74,15 @@ export function App({ account }: { account: Account }): ReactNode {
   useEffect(() => void account.start(), [account]);
   const [updates] = useState(watchForUpdates);
   return (
-    <SafeAreaProvider>
+    <SafeAreaProvider style={{ backgroundColor: useColors().ground }}>
       <AccountContext value={account}>
-        <Column grow style={{ backgroundColor: useColors().ground, justifyContent: "center" }}>
-          <UpdatesContext value={updates}>
-            <Stage />
-          </UpdatesContext>
-          <SlowCallToast />
-        </Column>
+        <UpdatesContext value={updates}>
+          <LanguageProvider>
+            <Shell />
+          </LanguageProvider>
+        </UpdatesContext>
       </AccountContext>
       <StatusBar style="auto" />
-      <ToastHost />
     </SafeAreaProvider>
   );
 }

@@ -17,7 +17,13 @@ export function Badge({ icon, label, tone }: Status): ReactNode {
   return (
     <Row
       gap={1}
-      style={{ backgroundColor, borderRadius: RADIUS.round, paddingHorizontal: space(2), paddingVertical: space(1) }}
+      style={{
+        flexShrink: 1,
+        backgroundColor,
+        borderRadius: RADIUS.round,
+        paddingHorizontal: space(2),
+        paddingVertical: space(1),
+      }}
     >
       <Icon name={icon} ink={tone} size={14} />
       <Text variant="tiny" ink={tone}>

@@ -9,6 +9,8 @@ import { useColors } from "./theme";
 import { type Colors, space, TYPE, WEB_FONT } from "./tokens";
 
 const FONT = { fontSize: TYPE.tiny.fontSize, fontFamily: Platform.select({ web: WEB_FONT }) };
+/** The layout is mirrored already, and a browser would swap its texts' anchors again. */
+const FROM_THE_LEFT = Platform.select({ web: { direction: "ltr" } });
 
 /** The same figures for screen readers. A size of one point keeps them reachable and out of sight. */
 function HiddenTable({ title, categoryAxis, valueAxis, bars, legend }: Chart): ReactNode {
@@ -52,7 +54,7 @@ export function BarChart(chart: Chart): ReactNode {
         <Text variant="tiny" ink="muted">
           {valueAxis}
         </Text>
-        <Svg width="100%" height={height}>
+        <Svg width="100%" height={height} {...FROM_THE_LEFT}>
           {width > 0 && (
             <G>
               {lines.map(({ x1, x2, y }) => (

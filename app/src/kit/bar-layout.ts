@@ -1,4 +1,5 @@
 import { range } from "es-toolkit/math";
+import { isRightToLeft } from "../messages/direction";
 import { formatCount } from "../messages/format";
 import type { Colors, Tone } from "./tokens";
 
@@ -33,11 +34,11 @@ export interface ChartText {
   y: number;
   text: string;
   ink: keyof Colors;
-  anchor: "middle" | "end";
+  anchor: "start" | "middle" | "end";
   bold?: boolean;
 }
 
-/** Shapes in points, which the screen and the printed report both draw. */
+/** Shapes in points from the top left, which the screen and the printed report both draw. */
 export interface ChartLayout {
   height: number;
   lines: { x1: number; x2: number; y: number }[];
@@ -68,7 +69,7 @@ function valueTexts(bars: Bar[], slot: number): string[] {
   return forms.find((texts) => widthOf(texts) <= slot) ?? [];
 }
 
-export function layOutBars({ bars, legend, tone = "accent", max = roundTop(bars) }: Chart, width: number): ChartLayout {
+function layOutFromLeft({ bars, legend, tone = "accent", max = roundTop(bars) }: Chart, width: number): ChartLayout {
   const ticks = range(0, max + 1, max / STEPS);
   const start = widthOf(ticks.map(formatCount)) + 6;
   const slot = Math.max(width - start - PLOT.end, 1) / bars.length;
@@ -107,4 +108,20 @@ export function layOutBars({ bars, legend, tone = "accent", max = roundTop(bars)
   }
   const lines = ticks.map((tick) => ({ x1: start, x2: width, y: yOf(tick) }));
   return { height: PLOT.bottom + LINE_HEIGHT * (lastCaption ? 2 : 1) + 6, lines, rects, texts };
+}
+
+/** In a right-to-left language the axis is on the right, and the bars run leftwards. */
+export function layOutBars(chart: Chart, width: number): ChartLayout {
+  const layout = layOutFromLeft(chart, width);
+  if (!isRightToLeft()) return layout;
+  return {
+    height: layout.height,
+    lines: layout.lines.map(({ x1, x2, y }) => ({ x1: width - x1, x2: width - x2, y })),
+    rects: layout.rects.map((rect) => ({ ...rect, x: width - rect.x - rect.width })),
+    texts: layout.texts.map((text) => ({
+      ...text,
+      x: width - text.x,
+      anchor: text.anchor === "end" ? "start" : text.anchor,
+    })),
+  };
 }

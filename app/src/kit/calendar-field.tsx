@@ -3,7 +3,7 @@ import { DateTime } from "luxon";
 import { type ReactNode, useState } from "react";
 import { Platform } from "react-native";
 import { formatDay } from "../messages/format";
-import { t } from "../messages/i18n";
+import { i18n, t } from "../messages/i18n";
 import { Button, IconButton } from "./button";
 import { Dialog } from "./dialog";
 import { FieldFrame, type FieldProps, useField } from "./field-frame";
@@ -70,6 +70,7 @@ export function CalendarField({ mode, hideLabel, ...field }: CalendarFieldProps)
           <DateTimePicker
             {...picker}
             display="spinner"
+            locale={i18n.language}
             value={turning}
             onValueChange={(_, picked) => setTurning(picked)}
             style={{ alignSelf: "center" }}

@@ -2,6 +2,7 @@ import { type CSSProperties, type ReactNode, type SyntheticEvent, use } from "re
 import type { CalendarFieldProps } from "./calendar-field";
 import { FieldFrame, useControlStyle, useField } from "./field-frame";
 import { SubmitContext } from "./text-field";
+import { sized } from "./text-flow";
 import { useColors } from "./theme";
 import { TYPE, WEB_FONT } from "./tokens";
 
@@ -12,7 +13,7 @@ export function CalendarField({ mode, hideLabel, ...field }: CalendarFieldProps)
   const { frame, control } = useField<HTMLInputElement>(field);
   const submit = use(SubmitContext);
   const { paddingHorizontal, paddingVertical, ...box } = useControlStyle(field.error);
-  const font = { fontFamily: WEB_FONT, fontSize: TYPE.body.fontSize, color: useColors().text };
+  const font = { fontFamily: WEB_FONT, fontSize: sized(TYPE.body.fontSize), color: useColors().text };
   const style = {
     ...box,
     ...font,

@@ -2,6 +2,7 @@ import { xor } from "es-toolkit/array";
 import type { ReactNode } from "react";
 import { FieldFrame, type FieldProps, useField } from "./field-frame";
 import { Icon } from "./icon";
+import { arrowKeys } from "./keyboard";
 import { Row } from "./stack";
 import { Text } from "./text";
 import { useColors } from "./theme";
@@ -22,21 +23,30 @@ export function ChoiceField<Choice extends string, Value extends string | string
   const { frame, control } = useField<ViewInstance>(field);
   const { accent, accentSoft, outline, surface } = useColors();
   const several = Array.isArray(field.value) ? (field.value as Choice[]) : undefined;
+  const stop = Math.max(choices.indexOf(field.value as unknown as Choice), 0);
   return (
     <FieldFrame {...field} {...frame}>
-      <Row wrap gap={2} role={several ? "group" : "radiogroup"} aria-label={field.label}>
+      <Row
+        wrap
+        gap={2}
+        role={several ? "group" : "radiogroup"}
+        aria-label={field.label}
+        {...arrowKeys({ picks: !several })}
+      >
         {choices.map((choice, index) => {
           const chosen = several?.includes(choice) ?? choice === (field.value as unknown);
           return (
             <Touchable
               key={choice}
-              ref={index === 0 ? control.ref : undefined}
+              tabStop={!!several || index === stop}
+              ref={index === stop ? control.ref : undefined}
               role={several ? "checkbox" : "radio"}
               aria-checked={chosen}
               label={labelOf(choice)}
               onPress={() => field.onChange((several ? xor(several, [choice]) : choice) as unknown as Value)}
               fill={chosen ? accentSoft : surface}
               style={{
+                flexShrink: 1,
                 borderWidth: 1,
                 borderColor: chosen ? accent : outline,
                 borderRadius: RADIUS.round,

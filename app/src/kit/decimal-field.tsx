@@ -7,7 +7,7 @@ import { TextField } from "./text-field";
 export function DecimalField(field: FieldProps<number | string | null | undefined>): ReactNode {
   const [typed, setTyped] = useState<string>();
   const toValue = (text: string): number | string =>
-    /^-?\d+([.,]\d+)?$/.test(text.trim()) ? Number(text.replace(",", ".")) : text;
+    /^-?\d+([.,٫]\d+)?$/.test(text.trim()) ? Number(text.replace(/[,٫]/, ".")) : text;
   const change = (text: string | null | undefined): void => {
     setTyped(text ?? "");
     field.onChange(toValue(text ?? ""));

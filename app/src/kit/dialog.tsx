@@ -1,59 +1,77 @@
 import { type ReactNode, useState } from "react";
-import { KeyboardAvoidingView, Modal, StyleSheet } from "react-native";
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "../messages/i18n";
 import { type Action, Button, IconButton } from "./button";
+import { Directed } from "./directed";
 import { Column, Row } from "./stack";
 import { Text } from "./text";
 import { useColors, useIsWide } from "./theme";
 import { RADIUS, space, WIDTH } from "./tokens";
 
+/** Room for the focus ring, which scrolling content would cut off. */
+const RING = space(1);
+
 interface Props {
   title: string;
   onClose(): void;
+  /** For content that scrolls by itself. */
+  fixed?: boolean;
   children: ReactNode;
 }
 
 /** A sheet within reach of a thumb on a phone, and centered on a laptop. Escape and Android's back close it. */
-export function Dialog({ title, onClose, children }: Props): ReactNode {
+export function Dialog({ title, onClose, fixed, children }: Props): ReactNode {
   const { scrim, surface } = useColors();
   const wide = useIsWide();
   const insets = useSafeAreaInsets();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={{
-          flex: 1,
-          backgroundColor: scrim,
-          justifyContent: wide ? "center" : "flex-end",
-          paddingTop: insets.top + space(4),
-        }}
-      >
-        <Column
-          aria-hidden
-          style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
-        />
-        <Column
-          gap={3}
-          style={[
-            { backgroundColor: surface, flexShrink: 1, padding: space(4), paddingBottom: space(4) + insets.bottom },
-            wide
-              ? { width: WIDTH.dialog, alignSelf: "center", borderRadius: RADIUS.card }
-              : { borderTopStartRadius: RADIUS.card, borderTopEndRadius: RADIUS.card },
-          ]}
+      <Directed>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={{
+            flex: 1,
+            backgroundColor: scrim,
+            justifyContent: wide ? "center" : "flex-end",
+            paddingTop: insets.top + space(4),
+          }}
         >
-          <Row gap={2}>
-            <Text variant="heading" role="heading" aria-level={2} style={{ flex: 1 }}>
-              {title}
-            </Text>
-            <IconButton icon="close" label={t("common.close")} onPress={onClose} />
-          </Row>
-          {children}
-        </Column>
-      </KeyboardAvoidingView>
+          <Column
+            aria-hidden
+            style={StyleSheet.absoluteFill}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+          />
+          <Column
+            gap={3}
+            style={[
+              { backgroundColor: surface, flexShrink: 1, padding: space(4), paddingBottom: space(4) + insets.bottom },
+              wide
+                ? { width: WIDTH.dialog, alignSelf: "center", borderRadius: RADIUS.card }
+                : { borderTopStartRadius: RADIUS.card, borderTopEndRadius: RADIUS.card },
+            ]}
+          >
+            <Row gap={2}>
+              <Text variant="heading" role="heading" aria-level={2} style={{ flex: 1 }}>
+                {title}
+              </Text>
+              <IconButton icon="close" label={t("common.close")} onPress={onClose} />
+            </Row>
+            {fixed ? (
+              children
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                style={{ margin: -RING }}
+                contentContainerStyle={{ gap: space(3), padding: RING }}
+              >
+                {children}
+              </ScrollView>
+            )}
+          </Column>
+        </KeyboardAvoidingView>
+      </Directed>
     </Modal>
   );
 }

@@ -69,7 +69,7 @@ export function FieldFrame({ label, optional, hint, error, view, noteId, childre
   return (
     <View ref={view} style={{ gap: space(1) }}>
       {label && (
-        <Row gap={2}>
+        <Row wrap style={{ columnGap: space(2) }}>
           <Text variant="label">{label}</Text>
           {optional && (
             <Text variant="small" ink="muted">

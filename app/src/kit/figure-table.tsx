@@ -4,9 +4,11 @@ import { joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
 import { Button } from "./button";
 import { Card, Divider } from "./card";
+import { SCROLL_KEYS } from "./keyboard";
 import { Row } from "./stack";
 import { type Table, useTableLayout } from "./table-layout";
 import { Text } from "./text";
+import { aligned } from "./text-flow";
 import { useColors } from "./theme";
 import { space, TOUCH_TARGET } from "./tokens";
 import { Touchable } from "./touchable";
@@ -57,14 +59,18 @@ export function FigureTable<Link>({
   const { width, gutter, stacked, name, figure } = useTableLayout(columns, shown, room);
   const heading = (text: string, style: ViewStyle): ReactNode => (
     <View key={text} role="columnheader" style={style}>
-      <Text variant="tiny" ink="muted" style={[{ padding: space(1) }, style !== name && { textAlign: "end" }]}>
+      <Text variant="tiny" ink="muted" style={[{ padding: space(1) }, style !== name && aligned("end")]}>
         {text}
       </Text>
     </View>
   );
   return (
     <Card>
-      <ScrollView horizontal onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
+      <ScrollView
+        horizontal
+        {...(width > room && SCROLL_KEYS)}
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
+      >
         <View role="table" aria-label={title} style={{ width }}>
           <Row role="row" style={{ paddingHorizontal: gutter, paddingVertical: space(1), alignItems: "flex-end" }}>
             {!stacked && heading(subject, name)}

@@ -1,4 +1,5 @@
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
+import ArrowRight from "lucide-react-native/icons/arrow-right";
 import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";
 import Ban from "lucide-react-native/icons/ban";
 import BookOpen from "lucide-react-native/icons/book-open";
@@ -27,6 +28,7 @@ import HistoryIcon from "lucide-react-native/icons/history";
 import House from "lucide-react-native/icons/house";
 import IdCard from "lucide-react-native/icons/id-card";
 import Inbox from "lucide-react-native/icons/inbox";
+import Languages from "lucide-react-native/icons/languages";
 import Layers from "lucide-react-native/icons/layers";
 import Link from "lucide-react-native/icons/link";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -44,6 +46,7 @@ import UserRound from "lucide-react-native/icons/user-round";
 import UsersRound from "lucide-react-native/icons/users-round";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
+import { isRightToLeft } from "../messages/direction";
 import { useColors } from "./theme";
 import type { Ink } from "./tokens";
 
@@ -74,6 +77,7 @@ const ICONS = {
   groups: UsersRound,
   history: HistoryIcon,
   home: House,
+  language: Languages,
   late: Clock,
   link: Link,
   members: ShieldCheck,
@@ -99,8 +103,11 @@ const ICONS = {
 
 export type IconName = keyof typeof ICONS;
 
+/** Where text runs from the right, so do back and forward. */
+const MIRRORED: Partial<typeof ICONS> = { back: ArrowRight, next: ChevronLeft, previous: ChevronRight };
+
 /** Always beside a word or inside a labelled control, so screen readers skip it. */
 export function Icon({ name, ink = "muted", size = 20 }: { name: IconName; ink?: Ink; size?: number }): ReactNode {
-  const Drawing = ICONS[name];
+  const Drawing = (isRightToLeft() && MIRRORED[name]) || ICONS[name];
   return <Drawing aria-hidden color={useColors()[ink]} size={size} style={{ flexShrink: 0 }} />;
 }

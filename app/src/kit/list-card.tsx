@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { type ReactNode, useEffect, useRef } from "react";
 import { Divider } from "./card";
+import { LIST_KEYS } from "./keyboard";
 import { Column } from "./stack";
 import { useColors, useIsWide } from "./theme";
 import { RADIUS, space } from "./tokens";
@@ -33,11 +34,12 @@ export function ListCard<Item>({ header, footer, bleed, subject, ...list }: Prop
       ? { marginHorizontal: -space(4), borderWidth: 0, borderTopWidth: 1, borderRadius: 0 }
       : { marginBottom: space(wide ? 6 : 3) };
   return (
-    <Column grow style={[frame, { overflow: "hidden" }, edges]}>
+    <Column grow {...LIST_KEYS.frame} style={[frame, { overflow: "hidden" }, edges]}>
       {header}
       {header ? <Divider /> : null}
       <FlashList
         {...list}
+        {...LIST_KEYS.list}
         ref={scroller}
         drawDistance={DRAW_AHEAD}
         ItemSeparatorComponent={Divider}

@@ -2,16 +2,15 @@ import { searcher } from "@rollbook/core/records/search";
 import { FlashList } from "@shopify/flash-list";
 import { partition } from "es-toolkit/array";
 import { type ReactNode, useMemo, useState } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { t } from "../messages/i18n";
 import { type Action, Button } from "./button";
-import { CheckMark } from "./check-field";
 import { Dialog } from "./dialog";
+import { LIST_KEYS } from "./keyboard";
+import { OPTION_HEIGHT, OptionRow } from "./option-row";
 import { SearchBox } from "./search-box";
-import { Column, Row } from "./stack";
 import { Text } from "./text";
-import { RADIUS, space } from "./tokens";
-import { Touchable } from "./touchable";
+import { useFontScale } from "./text-flow";
 
 export interface Option {
   id: string;
@@ -34,7 +33,6 @@ interface Props {
 }
 
 const SEARCH_FROM = 8;
-const ROW_HEIGHT = space(14);
 
 export function OptionDialog({
   title,
@@ -59,46 +57,35 @@ export function OptionDialog({
   );
   const multiple = finish !== undefined;
   const found = search(query);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const choose = (id: string): void => {
     if (!multiple) onClose();
     onChoose(id);
   };
   return (
-    <Dialog title={title} onClose={onClose}>
+    <Dialog fixed title={title} onClose={onClose}>
       {options.length >= SEARCH_FROM && <SearchBox label={t("common.search")} value={query} onChange={setQuery} />}
       {found.length === 0 && <Text ink="muted">{t(query ? "common.noMatch" : "common.nothingToChoose")}</Text>}
-      <View style={{ height: Math.min(options.length, 6.5) * ROW_HEIGHT * fontScale, flexShrink: 1 }}>
+      <View
+        {...LIST_KEYS.frame}
+        role={multiple ? "group" : "radiogroup"}
+        aria-label={title}
+        style={{ height: Math.min(options.length, 6.5) * OPTION_HEIGHT * fontScale, flexShrink: 1 }}
+      >
         <FlashList
+          {...LIST_KEYS.list}
           data={found}
           keyExtractor={({ id }) => id}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item: { id, label, detail } }) => (
-            <Touchable
-              role={multiple ? "checkbox" : "radio"}
-              aria-checked={chosenIds.includes(id)}
-              label={detail ? `${label}, ${detail}` : label}
+            <OptionRow
+              label={label}
+              detail={detail}
+              chosen={chosenIds.includes(id)}
+              multiple={multiple}
               onPress={() => choose(id)}
-              style={{
-                minHeight: ROW_HEIGHT,
-                paddingHorizontal: space(2),
-                borderRadius: RADIUS.control,
-                outlineOffset: -2,
-              }}
-            >
-              <Row gap={3}>
-                <CheckMark checked={chosenIds.includes(id)} round={!multiple} />
-                <Column grow>
-                  <Text>{label}</Text>
-                  {detail ? (
-                    <Text variant="small" ink="muted">
-                      {detail}
-                    </Text>
-                  ) : null}
-                </Column>
-              </Row>
-            </Touchable>
+            />
           )}
         />
       </View>

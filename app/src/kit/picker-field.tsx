@@ -1,5 +1,6 @@
 import { xor } from "es-toolkit/array";
 import { type ReactNode, useMemo, useState } from "react";
+import { formatList } from "../messages/format";
 import { t } from "../messages/i18n";
 import type { Action } from "./button";
 import { FieldFrame, type FieldProps, useField } from "./field-frame";
@@ -28,10 +29,7 @@ export function PickerField<Value extends string | string[] | null | undefined>(
     [noneLabel, multiple, options],
   );
   const chosenIds: string[] = [value ?? ""].flat();
-  const shown = options
-    .filter(({ id }) => chosenIds.includes(id))
-    .map((option) => option.label)
-    .join(", ");
+  const shown = formatList(options.filter(({ id }) => chosenIds.includes(id)).map((option) => option.label));
   const choose = (id: string): void => props.onChange((multiple ? xor(chosenIds, [id]) : id || null) as Value);
   const close = (): void => setOpen(false);
   const closeAndCreate = (): void => {

@@ -2,8 +2,10 @@ import type { ReactNode } from "react";
 import { TextInput, View } from "react-native";
 import { useControlStyle } from "./field-frame";
 import { Icon } from "./icon";
+import { typeStyle } from "./text";
+import { aligned } from "./text-flow";
 import { useColors } from "./theme";
-import { space, TYPE } from "./tokens";
+import { space } from "./tokens";
 
 export function SearchBox({
   label,
@@ -27,7 +29,12 @@ export function SearchBox({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={[useControlStyle(undefined), TYPE.body, { color: text, paddingStart: space(10) }]}
+        style={[
+          useControlStyle(undefined),
+          typeStyle("body"),
+          aligned("start"),
+          { color: text, paddingStart: space(10) },
+        ]}
       />
       <View style={{ position: "absolute", start: space(3), pointerEvents: "none" }}>
         <Icon name="search" size={18} />

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
+import { useFontScale } from "./text-flow";
 import { space } from "./tokens";
 
 interface Props extends ViewProps {
@@ -19,7 +20,8 @@ export function Row({ wrap, style, ...props }: Props & { wrap?: boolean }): Reac
   );
 }
 
-/** Children share a row where each can have `minWidth`, and wrap where they cannot. */
+/** Children share a row where each can have `minWidth`, or more with large text, and wrap where they cannot. */
 export function Cell({ minWidth, children }: { minWidth: number; children: ReactNode }): ReactNode {
-  return <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: minWidth, alignSelf: "stretch" }}>{children}</View>;
+  const flexBasis = minWidth * useFontScale();
+  return <View style={{ flexGrow: 1, flexShrink: 1, flexBasis, alignSelf: "stretch" }}>{children}</View>;
 }

@@ -1,5 +1,6 @@
 import { sum } from "es-toolkit/math";
-import { useWindowDimensions, type ViewStyle } from "react-native";
+import type { ViewStyle } from "react-native";
+import { useFontScale } from "./text-flow";
 import { useIsWide } from "./theme";
 import { space, TOUCH_TARGET } from "./tokens";
 
@@ -35,7 +36,7 @@ interface TableLayout {
 
 /** Sizes columns by their longest word, because every row must agree on them before any is drawn. */
 export function useTableLayout(columns: string[], rows: TableRow<unknown>[], room: number): TableLayout {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const wide = useIsWide();
   const gutter = space(wide ? 3 : 2);
   const widths = columns.map((column, index) => {

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
+import { arrowKeys } from "./keyboard";
 import { Text } from "./text";
 import { useColors } from "./theme";
 import { space } from "./tokens";
@@ -17,6 +18,7 @@ export function Tabs({ labels, current, onChange }: Props): ReactNode {
     <ScrollView
       horizontal
       role="tablist"
+      {...arrowKeys({ picks: true })}
       showsHorizontalScrollIndicator={false}
       style={{ flexGrow: 0, flexShrink: 0, borderBottomColor: line, borderBottomWidth: 1 }}
     >
@@ -24,6 +26,7 @@ export function Tabs({ labels, current, onChange }: Props): ReactNode {
         <Touchable
           key={label}
           role="tab"
+          tabStop={index === current}
           aria-selected={index === current}
           label={label}
           onPress={() => onChange(index)}

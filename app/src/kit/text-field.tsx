@@ -1,8 +1,11 @@
+import { toAsciiDigits } from "@rollbook/core/languages/digits";
 import { type ComponentRef, createContext, type ReactNode, use } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 import { FieldFrame, type FieldProps, useControlStyle, useField } from "./field-frame";
+import { typeStyle } from "./text";
+import { aligned } from "./text-flow";
 import { useColors } from "./theme";
-import { space, TYPE } from "./tokens";
+import { space } from "./tokens";
 
 /** What Enter does in a field of one line. */
 export const SubmitContext = createContext<(() => void) | undefined>(undefined);
@@ -25,6 +28,9 @@ const KINDS = {
   newPassword: { ...VERBATIM, secureTextEntry: true, autoComplete: "new-password" },
 } satisfies Record<string, TextInputProps>;
 
+/** An Arabic keyboard types digits of its own. */
+const OF_DIGITS: (keyof typeof KINDS)[] = ["code", "number", "decimal"];
+
 type Props = FieldProps<string | null | undefined> &
   Pick<TextInputProps, "maxLength" | "autoFocus"> & { kind?: keyof typeof KINDS };
 
@@ -38,13 +44,14 @@ export function TextField({ kind = "text", maxLength, autoFocus, ...field }: Pro
         {...KINDS[kind]}
         aria-label={field.label}
         value={field.value ?? ""}
-        onChangeText={field.onChange}
+        onChangeText={(typed) => field.onChange(OF_DIGITS.includes(kind) ? toAsciiDigits(typed) : typed)}
         maxLength={maxLength}
         autoFocus={autoFocus}
         onSubmitEditing={kind === "long" ? undefined : submit}
         style={[
           useControlStyle(field.error),
-          TYPE.body,
+          typeStyle("body"),
+          aligned("start"),
           { color: useColors().text },
           kind === "long" && { minHeight: space(22) },
         ]}

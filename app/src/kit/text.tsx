@@ -1,12 +1,20 @@
 import type { ReactNode } from "react";
-import { Text as NativeText, Platform, type TextProps, type TextStyle } from "react-native";
-import { i18n } from "../messages/i18n";
+import { Text as NativeText, type TextProps, type TextStyle } from "react-native";
+import { directionOf, isRightToLeft, layoutDirection } from "../messages/direction";
+import { aligned, flowing, sized } from "./text-flow";
 import { useColors } from "./theme";
 import { type Ink, TYPE } from "./tokens";
 
-// Left alone, an Arabic name would align by its own direction, away from the rest of its row.
-// On a phone, "left" means the layout's start.
-const WITH_LAYOUT = Platform.OS === "web" ? { props: { dir: i18n.dir() } } : { style: { textAlign: "left" } as const };
+/** Arabic reaches further above and below its line, and spacing would part its joined letters. */
+const ARABIC = { leading: 1.5, letterSpacing: 0 };
+
+export function typeStyle(variant: keyof typeof TYPE): TextStyle {
+  const { fontSize, lineHeight } = TYPE[variant];
+  const type = { ...TYPE[variant], fontSize: sized(fontSize), lineHeight: sized(lineHeight) };
+  return isRightToLeft()
+    ? { ...type, lineHeight: type.fontSize * ARABIC.leading, letterSpacing: ARABIC.letterSpacing }
+    : type;
+}
 
 interface Props extends TextProps {
   variant?: keyof typeof TYPE;
@@ -14,10 +22,13 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
-export function Text({ variant = "body", ink = "text", centered, style, ...props }: Props): ReactNode {
+export function Text({ variant = "body", ink = "text", centered, style, children, ...props }: Props): ReactNode {
   const color = useColors()[ink];
-  const alignment: TextStyle | undefined = centered ? { textAlign: "center" } : WITH_LAYOUT.style;
   return (
-    <NativeText style={[TYPE[variant], { color, flexShrink: 1 }, alignment, style]} {...WITH_LAYOUT.props} {...props} />
+    <NativeText
+      style={[typeStyle(variant), { color, flexShrink: 1 }, aligned(centered ? "center" : "start"), style]}
+      {...flowing(children, typeof children === "string" ? directionOf(children) : layoutDirection())}
+      {...props}
+    />
   );
 }

@@ -1,5 +1,6 @@
 import type { ComponentRef, ReactNode, Ref } from "react";
-import { Platform, Pressable, type PressableProps, type View, type ViewProps } from "react-native";
+import { Pressable, type PressableProps, type View, type ViewProps } from "react-native";
+import { controlKeys } from "./keyboard";
 import { useColors } from "./theme";
 import { TOUCH_TARGET } from "./tokens";
 
@@ -11,27 +12,28 @@ interface Props extends Omit<PressableProps, "style" | "children" | "onPress"> {
   onPress(): void;
   /** A background of its own, which then dims when pressed instead of being replaced. */
   fill?: string | undefined;
+  /** False for those of a group that its arrow keys lead to. */
+  tabStop?: boolean;
   style?: ViewProps["style"];
   children: ReactNode;
   ref?: Ref<ViewInstance> | undefined;
 }
 
 /** Everything that can be tapped: large enough for a thumb, labelled, and visibly pressed. */
-export function Touchable({ label, role = "button", fill, style, disabled, ...props }: Props): ReactNode {
+export function Touchable({
+  label,
+  role = "button",
+  fill,
+  tabStop = true,
+  style,
+  disabled,
+  ...props
+}: Props): ReactNode {
   const { sunken } = useColors();
-  // In a browser only buttons answer the space bar by themselves.
-  const spaceBar = Platform.OS === "web" &&
-    role !== "button" && {
-      onKeyDown(event: KeyboardEvent) {
-        if (event.key !== " " || disabled) return;
-        event.preventDefault();
-        props.onPress();
-      },
-    };
   return (
     <Pressable
       {...props}
-      {...(spaceBar as object)}
+      {...controlKeys({ role, tabStop, onPress: disabled ? undefined : props.onPress })}
       role={role}
       aria-label={label}
       disabled={disabled}

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useLayoutEffect } from "react";
 import { KeyboardAvoidingView, ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { LanguageButton } from "../messages/language-choice";
 import { Column } from "./stack";
 import { space } from "./tokens";
 
@@ -23,6 +24,7 @@ export function WelcomePage({ tabTitle, children }: { tabTitle: string; children
       >
         <Column gap={4} style={{ width: "100%", maxWidth: 380, alignSelf: "center" }}>
           {children}
+          <LanguageButton />
         </Column>
       </ScrollView>
     </KeyboardAvoidingView>

@@ -1,5 +1,5 @@
 import { createInstance } from "i18next";
-import { en } from "./en";
+import type { en } from "./en";
 
 declare module "i18next" {
   interface CustomTypeOptions {
@@ -7,14 +7,7 @@ declare module "i18next" {
   }
 }
 
+/** Has no messages until `speak` has loaded a language. */
 export const i18n = createInstance();
-
-void i18n.init({
-  lng: "en",
-  resources: { en: { translation: en } },
-  initAsync: false,
-  // React shows text as text, so escaping it here would show the escapes.
-  interpolation: { escapeValue: false },
-});
 
 export const { t } = i18n;

@@ -13,6 +13,7 @@ import { type ReactElement, type ReactNode, useMemo, useState } from "react";
 import { useColorScheme } from "react-native";
 import { Column, Row } from "../kit/stack";
 import { useColors, useIsWide } from "../kit/theme";
+import { layoutDirection } from "../messages/direction";
 import { t } from "../messages/i18n";
 import { FirstDownload } from "../sync/first-download";
 import type { Routes } from "./routes";
@@ -63,6 +64,7 @@ export function Navigator({ stage, role, startAt, onMove }: Props): ReactNode {
     <NavigationContainer
       ref={container}
       linking={linking}
+      direction={layoutDirection()}
       initialState={startAt}
       theme={{ ...base, colors: { ...base.colors, background: ground } }}
       documentTitle={{ formatter: pageTitle }}

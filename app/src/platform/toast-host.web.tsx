@@ -2,6 +2,8 @@ import { Toaster } from "burnt/web";
 import type { ReactNode } from "react";
 import { useColors } from "../kit/theme";
 import { space, WEB_FONT } from "../kit/tokens";
+import { layoutDirection } from "../messages/direction";
+import { t } from "../messages/i18n";
 
 export function ToastHost(): ReactNode {
   const { surface, text, line } = useColors();
@@ -10,6 +12,8 @@ export function ToastHost(): ReactNode {
     <Toaster
       position="top-center"
       theme="system"
+      dir={layoutDirection()}
+      containerAriaLabel={t("notifications")}
       visibleToasts={1}
       mobileOffset={{ top: space(1), left: space(12), right: space(12) }}
       toastOptions={{

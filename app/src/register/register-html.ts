@@ -1,12 +1,12 @@
 import { fullName } from "@rollbook/core/beneficiaries/person";
 import { parseDay } from "@rollbook/core/calendar/days";
 import { MARK_STATUSES } from "@rollbook/core/records/choices";
-import { attendanceRate, formatRate } from "@rollbook/core/reports/attendance";
+import { attendanceRate } from "@rollbook/core/reports/attendance";
 import { countMarks } from "@rollbook/core/sessions/session";
 import { chunk } from "es-toolkit/array";
 import { range } from "es-toolkit/math";
 import { escape as escapeHtml } from "es-toolkit/string";
-import { formatDay, joinParts } from "../messages/format";
+import { formatDay, formatDecimal, joinParts } from "../messages/format";
 import { i18n, t } from "../messages/i18n";
 import type { Session } from "../sessions/queries";
 import type { Register } from "./register";
@@ -52,7 +52,7 @@ function table({ sessions, lines }: Register, columns: number[], filled: boolean
       const status = cells[column] ?? "unmarked";
       return cell(status === "out" || status === "unmarked" ? "" : t(`register.letters.${status}`), status);
     });
-    const rate = cell(filled ? formatRate(attendanceRate(attended(cells))) : "", "small");
+    const rate = cell(filled ? formatDecimal(attendanceRate(attended(cells))) : "", "small");
     return [cell(index + 1, "small"), cell(fullName(person), "name"), cell(person.code ?? "", "small"), ...marks, rate];
   });
   const spare = range(filled ? 0 : SPARE.lines).map(() => range(columns.length + 4).map(() => cell("")));
@@ -60,7 +60,7 @@ function table({ sessions, lines }: Register, columns: number[], filled: boolean
     const { present, late } = attended(lines.map(({ cells }) => cells[column] ?? "out"));
     return cell(filled && sessions[column]?.status === "held" ? present + late : "", "small");
   });
-  const overall = filled ? formatRate(attendanceRate(attended(lines.flatMap(({ cells }) => cells)))) : "";
+  const overall = filled ? formatDecimal(attendanceRate(attended(lines.flatMap(({ cells }) => cells)))) : "";
   const last = [cell(""), cell(t("register.attended"), "name small"), cell(""), ...totals, cell(overall, "small")];
   const header = columns.map((column) =>
     sessions[column] ? sessionHeader(sessions[column]) : "<th><br><br><br></th>",

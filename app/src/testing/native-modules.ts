@@ -1,5 +1,11 @@
 import "@shopify/flash-list/jestSetup";
 
+beforeEach(() => require("../messages/speak").speak("en", "GB"));
+
+jest.mock("expo-localization", () => {
+  const device = { locales: [{ languageCode: "en", regionCode: "GB" }] };
+  return { ...jest.requireActual("expo-localization"), device, useLocales: () => device.locales };
+});
 jest.mock("burnt", () => ({ toast: jest.fn() }));
 jest.mock("expo-network", () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
