@@ -1,9 +1,10 @@
 import { addDays, type Day, isDay } from "@rollbook/core/calendar/days";
 import type { ReactNode } from "react";
 import { t } from "../messages/i18n";
-import { IconButton } from "./button";
+import { Button, IconButton } from "./button";
 import { CalendarField } from "./calendar-field";
 import { Column, Row } from "./stack";
+import { space } from "./tokens";
 
 interface Props {
   /** What the field holds, which is no day while it is being typed. */
@@ -19,9 +20,9 @@ export function dayOf(typed: string, today: Day): Day {
 export function DayStepper({ typed, today, onChange }: Props): ReactNode {
   const step = (days: number) => (): void => onChange(addDays(dayOf(typed, today), days));
   return (
-    <Row gap={1} style={{ maxWidth: 360 }}>
+    <Row wrap>
       <IconButton icon="previous" label={t("sessions.previousDay")} onPress={step(-1)} />
-      <Column grow>
+      <Column style={{ minWidth: space(41), flexShrink: 1 }}>
         <CalendarField
           hideLabel
           mode="date"
@@ -31,6 +32,7 @@ export function DayStepper({ typed, today, onChange }: Props): ReactNode {
         />
       </Column>
       <IconButton icon="next" label={t("sessions.nextDay")} onPress={step(1)} />
+      {typed !== today && <Button kind="quiet" label={t("home.today")} onPress={() => onChange(today)} />}
     </Row>
   );
 }

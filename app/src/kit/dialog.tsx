@@ -17,11 +17,13 @@ interface Props {
   onClose(): void;
   /** For content that scrolls by itself. */
   fixed?: boolean;
+  /** Stays in view below the content. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A sheet within reach of a thumb on a phone, and centered on a laptop. Escape and Android's back close it. */
-export function Dialog({ title, onClose, fixed, children }: Props): ReactNode {
+export function Dialog({ title, onClose, fixed, footer, children }: Props): ReactNode {
   const { scrim, surface } = useColors();
   const wide = useIsWide();
   const insets = useSafeAreaInsets();
@@ -69,6 +71,7 @@ export function Dialog({ title, onClose, fixed, children }: Props): ReactNode {
                 {children}
               </ScrollView>
             )}
+            {footer}
           </Column>
         </KeyboardAvoidingView>
       </Directed>

@@ -8,9 +8,34 @@ import { space } from "./tokens";
 import { Touchable } from "./touchable";
 
 /** Roughly, so that a long value gets a line of its own instead of wrapping in a narrow cell. */
-const CHARACTER_WIDTH = 11;
+const CHARACTER_WIDTH = 8;
 
-type Fact = [label: string, value: string | number | null | undefined];
+/** `open` leads to the record that the value names. */
+export type Fact = [label: string, value: string | number | null | undefined, open?: (() => void) | undefined];
+
+function FactCell({ fact: [label, value, open] }: { fact: Fact }): ReactNode {
+  const content = (
+    <>
+      <Text variant="small" ink="muted">
+        {label}
+      </Text>
+      <Text selectable={!open} ink={open ? "accent" : "text"} style={open && { textDecorationLine: "underline" }}>
+        {value}
+      </Text>
+    </>
+  );
+  return (
+    <Cell minWidth={clamp(String(value).length * CHARACTER_WIDTH, 136, 600)}>
+      {open ? (
+        <Touchable label={`${label}: ${value}`} onPress={open} style={{ justifyContent: "flex-start" }}>
+          {content}
+        </Touchable>
+      ) : (
+        content
+      )}
+    </Cell>
+  );
+}
 
 /** Labelled values. Those that are empty, or withheld from the reader, are left out. */
 export function Facts({ facts }: { facts: Fact[] }): ReactNode {
@@ -19,14 +44,9 @@ export function Facts({ facts }: { facts: Fact[] }): ReactNode {
   return (
     <Card padded>
       <Row wrap gap={4}>
-        {known.map(([label, value], position) => (
+        {known.map((fact, position) => (
           // biome-ignore lint/suspicious/noArrayIndexKey: labels may repeat, as namesakes do, and the cells hold no state
-          <Cell key={position} minWidth={clamp(String(value).length * CHARACTER_WIDTH, 130, 600)}>
-            <Text variant="small" ink="muted">
-              {label}
-            </Text>
-            <Text selectable>{value}</Text>
-          </Cell>
+          <FactCell key={position} fact={fact} />
         ))}
       </Row>
     </Card>

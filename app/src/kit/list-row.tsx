@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { type Action, IconButton } from "./button";
 import { Icon } from "./icon";
 import { Column, Row } from "./stack";
 import { Text } from "./text";
@@ -14,9 +15,11 @@ interface Props {
   /** What a screen reader says for `trailing`. */
   trailingLabel?: string | undefined;
   onPress?: (() => void) | undefined;
+  /** A second thing to do with the row, in the place of its arrow. */
+  action?: Required<Action> | undefined;
 }
 
-export function ListRow({ title, subtitle, leading, trailing, trailingLabel, onPress }: Props): ReactNode {
+export function ListRow({ title, subtitle, leading, trailing, trailingLabel, onPress, action }: Props): ReactNode {
   const content = (
     <Row gap={3} style={{ paddingHorizontal: space(4), paddingVertical: space(3), minHeight: space(13) }}>
       {leading}
@@ -31,11 +34,10 @@ export function ListRow({ title, subtitle, leading, trailing, trailingLabel, onP
         </Column>
         {trailing}
       </Row>
-      {onPress && <Icon name="next" size={18} />}
+      {onPress && !action && <Icon name="next" size={18} />}
     </Row>
   );
-  if (!onPress) return content;
-  return (
+  const row = onPress ? (
     <Touchable
       label={[title, subtitle, trailingLabel].filter(Boolean).join(", ")}
       onPress={onPress}
@@ -43,5 +45,14 @@ export function ListRow({ title, subtitle, leading, trailing, trailingLabel, onP
     >
       {content}
     </Touchable>
+  ) : (
+    content
+  );
+  if (!action) return row;
+  return (
+    <Row style={{ paddingEnd: space(1) }}>
+      <Column grow>{row}</Column>
+      <IconButton {...action} />
+    </Row>
   );
 }

@@ -15,7 +15,9 @@ interface Props<Item> {
 
 /** A card within a page that shows its first rows, and more on request. */
 export function LongRows<Item>({ items, empty, first = 8, children: renderRow }: Props<Item>): ReactNode {
-  const [limit, setLimit] = useState(first);
+  const [wanted, setLimit] = useState(first);
+  // The button would take as much room as a single row that it hides.
+  const limit = items.length === wanted + 1 ? items.length : wanted;
   const hidden = items.length - limit;
   return (
     <RowsCard empty={empty}>

@@ -15,6 +15,7 @@ import { Column, Row } from "../kit/stack";
 import { useColors, useIsWide } from "../kit/theme";
 import { layoutDirection } from "../messages/direction";
 import { t } from "../messages/i18n";
+import { UndoOffers } from "../records/undo-offers";
 import { FirstDownload } from "../sync/first-download";
 import type { Routes } from "./routes";
 import { SCREENS, type Screen } from "./screens";
@@ -74,16 +75,18 @@ export function Navigator({ stage, role, startAt, onMove }: Props): ReactNode {
       <Row grow style={{ alignItems: "stretch" }}>
         {wide && role && <Sidebar container={container} routeNames={routeNames} />}
         <Column grow>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
-            {screens.map(({ name, component, needsNoRows }) => (
-              <Stack.Screen
-                key={name}
-                name={name}
-                component={component}
-                layout={role && !needsNoRows ? afterFirstDownload : undefined}
-              />
-            ))}
-          </Stack.Navigator>
+          <UndoOffers>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              {screens.map(({ name, component, needsNoRows }) => (
+                <Stack.Screen
+                  key={name}
+                  name={name}
+                  component={component}
+                  layout={role && !needsNoRows ? afterFirstDownload : undefined}
+                />
+              ))}
+            </Stack.Navigator>
+          </UndoOffers>
         </Column>
       </Row>
     </NavigationContainer>
