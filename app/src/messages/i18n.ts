@@ -1,9 +1,10 @@
 import { createInstance } from "i18next";
 import type { en } from "./en";
+import type { language } from "./en/language";
 
 declare module "i18next" {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: typeof en & typeof language };
   }
 }
 
