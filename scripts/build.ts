@@ -45,7 +45,7 @@ async function exportWebApp(): Promise<void> {
   for (const file of globSync("dist/web/**/*.{js,css}")) {
     const content = readFileSync(file);
     writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));
-    writeFileSync(`${file}.br`, brotliCompressSync(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }));
+    writeFileSync(`${file}.br`, brotliCompressSync(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 11 } }));
   }
   await writeServiceWorker("dist/web");
 }
@@ -69,4 +69,4 @@ mkdirSync("dist", { recursive: true });
 await step("server", ["server/src/**"], bundleServer);
 // `npm run build -- server` is for quick rounds on the server alone.
 if (process.argv[2] !== "server")
-  await step("web app", ["app/{src,public,assets}/**", "app/*.{ts,json}"], exportWebApp);
+  await step("web app", ["app/{src,public,assets}/**", "app/*.{ts,js,json}"], exportWebApp);
