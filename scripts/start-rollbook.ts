@@ -3,33 +3,48 @@ import { once } from "node:events";
 import { createInterface } from "node:readline";
 import { fileURLToPath } from "node:url";
 
-const BUILT_COMMAND = fileURLToPath(new URL("../dist/rollbook.js", import.meta.url));
+export const BUILT_COMMAND = fileURLToPath(new URL("../dist/rollbook.js", import.meta.url));
 
 export interface RunningServer {
   url: string;
-  stop(): Promise<void>;
+  pid: number;
+  /** The lines of its log so far, if `keepLog` was given. */
+  log: string[];
+  /** Resolves to its exit code. */
+  stop(): Promise<number | null>;
   /** Ends it as a power cut would. */
-  kill(): Promise<void>;
+  kill(): Promise<unknown>;
 }
 
-/** Starts the built command on a free port, as an operator would, and waits until it prints its address. */
+interface Launch {
+  env?: NodeJS.ProcessEnv;
+  /** Keeps the log instead of showing it. */
+  keepLog?: boolean;
+}
+
+/** Starts the built command as an operator would, on a free port unless one is given, and waits until it is ready. */
 export async function startRollbook(
   commandLine: string[],
   databaseUrl = "",
   command = BUILT_COMMAND,
+  { env, keepLog }: Launch = {},
 ): Promise<RunningServer> {
-  const child = spawn(process.execPath, [command, ...commandLine, "--port", "0"], {
-    env: { ...process.env, DATABASE_URL: databaseUrl },
-    stdio: ["ignore", "pipe", "inherit"],
+  const port = commandLine.includes("--port") ? [] : ["--port", "0"];
+  const child = spawn(process.execPath, [command, ...commandLine, ...port], {
+    env: { ...process.env, DATABASE_URL: databaseUrl, ROLLBOOK_LOG_LEVEL: "warn", ...env },
+    stdio: ["ignore", "pipe", "pipe"],
   });
-  const exited = once(child, "exit");
-  const end = async (signal: NodeJS.Signals): Promise<void> => {
+  const log: string[] = [];
+  createInterface(child.stderr).on("line", (line) => (keepLog ? log.push(line) : console.error(line)));
+  const closed = once(child, "close");
+  const end = async (signal: NodeJS.Signals): Promise<number | null> => {
     child.kill(signal);
-    await exited;
+    await closed;
+    return child.exitCode;
   };
   for await (const line of createInterface(child.stdout)) {
-    const url = /ready at (\S+)/.exec(line)?.[1];
-    if (url) return { url, stop: () => end("SIGTERM"), kill: () => end("SIGKILL") };
+    const url = /ready at .*?(http:[^\s)]+)\)?$/.exec(line)?.[1];
+    if (url) return { url, pid: Number(child.pid), log, stop: () => end("SIGTERM"), kill: () => end("SIGKILL") };
   }
-  throw new Error("rollbook ended before it was ready");
+  throw new Error(["rollbook ended before it was ready", ...log].join("\n"));
 }

@@ -6,7 +6,7 @@ import { ROSTER_LIMITS } from "@rollbook/core/rosters/limits";
 import { ROSTER_REFUSALS } from "@rollbook/core/rosters/messages";
 import { Command, InvalidArgumentError, Option } from "commander";
 import { readRoster } from "../rosters/rosters";
-import { OperatorError } from "./operator-error";
+import { cannot, OperatorError } from "./operator-error";
 
 type Remapping = RosterAnswers["columns"];
 
@@ -15,12 +15,6 @@ interface Flags extends Omit<RosterAnswers, "columns"> {
   today?: string;
   column?: Remapping;
 }
-
-const FILE_CAUSES: Record<string, string> = {
-  ENOENT: "there is no such file",
-  EISDIR: "it is a folder",
-  EACCES: "permission denied",
-};
 
 function parseToday(text: string): string {
   if (!isDay(text)) throw new InvalidArgumentError("Use a date like 2027-03-01.");
@@ -39,13 +33,10 @@ function parseColumn(text: string, earlier: Remapping): Remapping {
 }
 
 async function load(path: string): Promise<Buffer> {
-  try {
-    if ((await stat(path)).size <= ROSTER_LIMITS.bytes) return await readFile(path);
-  } catch (error) {
-    const { code = "", message } = error as NodeJS.ErrnoException;
-    throw new OperatorError(`Cannot read ${path}: ${FILE_CAUSES[code] ?? message}.`);
-  }
-  throw new OperatorError(ROSTER_REFUSALS["file-too-large"]);
+  const unreadable = cannot(`read ${path}`);
+  const { size } = await stat(path).catch(unreadable);
+  if (size > ROSTER_LIMITS.bytes) throw new OperatorError(ROSTER_REFUSALS["file-too-large"]);
+  return readFile(path).catch(unreadable);
 }
 
 async function checkRoster(path: string, { kind, today, column, ...answers }: Flags): Promise<void> {

@@ -1,39 +1,36 @@
 #!/usr/bin/env node
-import { InvalidArgumentError, Option, program } from "commander";
+import { Option, program } from "commander";
 import { version } from "../../../package.json";
 import { checkRosterCommand } from "./check-roster";
-import { demo } from "./demo";
 import { OperatorError } from "./operator-error";
-import { resetPassword } from "./reset-password";
-import { serve } from "./serve";
-
-function parsePort(text: string): number {
-  if (!/^\d+$/.test(text) || Number(text) > 65_535) throw new InvalidArgumentError("Use a number from 0 to 65535.");
-  return Number(text);
-}
-
-function parseUrl(text: string): string {
-  const url = URL.parse(text);
-  if (!url || !/^https?:$/.test(url.protocol) || url.pathname !== "/") {
-    throw new InvalidArgumentError("Use an address without a path, like https://rollbook.example.org.");
-  }
-  return url.origin;
-}
+import { dataFolder, numberUpTo, parsePort, parseProxies, parseUrl, setting } from "./options";
 
 // The database holds children's personal data, so its files are for this user alone.
 process.umask(0o077);
 
 program.name("rollbook").version(version).description("Projects, people, attendance and reports for nonprofits.");
 
+// Each command loads only its own code, so that a backup beside the server takes little memory.
 program
   .command("serve")
   .description("Serve the API and the web app. Set DATABASE_URL to use PostgreSQL instead of the data folder.")
-  .option("--port <number>", "port to listen on", parsePort, 8080)
-  .option("--host <address>", "address to listen on", "127.0.0.1")
-  .option("--data <folder>", "folder of the SQLite database", "rollbook-data")
-  .option("--url <url>", "address at which users reach this server", parseUrl)
-  .option("--no-sign-up", "create accounts by invitation only")
-  .action(serve);
+  .addOption(setting("--port <number>", "port to listen on").argParser(parsePort).default(8080))
+  .addOption(setting("--host <address>", "address to listen on").default("127.0.0.1"))
+  .addOption(dataFolder())
+  .addOption(setting("--url <url>", "address at which users reach this server").argParser(parseUrl))
+  .addOption(setting("--no-sign-up", "create accounts by invitation only"))
+  .addOption(setting("--trust-proxy <addresses>", "proxies whose X-Forwarded headers count").argParser(parseProxies))
+  .addOption(
+    setting("--keep-backups <days>", "how long SQLite's daily backups stay; 0 makes none")
+      .argParser(numberUpTo(3650))
+      .default(7),
+  )
+  .addOption(
+    setting("--log-level <level>", "debug adds each request")
+      .choices(["debug", "info", "warn", "error"])
+      .default("info"),
+  )
+  .action(async (flags) => (await import("./serve")).serve(flags));
 
 program
   .command("demo")
@@ -41,14 +38,35 @@ program
   .addOption(new Option("--size <size>", "2,000 or 20,000 people").choices(["small", "large"]).default("small"))
   .option("--port <number>", "port to listen on", parsePort, 8090)
   .option("--data <folder>", "keep the demo in this folder instead of a temporary one")
-  .action(demo);
+  .action(async (flags) => (await import("./demo")).demo(flags));
+
+program
+  .command("backup")
+  .description("Write all data to one file, also while serving. Set ROLLBOOK_BACKUP_PASSPHRASE to encrypt it.")
+  .argument("<file>", "a file that does not exist yet")
+  .addOption(dataFolder())
+  .action(async (file, flags) => (await import("./backup")).backup(file, flags));
+
+program
+  .command("restore")
+  .description("Load a backup of either engine into an empty SQLite or PostgreSQL database.")
+  .argument("<file>", "a file from rollbook backup")
+  .addOption(dataFolder())
+  .option("--check", "only check that the file is whole")
+  .option("--replace", "replace the data that the database holds")
+  .option(
+    "--skip-codes <count>",
+    "the most beneficiary codes given out since the backup, if known",
+    numberUpTo(10_000_000),
+  )
+  .action(async (file, flags) => (await import("./restore")).restore(file, flags));
 
 program
   .command("reset-password")
   .description("Print a one-time code with which an account sets a new password.")
   .argument("<name>", "the account's e-mail address or username")
-  .option("--data <folder>", "folder of the SQLite database", "rollbook-data")
-  .action(resetPassword);
+  .addOption(dataFolder())
+  .action(async (name, flags) => (await import("./reset-password")).resetPassword(name, flags));
 
 program.addCommand(checkRosterCommand());
 

@@ -1,19 +1,13 @@
-import { existsSync } from "node:fs";
-import { join } from "node:path";
 import { signInName } from "@rollbook/core/records/field";
 import { issueResetCode } from "../accounts/passwords";
 import { findUser } from "../accounts/users";
-import { SQLITE_FILE } from "../database/open";
+import { locateExistingDatabase } from "./environment";
+import { openOrExplain } from "./open-database";
 import { OperatorError } from "./operator-error";
-import { locateDatabase, openOrExplain } from "./serve";
 
 /** Prints a code instead of taking a password, so that the operator never learns the new one. */
 export async function resetPassword(name: string, { data }: { data: string }): Promise<void> {
-  const location = locateDatabase(data);
-  if ("folder" in location && !existsSync(join(location.folder, SQLITE_FILE))) {
-    throw new OperatorError(`There is no Rollbook database in ${location.folder}. Name its folder with --data.`);
-  }
-  const database = await openOrExplain(location);
+  const database = await openOrExplain(locateExistingDatabase(data));
   try {
     const email = signInName.schema(name);
     const user = typeof email === "string" && (await findUser(database.sql, email));

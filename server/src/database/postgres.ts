@@ -1,11 +1,13 @@
+import { randomUUID } from "node:crypto";
 import { EventEmitter } from "node:events";
 import { Kysely, PostgresDialect, sql as raw } from "kysely";
 import pg from "pg";
 import type { Database, Sql } from "./database";
+import { CHANNEL, listenForNews } from "./postgres-listener";
 import { withPreparedStatements } from "./postgres-statements";
 
-const CHANNEL = "rollbook_changes";
-const RECONNECT_MS = 1000;
+/** A server that loses power in the middle of a write would otherwise hold its organization's lock for hours. */
+const SESSION_SETTINGS = "set idle_in_transaction_session_timeout = '60s'";
 const REPORT_SETTINGS = [
   // Compiling a report's plan takes longer than running it.
   "jit = off",
@@ -15,47 +17,32 @@ const REPORT_SETTINGS = [
   "random_page_cost = 1.1",
   // A sieve's ids are hashed only if they fit in this, which is enough for over half a million sessions.
   "work_mem = '32MB'",
+  // An export waits for its reader, and holds up no write meanwhile.
+  "idle_in_transaction_session_timeout = 0",
 ];
-
-/** Passes on notifications, reconnecting for as long as it takes. Devices poll for what is missed meanwhile. */
-function listen(config: pg.ClientConfig, changes: EventEmitter): () => Promise<void> {
-  let client: pg.Client;
-  let retry: NodeJS.Timeout | undefined;
-  let stopped = false;
-  const connect = (): void => {
-    client = new pg.Client(config);
-    client.on("notification", ({ payload }) => changes.emit("change", payload));
-    // A broken connection also ends, which is handled below.
-    client.on("error", () => {});
-    client.once("end", () => {
-      if (!stopped) retry = setTimeout(connect, RECONNECT_MS);
-    });
-    client
-      .connect()
-      .then(() => client.query(`listen ${CHANNEL}`))
-      .catch(() => client.end());
-  };
-  connect();
-  return async () => {
-    stopped = true;
-    clearTimeout(retry);
-    await client.end();
-  };
-}
 
 export function openPostgres(connectionString: string): Database {
   const types = new pg.TypeOverrides();
   // Versions and counts arrive as text otherwise. None comes near 2^53.
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  const config = { connectionString, types, connectionTimeoutMillis: 10_000 };
+  const config = {
+    connectionString,
+    types,
+    // A restore tells by this name whether a server is still running.
+    application_name: `rollbook ${randomUUID()}`,
+    connectionTimeoutMillis: 10_000,
+    // Notices a database that has vanished without closing its connections.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  };
   // Two connections stay open through quiet spells, so that the next request finds its statements prepared.
-  const pool = new pg.Pool({ ...config, min: 2 });
-  // A connection that breaks is replaced, and a query on it rejects; unhandled, the event would end the process.
-  pool.on("error", () => {}).on("connect", (client) => client.on("error", () => {}));
+  const pool = new pg.Pool({ ...config, min: 2, onConnect: (client) => client.query(SESSION_SETTINGS) });
+  // An idle connection that breaks is replaced. Unhandled, the event would end the process.
+  pool.on("error", () => {});
 
   const sql: Sql = new Kysely({ dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }) });
   const changes = new EventEmitter();
-  const stopListening = listen(config, changes);
+  const stopListening = listenForNews(config, (news) => changes.emit("change", news));
   return {
     engine: "postgres",
     sql,

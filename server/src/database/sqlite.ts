@@ -1,7 +1,7 @@
 import { EventEmitter } from "node:events";
 import Sqlite from "better-sqlite3";
-import { Kysely } from "kysely";
-import type { Database, Sql } from "./database";
+import { Kysely, SqliteDialect } from "kysely";
+import type { Connection, Database, Sql } from "./database";
 import { sqliteDialect } from "./sqlite-dialect";
 import { withStatementCache } from "./sqlite-statements";
 import { threadDialect } from "./sqlite-thread-dialect";
@@ -17,11 +17,18 @@ function optimize(file: Sqlite.Database): void {
     file.exec("delete from sqlite_stat4; analyze sqlite_schema");
 }
 
+/** For a command that has a file to itself and does one thing at a time. */
+export function soleConnection(file: Sqlite.Database): Connection {
+  return { engine: "sqlite", sql: new Kysely({ dialect: new SqliteDialect({ database: withStatementCache(file) }) }) };
+}
+
 export function openSqlite(path: string): Database {
   const file = new Sqlite(path);
   file.pragma("journal_mode = WAL");
   file.pragma("synchronous = FULL");
   file.pragma("foreign_keys = ON");
+  // Otherwise the log stays as large as the largest import made it.
+  file.pragma("journal_size_limit = 16000000");
   // 48 MB at most, which keeps a large organization's people and enrollments at hand.
   file.pragma("cache_size = -48000");
   // A statement that changes over 16 pages, as a sheet's does, would keep its undo log in a temporary file.

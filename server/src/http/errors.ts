@@ -1,7 +1,8 @@
 import type { ProblemCode } from "@rollbook/core/problems/catalogue";
 import { Problem } from "@rollbook/core/problems/problem";
-import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import type { FastifyError, FastifyReply } from "fastify";
 import { THROTTLE_SECONDS } from "../accounts/throttle";
+import { outageOf } from "./outage";
 
 const FASTIFY_REFUSALS: Record<number, ProblemCode> = {
   404: "no-such-route",
@@ -9,22 +10,15 @@ const FASTIFY_REFUSALS: Record<number, ProblemCode> = {
   415: "wrong-media-type",
 };
 
-/** Leaves out the error's message, in which a database may quote a person's data. */
-export function describeFault(error: Error & { code?: unknown }): object {
-  const frames = error.stack?.split("\n").filter((line) => /^\s+at /.test(line));
-  return { name: error.name, code: error.code, frames };
-}
-
-function toProblem(error: FastifyError | Problem, request: FastifyRequest): Problem {
+/** Undefined for a fault, which is not the request's doing. */
+export function refusalOf(error: FastifyError | Problem): Problem | undefined {
   if (error instanceof Problem) return error;
   const { statusCode = 500 } = error;
-  if (statusCode < 500) return new Problem(FASTIFY_REFUSALS[statusCode] ?? "bad-request");
-  request.log.error({ route: request.routeOptions.url, fault: describeFault(error) }, "request failed");
-  return new Problem("internal");
+  return statusCode < 500 ? new Problem(FASTIFY_REFUSALS[statusCode] ?? "bad-request") : undefined;
 }
 
-export function replyWithProblem(error: FastifyError | Problem, request: FastifyRequest, reply: FastifyReply): void {
-  const problem = toProblem(error, request);
+export function replyWithProblem(error: FastifyError | Problem, reply: FastifyReply): void {
+  const problem = refusalOf(error) ?? new Problem(outageOf(error) ?? "internal");
   if (problem.code === "throttled") reply.header("retry-after", THROTTLE_SECONDS);
   if (problem.status === 401) reply.header("www-authenticate", "Bearer");
   reply.status(problem.status).type("application/problem+json").send(problem.toJSON());

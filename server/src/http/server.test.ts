@@ -2,7 +2,7 @@ import { COLLECTIONS } from "@rollbook/core/records/collections";
 import { expect, test } from "vitest";
 import { clientFor, refusal } from "../testing/client";
 import { testServer } from "../testing/test-server";
-import { describeFault } from "./errors";
+import { describeFault } from "./logging";
 
 const server = testServer();
 

@@ -1,7 +1,7 @@
 import compress from "@fastify/compress";
 import cookie from "@fastify/cookie";
 import websocket from "@fastify/websocket";
-import Fastify, { type FastifyInstance } from "fastify";
+import Fastify, { type FastifyError, type FastifyInstance, type LogLevel } from "fastify";
 import { type AccountOptions, accountRoutes } from "../accounts/routes";
 import { createTokens } from "../accounts/tokens";
 import { WriteQueue } from "../commands/write-queue";
@@ -9,9 +9,11 @@ import type { Database } from "../database/database";
 import { createMailer, type MailSettings } from "../mail/mailer";
 import type { Services } from "../services";
 import { ChangeFeed } from "../sync/change-feed";
-import { describeFault, replyWithProblem } from "./errors";
+import { refusalOf, replyWithProblem } from "./errors";
 import { FEATURE_ROUTES } from "./feature-routes";
-import { documented, objectOf, registerOpenApi, TEXT } from "./openapi";
+import { healthRoute } from "./health";
+import { faultLogger, loggingOptions, logRequests } from "./logging";
+import { registerOpenApi } from "./openapi";
 import { refuseOtherSites } from "./origins";
 import { registerSecurityHeaders } from "./security-headers";
 import { registerWebApp } from "./web-app";
@@ -19,6 +21,8 @@ import { registerWebApp } from "./web-app";
 const MAX_REQUEST_BYTES = 2 * 1024 * 1024;
 /** Time to send a request, which for a spreadsheet on a weak signal is long. Without a limit, a stalled one stays for ever. */
 const REQUEST_TIMEOUT_MS = 10 * 60_000;
+/** A device says only who it is. One that has lost its signal never answers a close, and must not hold up a shutdown. */
+const SOCKET_OPTIONS = { maxPayload: 4096, closeTimeout: 1000 };
 
 export interface ServerOptions extends AccountOptions {
   database: Database;
@@ -27,6 +31,7 @@ export interface ServerOptions extends AccountOptions {
   mail?: MailSettings | undefined;
   /** The addresses whose `X-Forwarded-*` headers are believed. By default, nobody's are. */
   trustProxy?: string[] | undefined;
+  logLevel?: LogLevel;
   now?: () => number;
 }
 
@@ -41,31 +46,31 @@ function acceptOnlyJson(app: FastifyInstance): void {
 
 /** Closing the server closes the database too. */
 export async function createServer(options: ServerOptions): Promise<FastifyInstance> {
-  const { database, now = Date.now } = options;
-  // Requests are not logged, and at this level only faults are.
+  const { database, now = Date.now, logLevel = "warn" } = options;
   const app = Fastify({
     bodyLimit: MAX_REQUEST_BYTES,
-    logger: { level: "warn", stream: process.stderr },
+    ...loggingOptions(logLevel),
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: options.trustProxy ?? false,
-    frameworkErrors: replyWithProblem,
+    frameworkErrors: (error, _, reply) => replyWithProblem(error, reply),
   });
-  const logAs =
-    (what: string) =>
-    (error: Error): void =>
-      app.log.error({ fault: describeFault(error) }, what);
-  const changeFeed = new ChangeFeed(database, logAs("change feed failed"));
-  const mailer = options.mail && (await createMailer(options.mail, logAs("mail failed")));
+  const logFault = faultLogger(app);
+  const changeFeed = new ChangeFeed(database, (error) => logFault("change feed failed", error));
+  const mailer = options.mail && (await createMailer(options.mail, (error) => logFault("mail failed", error)));
   const services: Services = {
     database,
     writeQueue: new WriteQueue(database.sql),
     changeFeed,
     mailer,
     now,
-    logFault: (what, error) => logAs(what)(error),
+    logFault,
     tokens: await createTokens(database.sql, now),
   };
-  app.setErrorHandler(replyWithProblem);
+  app.setErrorHandler<FastifyError>((error, request, reply) => {
+    if (!refusalOf(error)) logFault("request failed", error, request);
+    replyWithProblem(error, reply);
+  });
+  if (logLevel === "debug") logRequests(app);
   app.addHook("onClose", async () => {
     changeFeed.close();
     await database.close();
@@ -75,20 +80,12 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   await registerSecurityHeaders(app);
   await app.register(cookie);
   await app.register(compress, { encodings: ["br", "gzip"], globalDecompression: false });
-  await app.register(websocket, { options: { maxPayload: 4096 } });
+  await app.register(websocket, { options: SOCKET_OPTIONS });
   refuseOtherSites(app, options.publicUrl);
   await registerWebApp(app, options.webFolder);
   await registerOpenApi(app);
 
-  const health = documented(() => ({
-    summary: "Whether the server can reach its database",
-    reply: objectOf({ status: TEXT }),
-    public: true,
-  }));
-  app.get("/health", health, async () => {
-    await database.sql.selectFrom("settings").select("name").limit(1).execute();
-    return { status: "ok" };
-  });
+  healthRoute(app, services);
   accountRoutes(app, services, options);
   for (const routes of FEATURE_ROUTES) routes(app, services);
   return app;
