@@ -44,7 +44,7 @@ async function judge(services: Services, caller: Caller, sent: Envelope, dated: 
     envelope = await withCleanPhoto(sent);
     return await applyOnce(services, caller, envelope, dated.madeAt);
   } catch (problem) {
-    if (!isProblem(problem)) throw problem;
+    if (!isProblem(problem) || problem.code === "two-step-required") throw problem;
     return withOrganizationLocked(services, caller, async (locked) => {
       const { id, attempt = 0 } = envelope;
       const earlier = earlierVerdict(await findReceipts(locked.sql, caller, [id]), envelope);
@@ -84,6 +84,8 @@ async function judgeAll(services: Services, caller: Caller, envelopes: Envelope[
       if (verdict.status !== "refused") previousMadeAt = verdict.madeAt;
       outcomes.push(verdict);
     } catch (fault) {
+      // It is the account that is shut out for now, so its writes go on waiting.
+      if (isProblem(fault, "two-step-required")) throw fault;
       services.logFault("queued write failed", fault as Error);
       return [...outcomes, { id: envelope.id, status: "deferred" }];
     }
