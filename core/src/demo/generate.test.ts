@@ -1,3 +1,4 @@
+import { partition } from "es-toolkit/array";
 import { expect, test } from "vitest";
 import { addDays } from "../calendar/days";
 import { is } from "../records/filter";
@@ -13,12 +14,21 @@ test("a seed decides the data", () => {
   expect(rowsOf(1).beneficiaries).not.toEqual(rowsOf(2).beneficiaries);
 });
 
-test("the small workload has its stated size", () => {
-  const { centers, groups, beneficiaries, sessions, attendance } = allRows(inventOrganization(SHAPES.small, 1, NOW));
-  const held = sessions.filter(({ status }) => status === "held");
-  expect([centers, groups, beneficiaries, held, attendance].map((rows) => rows.length)).toEqual([
+test("the small workload has its stated size, and one of everything that a term brings", () => {
+  const { centers, groups, beneficiaries, sessions, attendance, enrollments } = allRows(
+    inventOrganization(SHAPES.small, 1, NOW),
+  );
+  const held = sessions.filter(({ status, groupId }) => status === "held" && groupId);
+  const distribution = sessions.find(({ status, groupId }) => status === "held" && !groupId);
+  const [served, marks] = partition(attendance, ({ sessionId }) => sessionId === distribution.id);
+  expect([centers, groups, beneficiaries, held, marks].map((rows) => rows.length)).toEqual([
     4, 80, 2000, 4000, 100_000,
   ]);
+  expect(served).toHaveLength(distribution.present);
+  expect(sessions.filter(({ substituteStaffId }) => substituteStaffId)).toHaveLength(1);
+  const isStillEnrolled = ({ beneficiaryId }) =>
+    enrollments.some((row) => row.beneficiaryId === beneficiaryId && !row.endDate);
+  expect(enrollments.filter(({ endReason }) => endReason).map(isStillEnrolled)).toEqual([true, false]);
 });
 
 test("every role has a session on each day of the coming week, and every record passes the rules", async () => {
