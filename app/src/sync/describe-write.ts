@@ -6,6 +6,8 @@ import { customValuesOf } from "@rollbook/core/custom-fields/values";
 import type { ProblemDocument } from "@rollbook/core/problems/problem";
 import type { StaffMark, StaffSheetInput } from "@rollbook/core/staff/attendance";
 import type { DataStore, UnsentWrite } from "@rollbook/core/store/data-store";
+import { savedAsNew } from "@rollbook/core/sync/targets";
+import { uniqBy } from "es-toolkit/array";
 import { customFacts } from "../custom-fields/definitions";
 import { nameOf } from "../data/labels";
 import { formatDay, joinParts } from "../messages/format";
@@ -32,6 +34,26 @@ function describeValues(store: DataStore, values: object = {}): Content {
     .filter(([field, value]) => isLabelled(field) && value !== undefined)
     .map(([field, value]) => [fieldLabel(field), describeValue(store, field, value)] as [string, string])
     .concat(customFacts(store, customValuesOf(values)));
+}
+
+interface Batch {
+  collection: SyncedCollection;
+  records: { values: { groupId?: string; reason?: string } }[];
+}
+
+function describeBatch(store: DataStore, { collection, records }: Batch): WriteDescription {
+  const { groupId, reason = "" } = records[0]?.values ?? {};
+  // What the records share, such as their group and date, is said once.
+  const content = uniqBy(
+    records.flatMap(({ values }) => describeValues(store, values)),
+    String,
+  );
+  if (collection === "closures") return { title: t("closures.closed", { reason }), content };
+  const group = collection === "enrollments" && nameOf(store, "groups", groupId);
+  return {
+    title: group ? t("sync.writes.enroll", { name: group }) : t("sync.writes.batch", { count: records.length }),
+    content,
+  };
 }
 
 /** What a record that the store does not hold was going to be called. */
@@ -76,16 +98,14 @@ export function describeWrite(store: DataStore, { name, input }: Write, others: 
       content: describeValues(store, values),
     };
   }
-  if (name === "records.saveBatch") {
-    const { records } = input as { records: RecordWrite[] };
-    return {
-      title: t("sync.writes.batch", { count: records.length }),
-      content: records.flatMap(({ values }) => describeValues(store, values)),
-    };
-  }
+  if (name === "records.saveBatch") return describeBatch(store, input as Batch);
   const [collection, verb] = name.split(".") as [SyncedCollection, "save"];
   const { id, values } = input as RecordWrite;
-  return { title: t(`sync.writes.${verb}`, { name: named(collection, id) }), content: describeValues(store, values) };
+  const isNew = savedAsNew({ name, input }).length > 0;
+  return {
+    title: t(`sync.writes.${isNew ? "create" : verb}`, { name: named(collection, id) }),
+    content: describeValues(store, values),
+  };
 }
 
 export function describeProblem({ code, errors }: ProblemDocument): string {

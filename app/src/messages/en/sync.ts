@@ -34,6 +34,8 @@ export const sync = {
     received: "{{count, number}} so far",
     firstNeedsConnection: "The first download needs a connection",
     writes: {
+      create: "New: {{name}}",
+      enroll: "Enrollment in {{name}}",
       save: "Change to {{name}}",
       delete: "Deletion of {{name}}",
       cancel: "Cancellation of {{name}}",
