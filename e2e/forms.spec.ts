@@ -52,10 +52,6 @@ test("a screen has its own address and title, and survives a reload", async ({ p
   await expect(page).toHaveURL(`/centers/${center.id}`);
   await page.reload();
   await expect(page).toHaveTitle("North · Rollbook");
-  await button(page, "Edit").click();
-  await button(page, "Delete").click();
-  await button(page.getByRole("dialog"), "Delete").click();
-  await expect(shown(page, /This center still has groups/)).toBeVisible();
   await page.goto(`/centers/${crypto.randomUUID()}`);
   await expect(heading(page, "Not found")).toBeVisible();
 });

@@ -112,9 +112,9 @@ test("offline, a Coordinator is warned of a clash, and changes and cancels the r
   await signIn(page, await admin.invite({ role: "coordinator", centerIds: [center.id] }));
   await button(page, "New session").click();
   await context.setOffline(true);
-  await expect(shown(page, /^Falcons is already at Reading/)).toBeVisible();
+  await expect(shown(page, /^This session exists already: Reading/)).toBeVisible();
   await field(page, "Start time").fill("10:00");
-  await expect(shown(page, /is already at/)).toBeHidden();
+  await expect(shown(page, /exists already/)).toBeHidden();
   await page.getByRole("checkbox", { name: "Repeat every week" }).click();
   await field(page, "Until").fill(addDays(admin.today, 21));
   await button(page, "Save").click();
@@ -219,7 +219,7 @@ test("a Coordinator's Home lists who is at risk and what is not recorded, and a 
   await expect(button(page, /^Has been ill/)).toBeVisible();
   await button(page, "Back").click();
   await expect(heading(page, "Rana Odeh · 1")).toBeVisible();
-  await button(page, /^Reading · Falcons, \w{3} \d/).click();
+  await button(page, /^Reading · Falcons, \w{3}, \w{3} \d/).click();
   await expect(shown(page, "2 unmarked")).toBeVisible();
   await button(page, "Back").click();
   await button(page, "Call guardian").click();

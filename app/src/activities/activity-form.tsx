@@ -1,5 +1,5 @@
 import { ACTIVITY_TYPES } from "@rollbook/core/records/choices";
-import { EVERYTHING, is, type Where } from "@rollbook/core/records/filter";
+import { EVERYTHING, type Filter, is } from "@rollbook/core/records/filter";
 import type { ReactNode } from "react";
 import { centersOf } from "../centers/linked-to";
 import { useStore } from "../data/use-store";
@@ -10,17 +10,23 @@ import { CheckField } from "../kit/check-field";
 import { ChoiceField } from "../kit/choice-field";
 import { TextField } from "../kit/text-field";
 import { t } from "../messages/i18n";
+import { type FormParams, useParams } from "../navigation/routes";
 
-function groupsOf(projectId: string | undefined): Where<"groups"> {
+function inProject(projectId: string | undefined): Filter<"projectId"> {
   return projectId ? is("projectId", projectId) : EVERYTHING;
 }
 
 export function ActivityForm(): ReactNode {
   const store = useStore();
+  const groupsProjectId = store.get("groups", useParams<FormParams>().groupId)?.projectId;
+  const fittingPrograms = inProject(groupsProjectId);
   const form = useRecordForm("activities", (params, edits) => {
-    const program = store.get("programs", edits.programId ?? params.programId ?? onlyId(store, "programs"));
+    const program = store.get(
+      "programs",
+      edits.programId ?? params.programId ?? onlyId(store, "programs", fittingPrograms),
+    );
     const groupId =
-      "groupId" in edits ? edits.groupId : (params.groupId ?? onlyId(store, "groups", groupsOf(program?.projectId)));
+      "groupId" in edits ? edits.groupId : (params.groupId ?? onlyId(store, "groups", inProject(program?.projectId)));
     const centerId = store.get("groups", groupId)?.centerId ?? onlyId(store, "centers", centersOf(program?.projectId));
     return { type: "class" as const, programId: program?.id, groupId, centerId };
   });
@@ -33,14 +39,19 @@ export function ActivityForm(): ReactNode {
     <RecordFormPage form={form}>
       <TextField {...form.input("name")} />
       <ChoiceField {...form.input("type")} choices={ACTIVITY_TYPES} labelOf={(type) => t(`activities.types.${type}`)} />
-      <ReferenceField {...form.input("programId")} collection="programs" create={{}} />
+      <ReferenceField
+        {...form.input("programId")}
+        collection="programs"
+        filter={fittingPrograms}
+        create={{ projectId: groupsProjectId }}
+      />
       <ReferenceField
         {...form.input("groupId")}
         optional
         onChange={chooseGroup}
         hint={t("activities.groupHint")}
         collection="groups"
-        filter={groupsOf(projectId)}
+        filter={inProject(projectId)}
         create={{ projectId }}
       />
       <ReferenceField

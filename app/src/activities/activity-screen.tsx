@@ -26,10 +26,22 @@ export function ActivityScreen(): ReactNode {
       <Facts
         facts={[
           [t("fields.type"), t(`activities.types.${activity.type}`)],
-          [t("fields.programId"), nameOf(store, "programs", activity.programId)],
-          [t("fields.groupId"), nameOf(store, "groups", activity.groupId)],
-          [t("fields.centerId"), nameOf(store, "centers", activity.centerId)],
-          [t("fields.facilitatorStaffId"), nameOf(store, "staff", activity.facilitatorStaffId)],
+          [
+            t("fields.programId"),
+            nameOf(store, "programs", activity.programId),
+            actions.open("programs", activity.programId),
+          ],
+          [t("fields.groupId"), nameOf(store, "groups", activity.groupId), actions.open("groups", activity.groupId)],
+          [
+            t("fields.centerId"),
+            nameOf(store, "centers", activity.centerId),
+            actions.open("centers", activity.centerId),
+          ],
+          [
+            t("fields.facilitatorStaffId"),
+            nameOf(store, "staff", activity.facilitatorStaffId),
+            actions.open("staff", activity.facilitatorStaffId),
+          ],
         ]}
       />
       <UpcomingSessions by="activityId" id={id} action={actions.create("sessions", { activityId: id })} />

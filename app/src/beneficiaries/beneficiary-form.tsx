@@ -68,7 +68,6 @@ export function BeneficiaryForm(): ReactNode {
       form={{ ...form, restored: form.restored || photo.restored, reset: discardBoth }}
       alternative={form.id ? undefined : { label: t("beneficiaries.saveAndAdd"), onPress: saveAndAdd }}
       aboveButtons={!form.id && <DuplicateWarning values={form.values} actionFor={view} />}
-      deleteBody={t("beneficiaries.deleteBody")}
     >
       {!form.id && !carriedOver && (
         <Row>

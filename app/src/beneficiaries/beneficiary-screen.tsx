@@ -1,5 +1,7 @@
 import { fullName } from "@rollbook/core/beneficiaries/person";
+import { dayAt } from "@rollbook/core/calendar/days";
 import { customValuesOf } from "@rollbook/core/custom-fields/values";
+import type { Visible } from "@rollbook/core/records/entities";
 import type { ReactNode } from "react";
 import { customFacts } from "../custom-fields/definitions";
 import { nameOf } from "../data/labels";
@@ -10,16 +12,22 @@ import { callAction } from "../follow-ups/call-guardian";
 import { FollowUpsSection } from "../follow-ups/follow-ups-section";
 import { Button } from "../kit/button";
 import { Facts } from "../kit/facts";
-import { Row } from "../kit/stack";
-import { formatBirthDate } from "../messages/format";
+import { Column, Row } from "../kit/stack";
+import { formatBirthDate, formatDay, formatList } from "../messages/format";
 import { t } from "../messages/i18n";
 import { useParams } from "../navigation/routes";
 import { Portrait, usePhoto } from "../photos/portrait";
 import { MissingRecord } from "../records/missing-record";
 import { RecordPage } from "../records/record-page";
+import { SideBySide } from "../records/side-by-side";
 import { useRecordActions } from "../records/use-record-actions";
 import { AttendanceCalendar } from "./attendance-calendar";
 import { HiddenBanner, WithdrawButton } from "./consent";
+
+function describeConsent({ withdrawn, consentAt }: Visible<"beneficiaries">, timeZone: string): string | undefined {
+  if (withdrawn || !consentAt) return undefined;
+  return t("beneficiaries.consentGiven", { date: formatDay(dayAt(Date.parse(consentAt), timeZone)) });
+}
 
 export function BeneficiaryScreen(): ReactNode {
   const store = useStore();
@@ -41,9 +49,22 @@ export function BeneficiaryScreen(): ReactNode {
       tabTitle={t("fields.beneficiaryId")}
       subtitle={person.code ?? t("beneficiaries.codePending")}
       action={editable ? actions.edit("beneficiaries", id) : undefined}
+      tools={
+        editable && (
+          <>
+            <MergeButton id={id} />
+            <WithdrawButton person={person} />
+          </>
+        )
+      }
     >
       {person.deleted && <HiddenBanner person={person} />}
-      <Portrait jpeg={photo} />
+      {(photo || call) && (
+        <Row wrap gap={4} style={{ alignItems: "flex-end" }}>
+          <Portrait jpeg={photo} />
+          {call && <Button {...call} />}
+        </Row>
+      )}
       <Facts
         facts={[
           [t("fields.birthDate"), formatBirthDate(person.birthDate)],
@@ -51,27 +72,25 @@ export function BeneficiaryScreen(): ReactNode {
           [t("fields.guardianName"), person.guardianName],
           [t("fields.guardianPhone"), person.guardianPhone],
           [t("fields.phone"), person.phone],
-          [t("beneficiaries.homeCenter"), nameOf(store, "centers", person.centerId)],
+          [
+            t("beneficiaries.homeCenter"),
+            nameOf(store, "centers", person.centerId),
+            actions.open("centers", person.centerId),
+          ],
+          [t("fields.consent"), describeConsent(person, store.membership.organization.timeZone)],
           [t("fields.externalId"), person.externalId],
-          [t("fields.formerCodes"), person.formerCodes.join(", ")],
+          [t("fields.formerCodes"), formatList(person.formerCodes)],
           ...customFacts(store, customValuesOf(person)),
           [t("fields.notes"), person.notes],
         ]}
       />
-      {call && (
-        <Row>
-          <Button {...call} />
-        </Row>
-      )}
-      <AttendanceCalendar personId={id} />
-      <EnrollmentsSection personId={id} />
-      {person.notes !== undefined && <FollowUpsSection person={person} />}
-      {editable && (
-        <Row wrap>
-          <MergeButton id={id} />
-          <WithdrawButton person={person} />
-        </Row>
-      )}
+      <SideBySide>
+        <AttendanceCalendar personId={id} />
+        <Column gap={5}>
+          <EnrollmentsSection personId={id} />
+          {person.notes !== undefined && <FollowUpsSection person={person} />}
+        </Column>
+      </SideBySide>
     </RecordPage>
   );
 }

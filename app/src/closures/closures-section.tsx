@@ -8,7 +8,7 @@ import type { ReactNode } from "react";
 import { useState } from "react";
 import { namesOf } from "../data/labels";
 import { useCan, useMembership, useQuery, useStore } from "../data/use-store";
-import { Button } from "../kit/button";
+import { type Action, Button } from "../kit/button";
 import { Section } from "../kit/card";
 import { ConfirmDialog } from "../kit/dialog";
 import { ListRow } from "../kit/list-row";
@@ -17,7 +17,6 @@ import { Column, Row } from "../kit/stack";
 import { formatPeriod, joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
 import { attempt } from "../messages/problems";
-import { useNavigator } from "../navigation/routes";
 import { PendingBadge } from "../sync/pending-badge";
 
 type Closure = Visible<"closures">;
@@ -31,9 +30,8 @@ function closuresFrom(store: DataStore, from: Day): [Closure, ...Closure[]][] {
   ][];
 }
 
-export function ClosuresSection({ from, newFrom }: { from: Day; newFrom: Day }): ReactNode {
+export function ClosuresSection({ from, action }: { from: Day; action: Action | undefined }): ReactNode {
   const store = useStore();
-  const navigator = useNavigator();
   const { member } = useMembership();
   const mayClose = useCan()("closures.create");
   const sets = useQuery(closuresFrom, from);
@@ -43,13 +41,8 @@ export function ClosuresSection({ from, newFrom }: { from: Day; newFrom: Day }):
   const undo = async (): Promise<void> => {
     for (const { id } of undoing ?? []) await attempt(store.run("closures.delete", { id }), t("closures.undone"));
   };
-  const create = {
-    icon: "add",
-    label: t("closures.new"),
-    onPress: () => navigator.push("closures.new", { date: newFrom }),
-  } as const;
   return (
-    <Section title={t("closures.title")} action={mayClose ? create : undefined}>
+    <Section title={t("closures.title")} action={action && { ...action, icon: "add" }}>
       <LongRows items={sets} empty={t("closures.empty")}>
         {(set) => {
           const [first] = set;

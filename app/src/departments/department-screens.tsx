@@ -5,6 +5,7 @@ import { useRecord, useStore } from "../data/use-store";
 import { RecordFormPage } from "../forms/record-form-page";
 import { onlyId, ReferenceField } from "../forms/reference-field";
 import { useRecordForm } from "../forms/use-record-form";
+import { describeGroupAtCenter } from "../groups/describe-group";
 import { TextField } from "../kit/text-field";
 import { useParams } from "../navigation/routes";
 import { MissingRecord } from "../records/missing-record";
@@ -31,6 +32,7 @@ export function DepartmentScreen(): ReactNode {
         collection="groups"
         filter={is("departmentId", id)}
         action={actions.create("groups", { centerId, departmentId: id })}
+        describe={(groupId) => describeGroupAtCenter(store, groupId)}
       />
     </RecordPage>
   );

@@ -3,11 +3,9 @@ import { orderBy } from "es-toolkit/array";
 import type { ReactNode } from "react";
 import { nameOf } from "../data/labels";
 import { useCan, useRowsRevision, useStore, useToday } from "../data/use-store";
-import { IconButton } from "../kit/button";
 import { Section } from "../kit/card";
 import { ListRow } from "../kit/list-row";
 import { LongRows } from "../kit/long-rows";
-import { Column, Row } from "../kit/stack";
 import { formatPeriod, joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
 import { useNavigator } from "../navigation/routes";
@@ -28,23 +26,19 @@ export function EnrollmentsSection({ personId }: { personId: string }): ReactNod
         {(enrollment) => {
           const { id, groupId, endDate, endReason } = enrollment;
           const name = nameOf(store, "groups", groupId) ?? "";
+          const move = {
+            icon: "move",
+            label: t("moves.titleFor", { name }),
+            onPress: () => navigator.push("groups.move", { id: groupId, personId }),
+          } as const;
           return (
-            <Row key={id}>
-              <Column grow>
-                <ListRow
-                  title={name}
-                  subtitle={joinParts(formatPeriod(enrollment), endReason)}
-                  onPress={actions.open("groups", groupId)}
-                />
-              </Column>
-              {mayMove && (!endDate || endDate >= today) && (
-                <IconButton
-                  icon="move"
-                  label={t("moves.titleFor", { name })}
-                  onPress={() => navigator.push("groups.move", { id: groupId, personId })}
-                />
-              )}
-            </Row>
+            <ListRow
+              key={id}
+              title={name}
+              subtitle={joinParts(formatPeriod(enrollment), endReason)}
+              onPress={actions.open("groups", groupId)}
+              action={mayMove && (!endDate || endDate >= today) ? move : undefined}
+            />
           );
         }}
       </LongRows>

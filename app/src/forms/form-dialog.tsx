@@ -1,10 +1,8 @@
 import type { ReactNode } from "react";
-import { ScrollView } from "react-native";
 import { Banner } from "../kit/banner";
 import { type Action, Button } from "../kit/button";
 import { Dialog } from "../kit/dialog";
 import { SubmitContext } from "../kit/text-field";
-import { space } from "../kit/tokens";
 import type { Form } from "./use-form";
 
 interface Props<Values> {
@@ -20,17 +18,15 @@ interface Props<Values> {
 export function FormDialog<Values>({ title, form, submitLabel, save, onClose, children }: Props<Values>): ReactNode {
   const submit: Action["onPress"] = async () => (await form.submit(save)) && onClose();
   const failure = form.failure();
-  return (
-    <Dialog title={title} onClose={onClose}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        style={{ flexGrow: 0 }}
-        contentContainerStyle={{ gap: space(3), padding: 2 }}
-      >
-        <SubmitContext value={submit}>{children}</SubmitContext>
-      </ScrollView>
+  const footer = (
+    <>
       {failure && <Banner tone="danger" icon="alert" label={failure} />}
       <Button kind="primary" label={submitLabel} disabled={form.busy} onPress={submit} />
+    </>
+  );
+  return (
+    <Dialog title={title} footer={footer} onClose={onClose}>
+      <SubmitContext value={submit}>{children}</SubmitContext>
     </Dialog>
   );
 }

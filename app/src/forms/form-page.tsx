@@ -12,6 +12,8 @@ interface Props<Values> {
   tabTitle?: string;
   /** There is nothing to submit yet. */
   idle?: boolean;
+  /** Takes the whole width of a laptop, as a table does. */
+  broad?: boolean;
   form: Form<Values>;
   submit: Action;
   alternative?: Action | undefined;
@@ -24,6 +26,7 @@ export function FormPage<Values>({
   title,
   tabTitle,
   idle,
+  broad,
   form,
   submit,
   alternative,
@@ -48,7 +51,7 @@ export function FormPage<Values>({
     </>
   );
   return (
-    <Page narrow title={title} tabTitle={tabTitle} footer={footer}>
+    <Page narrow={!broad} title={title} tabTitle={tabTitle} footer={footer}>
       {form.restored && (
         <Banner
           tone="info"

@@ -1,20 +1,21 @@
+import { StackActions } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { nameOf } from "../data/labels";
 import { useCan, useStore } from "../data/use-store";
 import type { Action } from "../kit/button";
-import { ConfirmedButton } from "../kit/dialog";
 import { t } from "../messages/i18n";
-import { attempt } from "../messages/problems";
 import { type Screened, useNavigator } from "../navigation/routes";
+import { DeleteButton } from "../records/delete-button";
 import { MissingRecord } from "../records/missing-record";
 import { FormPage } from "./form-page";
 import type { RecordForm } from "./use-record-form";
 
+/** Whoever makes one of these from its list goes on to fill it, so its page opens. */
+const CONTAINERS: Screened[] = ["projects", "centers", "groups", "programs"];
+
 interface Props<C extends Screened, Values> {
   form: RecordForm<C, Values>;
   alternative?: Action | undefined;
-  /** What deleting does, where that is not simply final. */
-  deleteBody?: string;
+  deletable?: boolean;
   aboveButtons?: ReactNode;
   children: ReactNode;
 }
@@ -23,7 +24,7 @@ export function RecordFormPage<C extends Screened, Values>({
   form,
   alternative,
   aboveButtons,
-  deleteBody = t("common.deleteBody"),
+  deletable = true,
   children,
 }: Props<C, Values>): ReactNode {
   const navigator = useNavigator();
@@ -31,17 +32,15 @@ export function RecordFormPage<C extends Screened, Values>({
   const can = useCan();
   const { id } = form;
   const collection: Screened = form.collection;
-  const name = nameOf(store, collection, id) ?? "";
   if (id && !store.get(collection, id)) return <MissingRecord />;
 
   const save = async (): Promise<void> => {
-    if (await form.save()) navigator.goBack();
-  };
-  const remove = async (recordId: string): Promise<void> => {
-    if (!(await attempt(store.run(`${collection}.delete`, { id: recordId }), t("common.deleted")))) return;
-    form.reset();
-    const { routes } = navigator.getState();
-    navigator.pop(routes.filter(({ params }) => params && "id" in params && params.id === recordId).length);
+    const savedId = await form.save();
+    if (!savedId) return;
+    const fromItsList = navigator.getState().routes.at(-2)?.name === collection;
+    if (fromItsList && CONTAINERS.includes(collection))
+      navigator.dispatch(StackActions.replace(`${collection}.show`, { id: savedId }));
+    else navigator.goBack();
   };
   return (
     <FormPage
@@ -52,13 +51,8 @@ export function RecordFormPage<C extends Screened, Values>({
       aboveButtons={aboveButtons}
     >
       {children}
-      {id && can(`${collection}.delete`) && (
-        <ConfirmedButton
-          label={t("common.delete")}
-          title={t("common.deleteTitle", { name })}
-          body={deleteBody}
-          onPress={() => remove(id)}
-        />
+      {id && deletable && can(`${collection}.delete`) && (
+        <DeleteButton collection={collection} id={id} onDone={form.reset} />
       )}
     </FormPage>
   );

@@ -30,7 +30,8 @@ export interface RecordForm<C extends Screened, Values = RecordInput<C>> extends
   draftKey: string;
   /** Like `field`, with the field's usual label. */
   input<Name extends keyof Values & keyof typeof en.fields>(name: Name): FieldProps<Values[Name]>;
-  save(): Promise<boolean>;
+  /** Resolves to the record's id, unless it was refused. */
+  save(): Promise<string | undefined>;
 }
 
 /** The form of the current route, for a new record or an existing one. `defaults` fills a new one. */
@@ -69,9 +70,8 @@ export function useRecordForm<C extends Screened, Extra = unknown>(
     const chosen = parent[forField];
     parent[forField] = Array.isArray(chosen) ? [...chosen, createdId] : createdId;
   };
-  const save = async (): Promise<void> => {
-    const refusedSave = refused?.name === `${collection}.save` ? refused : undefined;
-    const savedId = id ?? refusedSave?.input.id ?? newId();
+  const refusedSave = refused?.name === `${collection}.save` ? refused : undefined;
+  const saveAs = async (savedId: string): Promise<void> => {
     // Only edits are sent, so that two people can change different fields. JSON drops the draft's proxies.
     const write = toWrite(JSON.parse(JSON.stringify(id ? edits : form.values)), id);
     if ("name" in write) await runOrResend(store, write, refused);
@@ -87,6 +87,9 @@ export function useRecordForm<C extends Screened, Extra = unknown>(
     id,
     draftKey,
     input: (name) => form.field(name, t(`fields.${name as keyof typeof en.fields}`)),
-    save: () => form.submit(save),
+    async save() {
+      const savedId = id ?? refusedSave?.input.id ?? newId();
+      return (await form.submit(() => saveAs(savedId))) ? savedId : undefined;
+    },
   };
 }

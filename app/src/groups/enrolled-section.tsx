@@ -9,12 +9,12 @@ import { useState } from "react";
 import { listByName } from "../data/labels";
 import { useCan, useQuery, useToday } from "../data/use-store";
 import { Banner } from "../kit/banner";
-import { IconButton } from "../kit/button";
+import type { Action } from "../kit/button";
 import { Section } from "../kit/card";
 import { ListRow } from "../kit/list-row";
 import { LongRows } from "../kit/long-rows";
-import { Column, Row } from "../kit/stack";
-import { formatDay, joinParts } from "../messages/format";
+import { Column } from "../kit/stack";
+import { formatBirthDate, formatDay, joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
 import { useNavigator } from "../navigation/routes";
 import { useRecordActions } from "../records/use-record-actions";
@@ -44,6 +44,11 @@ function describeComing(enrollment: Enrolled["enrollment"], today: string): stri
   return enrollment?.endDate ? t("groups.until", { date: formatDay(enrollment.endDate, "short") }) : undefined;
 }
 
+function describeBirth({ birthDate }: Enrolled["person"]): string | undefined {
+  const date = formatBirthDate(birthDate);
+  return date && t("groups.born", { date });
+}
+
 export function EnrolledSection({ group }: { group: Visible<"groups"> }): ReactNode {
   const today = useToday();
   const navigator = useNavigator();
@@ -53,6 +58,11 @@ export function EnrolledSection({ group }: { group: Visible<"groups"> }): ReactN
   const [adding, setAdding] = useState(false);
   const { id, capacity } = group;
   const count = enrolled.length;
+  const moveAction = (person: Enrolled["person"]): Required<Action> => ({
+    icon: "move",
+    label: t("moves.person", { name: fullName(person) }),
+    onPress: () => navigator.push("groups.move", { id, personId: person.id }),
+  });
   return (
     <Section
       title={t("groups.enrolled", { count })}
@@ -64,23 +74,17 @@ export function EnrolledSection({ group }: { group: Visible<"groups"> }): ReactN
         ) : null}
         <LongRows items={enrolled} empty={t("groups.nobody")}>
           {({ person, enrollment }) => (
-            <Row key={person.id}>
-              <Column grow>
-                <ListRow
-                  title={fullName(person)}
-                  subtitle={joinParts(person.code ?? t("beneficiaries.codePending"), describeComing(enrollment, today))}
-                  trailing={<PendingBadge id={person.id} />}
-                  onPress={actions.open("beneficiaries", person.id)}
-                />
-              </Column>
-              {mayEnroll && (
-                <IconButton
-                  icon="move"
-                  label={t("moves.person", { name: fullName(person) })}
-                  onPress={() => navigator.push("groups.move", { id, personId: person.id })}
-                />
+            <ListRow
+              key={person.id}
+              title={fullName(person)}
+              subtitle={joinParts(
+                person.code ?? t("beneficiaries.codePending"),
+                describeComing(enrollment, today) ?? describeBirth(person),
               )}
-            </Row>
+              trailing={<PendingBadge id={person.id} />}
+              onPress={actions.open("beneficiaries", person.id)}
+              action={mayEnroll ? moveAction(person) : undefined}
+            />
           )}
         </LongRows>
       </Column>

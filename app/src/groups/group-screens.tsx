@@ -1,22 +1,22 @@
 import type { Visible } from "@rollbook/core/records/entities";
-import type { DataStore } from "@rollbook/core/store/data-store";
+import { is } from "@rollbook/core/records/filter";
 import type { ReactNode } from "react";
-import { nameOf, namesOf } from "../data/labels";
+import { nameOf } from "../data/labels";
 import { useRecord, useStore } from "../data/use-store";
 import { Facts } from "../kit/facts";
+import { Column } from "../kit/stack";
 import { t } from "../messages/i18n";
 import { useParams } from "../navigation/routes";
 import { CollectionPage } from "../records/collection-page";
 import { MissingRecord } from "../records/missing-record";
 import { RecordPage } from "../records/record-page";
+import { RelatedSection } from "../records/related-section";
+import { SideBySide } from "../records/side-by-side";
 import { useRecordActions } from "../records/use-record-actions";
 import { UpcomingSessions } from "../sessions/upcoming-sessions";
+import { teachersOf } from "./describe-group";
 import { EnrolledSection } from "./enrolled-section";
 import { GroupTools } from "./group-tools";
-
-function teachersOf(store: DataStore, groupId: string): string {
-  return namesOf(store, "staff", store.linkedIds("groups", groupId, "teacherStaffIds"));
-}
 
 /** A substitute has the name of the group, and one of its sheets. */
 function isOnlyCovered(group: Visible<"groups">): boolean {
@@ -54,16 +54,34 @@ export function GroupScreen(): ReactNode {
     >
       <Facts
         facts={[
-          [t("fields.projectId"), nameOf(store, "projects", group.projectId)],
-          [t("fields.centerId"), nameOf(store, "centers", group.centerId)],
-          [t("fields.departmentId"), nameOf(store, "departments", group.departmentId)],
+          [
+            t("fields.projectId"),
+            nameOf(store, "projects", group.projectId),
+            actions.open("projects", group.projectId),
+          ],
+          [t("fields.centerId"), nameOf(store, "centers", group.centerId), actions.open("centers", group.centerId)],
+          [
+            t("fields.departmentId"),
+            nameOf(store, "departments", group.departmentId),
+            actions.open("departments", group.departmentId),
+          ],
           [t("fields.teacherStaffIds"), teachersOf(store, id)],
           [t("fields.capacity"), group.capacity],
         ]}
       />
       <GroupTools group={group} />
-      <EnrolledSection group={group} />
-      <UpcomingSessions by="groupId" id={id} action={actions.create("sessions", { groupId: id })} />
+      <SideBySide>
+        <EnrolledSection group={group} />
+        <Column gap={5}>
+          <UpcomingSessions by="groupId" id={id} action={actions.create("sessions", { groupId: id })} />
+          <RelatedSection
+            collection="activities"
+            filter={is("groupId", id)}
+            action={actions.create("activities", { groupId: id })}
+            describe={(activityId) => nameOf(store, "programs", store.get("activities", activityId)?.programId)}
+          />
+        </Column>
+      </SideBySide>
     </RecordPage>
   );
 }

@@ -15,8 +15,9 @@ export function GroupTools({ group }: { group: Visible<"groups"> }): ReactNode {
   const [printing, setPrinting] = useState(false);
   const { id } = group;
   return (
-    <Row wrap style={{ marginVertical: -space(2) }}>
+    <Row wrap style={{ marginVertical: -space(3) }}>
       <Button
+        kind="quiet"
         icon="timetable"
         label={t("timetable.title")}
         onPress={() => navigator.push("timetable", { groupId: id })}

@@ -1,34 +1,28 @@
-import { is } from "@rollbook/core/records/filter";
+import { can } from "@rollbook/core/access/permissions";
+import { findPeopleAtRisk, type PersonAtRisk } from "@rollbook/core/follow-ups/at-risk";
 import type { DataStore } from "@rollbook/core/store/data-store";
 import type { ReactNode } from "react";
-import { useCan, useMembership, useQuery, useToday } from "../data/use-store";
+import { useMembership, useQuery, useToday } from "../data/use-store";
 import { AtRiskSection } from "../follow-ups/at-risk-section";
-import { RowsCard, Section } from "../kit/card";
-import { Figure } from "../kit/facts";
-import { Icon } from "../kit/icon";
-import { ListRow } from "../kit/list-row";
-import { LongRows } from "../kit/long-rows";
 import { Page } from "../kit/page";
-import { Row } from "../kit/stack";
+import { Column } from "../kit/stack";
 import { useIsWide } from "../kit/theme";
-import { formatCount, formatDay, joinParts } from "../messages/format";
+import { space } from "../kit/tokens";
+import { formatDay, joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
 import { useNavigator } from "../navigation/routes";
-import { sectionsFor } from "../navigation/sections";
-import { useRecordActions } from "../records/use-record-actions";
-import { NotRecorded } from "../sessions/not-recorded";
+import { SideBySide } from "../records/side-by-side";
+import { findNotRecorded, NotRecorded } from "../sessions/not-recorded";
 import { sessionsOn } from "../sessions/queries";
-import { SessionRow } from "../sessions/session-row";
 import { HomeNotices } from "../sync/home-notices";
 import { SyncLine } from "../sync/sync-line";
 import { Checklist, stepsLeft } from "./checklist";
+import { ScopeCounts } from "./scope-counts";
+import { SectionMenu } from "./section-menu";
+import { TodaySection } from "./today-section";
 
-function countScope(store: DataStore): Record<"projects" | "centers" | "beneficiaries", number> {
-  return {
-    projects: store.list("projects").filter(({ status }) => status !== "archived").length,
-    centers: store.list("centers", is("archived", false)).length,
-    beneficiaries: store.list("beneficiaries", is("deleted", false)).length,
-  };
+function peopleToFollowUp(store: DataStore): PersonAtRisk[] {
+  return can(store.membership.member, "followUps.create") ? findPeopleAtRisk(store) : [];
 }
 
 export function HomeScreen(): ReactNode {
@@ -37,29 +31,12 @@ export function HomeScreen(): ReactNode {
   const today = useToday();
   const { organization, member } = useMembership();
   const sessions = useQuery(sessionsOn, today);
-  const counts = useQuery(countScope);
+  const atRisk = useQuery(peopleToFollowUp);
+  const missing = useQuery(findNotRecorded, today);
   const left = useQuery(stepsLeft);
-  const settingUp = useCan()("centers.create") && left.length > 0;
-  const newSession = useRecordActions().create("sessions");
+  const settingUp = can(member, "centers.create") && left.length > 0;
   const profile = { icon: "profile", label: t("accounts.profile"), onPress: () => navigator.push("profile") } as const;
-
-  const mayFollowUp = useCan()("followUps.create");
-  const toDo = (
-    <>
-      {mayFollowUp && <AtRiskSection />}
-      <NotRecorded />
-    </>
-  );
-  // On a phone an Admin's or a manager's way to the sections comes first.
-  const toDoFirst = wide || member.role === "coordinator" || member.role === "teacher";
-  const figures = (
-    <Row wrap gap={3}>
-      {(["projects", "centers", "beneficiaries"] as const).map((kind) => (
-        <Figure key={kind} label={t(`${kind}.title`)} value={formatCount(counts[kind])} />
-      ))}
-      <Figure label={t("home.sessionsToday")} value={formatCount(sessions.length)} />
-    </Row>
-  );
+  const counts = <ScopeCounts sessionsToday={sessions.filter(({ status }) => status !== "cancelled").length} />;
   return (
     <Page
       title={organization.name}
@@ -68,35 +45,26 @@ export function HomeScreen(): ReactNode {
       action={wide ? undefined : profile}
     >
       <HomeNotices />
-      {wide && figures}
-      {(!settingUp || sessions.length > 0) && (
-        <Section title={t("home.today")} action={newSession}>
-          <LongRows
-            items={sessions}
-            first={wide || member.role === "teacher" ? 8 : 3}
-            empty={t(counts.projects + counts.centers > 0 ? "home.noSessions" : "home.noScope")}
-          >
-            {(session) => <SessionRow key={session.id} session={session} />}
-          </LongRows>
-          {!wide && <SyncLine onPress={() => navigator.push("sync")} />}
-        </Section>
-      )}
-      {settingUp && <Checklist left={left} />}
-      {toDoFirst && toDo}
-      {!wide && (
-        <RowsCard>
-          {sectionsFor(member.role).map((section) => (
-            <ListRow
-              key={section}
-              leading={<Icon name={section} ink="accent" />}
-              title={t(`${section}.title`)}
-              onPress={() => navigator.push(section)}
-            />
-          ))}
-        </RowsCard>
-      )}
-      {!toDoFirst && toDo}
-      {!wide && figures}
+      {wide && counts}
+      <SideBySide>
+        <Column gap={5}>
+          {(!settingUp || sessions.length > 0) && <TodaySection sessions={sessions} />}
+          {settingUp && <Checklist left={left} />}
+          {!wide && (
+            <Column gap={1} style={{ marginTop: -space(4) }}>
+              <SyncLine onPress={() => navigator.push("sync")} />
+              <SectionMenu />
+            </Column>
+          )}
+        </Column>
+        {atRisk.length + missing.length > 0 && (
+          <Column gap={5}>
+            {atRisk.length > 0 && <AtRiskSection atRisk={atRisk} />}
+            {missing.length > 0 && <NotRecorded missing={missing} />}
+          </Column>
+        )}
+      </SideBySide>
+      {!wide && counts}
     </Page>
   );
 }

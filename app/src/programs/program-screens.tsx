@@ -41,7 +41,11 @@ export function ProgramScreen(): ReactNode {
     >
       <Facts
         facts={[
-          [t("fields.projectId"), nameOf(store, "projects", program.projectId)],
+          [
+            t("fields.projectId"),
+            nameOf(store, "projects", program.projectId),
+            actions.open("projects", program.projectId),
+          ],
           [t("fields.dates"), formatPeriod(program)],
         ]}
       />

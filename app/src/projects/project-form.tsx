@@ -33,7 +33,7 @@ export function ProjectForm(): ReactNode {
           />
           <ChoiceField
             {...form.input("status")}
-            choices={PROJECT_STATUSES}
+            choices={PROJECT_STATUSES.filter((status) => form.id || status !== "archived")}
             labelOf={(status) => t(`projects.statuses.${status}`)}
           />
         </>

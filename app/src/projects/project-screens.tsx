@@ -2,9 +2,10 @@ import { PROJECT_STATUSES } from "@rollbook/core/records/choices";
 import { EVERYTHING, is, isIn } from "@rollbook/core/records/filter";
 import type { ReactNode } from "react";
 import { useCan, useRecord, useStore } from "../data/use-store";
+import { describeGroupInProject } from "../groups/describe-group";
 import { ConfirmedButton } from "../kit/dialog";
 import { Facts } from "../kit/facts";
-import { Row } from "../kit/stack";
+import { Column } from "../kit/stack";
 import { formatPeriod } from "../messages/format";
 import { t } from "../messages/i18n";
 import { attempt } from "../messages/problems";
@@ -13,6 +14,7 @@ import { CollectionPage } from "../records/collection-page";
 import { MissingRecord } from "../records/missing-record";
 import { RecordPage } from "../records/record-page";
 import { RelatedSection } from "../records/related-section";
+import { SideBySide } from "../records/side-by-side";
 import { useRecordActions } from "../records/use-record-actions";
 import { AttendanceSummary } from "./attendance-summary";
 
@@ -45,8 +47,22 @@ export function ProjectScreen(): ReactNode {
   const edit = actions.edit("projects", id, "projects.link");
   const archive = (): Promise<boolean> =>
     attempt(store.save("projects", id, { status: "archived" }), t("common.archived"));
+  const archiveButton = can("projects.update") && project.status !== "archived" && (
+    <ConfirmedButton
+      label={t("common.archive")}
+      title={t("projects.archiveTitle", { name: project.name })}
+      body={t("projects.archiveBody")}
+      onPress={archive}
+    />
+  );
   return (
-    <RecordPage collection="projects" id={id} title={project.name} action={can("projects.update") ? edit : undefined}>
+    <RecordPage
+      collection="projects"
+      id={id}
+      title={project.name}
+      action={can("projects.update") ? edit : undefined}
+      tools={archiveButton}
+    >
       <Facts
         facts={[
           [t("fields.code"), project.code],
@@ -56,32 +72,28 @@ export function ProjectScreen(): ReactNode {
         ]}
       />
       <AttendanceSummary project={project} />
-      <RelatedSection
-        collection="centers"
-        action={edit && { ...edit, icon: "link", label: t("projects.linkCenters") }}
-        filter={isIn("id", store.linkedIds("projects", id, "centerIds"))}
-        empty={t("projects.noCenters")}
-      />
-      <RelatedSection
-        collection="programs"
-        filter={is("projectId", id)}
-        action={actions.create("programs", { projectId: id })}
-      />
-      <RelatedSection
-        collection="groups"
-        filter={is("projectId", id)}
-        action={actions.create("groups", { projectId: id })}
-      />
-      {can("projects.update") && project.status !== "archived" && (
-        <Row>
-          <ConfirmedButton
-            label={t("common.archive")}
-            title={t("projects.archiveTitle", { name: project.name })}
-            body={t("projects.archiveBody")}
-            onPress={archive}
+      <SideBySide>
+        <Column gap={5}>
+          <RelatedSection
+            collection="centers"
+            action={edit && { ...edit, icon: "link", label: t("projects.linkCenters") }}
+            filter={isIn("id", store.linkedIds("projects", id, "centerIds"))}
+            empty={t("projects.noCenters")}
           />
-        </Row>
-      )}
+          <RelatedSection
+            collection="programs"
+            filter={is("projectId", id)}
+            action={actions.create("programs", { projectId: id })}
+            describe={(programId) => formatPeriod(store.get("programs", programId) ?? {})}
+          />
+        </Column>
+        <RelatedSection
+          collection="groups"
+          filter={is("projectId", id)}
+          action={actions.create("groups", { projectId: id })}
+          describe={(groupId) => describeGroupInProject(store, groupId)}
+        />
+      </SideBySide>
     </RecordPage>
   );
 }

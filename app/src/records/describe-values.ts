@@ -6,8 +6,8 @@ import { COLLECTIONS, linkKinds } from "@rollbook/core/records/collections";
 import { ENTITY_NAMES, fieldsOf } from "@rollbook/core/records/entities";
 import type { DataStore } from "@rollbook/core/store/data-store";
 import { namesOf } from "../data/labels";
-import { en } from "../messages/en";
-import { formatDay, joinParts } from "../messages/format";
+import type { en } from "../messages/en";
+import { formatDay, formatList, joinParts } from "../messages/format";
 import { i18n, t } from "../messages/i18n";
 
 /** A field's name means the same in every entity, so it alone tells what its ids refer to. */
@@ -32,7 +32,7 @@ export function referencedBy(field: string): SyncedCollection | undefined {
 }
 
 export function isLabelled(field: string): field is keyof typeof en.fields {
-  return field in en.fields;
+  return i18n.exists(`fields.${field}`);
 }
 
 export function fieldLabel(field: string): string {
@@ -50,7 +50,7 @@ export function describeValue(store: DataStore, field: string, value: unknown): 
   if (typeof value === "boolean") return t(value ? "common.yes" : "common.no");
   if (field === "photoPath" || field === "memberId") return t("common.yes");
   if (field === "weekdays")
-    return (value as number[]).map((weekday) => formatDay(addDays(A_SUNDAY, weekday), "weekdayAlone")).join(", ");
+    return formatList((value as number[]).map((weekday) => formatDay(addDays(A_SUNDAY, weekday), "weekdayAlone")));
   const referenced = referencedBy(field);
   if (referenced) {
     const ids = [value as string | string[]].flat();

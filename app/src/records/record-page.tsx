@@ -6,17 +6,22 @@ import type { Routes } from "../navigation/routes";
 import { AttentionBanner } from "../sync/attention-banner";
 import { PendingBadge } from "../sync/pending-badge";
 
-type Props = Routes["history"] & Parameters<typeof Page>[0];
+type Props = Routes["history"] &
+  Parameters<typeof Page>[0] & {
+    /** What is seldom done with the record, beside its history. */
+    tools?: ReactNode;
+  };
 
 /** A record's own page, with where its changes stand above it and its history below. */
-export function RecordPage({ collection, id, children, ...page }: Props): ReactNode {
+export function RecordPage({ collection, id, tools, children, ...page }: Props): ReactNode {
   return (
     <Page {...page}>
       <AttentionBanner about={id} />
       <PendingBadge id={id} />
       {children}
-      <Row>
+      <Row wrap>
         <HistoryButton collection={collection} id={id} />
+        {tools}
       </Row>
     </Page>
   );

@@ -18,6 +18,8 @@ interface Props<C extends Screened> {
   title?: string;
   empty?: string;
   action?: Action | undefined;
+  /** For a list whose usual second line would repeat the name of the page. */
+  describe?(id: string): string | undefined;
 }
 
 /** The records of another collection that belong to the one on the page. */
@@ -27,6 +29,7 @@ export function RelatedSection<C extends Exclude<Screened, "sessions">>({
   title,
   empty,
   action,
+  describe,
 }: Props<C>): ReactNode {
   useRowsRevision();
   const actions = useRecordActions();
@@ -38,7 +41,7 @@ export function RelatedSection<C extends Exclude<Screened, "sessions">>({
           <ListRow
             key={id}
             title={label}
-            subtitle={joinParts(detail, archived && t("common.archived"))}
+            subtitle={joinParts(describe ? describe(id) : detail, archived && t("common.archived"))}
             trailing={<PendingBadge id={id} />}
             onPress={actions.open(collection, id)}
           />

@@ -8,7 +8,7 @@ import { type FormParams, type Screened, useNavigator } from "../navigation/rout
 export interface RecordActions {
   create(collection: Screened, under?: FormParams): Required<Action> | undefined;
   edit(collection: Screened, id: string, permission?: Permission): Required<Action> | undefined;
-  open(collection: Screened, id: string): (() => void) | undefined;
+  open(collection: Screened, id: string | null | undefined): (() => void) | undefined;
 }
 
 export function useRecordActions(): RecordActions {
@@ -24,7 +24,7 @@ export function useRecordActions(): RecordActions {
         ? { icon: "edit", label: t("common.edit"), onPress: () => navigator.push(`${collection}.edit`, { id }) }
         : undefined,
     open: (collection, id) =>
-      can(`${collection === "activities" ? "programs" : collection}.browse`)
+      id && can(`${collection === "activities" ? "programs" : collection}.browse`)
         ? () => navigator.push(`${collection}.show`, { id })
         : undefined,
   };

@@ -17,7 +17,7 @@ export function teacherIdsOf(store: DataStore, { activityId, substituteStaffId }
 
 export interface Clash {
   session: Session;
-  /** The teacher who would be in two places. Without one, it is the group. */
+  /** The teacher who would be in two places. Without one, it is the group or the activity itself. */
   staffId: string | undefined;
 }
 
@@ -33,7 +33,8 @@ export function findClashes(
     .list("sessions", all(isIn("date", dates), not(is("status", "cancelled"))))
     .filter((other) => other.startTime < planned.endTime && planned.startTime < other.endTime && !ignored(other));
   return sortBy(overlapping, [startsAt]).flatMap((session) => {
-    if (groupId && session.groupId === groupId) return { session, staffId: undefined };
+    if (session.activityId === planned.activityId || (groupId && session.groupId === groupId))
+      return { session, staffId: undefined };
     const [staffId] = intersection(teacherIdsOf(store, session), teacherIds);
     return staffId ? { session, staffId } : [];
   });

@@ -1,3 +1,4 @@
+import { can } from "@rollbook/core/access/permissions";
 import { sheetLock } from "@rollbook/core/attendance/edit-window";
 import type { Day } from "@rollbook/core/calendar/days";
 import { addDays } from "@rollbook/core/calendar/days";
@@ -8,7 +9,7 @@ import { HISTORY_DAYS } from "@rollbook/core/sync/protocol";
 import { countBy, orderBy } from "es-toolkit/array";
 import type { ReactNode } from "react";
 import { namesOf } from "../data/labels";
-import { useCan, useMembership, useQuery, useStore, useToday } from "../data/use-store";
+import { useMembership, useStore } from "../data/use-store";
 import { RowsHeading, Section } from "../kit/card";
 import { ListRow } from "../kit/list-row";
 import { LongRows } from "../kit/long-rows";
@@ -25,8 +26,9 @@ interface Missing {
   teacher: string;
 }
 
-function findNotRecorded(store: DataStore, today: Day): Missing[] {
+export function findNotRecorded(store: DataStore, today: Day): Missing[] {
   const { member, organization } = store.membership;
+  if (!can(member, "attendance.take")) return [];
   const past = all(
     is("status", "scheduled"),
     atLeast("date", addDays(today, -HISTORY_DAYS)),
@@ -44,12 +46,10 @@ function findNotRecorded(store: DataStore, today: Day): Missing[] {
 }
 
 /** Past sessions without a sheet, by teacher. */
-export function NotRecorded(): ReactNode {
+export function NotRecorded({ missing }: { missing: Missing[] }): ReactNode {
   const store = useStore();
   const navigator = useNavigator();
-  const missing = useQuery(findNotRecorded, useToday());
   const own = useMembership().member.role === "teacher";
-  if (!useCan()("attendance.take") || missing.length === 0) return null;
   const counts = countBy(missing, ({ teacher }) => teacher);
   return (
     <Section

@@ -1,7 +1,7 @@
 import { rollFilter, type SheetLine, sheetLines } from "@rollbook/core/attendance/sheet";
-import type { Day } from "@rollbook/core/calendar/days";
+import { addDays, type Day, earlierOf } from "@rollbook/core/calendar/days";
 import type { Visible } from "@rollbook/core/records/entities";
-import { all, atLeast, is, isIn, type Where } from "@rollbook/core/records/filter";
+import { all, atLeast, is, isIn, not, type Where } from "@rollbook/core/records/filter";
 import { startsAt } from "@rollbook/core/sessions/session";
 import type { DataStore } from "@rollbook/core/store/data-store";
 import { sortBy } from "es-toolkit/array";
@@ -14,6 +14,11 @@ export function inOrder(store: DataStore, filter: Where<"sessions">): Session[] 
 
 export function sessionsOn(store: DataStore, date: Day): Session[] {
   return inOrder(store, is("date", date));
+}
+
+export function nextSessionDay(store: DataStore, after: Day): Day | undefined {
+  const later = store.list("sessions", all(atLeast("date", addDays(after, 1)), not(is("status", "cancelled"))));
+  return later.length > 0 ? later.map(({ date }) => date).reduce(earlierOf) : undefined;
 }
 
 export function sessionsFrom(store: DataStore, by: "groupId" | "activityId", id: string, from: Day): Session[] {

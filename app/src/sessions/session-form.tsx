@@ -6,12 +6,14 @@ import type { DataStore } from "@rollbook/core/store/data-store";
 import { pick } from "es-toolkit/object";
 import { DateTime } from "luxon";
 import type { ReactNode } from "react";
-import { useStore, useToday } from "../data/use-store";
+import { isArchived } from "../data/labels";
+import { useCan, useStore, useToday } from "../data/use-store";
 import { PeriodFields } from "../forms/period-fields";
 import { RecordFormPage } from "../forms/record-form-page";
 import { onlyId, ReferenceField } from "../forms/reference-field";
 import type { FormWrite } from "../forms/use-record-form";
 import { useRecordForm } from "../forms/use-record-form";
+import { Banner } from "../kit/banner";
 import { CalendarField } from "../kit/calendar-field";
 import { CheckField } from "../kit/check-field";
 import { ChoiceField } from "../kit/choice-field";
@@ -77,6 +79,7 @@ export function SessionForm(): ReactNode {
   const session = store.get("sessions", form.id);
   const program = programOf(store, activityId);
   const following = applyTo === "following";
+  const lacksActivity = !useCan()("activities.create") && store.list("activities", ofGroup).every(isArchived);
   // The program's dates are on another screen, so an error has to bring them along.
   const withProgramDates = <Value,>(field: FieldProps<Value>): FieldProps<Value> =>
     field.error === t("fieldErrors.outside-program") && program
@@ -85,7 +88,8 @@ export function SessionForm(): ReactNode {
   const setRepeating = (repeats: unknown): void =>
     form.set({ weekdays: repeats ? [parseDay(dayOf(date ?? "", today)).weekday] : null });
   return (
-    <RecordFormPage form={form}>
+    <RecordFormPage form={form} deletable={!following}>
+      {lacksActivity && <Banner tone="info" icon="activities" label={t("activities.noneToSchedule")} />}
       {session?.seriesId && (
         <ChoiceField
           {...form.field("applyTo", t("series.applyTo"))}

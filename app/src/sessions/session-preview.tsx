@@ -16,7 +16,7 @@ import { Banner } from "../kit/banner";
 import { Card } from "../kit/card";
 import { Lines } from "../kit/lines";
 import { Text } from "../kit/text";
-import { formatDay, joinParts } from "../messages/format";
+import { formatDay, formatList, joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
 import { errorMessage } from "../messages/problems";
 import type { Clash } from "./clashes";
@@ -28,7 +28,7 @@ import { sessionTime } from "./session-row";
 function byMonth(dates: Day[]): [month: string, days: string][] {
   return Object.entries(groupBy(dates, (date) => date.slice(0, 7))).map(([month, days]) => [
     formatDay(`${month}-01`, "monthInFull"),
-    days.map((date) => Number(date.slice(8))).join(", "),
+    formatList(days.map((date) => String(Number(date.slice(8))))),
   ]);
 }
 
@@ -60,11 +60,12 @@ function followingDates(store: DataStore, first: Session, date: Day): Day[] {
     .map((session) => dateFollowing(first.date, date, session.date));
 }
 
-function describeClashes(store: DataStore, [first, ...others]: Clash[]): string | undefined {
+function describeClashes(store: DataStore, activityId: string, [first, ...others]: Clash[]): string | undefined {
   if (!first) return undefined;
   const { session, staffId } = first;
   const name = staffId ? nameOf(store, "staff", staffId) : nameOf(store, "groups", session.groupId);
   const other = joinParts(labelOf(store, "sessions", session), sessionTime(session));
+  if (session.activityId === activityId) return t("series.duplicate", { other, count: others.length });
   return t("series.clash", { name: name ?? "", other, count: others.length });
 }
 
@@ -91,6 +92,7 @@ export function SessionPreview({ values, session, quiet }: Props): ReactNode {
     other.id === session?.id || (!!following && other.seriesId === session.seriesId);
   const clash = describeClashes(
     store,
+    activity.id,
     findClashes(store, { activityId: activity.id, substituteStaffId, startTime, endTime }, dates, isOwn),
   );
   const closure = !weekdays && closureOn(store.list("closures"), { centerId: activity.centerId, date });

@@ -3,14 +3,19 @@ import { totalMarks } from "@rollbook/core/sessions/session";
 import type { DataStore } from "@rollbook/core/store/data-store";
 import type { ReactNode } from "react";
 import { sheetDraftKey } from "../attendance/use-roll-call";
-import { nameOf } from "../data/labels";
+import { nameOf, namesOf } from "../data/labels";
 import { useStore, useStoreValue, useToday } from "../data/use-store";
 import { Badge, type Status } from "../kit/badge";
-import { ListRow } from "../kit/list-row";
-import { formatDay, joinParts } from "../messages/format";
+import { Column, Row } from "../kit/stack";
+import { Text } from "../kit/text";
+import { useIsWide } from "../kit/theme";
+import { space } from "../kit/tokens";
+import { Touchable } from "../kit/touchable";
+import { formatDay, formatTimes, joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
 import { useNavigator } from "../navigation/routes";
 import { usePending } from "../sync/pending";
+import { teacherIdsOf } from "./clashes";
 import { linesOf, type Session } from "./queries";
 
 function statusOf(store: DataStore, session: Session, today: string, unsaved: boolean): Status {
@@ -39,7 +44,7 @@ export function sessionTitle(store: DataStore, { activityId, groupId }: Session)
 }
 
 export function sessionTime({ startTime, endTime }: Session): string {
-  return `${startTime}–${endTime}`;
+  return formatTimes(startTime, endTime);
 }
 
 export function useSessionStatus(session: Session): Status {
@@ -54,22 +59,52 @@ export function substituteOf(store: DataStore, { substituteStaffId }: Session): 
   return name && t("sessions.substitute", { name });
 }
 
-export function SessionRow({ session, withDate }: { session: Session; withDate?: boolean }): ReactNode {
+interface Props {
+  session: Session;
+  /** Leads with the day instead of the time. */
+  withDate?: boolean;
+  /** The page already says which center this is. */
+  atKnownCenter?: boolean;
+}
+
+export function SessionRow({ session, withDate, atKnownCenter }: Props): ReactNode {
   const store = useStore();
   const navigator = useNavigator();
+  const wide = useIsWide();
   const status = useSessionStatus(session);
+  const { id, date, startTime, endTime, centerId, location } = session;
+  const title = sessionTitle(store, session);
+  const when = joinParts(withDate && formatDay(date, "weekday"), sessionTime(session));
+  const center = !atKnownCenter && store.list("centers").length > 1 && nameOf(store, "centers", centerId);
+  const namesTeacher = wide && !withDate && store.membership.member.role !== "teacher";
+  const details = joinParts(
+    center || location,
+    substituteOf(store, session) ?? (namesTeacher && namesOf(store, "staff", teacherIdsOf(store, session))),
+  );
   return (
-    <ListRow
-      title={sessionTitle(store, session)}
-      subtitle={joinParts(
-        withDate && formatDay(session.date, "weekday"),
-        sessionTime(session),
-        nameOf(store, "centers", session.centerId),
-        substituteOf(store, session),
-      )}
-      trailing={<Badge {...status} />}
-      trailingLabel={status.label}
-      onPress={() => navigator.push("sessions.show", { id: session.id })}
-    />
+    <Touchable
+      label={[title, joinParts(when, details), status.label].join(", ")}
+      onPress={() => navigator.push("sessions.show", { id })}
+      style={{ paddingHorizontal: space(4), paddingVertical: space(3), outlineOffset: -2 }}
+    >
+      <Row gap={3}>
+        <Column gap={wide ? 0 : 1} style={{ minWidth: space(withDate ? 12 : 10) }}>
+          <Text variant="label">{withDate ? formatDay(date, "short") : startTime}</Text>
+          <Text variant="small" ink="muted">
+            {withDate ? formatDay(date, "weekdayAlone") : endTime}
+          </Text>
+        </Column>
+        <Column grow gap={wide ? 0 : 1}>
+          <Text>{title}</Text>
+          <Row wrap style={{ columnGap: space(2), rowGap: space(1) }}>
+            {!wide && <Badge {...status} />}
+            <Text variant="small" ink="muted">
+              {withDate ? joinParts(sessionTime(session), substituteOf(store, session)) : details}
+            </Text>
+          </Row>
+        </Column>
+        {wide && <Badge {...status} />}
+      </Row>
+    </Touchable>
   );
 }

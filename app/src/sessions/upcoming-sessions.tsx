@@ -17,8 +17,8 @@ export function UpcomingSessions({ by, id, action }: Props): ReactNode {
   const sessions = useQuery(sessionsFrom, by, id, useToday());
   return (
     <Section title={t("sessions.upcoming")} action={action}>
-      <LongRows items={sessions} empty={t("sessions.noneUpcoming")}>
-        {(session) => <SessionRow key={session.id} session={session} withDate />}
+      <LongRows items={sessions} first={5} empty={t("sessions.noneUpcoming")}>
+        {(session) => <SessionRow key={session.id} session={session} withDate atKnownCenter />}
       </LongRows>
     </Section>
   );

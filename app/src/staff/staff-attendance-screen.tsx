@@ -10,7 +10,7 @@ import { EmptyState, Loading } from "../kit/empty-state";
 import type { Option } from "../kit/option-dialog";
 import { Page } from "../kit/page";
 import { PickerField } from "../kit/picker-field";
-import { Column } from "../kit/stack";
+import { Cell, Column, Row } from "../kit/stack";
 import { t } from "../messages/i18n";
 import { type Routes, useNavigator, useParams } from "../navigation/routes";
 import { useRecordActions } from "../records/use-record-actions";
@@ -46,15 +46,21 @@ export function StaffAttendanceScreen(): ReactNode {
     (older === "unavailable" && <EmptyState icon="offline" title={t("sessions.needsConnection")} />);
   return (
     <StaffSheet centerId={centerId} date={date} obstacle={obstacle}>
-      <Column gap={3}>
-        <PickerField
-          label={t("fields.centerId")}
-          value={centerId}
-          options={centers}
-          onChange={(chosen) => navigator.setParams({ centerId: chosen })}
-        />
-        <DayStepper typed={typed} today={today} onChange={(day) => navigator.setParams({ date: day })} />
-      </Column>
+      <Row wrap gap={3}>
+        <Cell minWidth={280}>
+          <PickerField
+            label={t("fields.centerId")}
+            value={centerId}
+            options={centers}
+            onChange={(chosen) => navigator.setParams({ centerId: chosen })}
+          />
+        </Cell>
+        <Cell minWidth={280}>
+          <Column style={{ marginTop: "auto" }}>
+            <DayStepper typed={typed} today={today} onChange={(day) => navigator.setParams({ date: day })} />
+          </Column>
+        </Cell>
+      </Row>
     </StaffSheet>
   );
 }

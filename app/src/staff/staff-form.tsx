@@ -16,7 +16,7 @@ export function StaffForm(): ReactNode {
     centerIds: compact([centerId ?? member.centerIds[0] ?? onlyId(store, "centers")]),
   }));
   return (
-    <RecordFormPage form={form} deleteBody={t("staff.deleteBody")}>
+    <RecordFormPage form={form}>
       <TextField {...form.input("fullName")} kind="name" />
       <TextField {...form.input("jobRole")} />
       <ReferenceField {...form.input("centerIds")} collection="centers" create={{}} />

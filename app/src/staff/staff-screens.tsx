@@ -1,3 +1,4 @@
+import { STAFF_STATUSES } from "@rollbook/core/records/choices";
 import { is, isIn } from "@rollbook/core/records/filter";
 import { HISTORY_DAYS } from "@rollbook/core/sync/protocol";
 import { orderBy } from "es-toolkit/array";
@@ -5,18 +6,20 @@ import { type ReactNode, useState } from "react";
 import { nameOf, namesOf } from "../data/labels";
 import { useRecord, useStore } from "../data/use-store";
 import { Badge } from "../kit/badge";
+import { Button } from "../kit/button";
 import { Section } from "../kit/card";
 import { Facts } from "../kit/facts";
 import { ListRow } from "../kit/list-row";
 import { LongRows } from "../kit/long-rows";
 import { Tabs } from "../kit/tabs";
-import { formatDay, joinParts } from "../messages/format";
+import { formatDay, formatTimes, joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
 import { useNavigator, useParams } from "../navigation/routes";
 import { CollectionPage } from "../records/collection-page";
 import { MissingRecord } from "../records/missing-record";
 import { RecordPage } from "../records/record-page";
 import { RelatedSection } from "../records/related-section";
+import { SideBySide } from "../records/side-by-side";
 import { useRecordActions } from "../records/use-record-actions";
 import { AccountSection } from "./account-section";
 import { staffStatus } from "./statuses";
@@ -50,6 +53,14 @@ function AttendanceTab({ staffId }: { staffId: string }): ReactNode {
   const days = orderBy(store.list("staffAttendance", is("staffId", staffId)), ["date"], ["desc"]);
   return (
     <Section title={t("staff.lastDays", { count: HISTORY_DAYS })}>
+      {days.length > 0 && (
+        <Facts
+          facts={STAFF_STATUSES.map((each) => [
+            t(`staff.statuses.${each}`),
+            days.filter(({ status }) => status === each).length,
+          ])}
+        />
+      )}
       <LongRows items={days} first={HISTORY_DAYS + 1} empty={t("staff.noDays")}>
         {({ id, date, centerId, status, checkIn, checkOut }) => (
           <ListRow
@@ -59,7 +70,7 @@ function AttendanceTab({ staffId }: { staffId: string }): ReactNode {
             trailingLabel={status && staffStatus(status).label}
             subtitle={joinParts(
               nameOf(store, "centers", centerId),
-              (checkIn || checkOut) && `${checkIn ?? ""}–${checkOut ?? ""}`,
+              (checkIn || checkOut) && formatTimes(checkIn, checkOut),
             )}
             onPress={() => navigator.push("staffAttendance", { date, centerId })}
           />
@@ -73,6 +84,7 @@ export function StaffScreen(): ReactNode {
   const { id } = useParams();
   const store = useStore();
   const actions = useRecordActions();
+  const navigator = useNavigator();
   const staff = useRecord("staff", id);
   const [tab, setTab] = useState(0);
   if (!staff) return <MissingRecord />;
@@ -86,6 +98,14 @@ export function StaffScreen(): ReactNode {
       tabTitle={t("staff.title")}
       subtitle={joinParts(staff.jobRole, !staff.active && t("staff.inactive"))}
       action={editable ? actions.edit("staff", id) : undefined}
+      tools={
+        <Button
+          kind="quiet"
+          icon="timetable"
+          label={t("timetable.title")}
+          onPress={() => navigator.push("timetable", { staffId: id })}
+        />
+      }
     >
       <Tabs labels={[t("staff.details"), t("sessions.title")]} current={tab} onChange={setTab} />
       {tab === 1 ? (
@@ -99,15 +119,17 @@ export function StaffScreen(): ReactNode {
               [t("fields.email"), staff.email],
             ]}
           />
-          <RelatedSection
-            collection="groups"
-            filter={isIn(
-              "id",
-              store.list("groupTeachers", is("staffId", id)).map((link) => link.groupId),
-            )}
-            empty={t("staff.noGroups")}
-          />
-          {editable && <AccountSection staff={staff} />}
+          <SideBySide>
+            <RelatedSection
+              collection="groups"
+              filter={isIn(
+                "id",
+                store.list("groupTeachers", is("staffId", id)).map((link) => link.groupId),
+              )}
+              empty={t("staff.noGroups")}
+            />
+            {editable && <AccountSection staff={staff} />}
+          </SideBySide>
         </>
       )}
     </RecordPage>

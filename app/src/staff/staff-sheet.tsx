@@ -10,12 +10,12 @@ import { useQuery, useStore } from "../data/use-store";
 import { FormPage } from "../forms/form-page";
 import { PeriodFields } from "../forms/period-fields";
 import { useForm } from "../forms/use-form";
-import { Button } from "../kit/button";
-import { Card } from "../kit/card";
+import { RowsCard } from "../kit/card";
 import { ChoiceField } from "../kit/choice-field";
 import { EmptyState } from "../kit/empty-state";
 import type { FieldProps } from "../kit/field-frame";
-import { Column, Row } from "../kit/stack";
+import { Cell, Row } from "../kit/stack";
+import { space } from "../kit/tokens";
 import { t } from "../messages/i18n";
 import { toastDone } from "../messages/problems";
 import { useRecordActions } from "../records/use-record-actions";
@@ -89,6 +89,8 @@ export function StaffSheet({ centerId, date, obstacle, children }: Props): React
         };
   });
   const unmarked = lines.filter(({ person }) => !form.values[`${person.id}.status`]);
+  const markRest = (): void =>
+    form.set(Object.fromEntries(unmarked.map(({ person }) => [`${person.id}.status`, "present"])));
   const save = async (): Promise<void> => {
     const send = (): Promise<void> =>
       runOrResend(store, { name: "staffAttendance.save", input: { centerId, date, records } }, refused);
@@ -102,7 +104,9 @@ export function StaffSheet({ centerId, date, obstacle, children }: Props): React
       title={t("staffAttendance.title")}
       form={form}
       submit={{ label: t("common.save"), onPress: save }}
+      alternative={unmarked.length > 0 ? { label: t("staffAttendance.restPresent"), onPress: markRest } : undefined}
       idle={records.length === 0}
+      broad
     >
       {children}
       {!refused && <AttentionBanner about={staffSheetId(centerId, date)} />}
@@ -110,36 +114,38 @@ export function StaffSheet({ centerId, date, obstacle, children }: Props): React
       {!obstacle && lines.length === 0 && (
         <EmptyState icon="staff" title={t("staffAttendance.nobody")} action={actions.create("staff", { centerId })} />
       )}
-      <Row style={{ justifyContent: "space-between" }}>
-        {unmarked.length > 0 && (
-          <Button
-            kind="quiet"
-            label={t("staffAttendance.restPresent")}
-            onPress={() =>
-              form.set(Object.fromEntries(unmarked.map(({ person }) => [`${person.id}.status`, "present"])))
-            }
-          />
-        )}
-        <PendingBadge id={staffSheetId(centerId, date)} />
-      </Row>
-      {lines.map(({ person }) => (
-        <Card key={person.id} padded>
-          <Column gap={3} role="group" aria-label={person.fullName}>
-            <ChoiceField
-              {...field(person, "status", person.fullName)}
-              choices={STAFF_STATUSES}
-              labelOf={(status) => t(`staff.statuses.${status as (typeof STAFF_STATUSES)[number]}`)}
-            />
-            {form.values[`${person.id}.status`] === "present" && (
-              <PeriodFields
-                mode="time"
-                start={{ ...field(person, "checkIn", t("fields.checkIn")), optional: true }}
-                end={{ ...field(person, "checkOut", t("fields.checkOut")), optional: true }}
-              />
-            )}
-          </Column>
-        </Card>
-      ))}
+      <PendingBadge id={staffSheetId(centerId, date)} />
+      {lines.length > 0 && (
+        <RowsCard>
+          {lines.map(({ person }) => (
+            <Row
+              key={person.id}
+              wrap
+              gap={3}
+              role="group"
+              aria-label={person.fullName}
+              style={{ paddingHorizontal: space(4), paddingVertical: space(3) }}
+            >
+              <Cell minWidth={280}>
+                <ChoiceField
+                  {...field(person, "status", person.fullName)}
+                  choices={STAFF_STATUSES}
+                  labelOf={(status) => t(`staff.statuses.${status}`)}
+                />
+              </Cell>
+              {form.values[`${person.id}.status`] === "present" && (
+                <Cell minWidth={280}>
+                  <PeriodFields
+                    mode="time"
+                    start={{ ...field(person, "checkIn", t("fields.checkIn")), optional: true }}
+                    end={{ ...field(person, "checkOut", t("fields.checkOut")), optional: true }}
+                  />
+                </Cell>
+              )}
+            </Row>
+          ))}
+        </RowsCard>
+      )}
     </FormPage>
   );
 }

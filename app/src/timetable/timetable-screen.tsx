@@ -6,10 +6,12 @@ import type { DataStore } from "@rollbook/core/store/data-store";
 import { uniq } from "es-toolkit/array";
 import type { ReactNode } from "react";
 import { ClosuresSection } from "../closures/closures-section";
+import { listByName } from "../data/labels";
 import { useIsBeyondDevice, useOlderRows } from "../data/use-older-rows";
-import { useMembership, useQuery, useStore, useToday } from "../data/use-store";
+import { useCan, useMembership, useQuery, useStore, useToday } from "../data/use-store";
 import { optionsFrom } from "../forms/reference-field";
 import { Banner } from "../kit/banner";
+import { type Action, Button } from "../kit/button";
 import { dayOf } from "../kit/day-stepper";
 import { Loading } from "../kit/empty-state";
 import type { Option } from "../kit/option-dialog";
@@ -17,6 +19,7 @@ import { Page } from "../kit/page";
 import { PickerField } from "../kit/picker-field";
 import { Cell, Column, Row } from "../kit/stack";
 import { Stepper } from "../kit/stepper";
+import { useIsWide } from "../kit/theme";
 import { formatDay, joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
 import type { Routes } from "../navigation/routes";
@@ -56,6 +59,7 @@ export function TimetableScreen(): ReactNode {
   const store = useStore();
   const navigator = useNavigator();
   const today = useToday();
+  const wide = useIsWide();
   const { member } = useMembership();
   const params = useParams<Params>();
   const date = dayOf(params.date ?? "", today);
@@ -64,7 +68,9 @@ export function TimetableScreen(): ReactNode {
   const subjects = useQuery(subjectsIn);
   const teaches = member.role === "teacher";
   const chosen = Object.values(KINDS).find((field) => params[field]);
-  const usual = subjects.find(({ id }) => id === `centerId ${member.centerIds[0]}`) ?? subjects[0];
+  // A Project manager knows every center by name, also those where they have nothing.
+  const usualCenterId = member.centerIds[0] ?? listByName(store, "activities", is("archived", false))[0]?.centerId;
+  const usual = subjects.find(({ id }) => id === `centerId ${usualCenterId}`) ?? subjects[0];
   const subject = chosen ? `${chosen} ${params[chosen]}` : teaches ? undefined : usual?.id;
   const [field, id] = subject?.split(" ") ?? [];
   const sessions = useQuery(sessionsOf, from, subject);
@@ -85,26 +91,51 @@ export function TimetableScreen(): ReactNode {
     const [kind = "", chosenId] = choice?.split(" ") ?? [];
     navigator.setParams({ centerId: undefined, groupId: undefined, staffId: undefined, [kind]: chosenId });
   };
+  const firstOpenDay = laterOf(from, today);
+  const newSession = useRecordActions().create("sessions", {
+    groupId: params.groupId,
+    date: from > today ? from : undefined,
+  });
+  const closeDates: Action | undefined = useCan()("closures.create")
+    ? { label: t("closures.new"), onPress: () => navigator.push("closures.new", { date: firstOpenDay }) }
+    : undefined;
+  const footer = !wide && newSession && (
+    <Row wrap gap={2}>
+      {closeDates && (
+        <Cell minWidth={140}>
+          <Button {...closeDates} />
+        </Cell>
+      )}
+      <Cell minWidth={140}>
+        <Button kind="primary" label={newSession.label} onPress={newSession.onPress} />
+      </Cell>
+    </Row>
+  );
   return (
-    <Page title={t("timetable.title")} action={useRecordActions().create("sessions", { groupId: params.groupId })}>
+    <Page title={t("timetable.title")} action={wide ? newSession : undefined} footer={footer}>
       <Row wrap gap={3} style={{ alignItems: "flex-end" }}>
-        {!teaches && (
+        {!teaches && subjects.length > 0 && (
           <Cell minWidth={260}>
             <PickerField label={t("timetable.subject")} value={subject} options={subjects} onChange={choose} />
           </Cell>
         )}
-        <Column style={{ flexGrow: 1, flexBasis: 280 }}>
-          <Stepper
-            label={t("common.period", { from: formatDay(from, "short"), to: formatDay(to) })}
-            previousLabel={t("timetable.previousWeek")}
-            nextLabel={t("timetable.nextWeek")}
-            onStep={(direction) => navigator.setParams({ date: addDays(date, 7 * direction) })}
-          />
-        </Column>
+        <Row style={{ flexGrow: 1, flexBasis: 280 }}>
+          <Column grow>
+            <Stepper
+              label={t("common.period", { from: formatDay(from, "short"), to: formatDay(to) })}
+              previousLabel={t("timetable.previousWeek")}
+              nextLabel={t("timetable.nextWeek")}
+              onStep={(direction) => navigator.setParams({ date: addDays(date, 7 * direction) })}
+            />
+          </Column>
+          {!days.includes(today) && (
+            <Button kind="quiet" label={t("home.today")} onPress={() => navigator.setParams({ date: today })} />
+          )}
+        </Row>
       </Row>
       {older === "unavailable" && <Banner tone="info" icon="offline" label={t("sessions.needsConnection")} />}
       {older === "loading" ? <Loading /> : <Week days={days} sessions={sessions} closedFor={closedFor} />}
-      <ClosuresSection from={earlierOf(from, today)} newFrom={laterOf(from, today)} />
+      <ClosuresSection from={earlierOf(from, today)} action={wide ? closeDates : undefined} />
     </Page>
   );
 }

@@ -1,6 +1,7 @@
 import type { Day } from "@rollbook/core/calendar/days";
 import { groupBy } from "es-toolkit/array";
 import type { ReactNode } from "react";
+import { nameOf } from "../data/labels";
 import { useStore, useToday } from "../data/use-store";
 import { Card, RowsCard, RowsHeading } from "../kit/card";
 import { Icon } from "../kit/icon";
@@ -32,7 +33,10 @@ function SessionTile({ session }: { session: Session }): ReactNode {
       <Text variant="tiny" ink="muted">
         {sessionTime(session)}
       </Text>
-      <Text variant="label">{title}</Text>
+      <Column>
+        <Text variant="label">{nameOf(store, "activities", session.activityId)}</Text>
+        {session.groupId && <Text variant="small">{nameOf(store, "groups", session.groupId)}</Text>}
+      </Column>
       <Row gap={1} style={{ alignItems: "flex-start" }}>
         <Icon name={status.icon} ink={status.tone} size={14} />
         <Text variant="tiny" ink={status.tone}>
@@ -54,6 +58,7 @@ export function Week({ days, sessions, closedFor }: Props): ReactNode {
   const today = useToday();
   const wide = useIsWide();
   const byDay = groupBy(sessions, ({ date }) => date);
+  const atOneCenter = sessions.every(({ centerId }) => centerId === sessions[0]?.centerId);
   const heading = (day: Day): string => joinParts(formatDay(day, "weekday"), day === today && t("home.today"));
   const closed = (day: Day): string | undefined =>
     closedFor(day) && t("closures.closed", { reason: String(closedFor(day)) });
@@ -62,9 +67,15 @@ export function Week({ days, sessions, closedFor }: Props): ReactNode {
       <RowsCard>
         {days.map((day) => (
           <Column key={day}>
-            <RowsHeading>{joinParts(heading(day), closed(day) ?? (!byDay[day] && t("timetable.free")))}</RowsHeading>
+            {byDay[day] ? (
+              <RowsHeading>{joinParts(heading(day), closed(day))}</RowsHeading>
+            ) : (
+              <Text variant="small" ink="muted" style={{ paddingHorizontal: space(4), paddingVertical: space(3) }}>
+                {joinParts(heading(day), closed(day) ?? t("timetable.free"))}
+              </Text>
+            )}
             {byDay[day]?.map((session) => (
-              <SessionRow key={session.id} session={session} />
+              <SessionRow key={session.id} session={session} atKnownCenter={atOneCenter} />
             ))}
           </Column>
         ))}

@@ -1,0 +1,33 @@
+import type { ReactNode } from "react";
+import { useMembership, useStore, useToday } from "../data/use-store";
+import { Section } from "../kit/card";
+import { LongRows } from "../kit/long-rows";
+import { useIsWide } from "../kit/theme";
+import { formatDay } from "../messages/format";
+import { t } from "../messages/i18n";
+import { useRecordActions } from "../records/use-record-actions";
+import { nextSessionDay, type Session, sessionsOn } from "../sessions/queries";
+import { SessionRow } from "../sessions/session-row";
+
+/** Today's sessions. On a free day, the next day that has any follows. */
+export function TodaySection({ sessions }: { sessions: Session[] }): ReactNode {
+  const store = useStore();
+  const today = useToday();
+  const wide = useIsWide();
+  const teaches = useMembership().member.role === "teacher";
+  const hasScope = store.list("projects").length + store.list("centers").length > 0;
+  const nextDay = sessions.length === 0 && nextSessionDay(store, today);
+  const rowsOf = (items: Session[]): ReactNode => (
+    <LongRows items={items} first={wide || teaches ? 8 : 3} empty={t(hasScope ? "home.noSessions" : "home.noScope")}>
+      {(session) => <SessionRow key={session.id} session={session} />}
+    </LongRows>
+  );
+  return (
+    <>
+      <Section title={t("home.today")} action={useRecordActions().create("sessions")}>
+        {rowsOf(sessions)}
+      </Section>
+      {nextDay && <Section title={formatDay(nextDay, "full")}>{rowsOf(sessionsOn(store, nextDay))}</Section>}
+    </>
+  );
+}
