@@ -12,7 +12,7 @@ import { useColors } from "./kit/theme";
 import { t } from "./messages/i18n";
 import { LanguageContext, LanguageProvider } from "./messages/language-provider";
 import { Navigator } from "./navigation/navigator";
-import { SCREENS } from "./navigation/screens";
+import { useScreens } from "./navigation/use-screens";
 import { watchForUpdates } from "./platform/app-updates";
 import { ToastHost } from "./platform/toast-host";
 import { UpdatesContext } from "./sync/home-notices";
@@ -25,6 +25,7 @@ function Stage({ languageTag }: { languageTag: string }): ReactNode {
   const role = useStoreValue(store, () => store?.membership.member.role);
   useSyncOnWake(account);
   const stage = store ? "working" : user ? "choosing" : "signedOut";
+  const screens = useScreens(stage);
   const memberId = store?.membership.member.id;
   const visit = `${stage} ${organizationId} ${signInCount}`;
   const lastPlace = useRef<{ visit: string; memberId: string | undefined; state: InitialState }>(undefined);
@@ -35,11 +36,6 @@ function Stage({ languageTag }: { languageTag: string }): ReactNode {
     else if (previous?.memberId && expired) interrupted.current = previous;
     lastPlace.current = { visit, memberId, state };
   };
-  // The opening address counts once. After an expired sign-in, the same member is taken back to where they were.
-  const resumed = memberId && interrupted.current?.memberId === memberId ? interrupted.current.state : undefined;
-  // A new language draws the same screens afresh.
-  const kept = lastPlace.current?.visit === visit ? lastPlace.current.state : undefined;
-  const startAt = resumed ?? kept ?? (lastPlace.current && { routes: [{ name: SCREENS[stage][0].name }] });
   if (phase === "failed") {
     return (
       <EmptyState
@@ -49,10 +45,20 @@ function Stage({ languageTag }: { languageTag: string }): ReactNode {
       />
     );
   }
-  if (phase === "starting" || (organizationId && !store)) return <Loading />;
+  if (screens === "failed") {
+    // The server may have been updated meanwhile, so the page starts over.
+    const retry = { label: t("common.retry"), onPress: () => window.location.reload() };
+    return <EmptyState icon="offline" title={t("problems.unreachable")} action={retry} />;
+  }
+  if (phase === "starting" || (organizationId && !store) || screens === "loading") return <Loading />;
+  // The opening address counts once. After an expired sign-in, the same member is taken back to where they were.
+  const resumed = memberId && interrupted.current?.memberId === memberId ? interrupted.current.state : undefined;
+  // A new language draws the same screens afresh.
+  const kept = lastPlace.current?.visit === visit ? lastPlace.current.state : undefined;
+  const startAt = resumed ?? kept ?? (lastPlace.current && { routes: [{ name: screens[0].name }] });
   return (
     <StoreContext value={store}>
-      <Navigator key={`${visit} ${languageTag}`} stage={stage} role={role} startAt={startAt} onMove={onMove} />
+      <Navigator key={`${visit} ${languageTag}`} stageScreens={screens} role={role} startAt={startAt} onMove={onMove} />
     </StoreContext>
   );
 }

@@ -18,7 +18,7 @@ import { t } from "../messages/i18n";
 import { UndoOffers } from "../records/undo-offers";
 import { FirstDownload } from "../sync/first-download";
 import type { Routes } from "./routes";
-import { SCREENS, type Screen } from "./screens";
+import type { Screens } from "./screens";
 import { Sidebar } from "./sidebar";
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -32,14 +32,14 @@ function pageTitle(options: { title?: string } | undefined): string {
 }
 
 interface Props {
-  stage: keyof typeof SCREENS;
+  stageScreens: Screens;
   role: Role | undefined;
   /** Where to start instead of at the address that the app was opened with. */
   startAt: InitialState | undefined;
   onMove(state: InitialState): void;
 }
 
-export function Navigator({ stage, role, startAt, onMove }: Props): ReactNode {
+export function Navigator({ stageScreens, role, startAt, onMove }: Props): ReactNode {
   const container = useNavigationContainerRef<Routes>();
   const [routeNames, setRouteNames] = useState<string[]>([]);
   const noteRoutes = (): void => {
@@ -52,14 +52,14 @@ export function Navigator({ stage, role, startAt, onMove }: Props): ReactNode {
   const base = useColorScheme() === "dark" ? DarkTheme : DefaultTheme;
 
   const screens = useMemo(
-    () => (SCREENS[stage] as Screen[]).filter(({ permission }) => !permission || (role && can({ role }, permission))),
-    [stage, role],
+    () => stageScreens.filter(({ permission }) => !permission || (role && can({ role }, permission))),
+    [stageScreens, role],
   );
   const linking = useMemo((): LinkingOptions<Routes> => {
     const paths = Object.fromEntries(screens.map(({ name, path }) => [name, path]));
     // A page opened by its address still has the first screen under it to go back to.
-    return { prefixes: ["rollbook://"], config: { initialRouteName: SCREENS[stage][0].name, screens: paths } };
-  }, [screens, stage]);
+    return { prefixes: ["rollbook://"], config: { initialRouteName: stageScreens[0].name, screens: paths } };
+  }, [screens, stageScreens]);
 
   return (
     <NavigationContainer
