@@ -22,7 +22,7 @@ const CHOICES: Record<string, string[]> = {
   gender: ["beneficiaries.genders"],
   type: ["activities.types", "customFields.types"],
   role: ["roles"],
-  status: ["projects.statuses", "staff.statuses", "sessions.statuses"],
+  status: ["projects.statuses", "staff.statuses", "sessions.statuses", "members.statuses"],
 };
 
 const A_SUNDAY = "2023-01-01";

@@ -73,6 +73,8 @@ export const common = {
     capacity: "Capacity",
     targetReach: "Target for people reached",
     targetRate: "Target attendance rate (%)",
+    requiresTwoStep: "Require two-step sign-in of Admins",
+    displayName: "Name",
     ageBands: "Your own age bands",
     firstName: "First name",
     lastName: "Last name",
