@@ -1,1 +1,23 @@
-export { en as fr } from "../en";
+import { accounts } from "./accounts";
+import { attendance } from "./attendance";
+import { common } from "./common";
+import { imports } from "./imports";
+import { language } from "./language";
+import { problems } from "./problems";
+import { records } from "./records";
+import { reports } from "./reports";
+import { sync } from "./sync";
+import { term } from "./term";
+
+export const fr = {
+  ...accounts,
+  ...attendance,
+  ...common,
+  ...imports,
+  ...language,
+  ...problems,
+  ...records,
+  ...reports,
+  ...sync,
+  ...term,
+};

@@ -1,0 +1,12 @@
+export const language = {
+  language: {
+    title: "اللغة",
+    device: "لغة هذا الجهاز",
+    failed: "تعذّر تغيير اللغة. تحقّق من الاتصال.",
+  },
+  formats: {
+    listSeparator: "، ",
+    times: "{{from}} إلى {{to}}",
+  },
+  notifications: "الإشعارات",
+};

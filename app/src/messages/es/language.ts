@@ -1,0 +1,12 @@
+export const language = {
+  language: {
+    title: "Idioma",
+    device: "El de este dispositivo",
+    failed: "No se pudo cambiar el idioma. Revisa la conexión.",
+  },
+  formats: {
+    listSeparator: ", ",
+    times: "{{from}}–{{to}}",
+  },
+  notifications: "Notificaciones",
+};

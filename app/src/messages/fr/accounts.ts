@@ -1,0 +1,122 @@
+export const accounts = {
+  accounts: {
+    tagline: "Présences et rapports pour les associations, avec ou sans réseau.",
+    login: "Se connecter",
+    register: "Créer un compte",
+    accept: "Rejoindre avec un code",
+    join: "Rejoindre",
+    yourName: "Votre nom",
+    signInName: "Adresse e-mail ou identifiant",
+    invitationCode: "Code d’invitation",
+    code: "Code",
+    openInApp: "Ouvrir dans l’application Rollbook",
+    forgot: "Mot de passe oublié ?",
+    reset: "Réinitialiser le mot de passe",
+    resetByMail: "Recevez un code par e-mail, ou demandez-en un à un administrateur de votre organisation.",
+    resetByAdmin:
+      "Demandez un code à un administrateur de votre organisation. La personne qui gère ce serveur peut aussi en créer un.",
+    mailCode: "Recevoir un code par e-mail",
+    codeMailed: "Si cette adresse a un compte, un code est en route.",
+    newPassword: "Nouveau mot de passe",
+    currentPassword: "Mot de passe actuel",
+    setPassword: "Valider et se connecter",
+    changePassword: "Changer de mot de passe",
+    changeHint: "Au moins 10 caractères. Vos autres appareils seront déconnectés.",
+    passwordChanged: "Mot de passe changé",
+    editDetails: "Modifier le nom et le téléphone",
+    signOutEverywhere: "Déconnecter tous les appareils",
+    everywhereBody:
+      "Chaque appareil, celui-ci compris, redemandera votre mot de passe. Le travail non envoyé est conservé.",
+    newPasswordHint: "Au moins 10 caractères",
+    joinPasswordHint:
+      "Choisissez-en un d’au moins 10 caractères. Si vous avez déjà un compte, saisissez son mot de passe.",
+    server: "Adresse du serveur",
+    serverHint: "Le Rollbook de votre organisation, comme rollbook.example.org",
+    unavailable: "Service de connexion indisponible, réessayez",
+    demo: "Essayer la démo en tant que",
+    profile: "Profil",
+    organization: "Organisation",
+    switchOrganization: "Changer d’organisation",
+    signOut: "Se déconnecter",
+    unsentTitle: "Se déconnecter sans avoir tout envoyé ?",
+    unsentBody_one:
+      "{{count, number}} modification n’est pas arrivée au serveur. Elle reste sur cet appareil jusqu’à votre prochaine connexion ici.",
+    unsentBody_many:
+      "{{count, number}} modifications ne sont pas arrivées au serveur. Elles restent sur cet appareil jusqu’à votre prochaine connexion ici.",
+    unsentBody_other:
+      "{{count, number}} modifications ne sont pas arrivées au serveur. Elles restent sur cet appareil jusqu’à votre prochaine connexion ici.",
+    stay: "Rester connecté",
+  },
+  organizations: {
+    title: "Organisations",
+    "new": "Créer une organisation",
+    emptyTitle: "Vous n’avez pas encore d’organisation",
+    emptyBody: "Créez-en une pour en devenir l’administrateur, ou rejoignez-en une avec le code de votre invitation.",
+    settings: "Paramètres de l’organisation",
+    handingIn:
+      "Votre accès à une organisation a pris fin. Restez en ligne pour que vos modifications non envoyées parviennent à ses administrateurs.",
+    revoked_zero: "Votre accès à une organisation a pris fin, et ses données ont été retirées de cet appareil.",
+    revoked_one:
+      "Votre accès à une organisation a pris fin. {{count, number}} modification a été soumise à ses administrateurs, et ses données ont été retirées de cet appareil.",
+    revoked_many:
+      "Votre accès à une organisation a pris fin. {{count, number}} modifications ont été soumises à ses administrateurs, et ses données ont été retirées de cet appareil.",
+    revoked_other:
+      "Votre accès à une organisation a pris fin. {{count, number}} modifications ont été soumises à ses administrateurs, et ses données ont été retirées de cet appareil.",
+    timeZoneHint: "Détermine la date du jour, sur tous les appareils.",
+  },
+  members: {
+    title: "Membres",
+    "new": "Inviter un membre",
+    invite: "Inviter",
+    inviteAgain: "Inviter à nouveau",
+    needsConnection: "Il faut une connexion pour voir les membres",
+    usernameHint: "Sans e-mail, inventez un identifiant, comme amal.saleh",
+    scope: "Périmètre",
+    nothing: "Rien pour l’instant",
+    scopeHint: "Cette personne voit ce qui relève de ces projets ou de ces centres. Sans aucun, elle ne voit rien.",
+    staffRecord: "Fiche du personnel",
+    staffHint: "À défaut, une fiche est créée.",
+    openStaff: "Fiche du personnel et groupes",
+    statuses: {
+      invited: "En attente",
+      active: "Actif",
+      revoked: "Révoqué",
+    },
+    roleHints: {
+      admin: "Voit et modifie tout, y compris les membres.",
+      project_manager: "Gère les programmes, les groupes et les séances, et lit les rapports.",
+      coordinator: "Gère les bénéficiaires, le personnel et les groupes d’un centre.",
+      teacher: "Ne voit que ses groupes, et y fait l’appel.",
+      viewer: "Lit les fiches et les rapports, sans rien modifier.",
+    },
+    revoke: "Révoquer l’accès",
+    revokeTitle: "Révoquer {{name}} ?",
+    revokeBody: "Son accès cesse aussitôt. Ses saisies restent, et vous pourrez l’inviter à nouveau.",
+    resetPassword: "Donner un code de réinitialisation",
+    qrCode: "Code QR du lien",
+    link: "Lien",
+    shareLink: "Partager le lien",
+    print: "Imprimer le coupon",
+    copied: "Lien copié",
+    handOverFailed: "Cela n’a pas fonctionné ici. Copiez le code ou le lien affiché.",
+    mailed: "Également envoyé à {{email}}",
+    mailFailed: "L’e-mail n’a pas pu être envoyé. Transmettez le code autrement.",
+    codes: {
+      join: {
+        title: "Invitation prête",
+        slipTitle: "Rejoignez {{organization}} sur Rollbook",
+        explanation:
+          "Transmettez ce code maintenant : il ne sera plus affiché. Il est à usage unique et valable 14 jours.",
+        instructions:
+          "Scannez ce code, ou ouvrez Rollbook et choisissez « Rejoindre avec un code ». Choisissez ensuite un mot de passe.",
+      },
+      reset: {
+        title: "Code de réinitialisation prêt",
+        slipTitle: "Un nouveau mot de passe pour {{organization}} sur Rollbook",
+        explanation: "Ne le donnez qu’à cette personne. Il est à usage unique et valable 48 heures.",
+        instructions:
+          "Scannez ce code, ou ouvrez Rollbook et choisissez « Mot de passe oublié ? ». Choisissez ensuite un nouveau mot de passe.",
+      },
+    },
+  },
+};
