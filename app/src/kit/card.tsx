@@ -62,10 +62,13 @@ interface SectionProps {
   children: ReactNode;
 }
 
+// As tall with an action as without, so that sections side by side begin on one line.
+const HEADING = { minHeight: TOUCH_TARGET, marginTop: -space(1) };
+
 export function Section({ title, note, action, children }: SectionProps): ReactNode {
   return (
-    <Column gap={note || !action ? 2 : 0}>
-      <Row gap={2} style={action && { minHeight: TOUCH_TARGET }}>
+    <Column gap={1}>
+      <Row gap={2} style={HEADING}>
         <Column grow>
           <Text variant="heading" role="heading" aria-level={2}>
             {title}

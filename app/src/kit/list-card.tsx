@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { type ReactNode, useEffect, useRef } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
+import { useWindowDimensions } from "react-native";
 import { Divider } from "./card";
 import { LIST_KEYS } from "./keyboard";
 import { Column } from "./stack";
@@ -20,7 +21,7 @@ type Props<Item> = Pick<FlashListProps<Item>, "data" | "renderItem" | "keyExtrac
   subject?: string | undefined;
 };
 
-/** A card that fills the rest of a fixed page, and draws only the rows in view. */
+/** A card as tall as its rows, up to the rest of a fixed page. It draws only the rows in view. */
 export function ListCard<Item>({ header, footer, bleed, subject, ...list }: Props<Item>): ReactNode {
   const { surface, line } = useColors();
   const frame = { backgroundColor: surface, borderColor: line, borderWidth: 1, borderRadius: RADIUS.card };
@@ -29,29 +30,39 @@ export function ListCard<Item>({ header, footer, bleed, subject, ...list }: Prop
   useEffect(() => {
     if (subject !== undefined) scroller.current?.scrollToOffset({ offset: 0, animated: false });
   }, [subject]);
-  const edges =
-    bleed && !wide
-      ? { marginHorizontal: -space(4), borderWidth: 0, borderTopWidth: 1, borderRadius: 0 }
-      : { marginBottom: space(wide ? 6 : 3) };
+  const { height } = useWindowDimensions();
+  // Undefined for a long list, whose height would change as it is scrolled and measured.
+  const [shortHeight, setShortHeight] = useState<number>();
+  const fills = bleed && !wide;
+  const edges = fills
+    ? { flexGrow: 1, marginHorizontal: -space(4), borderWidth: 0, borderTopWidth: 1, borderRadius: 0 }
+    : { marginBottom: space(wide ? 6 : 3) };
   return (
-    <Column grow {...LIST_KEYS.frame} style={[frame, { overflow: "hidden" }, edges]}>
+    <Column {...LIST_KEYS.frame} style={[frame, { overflow: "hidden", flexShrink: 1 }, edges]}>
       {header}
       {header ? <Divider /> : null}
-      <FlashList
-        {...list}
-        {...LIST_KEYS.list}
-        ref={scroller}
-        drawDistance={DRAW_AHEAD}
-        ItemSeparatorComponent={Divider}
-        ListFooterComponent={
-          <>
-            <Divider />
-            {footer}
-          </>
-        }
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-      />
+      <Column style={{ height: shortHeight ?? height, flexGrow: 1, flexShrink: 1 }}>
+        <FlashList
+          {...list}
+          {...LIST_KEYS.list}
+          ref={scroller}
+          drawDistance={DRAW_AHEAD}
+          ItemSeparatorComponent={Divider}
+          ListFooterComponent={
+            footer ? (
+              <>
+                <Divider />
+                {footer}
+              </>
+            ) : null
+          }
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          onContentSizeChange={(_, rows) =>
+            setShortHeight(!fills && rows > 0 && rows < height ? Math.ceil(rows) : undefined)
+          }
+        />
+      </Column>
     </Column>
   );
 }

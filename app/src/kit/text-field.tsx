@@ -20,6 +20,7 @@ const KINDS = {
   long: { multiline: true, textAlignVertical: "top" },
   phone: { autoComplete: "off", inputMode: "tel" },
   number: { autoComplete: "off", inputMode: "numeric" },
+  oneTimeCode: { autoComplete: "one-time-code", inputMode: "numeric" },
   decimal: { autoComplete: "off", inputMode: "decimal" },
   email: { ...VERBATIM, inputMode: "email", autoComplete: "off" },
   url: { ...VERBATIM, inputMode: "url" },
@@ -29,7 +30,7 @@ const KINDS = {
 } satisfies Record<string, TextInputProps>;
 
 /** An Arabic keyboard types digits of its own. */
-const OF_DIGITS: (keyof typeof KINDS)[] = ["code", "number", "decimal"];
+const OF_DIGITS: (keyof typeof KINDS)[] = ["code", "oneTimeCode", "number", "decimal"];
 
 type Props = FieldProps<string | null | undefined> &
   Pick<TextInputProps, "maxLength" | "autoFocus"> & { kind?: keyof typeof KINDS };

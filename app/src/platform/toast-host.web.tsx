@@ -5,17 +5,21 @@ import { space, WEB_FONT } from "../kit/tokens";
 import { layoutDirection } from "../messages/direction";
 import { t } from "../messages/i18n";
 
+/** Clear of the tallest footer, a sheet's. At the top, a toast would cover the title of the page that it leads to. */
+const ABOVE_FOOTER = space(36);
+
 export function ToastHost(): ReactNode {
   const { surface, text, line } = useColors();
   // A toast must never swallow a tap that is meant for the screen under it.
   return (
     <Toaster
-      position="top-center"
+      position="bottom-center"
       theme="system"
       dir={layoutDirection()}
       containerAriaLabel={t("notifications")}
       visibleToasts={1}
-      mobileOffset={{ top: space(1), left: space(12), right: space(12) }}
+      offset={{ bottom: ABOVE_FOOTER }}
+      mobileOffset={{ bottom: ABOVE_FOOTER, left: space(12), right: space(12) }}
       toastOptions={{
         style: { pointerEvents: "none", fontFamily: WEB_FONT, background: surface, color: text, borderColor: line },
       }}

@@ -135,8 +135,8 @@ export const reports = {
       title: "المستهدفات",
       method: "كل مشروع بكامله، من بدايته حتى {{day}}",
       reachHint: "عدد الأشخاص دون تكرار طوال المشروع. تعرض التقارير التقدم نحوه.",
-      reach: "{{reached, number}} من {{target, number}} (⁦{{- percent}}%⁩)",
-      rate: "{{rate}}، والمستهدف ⁦{{- target}}%⁩",
+      reach: "{{reached, number}} من {{target, number}} (\u2066{{- percent}}%\u2069)",
+      rate: "{{rate}}، والمستهدف \u2066{{- target}}%\u2069",
       partial: "المراكز التي لديك صلاحية عليها فقط",
     },
     lists: {

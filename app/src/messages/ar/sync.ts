@@ -42,6 +42,8 @@ export const sync = {
     received: "{{count, number}} حتى الآن",
     firstNeedsConnection: "التنزيل الأول يحتاج إلى اتصال",
     writes: {
+      create: "جديد: {{name}}",
+      enroll: "إلحاق بمجموعة {{name}}",
       save: "تعديل {{name}}",
       delete: "حذف {{name}}",
       cancel: "إلغاء {{name}}",

@@ -40,6 +40,7 @@ export const records = {
     enrollOne: "Inscribir",
     enrollChosen: "Inscribir ({{count, number}})",
     enrollFrom: "Desde",
+    born: "nacimiento: {{date}}",
     joins: "entra el {{date}}",
     until: "hasta el {{date}}",
     copy: "Copiar a un nuevo ciclo",
@@ -62,6 +63,7 @@ export const records = {
     saveAndAdd: "Guardar y añadir otro",
     yearOnly: "Solo se sabe el año",
     consent: "Esta persona, o su tutor, acepta que nuestra organización guarde estos datos",
+    consentGiven: "Otorgado el {{date}}",
     current: "Actuales",
     homeCenter: "Centro principal",
     noGroups: "Sin inscripción en ningún grupo",
@@ -105,6 +107,7 @@ export const records = {
     "new": "Nuevo departamento",
     edit: "Editar departamento",
     empty: "Aún no hay departamentos",
+    inUse: "Este departamento aún tiene grupos. Sácalos primero.",
   },
   staff: {
     title: "Personal",
@@ -117,6 +120,7 @@ export const records = {
     noGroups: "No tiene grupos a cargo",
     lastDays: "Últimos {{count, number}} días",
     noDays: "No hay nada registrado en estos días",
+    inUse: "Esta persona figura en asistencias, actividades o sesiones. Si se fue, registra su baja.",
     account: "Cuenta",
     linked: "Ficha vinculada a una cuenta. Una cuenta de docente ve estos grupos.",
     notLinked: "Sin cuenta vinculada.",
@@ -148,6 +152,8 @@ export const records = {
     "new": "Nueva actividad",
     edit: "Editar actividad",
     empty: "Aún no hay actividades",
+    noneToSchedule:
+      "Cada sesión pertenece a una actividad, y aún no hay ninguna. Pide a un administrador o responsable de proyecto que añada una.",
     groupHint: "Las personas del grupo forman la lista de cada sesión.",
     types: {
       class: "Clase",

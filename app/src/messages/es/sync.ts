@@ -36,6 +36,8 @@ export const sync = {
     received: "{{count, number}} hasta ahora",
     firstNeedsConnection: "Hace falta conexión para la primera descarga",
     writes: {
+      create: "Nuevo: {{name}}",
+      enroll: "Inscripción en {{name}}",
       save: "Cambio en {{name}}",
       delete: "Eliminación de {{name}}",
       cancel: "Cancelación de {{name}}",

@@ -2,7 +2,31 @@ import { problems } from "./problems";
 
 export const imports = {
   rosters: {
-    titles: {},
+    titles: {
+      id: "Identifiant Rollbook",
+      code: "Code",
+      externalId: "Numéro de référence",
+      firstName: "Prénom",
+      lastName: "Nom de famille",
+      secondLastName: "Second nom de famille",
+      fullName: "Nom complet",
+      reversedName: "Nom et prénom",
+      birthDate: "Date de naissance",
+      age: "Âge",
+      gender: "Genre",
+      phone: "Téléphone",
+      email: "E-mail",
+      guardianName: "Nom du tuteur",
+      guardianPhone: "Téléphone du tuteur",
+      jobRole: "Fonction",
+      centerName: "Centre",
+      centerNames: "Centres",
+      groupNames: "Groupes",
+      startDate: "Date de début",
+      notes: "Notes",
+      consent: "Consentement",
+      active: "En poste",
+    },
     refusals: {
       "empty-file": "Ce fichier est vide",
       "file-too-large": "Ce fichier dépasse 20 Mo. Retirez ses images, ou divisez-le.",
@@ -50,6 +74,8 @@ export const imports = {
     },
     errors: {
       ...problems.fieldErrors,
+      "center-not-linked": "Le groupe ne peut pas être créé : ce centre n’est pas lié au projet",
+      "enrollment-overlap": "Cette personne était déjà dans le groupe après cette date",
       "not-yes-no": "Saisissez oui ou non",
       "ambiguous-number":
         "Ce peut être des milliers ou des décimales. Retirez le séparateur, ou ajoutez un zéro après les décimales.",
@@ -64,6 +90,19 @@ export const imports = {
       "extra-cells":
         "Cette ligne a plus de cellules que de titres. Mettez entre guillemets le texte qui contient un séparateur.",
       "same-as-row": "La ligne {{row}} a la même valeur",
+      "unknown-code": "Personne dans votre périmètre n’a ce code. Laissez vide pour une nouvelle personne.",
+      "out-of-scope": "Ceci concerne une personne hors de votre périmètre",
+      "shared-number": "Plusieurs personnes ont ce numéro. Ajoutez le code à la ligne.",
+      "other-person": "Ce numéro et le code désignent deux personnes différentes",
+      "same-person": "Une ligne précédente concerne la même personne",
+      "hidden-person": "Cette personne a été supprimée, ou a retiré son consentement",
+      "unknown-center": "Aucun de vos centres ne porte ce nom",
+      "ambiguous-center": "Plusieurs centres portent ce nom",
+      "center-needed": "Indiquez un centre, sur la ligne ou pour tout le fichier",
+      "unknown-group": "Aucun de vos groupes ne porte ce nom",
+      "ambiguous-group": "Plusieurs groupes portent ce nom",
+      "job-role-needed": "Indiquez une fonction, sur la ligne ou pour tout le fichier",
+      duplicate: "Ressemble à une personne enregistrée, ou à une ligne précédente",
     },
   },
   imports: {

@@ -40,6 +40,7 @@ export const records = {
     enrollOne: "Inscrire",
     enrollChosen: "Inscrire ({{count, number}})",
     enrollFrom: "À partir du",
+    born: "naissance : {{date}}",
     joins: "arrive le {{date}}",
     until: "jusqu’au {{date}}",
     copy: "Copier pour une nouvelle période",
@@ -63,6 +64,7 @@ export const records = {
     saveAndAdd: "Enregistrer et continuer",
     yearOnly: "Seule l’année est connue",
     consent: "Cette personne, ou son tuteur, accepte que notre organisation conserve ces données",
+    consentGiven: "Donné le {{date}}",
     current: "Actuels",
     homeCenter: "Centre de rattachement",
     noGroups: "Aucune inscription à un groupe",
@@ -106,6 +108,7 @@ export const records = {
     "new": "Nouveau service",
     edit: "Modifier le service",
     empty: "Pas encore de service",
+    inUse: "Ce service a encore des groupes. Retirez-les d’abord.",
   },
   staff: {
     title: "Personnel",
@@ -118,6 +121,8 @@ export const records = {
     noGroups: "N’enseigne à aucun groupe",
     lastDays: "{{count, number}} derniers jours",
     noDays: "Rien n’a été saisi ces jours-là",
+    inUse:
+      "Cette personne figure dans des présences, des activités ou des séances. Si elle est partie, indiquez-le plutôt.",
     account: "Compte",
     linked: "Fiche liée à un compte. Un compte d’enseignant voit ces groupes.",
     notLinked: "Aucun compte lié.",
@@ -149,6 +154,8 @@ export const records = {
     "new": "Nouvelle activité",
     edit: "Modifier l’activité",
     empty: "Pas encore d’activité",
+    noneToSchedule:
+      "Une séance relève d’une activité, et il n’y en a pas encore. Demandez à un administrateur ou à un chef de projet d’en ajouter une.",
     groupHint: "Les membres du groupe forment la feuille d’appel de chaque séance.",
     types: {
       class: "Cours",

@@ -36,6 +36,8 @@ export const sync = {
     received: "{{count, number}} pour l’instant",
     firstNeedsConnection: "Il faut une connexion pour le premier téléchargement",
     writes: {
+      create: "Création : {{name}}",
+      enroll: "Inscription dans {{name}}",
       save: "Modification : {{name}}",
       delete: "Suppression : {{name}}",
       cancel: "Annulation : {{name}}",
