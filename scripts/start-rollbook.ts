@@ -17,6 +17,8 @@ export interface RunningServer {
 }
 
 interface Launch {
+  /** A program, with its arguments, that in turn runs the command. */
+  within?: string[];
   env?: NodeJS.ProcessEnv;
   /** Keeps the log instead of showing it. */
   keepLog?: boolean;
@@ -27,10 +29,11 @@ export async function startRollbook(
   commandLine: string[],
   databaseUrl = "",
   command = BUILT_COMMAND,
-  { env, keepLog }: Launch = {},
+  { within = [], env, keepLog }: Launch = {},
 ): Promise<RunningServer> {
   const port = commandLine.includes("--port") ? [] : ["--port", "0"];
-  const child = spawn(process.execPath, [command, ...commandLine, ...port], {
+  const [program = "", ...words] = [...within, process.execPath, command, ...commandLine, ...port];
+  const child = spawn(program, words, {
     env: { ...process.env, DATABASE_URL: databaseUrl, ROLLBOOK_LOG_LEVEL: "warn", ...env },
     stdio: ["ignore", "pipe", "pipe"],
   });

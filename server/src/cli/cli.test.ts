@@ -1,30 +1,10 @@
-import { execFileSync, spawnSync } from "node:child_process";
-import { mkdtempSync, rmSync, statSync, writeFileSync } from "node:fs";
-import { tmpdir } from "node:os";
+import { statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
-import { expect, onTestFinished, test } from "vitest";
-import { startRollbook } from "../../../scripts/start-rollbook";
+import { expect, test } from "vitest";
 import { clientFor, newAdmin } from "../testing/client";
+import { failure, newFolder, printed, started } from "../testing/command";
 
-function newFolder() {
-  const folder = mkdtempSync(join(tmpdir(), "rollbook-cli-"));
-  onTestFinished(() => rmSync(folder, { recursive: true }));
-  return folder;
-}
-
-async function start(...commandLine) {
-  const server = await startRollbook(commandLine);
-  onTestFinished(server.stop);
-  return server;
-}
-
-function failure(commandLine, DATABASE_URL = "") {
-  const options = { encoding: "utf8", env: { ...process.env, DATABASE_URL }, timeout: 60_000 };
-  const { status, stderr } = spawnSync(process.execPath, ["dist/rollbook.js", ...commandLine], options);
-  expect(status).toBe(1);
-  expect(stderr.trim().split("\n")).toHaveLength(1);
-  return stderr;
-}
+const start = (...commandLine) => started(commandLine);
 
 test("serve gives the app at every screen's address, and keeps data and sign-ins over a restart", async () => {
   const data = join(newFolder(), "new");
@@ -42,18 +22,21 @@ test("serve gives the app at every screen's address, and keeps data and sign-ins
 
 test("a port in use gets one clear line", async () => {
   const { port } = new URL((await start("serve", "--data", newFolder())).url);
-  expect(failure(["serve", "--data", newFolder(), "--port", port])).toContain(`Port ${port} is already in use`);
+  expect(await failure(["serve", "--data", newFolder(), "--port", port])).toContain(`Port ${port} is already in use`);
 });
 
-test("a data folder that cannot be written gets one clear line", () => {
+test("a data folder that cannot be written gets one clear line", async () => {
   const file = join(newFolder(), "file");
   writeFileSync(file, "");
-  expect(failure(["serve", "--data", join(file, "data")])).toContain("Cannot use the data folder");
+  expect(await failure(["serve", "--data", join(file, "data")])).toContain("Cannot use the data folder");
 });
 
-test("a bad option or DATABASE_URL gets one clear line, without the password", () => {
-  expect(failure(["serve", "--port", "eighty"])).toContain("Use a number");
-  const message = failure(["serve"], `postgres://rollbook:hunter2@/rollbook?host=${newFolder()}`);
+test("a bad option or DATABASE_URL gets one clear line, without the password", async () => {
+  expect(await failure(["serve", "--port", "eighty"])).toContain("Use a number");
+  expect(await failure(["serve"], { ROLLBOOK_TRUST_PROXY: "everyone" })).toContain("Use addresses or ranges");
+  const message = await failure(["serve"], {
+    DATABASE_URL: `postgres://rollbook:hunter2@/rollbook?host=${newFolder()}`,
+  });
   expect(message).toContain("Cannot use the database in DATABASE_URL");
   expect(message).not.toContain("hunter2");
 });
@@ -74,19 +57,15 @@ test("reset-password prints a code that sets a new password, while the server ru
   const data = newFolder();
   const { url } = await start("serve", "--data", data);
   const { email } = (await newAdmin(url)).session.user;
-  const printed = execFileSync(
-    process.execPath,
-    ["dist/rollbook.js", "reset-password", email.toUpperCase(), "--data", data],
-    { encoding: "utf8", env: { ...process.env, DATABASE_URL: "" } },
-  );
+  const output = await printed(["reset-password", email.toUpperCase(), "--data", data]);
   const reply = await clientFor(url).send("POST", "/auth/reset", {
     email,
-    code: printed.match(/code: (\S+)/)[1],
+    code: output.match(/code: (\S+)/)[1],
     password: "a brand new password",
   });
   expect(reply.status).toBe(200);
-  expect(failure(["reset-password", "nobody", "--data", data])).toContain("No account");
-  expect(failure(["reset-password", email, "--data", newFolder()])).toContain("There is no Rollbook database");
+  expect(await failure(["reset-password", "nobody", "--data", data])).toContain("No account");
+  expect(await failure(["reset-password", email, "--data", newFolder()])).toContain("There is no Rollbook database");
 });
 
 test("the demo refuses a folder with real data", async () => {
@@ -94,5 +73,5 @@ test("the demo refuses a folder with real data", async () => {
   const server = await start("serve", "--data", data);
   await newAdmin(server.url);
   await server.stop();
-  expect(failure(["demo", "--data", data])).toContain("holds real data");
+  expect(await failure(["demo", "--data", data])).toContain("holds real data");
 });

@@ -12,6 +12,6 @@ function isFromOtherSite({ headers, host }: FastifyRequest, publicUrl: string | 
 export function refuseOtherSites(app: FastifyInstance, publicUrl: string | undefined): void {
   app.addHook("onRequest", async (request) => {
     const onlyReads = (request.method === "GET" || request.method === "HEAD") && !request.ws;
-    if (!onlyReads && isFromOtherSite(request, publicUrl)) throw new Problem("forbidden");
+    if (!onlyReads && isFromOtherSite(request, publicUrl)) throw new Problem("wrong-origin");
   });
 }

@@ -34,6 +34,7 @@ test.runIf(LAST - FIRST >= 11)("those runs met every fault and every fate of a w
     "portal",
     "overloaded",
     "killed",
+    "server restarted",
     "scope changed",
     "wiped",
   ];

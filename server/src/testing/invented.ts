@@ -10,9 +10,11 @@ export async function loadWithClients(server, invented) {
   for (const member of structure.members) member.email = `${organization.id}.${member.email}`;
   await loadInvented(database, invented);
   const now = () => server.now;
-  const services = { database, now, tokens: await createTokens(database.sql, now) };
+  const tokens = await createTokens(database.sql, now);
   const clients = {};
   async function signIn(member) {
+    // A server that has restarted has another connection.
+    const services = { database: server.database, now, tokens };
     const session = await startSignIn(services, { id: member.userId, email: member.email, name: member.displayName });
     return { ...clientFor(server.url, session, organization.id), member, onAnotherDevice: () => signIn(member) };
   }

@@ -5,7 +5,7 @@ import { expect, vi } from "vitest";
 import { openDevice } from "../device";
 import { loadWithClients } from "../invented";
 import { randomEdit } from "../random-edits";
-import { DAY, MINUTE } from "../test-server";
+import { DAY, MINUTE, travel } from "../test-server";
 import { faultyNetwork, killedDuring } from "./faults";
 import { checkOutcome } from "./verdict";
 import { randomWrite } from "./writes";
@@ -75,11 +75,24 @@ export async function simulate(server, seed, count = () => {}) {
     });
   }
 
+  /** The server goes down over the first request that follows a write. */
+  async function syncInterrupted(device) {
+    await write(device);
+    let interruption;
+    await sync(device, (...request) => {
+      if (interruption) return fetch(...request);
+      interruption = server.interrupt(() => fetch(...request), random);
+      return interruption.then(() => Promise.reject(new TypeError("Network request failed")));
+    });
+    if (interruption) count(await interruption);
+  }
+
   const memberIds = [clients.coordinator, clients.project_manager].map(({ member }) => member.id);
   const steps = [
     [24, write],
     [14, (device) => sync(device, network.send)],
     [3, writeWhileSyncing],
+    [1, syncInterrupted],
     [
       3,
       (device) =>
@@ -95,7 +108,7 @@ export async function simulate(server, seed, count = () => {}) {
           .ok("PATCH", `members/${random.pick(memberIds)}`, { projectIds: [], centerIds: [] })
           .then(() => count("scope changed")),
     ],
-    [2, () => server.travel(server.now + random.between(1, 9) * DAY, admin)],
+    [2, () => travel(server, server.now + random.between(1, 9) * DAY, admin)],
     [2, decide],
     [
       1,
