@@ -62,7 +62,7 @@ export function splitBy(people: Participant[], dimension: Dimension): Map<string
   return byKey;
 }
 
-const attended = ({ present, late }: MarkCounts): number => present + late;
+export const attended = ({ present, late }: MarkCounts): number => present + late;
 
 export const SUBSET_NAMES = ["marked", "reached", "new", "left", "absent"] as const;
 

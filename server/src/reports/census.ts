@@ -3,14 +3,15 @@ import { currentOn } from "@rollbook/core/enrollments/periods";
 import type { Gender } from "@rollbook/core/records/choices";
 import { all, atLeast, atMost, EVERYTHING, isEverything, isIn, type Where } from "@rollbook/core/records/filter";
 import { type Banding, type BandSet, bandingOn } from "@rollbook/core/reports/age-bands";
-import { type Minimum, meetsMinimum, type Participant, type Setting } from "@rollbook/core/reports/participants";
-import { hasMarks } from "@rollbook/core/sessions/session";
-import { difference, memoize, partition } from "es-toolkit";
+import { attended, type Minimum, meetsMinimum, type Participant } from "@rollbook/core/reports/participants";
+import { hasMarks, type MarkCounts } from "@rollbook/core/sessions/session";
+import { difference, memoize } from "es-toolkit";
 import { sql } from "kysely";
 import type { ScopedReader } from "../access/scoped-reader";
-import { atPlace, isAt, type Selection } from "./selection";
-import type { Origin } from "./sheet";
-import { countByPerson, whereAttended } from "./tally";
+import { cutTo } from "./ledger/ledger";
+import type { Page } from "./ledger/page";
+import { atPlace, type Selection } from "./selection";
+import { addMarks, countBySeat, whoAttended } from "./tally";
 
 /** Above this many people, reading the whole organization is quicker than looking each one up. */
 const FEW_PEOPLE = 5000;
@@ -21,6 +22,7 @@ export interface Census {
 }
 
 type Profile = [id: string, code: string, gender: Gender, birthDate: string];
+type Attendance = MarkCounts & Pick<Participant, "settings">;
 
 /** Those whose last day lies in the range and has passed, and who are in none of the report's groups after it. */
 async function findLeavers({ reader, place, from, to }: Selection): Promise<Set<string>> {
@@ -54,35 +56,45 @@ async function readProfiles({ reader }: Selection, ids: string[]): Promise<Profi
   return text?.split(",").map((person) => person.split(" ") as Profile) ?? [];
 }
 
-async function settingLookup({ reader }: Selection): Promise<(origin: Origin) => Setting> {
-  const activities = await reader.from("activities", EVERYTHING).select(["id", "type"]).execute();
+async function attendanceByPerson(reader: ScopedReader, pages: Page[]): Promise<Map<string, Attendance>> {
+  const activityIds = pages.map(({ activityId }) => activityId);
+  const activities = await reader.from("activities", isIn("id", activityIds)).select(["id", "type"]).execute();
   const types = new Map(activities.map(({ id, type }) => [id, String(type)]));
-  return memoize((origin: Origin) => ({ ...origin, activityType: types.get(origin.activityId) ?? "other" }));
+  const byPerson = new Map<string, Attendance>();
+  for (const page of pages) {
+    const { projectId, centerId, groupId, activityId } = page;
+    const setting = { projectId, centerId, groupId, activityType: types.get(activityId) ?? "other" };
+    const countsOf = countBySeat(page);
+    page.people.forEach((id, seat) => {
+      const counts = countsOf(seat);
+      if (!hasMarks(counts)) return;
+      const own = byPerson.get(id) ?? { present: 0, late: 0, absent: 0, excused: 0, settings: [] };
+      byPerson.set(id, addMarks(own, counts));
+      if (attended(counts) > 0) own.settings = [...own.settings, setting];
+    });
+  }
+  return byPerson;
 }
 
 /** Everyone who has a mark in the selection. Every figure about people is counted from this. */
 export async function takeCensus(selection: Selection, bands: BandSet | null): Promise<Census> {
   const { reader, ledger, place, from, to } = selection;
   const banding = bandingOn(to, bands, reader.actor.organization.ageBands);
-  const history = (await ledger.sheets(selection, { to })).filter(({ origin }) => isAt(origin, place));
-  const [within, earlier] = partition(history, ({ date }) => date >= from);
-  const { personIds, personNumbers } = ledger;
-  const countsOf = countByPerson(within, personIds.length);
-  const origins = whereAttended(within, personIds.length);
-  const earlierOrigins = whereAttended(earlier, personIds.length);
-  const markedIds = personIds.filter((_, number) => hasMarks(countsOf(number)));
-
-  const settingOf = await settingLookup(selection);
+  const history = await ledger(atPlace(place), { to });
+  const attendance = await attendanceByPerson(
+    reader,
+    history.map((page) => cutTo(page, { from, to })),
+  );
+  const dayBefore = addDays(from, -1);
+  const earlier = whoAttended(history.map((page) => cutTo(page, { to: dayBefore })));
   const leavers = await findLeavers(selection);
   const bandOf = memoize(banding.bandOf);
   const people: Participant[] = [];
-  for (const [id, code, gender, birthDate] of await readProfiles(selection, markedIds)) {
-    const number = personNumbers.get(id) ?? -1;
-    const counts = countsOf(number);
-    if (!hasMarks(counts)) continue;
-    const { present, late, absent, excused } = counts;
-    const settings = origins[number]?.map(settingOf) ?? [];
-    const [band, attendedBefore, left] = [bandOf(birthDate), !!earlierOrigins[number], leavers.has(id)];
+  for (const [id, code, gender, birthDate] of await readProfiles(selection, [...attendance.keys()])) {
+    const own = attendance.get(id);
+    if (!own) continue;
+    const { present, late, absent, excused, settings } = own;
+    const [band, attendedBefore, left] = [bandOf(birthDate), earlier.has(id), leavers.has(id)];
     people.push({ id, code, gender, band, present, late, absent, excused, settings, attendedBefore, left });
   }
   return { people, banding };

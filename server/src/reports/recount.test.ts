@@ -8,6 +8,7 @@ import { loadWithClients } from "../testing/invented";
 import { randomEdit } from "../testing/random-edits";
 import { everyRow, markFigures, recount, recountStaff } from "../testing/recount";
 import { TODAY, testServer } from "../testing/test-server";
+import { packLedger } from "./ledger/packer";
 
 const server = testServer();
 const SHAPE = { centers: 2, projects: 2, groupsPerCenter: 11, peoplePerGroup: 3, heldSessionsPerGroup: 6 };
@@ -110,7 +111,9 @@ test.each(SEEDS)(
     const random = seededRandom(seed + 500);
     const met = { atRisk: 0, left: 0, returning: 0 };
     let rows = await everyRow(server.database, admin.orgId);
-    for (const _round of range(ROUNDS)) {
+    for (const round of range(ROUNDS)) {
+      // So that the ledger lags by one round or by two.
+      if (round % 2 === 0) await packLedger(server.database, admin.orgId);
       for (const _edit of range(2)) await editFigures(admin, random, rows);
       for (const _edit of range(6))
         await randomEdit(admin, random, server.now, [viewer.member.id, coordinator.member.id]);

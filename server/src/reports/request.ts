@@ -1,14 +1,11 @@
 import { parseQuery, type QueryName, type ReportFilter, type ReportQuery } from "@rollbook/core/reports/queries";
 import type { FastifyRequest } from "fastify";
 import type { Caller } from "../access/caller";
+import { SqlRows } from "../database/sql-rows";
 import { queryOf, readPermitted } from "../http/route";
 import type { Services } from "../services";
-import type { createLedgers } from "./ledgers";
+import { openLedger } from "./ledger/ledger";
 import { type Selection, select } from "./selection";
-
-export interface ReportServices extends Services {
-  ledgerFor: ReturnType<typeof createLedgers>;
-}
 
 export interface ReportRequest<Name extends QueryName> {
   caller: Caller;
@@ -18,7 +15,7 @@ export interface ReportRequest<Name extends QueryName> {
 }
 
 export async function openReport<Name extends QueryName>(
-  services: ReportServices,
+  services: Services,
   request: FastifyRequest,
   name: Name,
 ): Promise<ReportRequest<Name>> {
@@ -29,10 +26,9 @@ export async function openReport<Name extends QueryName>(
     query,
     read: (work) =>
       services.database.report(async (sql) => {
-        const organization = sql.selectFrom("organizations").where("id", "=", caller.orgId);
-        const { epoch, version } = await organization.select(["epoch", "version"]).executeTakeFirstOrThrow();
-        const snapshot = { reader: reader.on(sql), version };
-        return work(await select(snapshot, services.ledgerFor(reader, epoch), query as ReportFilter));
+        const snapshot = new SqlRows({ engine: services.database.engine, sql }, caller.orgId);
+        const ledger = openLedger(snapshot, reader.actor.scope.sessions.rows);
+        return work(await select(reader.on(sql), ledger, query as ReportFilter));
       }),
   };
 }

@@ -7,7 +7,7 @@ import { reportAttendance } from "./attendance";
 import { meeting, takeCensus } from "./census";
 import { reportComparison } from "./comparison";
 import { exportRoutes } from "./export/routes";
-import { createLedgers } from "./ledgers";
+import { startPacker } from "./ledger/packer";
 import { listPeople } from "./people";
 import { reportReach } from "./reach";
 import { openReport } from "./request";
@@ -17,8 +17,8 @@ import { reportStaff } from "./staff";
 import { listStaffDays } from "./staff-days";
 import { reportTargets } from "./targets";
 
-export function reportRoutes(app: FastifyInstance, shared: Services): void {
-  const services = { ...shared, ledgerFor: createLedgers() };
+export function reportRoutes(app: FastifyInstance, services: Services): void {
+  app.addHook("onClose", startPacker(services));
 
   function serve<Name extends ReportName>(
     name: Name,

@@ -4,8 +4,8 @@ import type { SessionState } from "@rollbook/core/reports/attendance";
 import type { ReportFilter } from "@rollbook/core/reports/queries";
 import { calendarRange, type DayRange } from "@rollbook/core/reports/ranges";
 import type { ScopedReader } from "../access/scoped-reader";
-import type { Ledger, Snapshot } from "./ledger";
-import type { Origin, Sheet } from "./sheet";
+import type { Ledger } from "./ledger/ledger";
+import type { Page } from "./ledger/page";
 
 const DEFAULT_RANGE_DAYS = 30;
 const PLACE_FIELDS = ["projectId", "centerId", "groupId"] as const;
@@ -13,7 +13,8 @@ const PLACE_FIELDS = ["projectId", "centerId", "groupId"] as const;
 export type Place = Pick<ReportFilter, (typeof PLACE_FIELDS)[number]>;
 
 /** What a report covers, and where it reads. The reader and the ledger both add the scope. */
-export interface Selection extends DayRange, Snapshot {
+export interface Selection extends DayRange {
+  reader: ScopedReader;
   place: Place;
   ledger: Ledger;
 }
@@ -49,20 +50,11 @@ async function rangeOf(reader: ScopedReader, filter: ReportFilter): Promise<DayR
   return { from: addDays(to, 1 - DEFAULT_RANGE_DAYS), to };
 }
 
-export async function select(snapshot: Snapshot, ledger: Ledger, filter: ReportFilter): Promise<Selection> {
+export async function select(reader: ScopedReader, ledger: Ledger, filter: ReportFilter): Promise<Selection> {
   const { projectId, centerId, groupId } = filter;
-  return { ...(await rangeOf(snapshot.reader, filter)), place: { projectId, centerId, groupId }, ...snapshot, ledger };
+  return { ...(await rangeOf(reader, filter)), place: { projectId, centerId, groupId }, reader, ledger };
 }
 
-export function isAt(origin: Origin, { projectId, centerId, groupId }: Place): boolean {
-  return (
-    origin.projectId === (projectId ?? origin.projectId) &&
-    origin.centerId === (centerId ?? origin.centerId) &&
-    origin.groupId === (groupId ?? origin.groupId)
-  );
-}
-
-export async function sheetsIn(selection: Selection): Promise<Sheet[]> {
-  const { ledger, place, from, to } = selection;
-  return (await ledger.sheets(selection, { from, to })).filter(({ origin }) => isAt(origin, place));
+export function pagesIn({ ledger, place, from, to }: Selection): Promise<Page[]> {
+  return ledger(atPlace(place), { from, to });
 }

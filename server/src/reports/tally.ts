@@ -1,49 +1,50 @@
-import { MARK_STATUSES } from "@rollbook/core/records/choices";
+import { attended } from "@rollbook/core/reports/participants";
 import type { MarkCounts } from "@rollbook/core/sessions/session";
-import { type Origin, packMark, personOf, type Sheet, statusOf } from "./sheet";
+import { FIRST_MARK, markAt, type Page, packMark } from "./ledger/page";
 
-const [PRESENT, ABSENT, LATE, EXCUSED] = (["present", "absent", "late", "excused"] as const).map((status) =>
-  MARK_STATUSES.indexOf(status),
-) as [number, number, number, number];
-
-/** Gives a person's marks on these sheets, by their number in the ledger. */
-export function countByPerson(sheets: Sheet[], peopleCount: number): (person: number) => MarkCounts {
+/** Gives the marks on a page's sheets of the person in a seat. */
+export function countBySeat({ people, sheets }: Page): (seat: number) => MarkCounts {
   // A packed mark is its own position among the counts.
-  const counts = new Uint32Array(packMark(peopleCount, 0));
-  for (const { marks } of sheets) {
-    for (const mark of marks) (counts[mark] as number)++;
+  const counts = new Array<number>(people.length * 4).fill(0);
+  for (const sheet of sheets) {
+    for (let position = FIRST_MARK; position < sheet.length; position++) (counts[markAt(sheet, position)] as number)++;
   }
-  const count = (person: number, status: number): number => counts[packMark(person, status)] ?? 0;
-  return (person) => ({
-    present: count(person, PRESENT),
-    absent: count(person, ABSENT),
-    late: count(person, LATE),
-    excused: count(person, EXCUSED),
+  return (seat) => ({
+    present: counts[packMark(seat, "present")] ?? 0,
+    late: counts[packMark(seat, "late")] ?? 0,
+    absent: counts[packMark(seat, "absent")] ?? 0,
+    excused: counts[packMark(seat, "excused")] ?? 0,
   });
 }
 
-export function countAll(sheets: Sheet[]): MarkCounts {
-  const counts = { present: 0, absent: 0, late: 0, excused: 0 };
-  for (const { marks } of sheets) {
-    for (const mark of marks) counts[statusOf(mark)]++;
+/** Those who were present or late at least once. */
+export function whoAttended(pages: Page[]): Set<string> {
+  const ids = new Set<string>();
+  for (const page of pages.filter(({ sheets }) => sheets.length > 0)) {
+    const countsOf = countBySeat(page);
+    page.people.forEach((id, seat) => {
+      if (attended(countsOf(seat)) > 0) ids.add(id);
+    });
   }
-  return counts;
+  return ids;
 }
 
-/** Where each person was present or late, under their number in the ledger. Those who never were have nothing. */
-export function whereAttended(sheets: Sheet[], peopleCount: number): (Origin[] | undefined)[] {
-  const origins = new Array<Origin[] | undefined>(peopleCount).fill(undefined);
-  const latest = new Array<Origin | undefined>(peopleCount).fill(undefined);
-  for (const { origin, marks } of sheets) {
-    for (const mark of marks) {
-      const person = personOf(mark);
-      if (latest[person] === origin || (mark !== packMark(person, PRESENT) && mark !== packMark(person, LATE)))
-        continue;
-      latest[person] = origin;
-      const known = origins[person];
-      if (!known) origins[person] = [origin];
-      else if (!known.includes(origin)) known.push(origin);
-    }
+export function addMarks<Total extends MarkCounts>(
+  total: Total,
+  { present, late, absent, excused }: MarkCounts,
+): Total {
+  total.present += present;
+  total.late += late;
+  total.absent += absent;
+  total.excused += excused;
+  return total;
+}
+
+export function countAll(pages: Page[]): MarkCounts {
+  const total = { present: 0, late: 0, absent: 0, excused: 0 };
+  for (const page of pages) {
+    const countsOf = countBySeat(page);
+    for (const seat of page.people.keys()) addMarks(total, countsOf(seat));
   }
-  return origins;
+  return total;
 }

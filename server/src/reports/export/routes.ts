@@ -10,8 +10,9 @@ import type { Caller } from "../../access/caller";
 import { writeAs } from "../../commands/write";
 import { documented, formSchema, jsonSchema } from "../../http/openapi";
 import { queryOf, readPermitted } from "../../http/route";
+import type { Services } from "../../services";
 import { takeCensus } from "../census";
-import { openReport, type ReportServices } from "../request";
+import { openReport } from "../request";
 import { csvFiles } from "./csv";
 import { gatherFigures } from "./figures";
 import { ExportProgress } from "./progress";
@@ -22,7 +23,7 @@ import { zipOf } from "./zip";
 const TICKET = { ticket: id };
 const BINARY = { schema: { type: "string", format: "binary" } };
 
-export function exportRoutes(app: FastifyInstance, services: ReportServices): void {
+export function exportRoutes(app: FastifyInstance, services: Services): void {
   const progress = new ExportProgress();
 
   /** Comes before the first byte, so nothing leaves unrecorded. */

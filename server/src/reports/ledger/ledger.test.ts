@@ -1,0 +1,57 @@
+import { randomUUID } from "node:crypto";
+import { range, sumBy } from "es-toolkit";
+import { expect, onTestFinished, test, vi } from "vitest";
+import { marks, school } from "../../testing/school";
+import { testServer } from "../../testing/test-server";
+import { countAll, whoAttended } from "../tally";
+import { amend } from "./changes";
+import { packLedger, startPacker } from "./packer";
+import { MOST_SEATS } from "./page";
+
+const server = testServer();
+const storedPages = ({ orgId }) =>
+  server.database.sql.selectFrom("ledgerPages").selectAll().where("orgId", "=", orgId).execute();
+
+test("a report is the same before and after each change is packed", async () => {
+  const { admin, people, addSession } = await school(server.url);
+  const [first, second] = [await addSession("2027-03-01"), await addSession("2027-03-02")];
+  const expectReach = async (total) => {
+    const reach = async () => (await admin.get("reports/reach?from=2027-03-01&to=2027-03-05")).total;
+    expect(await reach()).toBe(total);
+    await Promise.all([packLedger(server.database, admin.orgId), packLedger(server.database, admin.orgId)]);
+    expect(await reach()).toBe(total);
+  };
+  await admin.mark(first.id, marks(people, "present", "absent"));
+  await admin.mark(second.id, marks(people, "absent", "absent", "late"));
+  await expectReach(2);
+  await admin.mark(first.id, marks(people, "present", "late"));
+  await expectReach(3);
+  await admin.ok("PATCH", `sessions/${second.id}`, { date: "2027-03-06" });
+  await expectReach(2);
+  await admin.mark(first.id, marks(people, null, null));
+  await admin.ok("DELETE", `sessions/${first.id}`);
+  await expectReach(0);
+  expect(await storedPages(admin)).toMatchObject([{ startDate: "2027-03-06", endDate: "2027-03-06" }]);
+  await admin.ok("POST", `sessions/${second.id}/cancel`);
+  await expectReach(0);
+  expect(await storedPages(admin)).toEqual([]);
+});
+
+test("a saved sheet is packed a while later", async () => {
+  const logFault = vi.fn();
+  onTestFinished(startPacker({ database: server.database, logFault }, 10));
+  const { admin, people, session } = await school(server.url);
+  await admin.mark(session.id, marks(people, "present"));
+  await expect.poll(() => storedPages(admin), { timeout: 10_000 }).toMatchObject([{ people: people[0].id }]);
+  expect(logFault).not.toHaveBeenCalled();
+});
+
+test("a session with more people than a page has seats survives being stored as text", () => {
+  const ids = range(MOST_SEATS + 5).map(() => randomUUID());
+  const session = { id: randomUUID(), date: "2027-03-01", startTime: "09:00", endTime: "10:00", activityId: "a" };
+  const pages = amend([], { written: [{ ...session, marks: ids.map((id) => `${id} late`).join() }], outdated: [] });
+  const stored = pages.map((page) => ({ ...page, sheets: String(Buffer.from(page.sheets.join("\n"))).split("\n") }));
+  expect(sumBy(stored, ({ sheets }) => sheets.length)).toBe(2);
+  expect(countAll(stored)).toEqual({ present: 0, late: ids.length, absent: 0, excused: 0 });
+  expect([...whoAttended(stored)]).toEqual(ids);
+});
