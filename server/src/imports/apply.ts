@@ -98,7 +98,7 @@ export function applyImport(
     await sql.insertInto("imports").values(row).execute();
     await tables.audit([
       {
-        entity: "organizations",
+        entity: "imports",
         entityId: caller.orgId,
         recordId: id,
         action: "create",

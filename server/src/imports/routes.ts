@@ -156,7 +156,7 @@ export function importRoutes(app: FastifyInstance, services: Services): void {
         const rows = await listRows(reader, kind);
         await writeAs(services, caller, ({ audit }) =>
           audit({
-            entity: "organizations",
+            entity: "exports",
             entityId: caller.orgId,
             action: "create",
             changes: { export: { list: kind, rows: rows.length } },

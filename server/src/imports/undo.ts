@@ -138,7 +138,7 @@ export function undoImport(services: Services, caller: Caller, id: string): Prom
     await sql.updateTable("imports").set({ summary }).where("orgId", "=", caller.orgId).where("id", "=", id).execute();
     await tables.audit([
       {
-        entity: "organizations",
+        entity: "imports",
         entityId: caller.orgId,
         recordId: id,
         action: "delete",

@@ -30,7 +30,7 @@ export function exportRoutes(app: FastifyInstance, services: Services): void {
   function auditExport(caller: Caller, query: object, { from, to }: DayRange): Promise<void> {
     const filters = pickBy({ ...query, from, to, ticket: null }, (value) => value !== null);
     return writeAs(services, caller, ({ audit }) =>
-      audit({ entity: "organizations", entityId: caller.orgId, action: "create", changes: { export: filters } }),
+      audit({ entity: "exports", entityId: caller.orgId, action: "create", changes: { export: filters } }),
     );
   }
 
