@@ -1,4 +1,4 @@
-import { groupBy } from "es-toolkit/array";
+import { takeWhile } from "es-toolkit/array";
 import { laterOf, parseDay, toDay } from "../calendar/days";
 import { type AttendanceReport, type Figures, figuresOf, type SessionTotal } from "./attendance";
 import type { DayRange } from "./ranges";
@@ -19,15 +19,16 @@ function unitFor({ from, to }: DayRange): Trend["unit"] {
 /** The periods that have sessions, each under its position in the range and cut to the range's ends. */
 function periodsOf({ from, to, days }: DailyTotals, unit: Trend["unit"]): Map<number, DayRange & Figures> {
   const origin = parseDay(from).startOf(unit);
-  const byStart = groupBy(days, ({ key }) => toDay(parseDay(key).startOf(unit)));
-  return new Map(
-    Object.entries(byStart).map(([first, totals]) => {
-      const start = parseDay(first);
-      const last = toDay(start.endOf(unit));
-      const range = { from: laterOf(first, from), to: last < to ? last : to };
-      return [start.diff(origin, unit).get(unit), { ...range, ...figuresOf(totals) }];
-    }),
-  );
+  const periods = new Map<number, DayRange & Figures>();
+  for (let rest = days; rest[0]; ) {
+    const start = parseDay(rest[0].key).startOf(unit);
+    const last = toDay(start.endOf(unit));
+    const totals = takeWhile(rest, ({ key }) => key <= last);
+    const range = { from: laterOf(toDay(start), from), to: last < to ? last : to };
+    periods.set(start.diff(origin, unit).get(unit), { ...range, ...figuresOf(totals) });
+    rest = rest.slice(totals.length);
+  }
+  return periods;
 }
 
 /** Sets each period beside the one that has the same position in the previous range. */

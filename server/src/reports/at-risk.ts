@@ -2,41 +2,44 @@ import { fullName } from "@rollbook/core/beneficiaries/person";
 import { all, isIn } from "@rollbook/core/records/filter";
 import { AT_RISK, type AttendanceReport } from "@rollbook/core/reports/attendance";
 import { groupBy } from "es-toolkit";
-import { FIRST_MARK, markAt, type Page, type Sheet, seatOf, statusOf } from "./ledger/page";
+import { markOf, type Page, type Sheet } from "./ledger/page";
 import { naming } from "./names";
 import { atPlace, pagesIn, type Selection } from "./selection";
 
-/** Visits each person's last few marks on a page. Their last few of all are among those of their pages. */
-function visitLastMarks({ people, sheets }: Page, visit: (id: string, isAbsent: boolean, sheet: Sheet) => void): void {
-  const seen = people.map(() => 0);
-  let missing = people.length * AT_RISK.amongLast;
-  for (let index = sheets.length - 1; index >= 0 && missing > 0; index--) {
+interface Mark {
+  sheet: Sheet;
+  isAbsent: boolean;
+}
+
+const absencesIn = (marks: Mark[]): number => marks.filter(({ isAbsent }) => isAbsent).length;
+
+function lastMarksOn({ sheets }: Page, seat: number): Mark[] {
+  const marks: Mark[] = [];
+  for (let index = sheets.length - 1; index >= 0 && marks.length < AT_RISK.amongLast; index--) {
     const sheet = sheets[index] as Sheet;
-    for (let position = FIRST_MARK; position < sheet.length; position++) {
-      const mark = markAt(sheet, position);
-      if ((seen[seatOf(mark)] as number)++ >= AT_RISK.amongLast) continue;
-      missing--;
-      visit(people[seatOf(mark)] as string, statusOf(mark) === "absent", sheet);
-    }
+    const status = markOf(sheet, seat);
+    if (status) marks.push({ sheet, isAbsent: status === "absent" });
   }
+  return marks;
 }
 
 /** The number of recent absences of each person who has too many. */
 function recentAbsences(pages: Page[]): Map<string, number> {
+  // Someone's last marks of all are among their last on each page, which rules most people out.
   const atMost = new Map<string, number>();
-  for (const page of pages)
-    visitLastMarks(page, (id, isAbsent) => isAbsent && atMost.set(id, (atMost.get(id) ?? 0) + 1));
-
-  // Only these few need the marks of their pages put in one order.
-  const lastMarks = new Map<string, { sheet: Sheet; isAbsent: boolean }[]>();
+  for (const page of pages) {
+    page.people.forEach((id, seat) => {
+      const absences = absencesIn(lastMarksOn(page, seat));
+      if (absences > 0) atMost.set(id, (atMost.get(id) ?? 0) + absences);
+    });
+  }
+  const lastMarks = new Map<string, Mark[]>();
   for (const [id, absences] of atMost) if (absences >= AT_RISK.absences) lastMarks.set(id, []);
-  for (const page of pages.filter(({ people }) => people.some((id) => lastMarks.has(id))))
-    visitLastMarks(page, (id, isAbsent, sheet) => lastMarks.get(id)?.push({ sheet, isAbsent }));
+  for (const page of pages) page.people.forEach((id, seat) => void lastMarks.get(id)?.push(...lastMarksOn(page, seat)));
 
   const atRisk = new Map<string, number>();
   for (const [id, marks] of lastMarks) {
-    const latest = marks.sort((a, b) => (a.sheet < b.sheet ? 1 : -1)).slice(0, AT_RISK.amongLast);
-    const absences = latest.filter(({ isAbsent }) => isAbsent).length;
+    const absences = absencesIn(marks.sort((a, b) => (a.sheet < b.sheet ? 1 : -1)).slice(0, AT_RISK.amongLast));
     if (absences >= AT_RISK.absences) atRisk.set(id, absences);
   }
   return atRisk;

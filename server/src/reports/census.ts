@@ -3,15 +3,13 @@ import { currentOn } from "@rollbook/core/enrollments/periods";
 import type { Gender } from "@rollbook/core/records/choices";
 import { all, atLeast, atMost, EVERYTHING, isEverything, isIn, type Where } from "@rollbook/core/records/filter";
 import { type Banding, type BandSet, bandingOn } from "@rollbook/core/reports/age-bands";
-import { attended, type Minimum, meetsMinimum, type Participant } from "@rollbook/core/reports/participants";
-import { hasMarks, type MarkCounts } from "@rollbook/core/sessions/session";
+import { type Minimum, meetsMinimum, type Participant, type Setting } from "@rollbook/core/reports/participants";
 import { difference, memoize } from "es-toolkit";
 import { sql } from "kysely";
 import type { ScopedReader } from "../access/scoped-reader";
-import { cutTo } from "./ledger/ledger";
-import type { Page } from "./ledger/page";
+import { cutTo, type Page } from "./ledger/page";
 import { atPlace, type Selection } from "./selection";
-import { addMarks, countBySeat, whoAttended } from "./tally";
+import { tallyPeople, whoAttended } from "./tally";
 
 /** Above this many people, reading the whole organization is quicker than looking each one up. */
 const FEW_PEOPLE = 5000;
@@ -22,7 +20,6 @@ export interface Census {
 }
 
 type Profile = [id: string, code: string, gender: Gender, birthDate: string];
-type Attendance = MarkCounts & Pick<Participant, "settings">;
 
 /** Those whose last day lies in the range and has passed, and who are in none of the report's groups after it. */
 async function findLeavers({ reader, place, from, to }: Selection): Promise<Set<string>> {
@@ -46,34 +43,23 @@ export function amongPeople({ actor }: ScopedReader, ids: string[]): Where<"bene
   return ids.length > FEW_PEOPLE && isEverything(actor.scope.beneficiaries.rows) ? EVERYTHING : isIn("id", ids);
 }
 
-/** As one text, which takes a third of the time that a row for each person does. None of the fields has a space. */
+/** As one JSON text, which takes a third of the time that a row for each person does. No field needs escaping. */
 async function readProfiles({ reader }: Selection, ids: string[]): Promise<Profile[]> {
-  const line = sql`cast(id as text) || ' ' || code || ' ' || gender || ' ' || coalesce("birthDate", '')`;
+  const profile = sql`concat('["', id, '","', code, '","', gender, '","', "birthDate", '"]')`;
   const { text } = await reader
     .from("beneficiaries", amongPeople(reader, ids))
-    .select(sql<string | null>`string_agg(${line}, ',')`.as("text"))
+    .select(sql<string | null>`string_agg(${profile}, ',')`.as("text"))
     .executeTakeFirstOrThrow();
-  return text?.split(",").map((person) => person.split(" ") as Profile) ?? [];
+  return JSON.parse(`[${text ?? ""}]`);
 }
 
-async function attendanceByPerson(reader: ScopedReader, pages: Page[]): Promise<Map<string, Attendance>> {
-  const activityIds = pages.map(({ activityId }) => activityId);
-  const activities = await reader.from("activities", isIn("id", activityIds)).select(["id", "type"]).execute();
+async function settingLookup({ reader }: Selection, pages: Page[]): Promise<(page: Page) => Setting> {
+  const ids = pages.map(({ activityId }) => activityId);
+  const activities = await reader.from("activities", isIn("id", ids)).select(["id", "type"]).execute();
   const types = new Map(activities.map(({ id, type }) => [id, String(type)]));
-  const byPerson = new Map<string, Attendance>();
-  for (const page of pages) {
-    const { projectId, centerId, groupId, activityId } = page;
-    const setting = { projectId, centerId, groupId, activityType: types.get(activityId) ?? "other" };
-    const countsOf = countBySeat(page);
-    page.people.forEach((id, seat) => {
-      const counts = countsOf(seat);
-      if (!hasMarks(counts)) return;
-      const own = byPerson.get(id) ?? { present: 0, late: 0, absent: 0, excused: 0, settings: [] };
-      byPerson.set(id, addMarks(own, counts));
-      if (attended(counts) > 0) own.settings = [...own.settings, setting];
-    });
-  }
-  return byPerson;
+  return memoize(({ projectId, centerId, groupId, activityId }: Page) => {
+    return { projectId, centerId, groupId, activityType: types.get(activityId) ?? "other" };
+  });
 }
 
 /** Everyone who has a mark in the selection. Every figure about people is counted from this. */
@@ -81,19 +67,18 @@ export async function takeCensus(selection: Selection, bands: BandSet | null): P
   const { reader, ledger, place, from, to } = selection;
   const banding = bandingOn(to, bands, reader.actor.organization.ageBands);
   const history = await ledger(atPlace(place), { to });
-  const attendance = await attendanceByPerson(
-    reader,
-    history.map((page) => cutTo(page, { from, to })),
-  );
   const dayBefore = addDays(from, -1);
+  const within = tallyPeople(history.map((page) => cutTo(page, { from, to })));
   const earlier = whoAttended(history.map((page) => cutTo(page, { to: dayBefore })));
+  const settingOf = await settingLookup(selection, history);
   const leavers = await findLeavers(selection);
   const bandOf = memoize(banding.bandOf);
   const people: Participant[] = [];
-  for (const [id, code, gender, birthDate] of await readProfiles(selection, [...attendance.keys()])) {
-    const own = attendance.get(id);
-    if (!own) continue;
-    const { present, late, absent, excused, settings } = own;
+  for (const [id, code, gender, birthDate] of await readProfiles(selection, [...within.keys()])) {
+    const tally = within.get(id);
+    if (!tally) continue;
+    const { present, late, absent, excused } = tally;
+    const settings = tally.attendedOn.map(settingOf);
     const [band, attendedBefore, left] = [bandOf(birthDate), earlier.has(id), leavers.has(id)];
     people.push({ id, code, gender, band, present, late, absent, excused, settings, attendedBefore, left });
   }

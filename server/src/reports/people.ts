@@ -1,12 +1,13 @@
 import { shownFields } from "@rollbook/core/access/mask";
-import { all, isEverything, isIn, not, type Where } from "@rollbook/core/records/filter";
+import { all, isEverything, not, type Where } from "@rollbook/core/records/filter";
 import { attendanceRate } from "@rollbook/core/reports/attendance";
 import { PAGE_SIZE, type PeopleList } from "@rollbook/core/reports/lists";
 import { type Participant, SUBSETS } from "@rollbook/core/reports/participants";
 import type { ReportQuery } from "@rollbook/core/reports/queries";
+import { intersection } from "es-toolkit";
 import type { ScopedReader } from "../access/scoped-reader";
 import { breakdownBy } from "./breakdown";
-import { meeting, takeCensus } from "./census";
+import { amongPeople, meeting, takeCensus } from "./census";
 import { lookUpPeople } from "./names";
 import type { Selection } from "./selection";
 
@@ -31,8 +32,14 @@ export async function findWithheld(reader: ScopedReader, people: Participant[]):
   const shown = shownFields("beneficiaries", mask);
   if (!shown.includes("gender") || !shown.includes("birthDate")) return new Set(ids);
   if (isEverything(masked)) return new Set();
-  const namedOnly = all(isIn("id", ids), not(masked)) as Where<"beneficiaries">;
-  return new Set((await reader.from("beneficiaries", namedOnly).select("id").execute()).map(({ id }) => String(id)));
+  const namedOnly = all(amongPeople(reader, ids), not(masked)) as Where<"beneficiaries">;
+  const found = await reader.from("beneficiaries", namedOnly).select("id").execute();
+  return new Set(
+    intersection(
+      ids,
+      found.map(({ id }) => String(id)),
+    ),
+  );
 }
 
 function matches(person: Participant, { who, gender, band }: Query): boolean {

@@ -1,4 +1,4 @@
-import { all, EVERYTHING, is, isIn, related } from "@rollbook/core/records/filter";
+import { all, EVERYTHING, is, isIn } from "@rollbook/core/records/filter";
 import { pooled } from "@rollbook/core/reports/attendance";
 import type { SessionList } from "@rollbook/core/reports/lists";
 import type { ReportQuery } from "@rollbook/core/reports/queries";
@@ -12,17 +12,21 @@ export async function listSessions(selection: Selection, query: ReportQuery<"ses
   const { reader, from, to } = selection;
   const { state, beneficiaryId, ungrouped, page } = query;
   const person = beneficiaryId ? naming(await reader.get("beneficiaries", beneficiaryId)) : null;
-  const theirMarks = is("beneficiaryId", beneficiaryId);
+  const marks = person && (await reader.find("attendance", is("beneficiaryId", beneficiaryId), { relations: "probe" }));
   const filter = all(
     sessionsIn(selection),
     inState(state, reader.actor.today),
     ungrouped ? is("groupId", null) : EVERYTHING,
-    person ? related("id", "attendance", "sessionId", theirMarks) : EVERYTHING,
+    marks
+      ? isIn(
+          "id",
+          marks.map(({ sessionId }) => sessionId),
+        )
+      : EVERYTHING,
   );
   const { total, rows: sessions } = await readPage(reader, "sessions", filter, ["date", "startTime"], page);
   const column = (field: "id" | "activityId" | "groupId" | "centerId"): string[] =>
     sessions.flatMap((session) => session[field] ?? []);
-  const marks = person && (await reader.find("attendance", all(isIn("sessionId", column("id")), theirMarks)));
   const activities = await lookUpNames(reader, "activities", column("activityId"));
   const groups = await lookUpNames(reader, "groups", column("groupId"));
   const centers = await lookUpNames(reader, "centers", column("centerId"));

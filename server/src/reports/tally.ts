@@ -1,50 +1,45 @@
 import { attended } from "@rollbook/core/reports/participants";
-import type { MarkCounts } from "@rollbook/core/sessions/session";
-import { FIRST_MARK, markAt, type Page, packMark } from "./ledger/page";
+import { hasMarks, type MarkCounts } from "@rollbook/core/sessions/session";
+import { markOf, type Page } from "./ledger/page";
 
-/** Gives the marks on a page's sheets of the person in a seat. */
-export function countBySeat({ people, sheets }: Page): (seat: number) => MarkCounts {
-  // A packed mark is its own position among the counts.
-  const counts = new Array<number>(people.length * 4).fill(0);
-  for (const sheet of sheets) {
-    for (let position = FIRST_MARK; position < sheet.length; position++) (counts[markAt(sheet, position)] as number)++;
-  }
-  return (seat) => ({
-    present: counts[packMark(seat, "present")] ?? 0,
-    late: counts[packMark(seat, "late")] ?? 0,
-    absent: counts[packMark(seat, "absent")] ?? 0,
-    excused: counts[packMark(seat, "excused")] ?? 0,
-  });
+/** Someone's marks on some pages. */
+export interface Tally extends MarkCounts {
+  /** The pages on which they were present or late. */
+  attendedOn: Page[];
 }
 
-/** Those who were present or late at least once. */
-export function whoAttended(pages: Page[]): Set<string> {
-  const ids = new Set<string>();
+/** Everyone who has a mark on these pages, by their id. */
+export function tallyPeople(pages: Page[]): Map<string, Tally> {
+  const tallies = new Map<string, Tally>();
   for (const page of pages.filter(({ sheets }) => sheets.length > 0)) {
-    const countsOf = countBySeat(page);
     page.people.forEach((id, seat) => {
-      if (attended(countsOf(seat)) > 0) ids.add(id);
+      const tally = tallies.get(id) ?? { present: 0, late: 0, absent: 0, excused: 0, attendedOn: [] };
+      const before = attended(tally);
+      addMarks(tally, page, seat);
+      if (attended(tally) > before) tally.attendedOn = tally.attendedOn.concat([page]);
+      if (hasMarks(tally)) tallies.set(id, tally);
     });
   }
-  return ids;
+  return tallies;
 }
 
-export function addMarks<Total extends MarkCounts>(
-  total: Total,
-  { present, late, absent, excused }: MarkCounts,
-): Total {
-  total.present += present;
-  total.late += late;
-  total.absent += absent;
-  total.excused += excused;
-  return total;
-}
-
-export function countAll(pages: Page[]): MarkCounts {
-  const total = { present: 0, late: 0, absent: 0, excused: 0 };
-  for (const page of pages) {
-    const countsOf = countBySeat(page);
-    for (const seat of page.people.keys()) addMarks(total, countsOf(seat));
+function addMarks(counts: MarkCounts, { sheets }: Page, seat: number): void {
+  for (const sheet of sheets) {
+    // Over a million marks, this takes a fraction of the time of `counts[status]++`.
+    const status = markOf(sheet, seat);
+    if (status === "present") counts.present++;
+    else if (status === "absent") counts.absent++;
+    else if (status === "late") counts.late++;
+    else if (status === "excused") counts.excused++;
   }
-  return total;
+}
+
+/** Those who were present or late. It stops at each one's first such mark, so a long past costs little. */
+export function whoAttended(pages: Page[]): Set<string> {
+  const isAttended = (status: string | undefined): boolean => status === "present" || status === "late";
+  return new Set(
+    pages.flatMap(({ people, sheets }) =>
+      people.filter((_, seat) => sheets.some((sheet) => isAttended(markOf(sheet, seat)))),
+    ),
+  );
 }

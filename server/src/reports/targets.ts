@@ -1,10 +1,11 @@
 import { seesWholeOrganization } from "@rollbook/core/access/reach";
 import { EVERYTHING, is, isIn } from "@rollbook/core/records/filter";
-import { attendanceRate } from "@rollbook/core/reports/attendance";
+import { pooled } from "@rollbook/core/reports/attendance";
+import { attended } from "@rollbook/core/reports/participants";
 import type { TargetsReport } from "@rollbook/core/reports/reach";
 import { groupBy, sortBy } from "es-toolkit";
 import type { Selection } from "./selection";
-import { countAll, whoAttended } from "./tally";
+import { tallyPeople } from "./tally";
 
 /** A target is for a whole project, so the start of the range, the center and the group do not narrow it. */
 export async function reportTargets(selection: Selection): Promise<TargetsReport> {
@@ -17,14 +18,17 @@ export async function reportTargets(selection: Selection): Promise<TargetsReport
   if (targeted.length === 0) return { to, projects: [] };
   const projectIds = targeted.map(({ id }) => id);
   const pages = groupBy(await ledger(isIn("projectId", projectIds), { to }), ({ projectId }) => projectId);
-  const projects = sortBy(targeted, ["name"]).map(({ id, name, targetReach = null, targetRate = null }) => ({
-    projectId: id,
-    name,
-    reached: whoAttended(pages[id] ?? []).size,
-    targetReach,
-    rate: attendanceRate(countAll(pages[id] ?? [])),
-    targetRate,
-    partial: !seesWholeOrganization(member) && !member.projectIds.includes(id),
-  }));
+  const projects = sortBy(targeted, ["name"]).map(({ id, name, targetReach = null, targetRate = null }) => {
+    const people = [...tallyPeople(pages[id] ?? []).values()];
+    return {
+      projectId: id,
+      name,
+      reached: people.filter((person) => attended(person) > 0).length,
+      targetReach,
+      rate: pooled(people).rate,
+      targetRate,
+      partial: !seesWholeOrganization(member) && !member.projectIds.includes(id),
+    };
+  });
   return { to, projects };
 }

@@ -1,17 +1,7 @@
 import { all, EVERYTHING } from "@rollbook/core/records/filter";
-import { range, sortBy, sumBy, uniqBy } from "es-toolkit";
+import { memoize, sortBy } from "es-toolkit";
 import type { ScopedReader } from "../../access/scoped-reader";
-import {
-  FIRST_MARK,
-  type Heading,
-  headingOf,
-  markAt,
-  ORIGIN,
-  type Origin,
-  seatOf,
-  sessionIdOf,
-  statusOf,
-} from "../ledger/page";
+import { type Heading, headingOf, markOf, ORIGIN, type Origin } from "../ledger/page";
 import type { Names } from "../names";
 import { inState, pagesIn, type Selection, sessionsIn } from "../selection";
 import { readByDate } from "./read-by-date";
@@ -39,12 +29,11 @@ function missedSessions(selection: Selection, state: "cancelled" | "notRecorded"
 }
 
 /** One row per session and one per mark. They are made from the packed sheets as the file is written. */
-export async function sessionTables(selection: Selection, names: Names): Promise<Table[]> {
+export async function sessionTables(selection: Selection, names: Names, markCount: number): Promise<Table[]> {
   const describe = await sessionDescriber(selection.reader);
-  const sheets = (await pagesIn(selection))
+  const held = (await pagesIn(selection))
     .flatMap((page) => page.sheets.map((sheet) => ({ page, sheet })))
     .sort((a, b) => (a.sheet < b.sheet ? -1 : 1));
-  const held = uniqBy(sheets, ({ sheet }) => sessionIdOf(sheet));
   const cancelled = await missedSessions(selection, "cancelled");
   const notRecorded = await missedSessions(selection, "notRecorded");
 
@@ -54,14 +43,19 @@ export async function sessionTables(selection: Selection, names: Names): Promise
       for (const session of sessions) yield [...describe(session, session), state];
     }
   }
+  const inOrderOfCodes = memoize((ids: string[]) =>
+    sortBy(
+      ids.map((id, seat) => ({ ...names.get(id), seat })),
+      ["code"],
+    ),
+  );
   function* markRows(): Generator<Cell[]> {
-    for (const { page, sheet } of sheets) {
+    for (const { page, sheet } of held) {
       const session = describe(headingOf(sheet), page);
-      const lines = range(FIRST_MARK, sheet.length)
-        .map((position) => markAt(sheet, position))
-        .map((mark) => ({ person: names.get(String(page.people[seatOf(mark)])), status: statusOf(mark) }));
-      for (const { person, status } of sortBy(lines, [(line) => line.person?.code]))
-        yield [...session, person?.code, person?.firstName, person?.lastName, status];
+      for (const { code, firstName, lastName, seat } of inOrderOfCodes(page.people)) {
+        const status = markOf(sheet, seat);
+        if (status) yield [...session, code, firstName, lastName, status];
+      }
     }
   }
   return [
@@ -74,7 +68,7 @@ export async function sessionTables(selection: Selection, names: Names): Promise
     {
       name: "attendance",
       columns: columnsNamed([...SESSION, "code", "firstName", "lastName", "status"]),
-      rowCount: sumBy(sheets, ({ sheet }) => sheet.length - FIRST_MARK),
+      rowCount: markCount,
       rows: markRows(),
     },
   ];

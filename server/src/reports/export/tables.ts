@@ -1,5 +1,7 @@
 import type { StaffReport } from "@rollbook/core/reports/lists";
 import type { ReportQuery } from "@rollbook/core/reports/queries";
+import { totalMarks } from "@rollbook/core/sessions/session";
+import { sumBy } from "es-toolkit";
 import { findBreakdownFields } from "../breakdown";
 import { meeting, takeCensus } from "../census";
 import { lookUpNames, lookUpPeople } from "../names";
@@ -45,7 +47,7 @@ export async function gatherTables(selection: Selection, query: ReportQuery<"exp
   const tables = [
     ...summaryTables(figures, breakdowns),
     await peopleTable(reader, people, names, query),
-    ...(await sessionTables(selection, names)),
+    ...(await sessionTables(selection, names, sumBy(people, totalMarks))),
     await staffDaysTable(selection, figures.staff),
   ];
   return figures.about.withNames ? tables : tables.map(withoutNameColumns);

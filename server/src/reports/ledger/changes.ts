@@ -1,14 +1,16 @@
-import { randomUUID } from "node:crypto";
 import type { MarkStatus } from "@rollbook/core/records/choices";
 import { all, atLeast, atMost, EVERYTHING, type Filter, is } from "@rollbook/core/records/filter";
-import { chunk, groupBy, pick } from "es-toolkit";
+import { pick, sortBy, union } from "es-toolkit";
 import { sql } from "kysely";
+import { v7 as orderedId } from "uuid";
 import type { Query, SqlRows } from "../../database/sql-rows";
-import { type Heading, MOST_SEATS, ORIGIN, type Origin, type Page, packMark, sessionIdOf, writeSheet } from "./page";
+import { type Heading, ORIGIN, type Origin, type Page, sessionIdOf, writeSheet } from "./page";
 
 /** About this many at a time, so that packing them never holds up another request for long. */
 const SESSIONS_PER_STEP = 100;
 const SHEETS_PER_PAGE = 200;
+/** Where other people come each time, a new page begins before most of a line would be empty seats. */
+const MOST_SEATS = { anyway: 64, perMark: 4 };
 
 interface Written extends Heading, Origin {
   /** "<person's id> <status>" for each, which is far cheaper than a row for each. Null unless it is held. */
@@ -49,45 +51,43 @@ export async function nextChanges(rows: SqlRows, within: Filter, after: number, 
   return { until, written, outdated: [...written, ...departed] };
 }
 
-function addSheet(page: Page, session: Heading, marks: string[]): void {
-  const seats = new Map(page.people.map((id, seat) => [id, seat]));
-  const packed = marks.map((mark) => {
-    const [id, status] = mark.split(" ") as [string, MarkStatus];
-    return packMark(seats.get(id) ?? page.people.push(id) - 1, status);
-  });
-  page.sheets.push(writeSheet(session, packed));
+const originKey = (origin: Origin): string => ORIGIN.map((field) => origin[field]).join();
+
+function hasRoom({ people, sheets }: Page, marked: string[]): boolean {
+  const mostSeats = Math.max(people.length, MOST_SEATS.anyway, marked.length * MOST_SEATS.perMark);
+  return sheets.length < SHEETS_PER_PAGE && union(people, marked).length <= mostSeats;
 }
 
 /** Brings `pages` up to date in place, adding to them where needed. Returns those that it changed or added. */
 export function amend(pages: Page[], { written, outdated }: Changes): Page[] {
   const amended = new Set<Page>();
   const outdatedIds = new Set(outdated.map(({ id }) => id));
-  const byActivity = groupBy(pages, ({ activityId }) => activityId);
-  for (const page of new Set(outdated.flatMap(({ activityId }) => byActivity[activityId] ?? []))) {
+  const activityIds = new Set(outdated.map(({ activityId }) => activityId));
+  const concerned = pages.filter(({ activityId }) => activityIds.has(activityId));
+  for (const page of concerned) {
     const current = page.sheets.filter((sheet) => !outdatedIds.has(sessionIdOf(sheet)));
     if (current.length < page.sheets.length) amended.add(page);
     page.sheets = current;
   }
 
-  function pageWithRoom(origin: Origin, seats: number): Page {
-    const candidates = byActivity[origin.activityId] ?? [];
-    const roomy = candidates
-      .filter((page) => ORIGIN.every((field) => page[field] === origin[field]))
-      .find(({ people, sheets }) => people.length + seats <= MOST_SEATS && sheets.length < SHEETS_PER_PAGE);
-    if (roomy) return roomy;
-    const blank = { id: randomUUID(), ...pick(origin, ORIGIN), people: [], sheets: [] };
-    byActivity[origin.activityId] = [...candidates, blank];
-    pages.push(blank);
-    return blank;
-  }
-
-  for (const session of written) {
-    // A session with more marks than a page has seats takes a line on each of several pages.
-    for (const marks of chunk(session.marks?.split(",") ?? [], MOST_SEATS)) {
-      const page = pageWithRoom(session, marks.length);
-      addSheet(page, session, marks);
-      amended.add(page);
+  const newest = new Map(sortBy(concerned, ["id"]).map((page) => [originKey(page), page]));
+  for (const { marks, ...session } of written) {
+    if (!marks) continue;
+    const statuses = new Map(marks.split(",").map((mark) => mark.split(" ") as [string, MarkStatus]));
+    let page = newest.get(originKey(session));
+    if (!page || !hasRoom(page, [...statuses.keys()])) {
+      page = { id: orderedId(), ...pick(session, ORIGIN), people: [], sheets: [] };
+      newest.set(originKey(session), page);
+      pages.push(page);
     }
+    page.people = union(page.people, [...statuses.keys()]);
+    page.sheets.push(
+      writeSheet(
+        session,
+        page.people.map((id) => statuses.get(id)),
+      ),
+    );
+    amended.add(page);
   }
   for (const { sheets } of amended) sheets.sort();
   return [...amended];

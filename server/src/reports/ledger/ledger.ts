@@ -5,7 +5,7 @@ import type { Database } from "../../database/database";
 import { insertRows } from "../../database/rows";
 import { SqlRows } from "../../database/sql-rows";
 import { amend, nextChanges } from "./changes";
-import { dateOf, ORIGIN, type Origin, type Page } from "./page";
+import { cutTo, dateOf, ORIGIN, type Origin, type Page } from "./page";
 
 /*
  * The ledger is a packed copy of the marks of held sessions, from which a million are read in milliseconds.
@@ -25,7 +25,7 @@ async function loadPages(rows: SqlRows, filter: Filter): Promise<Page[]> {
     .where(rows.condition("ledgerPages", filter, "probe"))
     .$castTo<StoredPage>()
     .execute();
-  return stored.map((page) => ({ ...page, people: page.people.split(" "), sheets: page.sheets.split("\n") }));
+  return stored.map((page) => ({ ...page, people: JSON.parse(page.people), sheets: page.sheets.split("\n") }));
 }
 
 async function storePages(rows: SqlRows, pages: Page[]): Promise<void> {
@@ -36,7 +36,14 @@ async function storePages(rows: SqlRows, pages: Page[]): Promise<void> {
     .filter(({ sheets }) => sheets.length > 0)
     .map(({ people, sheets, ...page }) => {
       const period = [sheets[0], sheets.at(-1)].map((sheet) => dateOf(String(sheet)));
-      return [rows.orgId, page.id, ...ORIGIN.map((key) => page[key]), ...period, people.join(" "), sheets.join("\n")];
+      return [
+        rows.orgId,
+        page.id,
+        ...ORIGIN.map((key) => page[key]),
+        ...period,
+        JSON.stringify(people),
+        sheets.join("\n"),
+      ];
     });
   const columns = ["orgId", "id", ...ORIGIN, "startDate", "endDate", "people", "sheets"];
   await insertRows(rows.connection, "ledgerPages", columns, values);
@@ -64,13 +71,6 @@ export function openLedger(snapshot: SqlRows, scope: Filter): Ledger {
     }
     return pages.map((page) => cutTo(page, { from, to }));
   };
-}
-
-/** The page with only its sheets of these days. */
-export function cutTo(page: Page, { from = "", to }: { from?: Day; to: Day }): Page {
-  const first = page.sheets.findIndex((sheet) => dateOf(sheet) >= from);
-  const last = page.sheets.findLastIndex((sheet) => dateOf(sheet) <= to);
-  return { ...page, sheets: first < 0 ? [] : page.sheets.slice(first, last + 1) };
 }
 
 /** Stores the next few changes. Resolves to whether more are waiting. */

@@ -18,8 +18,8 @@ export interface Heading {
 }
 
 /**
- * A held session as one line of text: its heading, then a character for each mark, which holds the person's seat
- * and the status. Lines sort by date and start time.
+ * A held session as one line of text: its heading, then a digit for each seat, which is that person's mark.
+ * Lines sort by date and start time.
  */
 export type Sheet = string;
 
@@ -30,25 +30,32 @@ export interface Page extends Origin {
   sheets: Sheet[];
 }
 
-export const FIRST_MARK = "2027-03-01".length + "09:00".length + 36 + "10:00".length;
-/** Marks start above the control characters, and this many seats keep them below the surrogates. */
-const LOWEST_MARK = 32;
-export const MOST_SEATS = 13_000;
+const FIRST_SEAT = "2027-03-01".length + "09:00".length + 36 + "10:00".length;
+const ZERO = "0".charCodeAt(0);
+const UNMARKED = MARK_STATUSES.length;
 
-export function writeSheet({ date, startTime, id, endTime }: Heading, marks: number[]): Sheet {
-  return date + startTime + id + endTime + String.fromCharCode(...marks.map((mark) => mark + LOWEST_MARK));
+export function writeSheet({ date, startTime, id, endTime }: Heading, bySeat: (MarkStatus | undefined)[]): Sheet {
+  const digits = bySeat.map((status) => (status ? MARK_STATUSES.indexOf(status) : UNMARKED));
+  return [date, startTime, id, endTime].join("") + digits.join("");
 }
 
 export const dateOf = (sheet: Sheet): Day => sheet.slice(0, 10);
 export const sessionIdOf = (sheet: Sheet): string => sheet.slice(15, 51);
 
 export function headingOf(sheet: Sheet): Heading {
-  const [startTime, endTime] = [sheet.slice(10, 15), sheet.slice(51, FIRST_MARK)];
+  const [startTime, endTime] = [sheet.slice(10, 15), sheet.slice(51, FIRST_SEAT)];
   return { date: dateOf(sheet), startTime, id: sessionIdOf(sheet), endTime };
 }
 
-/** Positions run from `FIRST_MARK` to the end of the line. */
-export const markAt = (sheet: Sheet, position: number): number => sheet.charCodeAt(position) - LOWEST_MARK;
-export const packMark = (seat: number, status: MarkStatus): number => (seat << 2) | MARK_STATUSES.indexOf(status);
-export const seatOf = (mark: number): number => mark >> 2;
-export const statusOf = (mark: number): MarkStatus => MARK_STATUSES[mark & 3] as MarkStatus;
+/** A sheet's line ends before the seats of those who came later. */
+export function markOf(sheet: Sheet, seat: number): MarkStatus | undefined {
+  const digit = FIRST_SEAT + seat < sheet.length ? sheet.charCodeAt(FIRST_SEAT + seat) - ZERO : UNMARKED;
+  return digit === UNMARKED ? undefined : MARK_STATUSES[digit];
+}
+
+/** The page with only its sheets of these days. */
+export function cutTo(page: Page, { from = "", to }: { from?: Day; to: Day }): Page {
+  const first = page.sheets.findIndex((sheet) => dateOf(sheet) >= from);
+  const last = page.sheets.findLastIndex((sheet) => dateOf(sheet) <= to);
+  return { ...page, sheets: first < 0 ? [] : page.sheets.slice(first, last + 1) };
+}
