@@ -4,9 +4,11 @@ import { memo, type ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 import { Badge } from "../kit/badge";
 import { Icon } from "../kit/icon";
+import { arrowKeys } from "../kit/keyboard";
 import { ListRow } from "../kit/list-row";
 import { Column, Row } from "../kit/stack";
 import { Text } from "../kit/text";
+import { useFontScale } from "../kit/text-flow";
 import { useColors, useIsWide } from "../kit/theme";
 import { RADIUS, space } from "../kit/tokens";
 import { Touchable } from "../kit/touchable";
@@ -18,10 +20,11 @@ import type { Entry, RollCall } from "./use-roll-call";
 interface ToggleProps {
   status: MarkStatus;
   chosen: boolean;
+  tabStop: boolean;
   onPress(): void;
 }
 
-function StatusToggle({ status, chosen, onPress }: ToggleProps): ReactNode {
+function StatusToggle({ status, chosen, tabStop, onPress }: ToggleProps): ReactNode {
   const colors = useColors();
   const wide = useIsWide();
   const label = t(`attendance.statuses.${status}`);
@@ -31,6 +34,7 @@ function StatusToggle({ status, chosen, onPress }: ToggleProps): ReactNode {
     <Touchable
       role="radio"
       aria-checked={chosen}
+      tabStop={tabStop}
       label={label}
       onPress={onPress}
       fill={colors[chosen ? STATUS_TONES[status] : "ground"]}
@@ -57,17 +61,23 @@ interface Props extends Entry {
   onOpenNote(personId: string): void;
 }
 
-/** One person with all four statuses a tap away. Memoized, so that a tap draws one row again. */
+/** One person with all four statuses a tap away, and one Tab stop. Memoized, so that a tap draws one row again. */
 export const MarkRow = memo(function MarkRow({ person, status, note, onMark, onOpenNote }: Props): ReactNode {
   const name = fullName(person);
   const wide = useIsWide();
-  const { fontScale, width } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   // With large text, the statuses get a line of their own.
   const Layout = width / fontScale < 330 ? Column : Row;
   return (
-    <Layout gap={1} style={{ paddingVertical: space(1.5), paddingHorizontal: space(wide ? 3 : 2) }}>
+    <Layout
+      gap={1}
+      {...arrowKeys({ picks: false })}
+      style={{ paddingVertical: space(1.5), paddingHorizontal: space(wide ? 3 : 2) }}
+    >
       <Touchable
         label={t("attendance.noteFor", { name })}
+        tabStop={false}
         onPress={() => onOpenNote(person.id)}
         style={{ flexGrow: 1, flexShrink: 1, paddingHorizontal: space(2), borderRadius: RADIUS.control }}
       >
@@ -85,6 +95,7 @@ export const MarkRow = memo(function MarkRow({ person, status, note, onMark, onO
             key={option}
             status={option}
             chosen={option === status}
+            tabStop={option === (status ?? "present")}
             onPress={() => onMark(person.id, { status: option })}
           />
         ))}

@@ -5,7 +5,7 @@ import { all, EVERYTHING, type Filter, is, type Where } from "@rollbook/core/rec
 import { foldForSearch } from "@rollbook/core/records/search";
 import type { DataStore } from "@rollbook/core/store/data-store";
 import { isEqual } from "es-toolkit/predicate";
-import { formatDay, joinParts } from "../messages/format";
+import { formatDay, formatList, joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
 
 type Describe<C extends SyncedCollection> = (row: Visible<C>, store: DataStore) => string | undefined;
@@ -69,10 +69,7 @@ export function nameOf(
 }
 
 export function namesOf(store: DataStore, collection: SyncedCollection, ids: string[]): string {
-  return ids
-    .flatMap((id) => nameOf(store, collection, id) ?? [])
-    .sort()
-    .join(", ");
+  return formatList(ids.flatMap((id) => nameOf(store, collection, id) ?? []).sort());
 }
 
 export function isArchived(row: object): boolean {
