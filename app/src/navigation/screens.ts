@@ -40,7 +40,7 @@ import { StaffListScreen, StaffScreen } from "../staff/staff-screens";
 import { SyncScreen } from "../sync/sync-screen";
 import { TimetableScreen } from "../timetable/timetable-screen";
 import type { RouteName, Screened } from "./routes";
-import { FROM_LINKS, SIGNED_OUT } from "./screens-signed-out";
+import { FROM_LINKS } from "./screens-signed-out";
 
 export interface Screen {
   name: RouteName;
@@ -71,7 +71,6 @@ function recordScreens(
 
 /** The screens of each stage after sign-in. Only `useScreens` may import them, or a first visit would wait for them. */
 export const SCREENS = {
-  signedOut: SIGNED_OUT,
   choosing: [
     { name: "organizations", path: "", component: OrganizationsScreen },
     { name: "organizations.new", path: "organizations/new", component: OrganizationForm },

@@ -1,7 +1,8 @@
+import { compact, uniq } from "es-toolkit/array";
 import type { Change, RemovedRow, Tables } from "../commands/tables";
 import type { AnyRow, EntityName, Row } from "../records/entities";
 import { idSchema } from "../records/field";
-import { type Filter, narrowestTerm, type Scalar, type Where } from "../records/filter";
+import { type Filter, isEverything, isNothing, narrowestTerm, type Scalar, type Where } from "../records/filter";
 
 type Term = ReturnType<typeof narrowestTerm>;
 
@@ -22,11 +23,13 @@ class Table {
   }
 
   candidates(term: Term): AnyRow[] {
-    if (!term) return [...this.rows.values()].filter((row) => row !== null);
-    const values = [...new Set(term.values)];
-    if (term.field === "id") return values.flatMap((id) => this.rows.get(id as string) ?? []);
+    if (!term) return compact([...this.rows.values()]);
+    const values = uniq(term.values);
+    if (term.field === "id") return compact(values.map((id) => this.rows.get(id as string)));
     const index = this.indexBy(term.field);
-    return values.flatMap((value) => [...(index.get(value) ?? [])]);
+    const found: AnyRow[] = [];
+    for (const value of values) for (const row of index.get(value) ?? []) found.push(row);
+    return found;
   }
 
   private indexBy(field: string): Map<unknown, Set<AnyRow>> {
@@ -41,7 +44,9 @@ class Table {
 }
 
 function addTo(index: Map<unknown, Set<AnyRow>>, value: unknown, row: AnyRow): void {
-  index.set(value, (index.get(value) ?? new Set()).add(row));
+  const rows = index.get(value);
+  if (rows) rows.add(row);
+  else index.set(value, new Set<AnyRow>().add(row));
 }
 
 /**
@@ -65,13 +70,22 @@ export class MemoryTables implements Tables {
     this.table(entity).set(id, this.below ? null : undefined);
   }
 
+  get(entity: EntityName, id: string): AnyRow | undefined {
+    const own = this.tables.get(entity)?.rows.get(id);
+    return own === undefined ? this.below?.get(entity, id) : (own ?? undefined);
+  }
+
   select(entity: EntityName, filter: Filter): AnyRow[] {
-    return this.candidates(entity, narrowestTerm(filter)).filter(this.predicate(filter));
+    if (isNothing(filter)) return [];
+    const candidates = this.candidates(entity, narrowestTerm(filter));
+    return isEverything(filter) ? candidates : candidates.filter(this.predicate(filter));
   }
 
   predicate(filter: Filter): (row: AnyRow) => boolean {
     switch (filter.op) {
       case "in": {
+        const [only] = filter.values;
+        if (filter.values.length === 1) return (row) => row[filter.field] === only;
         const values = new Set(filter.values);
         return (row) => values.has(row[filter.field] as Scalar);
       }
@@ -144,9 +158,7 @@ export class MemoryTables implements Tables {
   /** The records that this layer creates. A row that only joins two others is none. */
   addedIds(): string[] {
     return [...this.tables].flatMap(([entity, table]) =>
-      [...table.rows.keys()].filter(
-        (id) => idSchema.allows(id) && this.below?.candidates(entity, { field: "id", values: [id] }).length === 0,
-      ),
+      [...table.rows.keys()].filter((id) => idSchema.allows(id) && !this.below?.get(entity, id)),
     );
   }
 

@@ -22,8 +22,9 @@ import { OlderRows } from "./older-rows";
 import type { OnlineApi } from "./online-api";
 import { onlineAt } from "./online-api";
 import { hasOutstayed } from "./outstayed";
+import { unpackAll } from "./packed-rows";
 import { predictIfAble, replay } from "./predict";
-import type { OlderQuery, PullReply } from "./protocol";
+import type { OlderQuery, PackedPull, PullReply } from "./protocol";
 import { ENVELOPE_FORMAT, replyFrames } from "./protocol";
 import { Queue } from "./queue";
 import type { QueuedWrite } from "./queued-write";
@@ -234,13 +235,15 @@ export class HttpStore extends DataStore {
   }
 
   private async pull(): Promise<void> {
-    let page: PullReply;
-    do {
-      const query = { cursor: this.copy.state.cursor };
-      page = await this.online.call<PullReply>({ path: "/sync/pull", query, frame: replyFrames.pull });
-      this.rowsReceived += sumBy(Object.values(page.rows), (rows) => rows.length);
-      await this.update(() => this.takePage(page), page.cursor === query.cursor ? "status" : "rows");
-    } while (page.completeAt === undefined);
+    let page = await this.fetchPage(this.copy.state.cursor);
+    while (page.completeAt === undefined) {
+      // The server reads the next page while this one is stored.
+      const [next, stored] = [this.fetchPage(page.cursor), this.takePage(page)];
+      await Promise.allSettled([next, stored]);
+      await stored;
+      page = await next;
+    }
+    await this.takePage(page);
     if (await this.older.refresh(page.cursor)) await this.update(async () => {});
     if (this.tendedAt === page.cursor) return;
     await this.update(() => this.forgetDeparted(), "status");
@@ -248,11 +251,20 @@ export class HttpStore extends DataStore {
     this.tendedAt = page.cursor;
   }
 
-  private async takePage(page: PullReply): Promise<void> {
-    this.copy.take(page);
-    await this.copy.save();
-    await this.queue.enterEpoch(page.epoch);
-    await this.queue.dropExpired(page.serverTime);
+  private async fetchPage(cursor: string | undefined): Promise<PullReply> {
+    const page = await this.online.call<PackedPull>({ path: "/sync/pull", query: { cursor }, frame: replyFrames.pull });
+    return { ...page, rows: unpackAll(page.rows) };
+  }
+
+  private takePage(page: PullReply): Promise<void> {
+    const what = page.cursor === this.copy.state.cursor ? "status" : "rows";
+    this.rowsReceived += sumBy(Object.values(page.rows), (rows) => rows.length);
+    return this.update(async () => {
+      this.copy.take(page);
+      await this.copy.save();
+      await this.queue.enterEpoch(page.epoch);
+      await this.queue.dropExpired(page.serverTime);
+    }, what);
   }
 
   /** Someone's photo and details must not outstay them in the cache, or in a write that was long since applied. */

@@ -52,7 +52,7 @@ export class LocalCopy {
   ) {
     const state = stored.get(STATE_KEY) as CopyState | undefined;
     const chunks = [...stored].filter(([key]) => key.startsWith(ROWS_PREFIX)) as [string, StoredChunk][];
-    const usable = state?.format === COPY_FORMAT && chunks.every(([, chunk]) => Array.isArray(chunk?.rows));
+    const usable = state?.format === COPY_FORMAT && chunks.every(([, chunk]) => chunk?.columns);
     this.state = usable ? state : { format: COPY_FORMAT, membership, clockOffset: 0, shown: freshPrefix() };
     this.shown = new StoredRows(this.state.shown);
     this.incoming = this.state.incoming ? new StoredRows(this.state.incoming) : undefined;

@@ -4,6 +4,7 @@ import type { ProblemDocument } from "../problems/problem";
 import { type AnyRow, ENTITY_NAMES, type EntityName } from "../records/entities";
 import { daySchema, idSchema } from "../records/field";
 import { type } from "../records/schema";
+import type { PackedByEntity } from "./packed-rows";
 
 /** Raised when an envelope's meaning changes. The server must keep reading every released format. */
 export const ENVELOPE_FORMAT = 1;
@@ -90,6 +91,11 @@ export interface PullReply {
   completeAt?: number;
 }
 
+/** A `PullReply` as it travels. */
+export interface PackedPull extends Omit<PullReply, "rows"> {
+  rows: PackedByEntity;
+}
+
 export const olderQuery = type({
   "from?": daySchema,
   "to?": daySchema,
@@ -105,7 +111,7 @@ const rowsByEntity = type({ "[string]": "Array" });
 
 /** Checks the frame of each reply, so that a captive portal's page is never taken for data. */
 export const replyFrames = {
-  pull: type({ cursor: "string", epoch: "string", serverTime: "number", removed: rowsByEntity, rows: rowsByEntity }),
+  pull: type({ cursor: "string", epoch: "string", serverTime: "number", removed: rowsByEntity, rows: "object" }),
   push: type({
     epoch: "string",
     outcomes: type({ id: "string", status: "'applied' | 'held' | 'refused' | 'deferred'" }).array(),

@@ -2,43 +2,47 @@ import { v4 as newId } from "uuid";
 import type { AnyRow, EntityName } from "../records/entities";
 import { isIn } from "../records/filter";
 import { MemoryTables } from "../store/memory-tables";
+import { type PackedRows, packRows, unpackRows } from "./packed-rows";
 import type { PullReply } from "./protocol";
 import { CARRIED } from "./protocol";
 
 // A write per row is slow in IndexedDB, and one value per entity would rewrite megabytes for each sheet.
 const ROWS_PER_CHUNK = 500;
 
-export interface StoredChunk {
+export interface StoredChunk extends PackedRows {
   entity: EntityName;
-  rows: AnyRow[];
 }
 
 interface Chunk {
   key: string;
   entity: EntityName;
-  rows: Map<string, AnyRow>;
+  ids: string[];
 }
 
 /** One download's rows, with all later changes to them: in memory, and in chunks under one prefix on disk. */
 export class StoredRows {
   readonly tables = new MemoryTables();
   private readonly chunks: Chunk[] = [];
-  private readonly chunkOfRow = new Map<EntityName, Map<string, Chunk>>();
+  private readonly chunksByRow = new Map<EntityName, Map<string, Chunk>>();
   private readonly openChunks = new Map<EntityName, Chunk>();
   /** What differs from the disk. It outlives a failed write, so the stored cursor never passes stored rows. */
   private readonly unsaved = new Set<Chunk>();
 
   constructor(readonly prefix: string) {}
 
-  restore(key: string, { entity, rows }: StoredChunk): void {
-    const chunk = this.addChunk(entity, key);
-    for (const row of rows) this.place(chunk, row);
+  restore(key: string, { entity, ...packed }: StoredChunk): void {
+    const { ids } = this.addChunk(entity, key);
+    for (const row of unpackRows(packed)) {
+      ids.push(row.id);
+      this.tables.put(entity, row);
+    }
   }
 
   take({ removed, rows }: PullReply): void {
     for (const { entity, by, field } of CARRIED) {
       const carrierIds = [...(removed[by] ?? []), ...(rows[by] ?? []).map(({ id }) => id)];
-      for (const { id } of this.tables.select(entity, isIn(field, carrierIds))) this.remove(entity, id);
+      const heldIds = carrierIds.filter((id) => this.tables.get(by, id));
+      for (const { id } of this.tables.select(entity, isIn(field, heldIds))) this.remove(entity, id);
     }
     for (const [entity, ids] of Object.entries(removed)) for (const id of ids) this.remove(entity as EntityName, id);
     for (const [entity, list] of Object.entries(rows)) for (const row of list) this.put(entity as EntityName, row);
@@ -49,10 +53,10 @@ export class StoredRows {
   }
 
   entries(which: "unsaved" | "all"): [string, StoredChunk | undefined][] {
-    return [...(which === "all" ? this.chunks : this.unsaved)].map(({ key, entity, rows }) => [
-      key,
-      rows.size > 0 ? { entity, rows: [...rows.values()] } : undefined,
-    ]);
+    return [...(which === "all" ? this.chunks : this.unsaved)].map(({ key, entity, ids }) => {
+      const rows = ids.map((id) => this.tables.get(entity, id) as AnyRow);
+      return [key, rows.length > 0 ? { entity, ...packRows(rows) } : undefined];
+    });
   }
 
   markSaved(): void {
@@ -60,33 +64,41 @@ export class StoredRows {
   }
 
   private addChunk(entity: EntityName, key = this.prefix + newId()): Chunk {
-    const chunk: Chunk = { key, entity, rows: new Map() };
+    const chunk: Chunk = { key, entity, ids: [] };
     this.chunks.push(chunk);
     this.openChunks.set(entity, chunk);
-    if (!this.chunkOfRow.has(entity)) this.chunkOfRow.set(entity, new Map());
     return chunk;
   }
 
-  private place(chunk: Chunk, row: AnyRow): void {
-    chunk.rows.set(row.id, row);
-    this.chunkOfRow.get(chunk.entity)?.set(row.id, chunk);
-    this.tables.put(chunk.entity, row);
+  /** Built at an entity's first change, so that a launch does not wait for it. */
+  private chunksOf(entity: EntityName): Map<string, Chunk> {
+    let byRow = this.chunksByRow.get(entity);
+    if (!byRow) {
+      byRow = new Map();
+      for (const chunk of this.chunks) if (chunk.entity === entity) for (const id of chunk.ids) byRow.set(id, chunk);
+      this.chunksByRow.set(entity, byRow);
+    }
+    return byRow;
   }
 
   private put(entity: EntityName, row: AnyRow): void {
+    this.unsaved.add(this.chunksOf(entity).get(row.id) ?? this.makeRoom(entity, row.id));
+    this.tables.put(entity, row);
+  }
+
+  private makeRoom(entity: EntityName, id: string): Chunk {
     const open = this.openChunks.get(entity);
-    const chunk =
-      this.chunkOfRow.get(entity)?.get(row.id) ??
-      (open && open.rows.size < ROWS_PER_CHUNK ? open : this.addChunk(entity));
-    this.place(chunk, row);
-    this.unsaved.add(chunk);
+    const chunk = open && open.ids.length < ROWS_PER_CHUNK ? open : this.addChunk(entity);
+    chunk.ids.push(id);
+    this.chunksOf(entity).set(id, chunk);
+    return chunk;
   }
 
   private remove(entity: EntityName, id: string): void {
-    const chunk = this.chunkOfRow.get(entity)?.get(id);
+    const chunk = this.chunksOf(entity).get(id);
     if (!chunk) return;
-    chunk.rows.delete(id);
-    this.chunkOfRow.get(entity)?.delete(id);
+    chunk.ids.splice(chunk.ids.indexOf(id), 1);
+    this.chunksOf(entity).delete(id);
     this.tables.remove(entity, id);
     this.unsaved.add(chunk);
   }
