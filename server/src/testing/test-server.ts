@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { afterAll, beforeAll, beforeEach } from "vitest";
 import { openDatabase } from "../database/open";
 import { createServer } from "../http/server";
@@ -30,6 +31,8 @@ export function testServer(options = () => ({})) {
     async interrupt(send) {
       await (await send()).arrayBuffer();
       await server.app.close();
+      // `fetch` needs a whole turn of the event loop to notice that its connections are closed.
+      await nextTurn().then(nextTurn);
       await start(Number(new URL(server.url).port));
       return "server restarted";
     },
