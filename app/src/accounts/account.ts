@@ -93,7 +93,7 @@ export class Account {
     await this.closeStore();
     await this.forgetCopies({ deliberately: false, except: user.id });
     this.backend = backend;
-    const [only] = memberships.length === 1 ? memberships : [];
+    const only = memberships.find(({ needsTwoStep }) => memberships.length === 1 && !needsTwoStep);
     const store = only && (await this.open(only));
     const fresh = { expired: false, revocation: undefined, signInCount: this.state.signInCount + 1 };
     await this.remember({ serverUrl, user, memberships, organizationId: only?.organization.id, store, ...fresh });
@@ -108,7 +108,7 @@ export class Account {
 
   async choose(organizationId: string | undefined): Promise<void> {
     await this.closeStore();
-    const membership = this.state.memberships.find(({ organization }) => organization.id === organizationId);
+    const membership = this.openable(organizationId);
     this.state.organizationId = membership?.organization.id;
     try {
       await this.remember({ store: membership && (await this.open(deepClone(membership))) });
@@ -154,7 +154,7 @@ export class Account {
   private async keepOnly(memberships: Membership[]): Promise<void> {
     await this.remember({ memberships });
     const { organizationId } = this.state;
-    if (organizationId && !this.isMemberOf(organizationId)) await this.choose(undefined);
+    if (organizationId && !this.openable(organizationId)) await this.choose(undefined);
     await this.tendClosedStores();
   }
 
@@ -208,8 +208,12 @@ export class Account {
     await this.memory.addPlace(placeOf(membership));
     const store = await this.backend.openStore(membership);
     this.stopKeepingDrafts = keepDraftsIn(store, this.drafts);
+    let previous = store.status.connection;
     const stopWatching = store.subscribe(() => {
       const { connection } = store.status;
+      // To a store, an organization that has begun to require two-step sign-in looks like a lost connection.
+      if (connection === "offline" && previous !== "offline") void this.catchUp();
+      previous = connection;
       if (this.state.store !== store || (connection !== "signed-out" && connection !== "revoked")) return;
       stopWatching();
       const others = this.state.memberships.filter(({ member }) => member.id !== membership.member.id);
@@ -223,6 +227,12 @@ export class Account {
     this.state.store = undefined;
     this.stopKeepingDrafts?.();
     await store?.close();
+  }
+
+  private openable(organizationId: string | undefined): Membership | undefined {
+    return this.state.memberships.find(
+      ({ organization, needsTwoStep }) => organization.id === organizationId && !needsTwoStep,
+    );
   }
 
   private isMemberOf(organizationId: string): boolean {

@@ -11,7 +11,7 @@ import { toServerUrl, useServerInfo, useSignIn } from "./use-sign-in";
 
 export function ResetScreen(): ReactNode {
   const account = useAccount();
-  const { form, submit } = useSignIn("reset");
+  const { form, submit, secondStep } = useSignIn("reset");
   const { server, email } = form.values;
   const { sendsMail } = useServerInfo(server);
   const [mailed, setMailed] = useState(false);
@@ -34,6 +34,7 @@ export function ResetScreen(): ReactNode {
         hint={t("accounts.newPasswordHint")}
       />
       <OpenInApp path="reset-password" />
+      {secondStep}
     </FormPage>
   );
 }

@@ -18,7 +18,7 @@ export function LoginScreen(): ReactNode {
   const account = useAccount();
   const navigator = useNavigator();
   const { expired } = useAccountState();
-  const { form, submit } = useSignIn("login");
+  const { form, submit, secondStep } = useSignIn("login");
   const { signUpOpen, demoRoles } = useServerInfo(form.values.server);
   const fields = (
     <SubmitContext value={submit}>
@@ -73,6 +73,7 @@ export function LoginScreen(): ReactNode {
         <Button kind="quiet" label={t("accounts.accept")} onPress={() => navigator.push("accept")} />
         <Button kind="quiet" label={t("accounts.forgot")} onPress={() => navigator.push("reset")} />
       </Row>
+      {secondStep}
     </WelcomePage>
   );
 }
@@ -95,7 +96,7 @@ export function RegisterScreen(): ReactNode {
 
 export function AcceptScreen(): ReactNode {
   const { user } = useAccountState();
-  const { form, submit } = useSignIn("accept");
+  const { form, submit, secondStep } = useSignIn("accept");
   return (
     <FormPage title={t("accounts.accept")} form={form} submit={{ label: t("accounts.join"), onPress: submit }}>
       {serverField(form)}
@@ -108,6 +109,7 @@ export function AcceptScreen(): ReactNode {
         hint={user ? undefined : t("accounts.joinPasswordHint")}
       />
       <OpenInApp path="join" />
+      {secondStep}
     </FormPage>
   );
 }

@@ -3,17 +3,24 @@ import type { Visible } from "@rollbook/core/records/entities";
 import type { ReactNode } from "react";
 import { useState } from "react";
 import { useCan, useStore } from "../data/use-store";
+import { EraseDialog } from "../erasure/erase-dialog";
 import { Banner } from "../kit/banner";
+import { Button } from "../kit/button";
 import { ConfirmDialog, ConfirmedButton } from "../kit/dialog";
+import { Row } from "../kit/stack";
 import { t } from "../messages/i18n";
 import { attempt } from "../messages/problems";
 
 type Person = Visible<"beneficiaries">;
 
-/** Says why someone is hidden, and gives an Admin the way back. */
-export function HiddenBanner({ person: { id, withdrawn } }: { person: Person }): ReactNode {
+/** Says why someone is hidden, and lets an Admin bring them back or erase them. */
+export function HiddenBanner({ person }: { person: Person }): ReactNode {
+  const { id, withdrawn } = person;
   const store = useStore();
+  const can = useCan();
+  const [erasing, setErasing] = useState(false);
   const [asking, setAsking] = useState(false);
+  if (person.erased) return <Banner tone="info" icon="members" label={t("problems.person-erased")} />;
   const restore = {
     label: t("beneficiaries.restore"),
     onPress: () => attempt(store.run("beneficiaries.restore", { id })),
@@ -25,8 +32,14 @@ export function HiddenBanner({ person: { id, withdrawn } }: { person: Person }):
         tone="warning"
         icon="alert"
         label={t(withdrawn ? "problems.consent-withdrawn" : "problems.person-deleted")}
-        action={useCan()("beneficiaries.delete") ? (withdrawn ? renew : restore) : undefined}
+        action={can("beneficiaries.delete") ? (withdrawn ? renew : restore) : undefined}
       />
+      {can("beneficiaries.erase") && (
+        <Row>
+          <Button destructive label={t("erasure.erase")} onPress={() => setErasing(true)} />
+        </Row>
+      )}
+      {erasing && <EraseDialog person={person} onClose={() => setErasing(false)} />}
       {asking && (
         <ConfirmDialog
           title={renew.label}

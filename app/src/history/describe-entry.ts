@@ -6,6 +6,7 @@ import type { DataStore } from "@rollbook/core/store/data-store";
 import { sortBy } from "es-toolkit/array";
 import { customFieldsIn, describeCustomValue } from "../custom-fields/definitions";
 import { nameOf } from "../data/labels";
+import { formatInstant, joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
 import { describeMark, describeValue, fieldLabel, isLabelled } from "../records/describe-values";
 import type { WriteDescription } from "../sync/describe-write";
@@ -19,6 +20,20 @@ const OTHER_ENDS: Partial<Record<HistoryEntry["entity"], string>> = {
   staffAttendance: "date",
 };
 const IMPLIED = ["projectId", "centerId", "groupId", "staffId", "beneficiaryId", "date"];
+/** Changes that are told as a deed, and not field by field. */
+const DEEDS = ["erased", "resetCodeIssued", "signedOut", "declinedWrite"] as const;
+/** Beyond this, the time between making and arriving is worth telling. */
+const QUEUED_MS = 5 * 60_000;
+
+export function describeAuthorship(store: DataStore, { author, approver, madeAt, at }: HistoryEntry): string {
+  const when = formatInstant(at, store);
+  const arrived = Date.parse(at) - Date.parse(madeAt) > QUEUED_MS && t("history.arrived", { when });
+  return joinParts(
+    author,
+    formatInstant(madeAt, store),
+    approver ? t("history.approved", { name: approver, when }) : arrived,
+  );
+}
 
 function describeSheet(store: DataStore, { changes }: HistoryEntry): WriteDescription["content"] {
   const marks = sortBy(Object.entries(changes as SheetAudit), [
@@ -58,6 +73,8 @@ export function describeEntry(store: DataStore, entry: HistoryEntry): WriteDescr
       title: t(`history.sheet.${action === "create" ? action : "update"}`),
       content: describeSheet(store, entry),
     };
+  const deed = action === "update" && DEEDS.find((name) => name in changes);
+  if (deed) return { title: t(`audit.deeds.${deed}`), content: [] };
   const otherEnd = OTHER_ENDS[entity];
   const shown = Object.entries(changes as Record<string, [unknown, unknown]>).filter(
     ([field, [, now]]) => isLabelled(field) && !(otherEnd && IMPLIED.includes(field)) && (action !== "create" || now),

@@ -7,9 +7,10 @@ import { useOnline } from "../data/use-online";
 import { useStore } from "../data/use-store";
 import { FormPage } from "../forms/form-page";
 import { useForm } from "../forms/use-form";
-import { Button } from "../kit/button";
+import { RowsCard } from "../kit/card";
 import { ConfirmedButton } from "../kit/dialog";
 import { Facts } from "../kit/facts";
+import { ListRow } from "../kit/list-row";
 import { Page } from "../kit/page";
 import { t } from "../messages/i18n";
 import { attempt, toastDone } from "../messages/problems";
@@ -34,7 +35,7 @@ function MemberForm({ member }: { member: Member }): ReactNode {
   });
   if (code) return <CodePage {...code} member={member} onDone={navigator.goBack} />;
 
-  const { id, email, status } = member;
+  const { id, userId, email, status } = member;
   const [staff] = store.list("staff", is("memberId", id));
   const save = async (): Promise<void> => {
     if (!(await form.submit(() => store.sync().then(() => online.updateMember(id, form.edits))))) return;
@@ -66,17 +67,24 @@ function MemberForm({ member }: { member: Member }): ReactNode {
         ]}
       />
       {accessFields(form)}
-      {staff && (
-        <Button
-          icon="staff"
-          label={t("members.openStaff")}
-          onPress={() => navigator.push("staff.show", { id: staff.id })}
+      <RowsCard>
+        {staff && (
+          <ListRow title={t("members.openStaff")} onPress={() => navigator.push("staff.show", { id: staff.id })} />
+        )}
+        {userId && <ListRow title={t("audit.title")} onPress={() => navigator.push("profile.audit", { userId })} />}
+        {status === "active" ? (
+          <ListRow title={t("members.resetPassword")} onPress={() => attempt(issueResetCode())} />
+        ) : (
+          <ListRow title={t("members.inviteAgain")} onPress={() => form.submit(inviteAgain)} />
+        )}
+      </RowsCard>
+      {status === "active" && (
+        <ConfirmedButton
+          label={t("members.signOut")}
+          title={t("security.endTitle", { name: memberName(member) })}
+          body={t("members.signOutBody")}
+          onPress={() => attempt(online.signOutMember(id), t("security.ended"))}
         />
-      )}
-      {status === "active" ? (
-        <Button label={t("members.resetPassword")} onPress={() => attempt(issueResetCode())} />
-      ) : (
-        <Button label={t("members.inviteAgain")} onPress={() => form.submit(inviteAgain)} />
       )}
       {status !== "revoked" && (
         <ConfirmedButton

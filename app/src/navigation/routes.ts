@@ -1,5 +1,6 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
+import type { AuditFilters } from "@rollbook/core/audit/topics";
 import type { ReportRoutes } from "../reports/routes";
 
 /** The collections that have a searchable list of their own. */
@@ -55,6 +56,9 @@ export type Routes = {
   "groups.copy": { id: string; fixing?: string };
   history: { collection: Screened; id: string };
   "profile.settings": undefined;
+  "profile.security": undefined;
+  "profile.organizations": undefined;
+  "profile.audit": AuditFilters | undefined;
   members: undefined;
   "members.new": { staffId?: string } | undefined;
   "members.show": { id: string };

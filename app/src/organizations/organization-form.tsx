@@ -1,21 +1,28 @@
 import { listCountries } from "@rollbook/core/organizations/countries";
+import { isProblem } from "@rollbook/core/problems/problem";
+import { foldForSearch } from "@rollbook/core/records/search";
 import { getCountryForTimezone } from "countries-and-timezones";
-import { compact, uniq } from "es-toolkit/array";
+import { compact, sortBy, uniq } from "es-toolkit/array";
 import { once } from "es-toolkit/function";
 import { getCalendars, getLocales } from "expo-localization";
 import { type ReactNode, useState } from "react";
+import { useTwoStepSetup } from "../accounts/two-step-setup";
 import { useAccount, useAccountState } from "../accounts/use-account";
 import { useOnline } from "../data/use-online";
 import { useMembership, useStore } from "../data/use-store";
 import { FormPage } from "../forms/form-page";
 import { type Form, useForm } from "../forms/use-form";
+import { CheckField } from "../kit/check-field";
+import type { Option } from "../kit/option-dialog";
 import { PickerField } from "../kit/picker-field";
 import { TextField } from "../kit/text-field";
+import { countryName } from "../messages/countries";
 import { t } from "../messages/i18n";
 import { useNavigator } from "../navigation/routes";
 
 type Values = Record<"name" | "country" | "timeZone", string | null | undefined> & {
   ageBands?: string | null | undefined;
+  requiresTwoStep?: boolean | null | undefined;
 };
 
 function deviceGuess(): { country: string | undefined; timeZone: string | undefined } {
@@ -26,24 +33,26 @@ function deviceGuess(): { country: string | undefined; timeZone: string | undefi
   };
 }
 
-const countriesByName = once(() => listCountries().sort((a, b) => a.name.localeCompare(b.name)));
+const countries = once(listCountries);
+
+function countryOptions(): Option[] {
+  const options = countries().map(({ id }) => ({ id, label: countryName(id) }));
+  return sortBy(options, [({ label }) => foldForSearch(label)]);
+}
 
 function zonesOf(countryId: string | null | undefined): string[] {
-  return countriesByName().find(({ id }) => id === countryId)?.timezones ?? [];
+  return countries().find(({ id }) => id === countryId)?.timezones ?? [];
 }
 
 function organizationFields(form: Form<Values>): ReactNode {
-  const everyZone = countriesByName()
+  const everyZone = countries()
     .flatMap(({ timezones }) => timezones)
     .sort();
   const zones = uniq([...compact([form.values.timeZone]), ...zonesOf(form.values.country), ...everyZone]);
   return (
     <>
       <TextField {...form.field("name", t("fields.name"))} />
-      <PickerField
-        {...form.field("country", t("fields.country"))}
-        options={countriesByName().map(({ id, name }) => ({ id, label: name }))}
-      />
+      <PickerField {...form.field("country", t("fields.country"))} options={countryOptions()} />
       <PickerField
         {...form.field("timeZone", t("fields.timeZone"))}
         options={zones.map((id) => ({ id, label: id.replaceAll("_", " ") }))}
@@ -83,13 +92,21 @@ export function SettingsScreen(): ReactNode {
   const store = useStore();
   const { organization, member } = useMembership();
   const form = useForm<Values>({ draftKey: `${member.id}/settings`, defaults: () => organization });
-  const save = async (): Promise<void> => {
-    if (await form.submit(() => online.updateOrganization(form.edits).then(() => store.sync()))) navigator.goBack();
+  const offerSetup = (error: unknown): never => {
+    if (isProblem(error, "two-step-off")) setup.start();
+    throw error;
   };
+  const save = async (): Promise<void> => {
+    if (await form.submit(() => online.updateOrganization(form.edits).then(() => store.sync(), offerSetup)))
+      navigator.goBack();
+  };
+  const setup = useTwoStepSetup(save);
   return (
     <FormPage title={t("organizations.settings")} form={form} submit={{ label: t("common.save"), onPress: save }}>
       {organizationFields(form)}
       <TextField {...form.field("ageBands", t("fields.ageBands"))} optional hint={t("reports.ownBandsHint")} />
+      <CheckField {...form.field("requiresTwoStep", t("twoStep.require"))} hint={t("twoStep.requireHint")} />
+      {setup.dialog}
     </FormPage>
   );
 }

@@ -1,6 +1,9 @@
+import type { Membership } from "@rollbook/core/organizations/organization";
 import { type ReactNode, useEffect } from "react";
 import { SignOutButton } from "../accounts/sign-out-button";
+import { useTwoStepSetup } from "../accounts/two-step-setup";
 import { useAccount, useAccountState } from "../accounts/use-account";
+import { Badge } from "../kit/badge";
 import { Banner } from "../kit/banner";
 import { Button } from "../kit/button";
 import { RowsCard } from "../kit/card";
@@ -10,15 +13,22 @@ import { ListRow } from "../kit/list-row";
 import { Page } from "../kit/page";
 import { Column } from "../kit/stack";
 import { t } from "../messages/i18n";
+import { LanguageButton } from "../messages/language-choice";
 import { attempt } from "../messages/problems";
 import { useNavigator } from "../navigation/routes";
 
 export function OrganizationsScreen(): ReactNode {
   const account = useAccount();
   const navigator = useNavigator();
-  const { user, memberships, revocation } = useAccountState();
+  const { user, memberships, revocation, organizationId } = useAccountState();
   // Without a connection, the list from the last visit serves.
   useEffect(() => void account.catchUp(), [account]);
+  const setup = useTwoStepSetup(() => void account.catchUp());
+  const open = ({ organization: { id }, needsTwoStep }: Membership): void => {
+    if (needsTwoStep) setup.start();
+    else if (id === organizationId) navigator.popToTop();
+    else void attempt(account.choose(id));
+  };
   const empty = memberships.length === 0;
   return (
     <Page narrow title={t("organizations.title")} subtitle={user?.email}>
@@ -37,13 +47,18 @@ export function OrganizationsScreen(): ReactNode {
         <EmptyState icon="organizations" title={t("organizations.emptyTitle")} body={t("organizations.emptyBody")} />
       ) : (
         <RowsCard>
-          {memberships.map(({ organization: { id, name }, member }) => (
+          {memberships.map((membership) => (
             <ListRow
-              key={id}
+              key={membership.member.id}
               leading={<Icon name="organizations" ink="accent" />}
-              title={name}
-              subtitle={t(`roles.${member.role}`)}
-              onPress={() => attempt(account.choose(id))}
+              title={membership.organization.name}
+              subtitle={t(membership.needsTwoStep ? "twoStep.required" : `roles.${membership.member.role}`)}
+              trailing={
+                membership.organization.id === organizationId && (
+                  <Badge tone="accent" icon="done" label={t("organizations.current")} />
+                )
+              }
+              onPress={() => open(membership)}
             />
           ))}
         </RowsCard>
@@ -56,7 +71,9 @@ export function OrganizationsScreen(): ReactNode {
         />
         <Button label={t("accounts.accept")} onPress={() => navigator.push("accept")} />
         <SignOutButton />
+        <LanguageButton />
       </Column>
+      {setup.dialog}
     </Page>
   );
 }

@@ -8,6 +8,7 @@ const ORGANIZERS = ["admin", "project_manager", "coordinator"] as const;
 /** What each role may do. Scope then decides to which records. Menus and commands both read this. */
 const PERMISSIONS = {
   "organization.update": ADMIN,
+  "organization.export": ADMIN,
   "profile.update": ROLES,
   "members.browse": ADMIN,
   "members.create": ADMIN,
@@ -41,6 +42,7 @@ const PERMISSIONS = {
   "beneficiaries.create": REGISTRARS,
   "beneficiaries.update": REGISTRARS,
   "beneficiaries.delete": ADMIN,
+  "beneficiaries.erase": ADMIN,
   "beneficiaries.merge": ADMIN,
   "imports.browse": REGISTRARS,
   "customFields.create": ADMIN,

@@ -1,4 +1,4 @@
-import { email, type Kind, signInName, text } from "../records/field";
+import { email, type Kind, optional, signInName, text } from "../records/field";
 import { type } from "../records/schema";
 
 export interface User {
@@ -20,10 +20,16 @@ export const TOKEN_MODE_HEADER = "x-refresh-token-mode";
 const password: Kind<string> = { schema: type("string <= 256"), error: "not-text" };
 export const newPassword: Kind<string> = { schema: type("10 <= string <= 256"), error: "short-password" };
 const name: Kind<string> = { ...text(80), blank: "", initial: "" };
+/** Six digits from an authenticator app, or a recovery code. */
+const twoStepCode = text(40);
+const secondStep = { twoStepCode: optional(twoStepCode) };
 
 export const REGISTER_FORM = { name, email, password: newPassword };
-export const LOGIN_FORM = { name, email: signInName, password };
+export const LOGIN_FORM = { name, email: signInName, password, ...secondStep };
 export const FORGOT_FORM = { email: signInName };
-export const RESET_FORM = { email: signInName, code: text(40), password: newPassword };
+export const RESET_FORM = { email: signInName, code: text(40), password: newPassword, ...secondStep };
 export const PASSWORD_FORM = { currentPassword: password, newPassword };
-export const ACCEPT_FORM = { name, email: signInName, code: text(40), password };
+export const ACCEPT_FORM = { name, email: signInName, code: text(40), password, ...secondStep };
+export const START_TWO_STEP_FORM = { password };
+export const CONFIRM_TWO_STEP_FORM = { twoStepCode };
+export const BOTH_STEPS_FORM = { password, twoStepCode };

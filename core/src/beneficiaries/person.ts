@@ -5,16 +5,27 @@ export function beneficiaryCode(number: number): string {
   return `B-${String(number).padStart(5, "0")}`;
 }
 
-export function fullName({ firstName, lastName }: { firstName: string; lastName: string }): string {
-  return lastName ? `${firstName} ${lastName}` : firstName;
+/** Someone who was erased goes by their code. */
+export function fullName({
+  firstName,
+  lastName,
+  code,
+}: {
+  firstName: string;
+  lastName: string;
+  code?: string | null | undefined;
+}): string {
+  return lastName ? `${firstName} ${lastName}` : firstName || (code ?? "");
 }
 
 /** Refuses any change to someone who is hidden, so that a stale form cannot bring them back. */
 export function requireListed({
   deleted,
   withdrawn,
+  erased,
   mergedInto,
-}: Pick<Row<"beneficiaries">, "deleted" | "withdrawn" | "mergedInto">): void {
+}: Pick<Row<"beneficiaries">, "deleted" | "withdrawn" | "erased" | "mergedInto">): void {
+  if (erased) throw new Problem("person-erased");
   if (mergedInto) throw new Problem("person-merged");
   if (deleted) throw new Problem(withdrawn ? "consent-withdrawn" : "person-deleted");
 }

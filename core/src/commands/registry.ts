@@ -10,6 +10,7 @@ import { mergeCommands } from "../duplicates/merge";
 import { enrollByCode } from "../enrollments/by-code";
 import { enrollmentCommands } from "../enrollments/commands";
 import { moveCommands } from "../enrollments/moves";
+import { erasePerson } from "../erasure/erase";
 import { followUpCommands } from "../follow-ups/commands";
 import { groupCommands } from "../groups/commands";
 import { copyGroup } from "../groups/copy";
@@ -51,6 +52,7 @@ const singleCommands = {
   ...moveCommands,
   ...customFieldCommands,
   ...mergeCommands,
+  "beneficiaries.erase": erasePerson,
   "groups.copy": copyGroup,
   "attendance.registerWalkIn": registerWalkIn,
   ...memberCommands,

@@ -1,9 +1,11 @@
+import type { AuditFilters } from "../audit/topics";
 import type { AuditEntry } from "../commands/tables";
 import { type } from "../records/schema";
 import type { OnlineApi } from "../sync/online-api";
 
-export interface HistoryEntry extends Omit<AuditEntry, "recordId"> {
+export interface HistoryEntry extends Required<AuditEntry> {
   id: string;
+  userId: string;
   author: string;
   /** The Admin who let a held write through. */
   approver: string | null;
@@ -23,13 +25,18 @@ export const historyFrame = type({
   next: "string | null",
 });
 
-export async function fetchHistory(
+/** The history of one record. */
+export function fetchHistory(
   online: OnlineApi,
-  { id, pages }: { id: string; pages: number },
-  cursor?: string,
+  { id, cursor }: { id: string; cursor?: string | undefined },
 ): Promise<HistoryPage> {
-  const page = await online.call<HistoryPage>({ path: `/history/${id}`, query: { cursor }, frame: historyFrame });
-  if (pages <= 1 || !page.next) return page;
-  const rest = await fetchHistory(online, { id, pages: pages - 1 }, page.next);
-  return { items: [...page.items, ...rest.items], next: rest.next };
+  return online.call({ path: `/history/${id}`, query: { cursor }, frame: historyFrame });
+}
+
+/** The history of the whole organization. */
+export function fetchAudit(
+  online: OnlineApi,
+  query: AuditFilters & { cursor?: string | undefined },
+): Promise<HistoryPage> {
+  return online.call({ path: "/audit", query, frame: historyFrame });
 }

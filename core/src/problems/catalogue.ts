@@ -65,6 +65,7 @@ export const PROBLEMS = {
   throttled: { status: 429, message: "Too many attempts. Try again in 15 minutes." },
   internal: { status: 500, message: "Something went wrong on the server" },
   unreachable: { status: 503, message: "The server cannot be reached" },
+  "download-broken": { status: 503, message: "The download broke off. Check the connection and the free space." },
   "database-away": { status: 503, message: "The server cannot reach its database. Try again shortly." },
   "disk-full": { status: 507, message: "The server's disk is full, so nothing was saved. Tell whoever hosts it." },
 } as const satisfies Record<string, { status: number; message: string }>;
@@ -104,6 +105,7 @@ export const FIELD_ERRORS = {
   "not-valid": "This is not valid: {{reason}}",
   "short-password": "Use at least 10 characters",
   "common-password": "This password is too easy to guess. Try three or four unrelated words.",
+  "other-code": "That is not this person's code",
   "bad-two-step-code": "This code is wrong or was already used. Try the next one.",
   "unknown-reference": "Choose one that exists and that you have access to",
   "ends-before-start": "The end date must be on or after the start date",

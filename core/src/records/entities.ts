@@ -125,6 +125,8 @@ export const ENTITIES = {
     deleted: classify("structure", derived(flag)),
     /** Consent was withdrawn. Such a person is also `deleted`, and waits for erasure. */
     withdrawn: classify("structure", derived(flag)),
+    /** Only the code, gender, birth year and marks are left. Such a person is also `withdrawn`. */
+    erased: classify("structure", derived(flag)),
     /** The person whom this duplicate became. It is then also `deleted`. */
     mergedInto: classify("internal", derived(optional(id))),
     /** The codes of the duplicates that were merged into this person. */

@@ -15,7 +15,7 @@ export function addSchemaError(errors: FieldErrors, field: string, error: ArkErr
   else if (error.code === "undeclared") errors.add(field, "unknown-field");
   else if (error.code === "maxLength" && "rule" in error) {
     errors.add(field, typeof error.data === "string" ? "too-long" : "too-many", { max: Number(error.rule) });
-  } else errors.add(field, "not-valid", { reason: error.message });
+  } else errors.add(field, "not-valid", { reason: `must be ${error.expected}` });
 }
 
 /** For nested input, such as a sheet. Errors name their place, as in `records.3.status`. */

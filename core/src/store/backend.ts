@@ -1,4 +1,5 @@
 import type { User } from "../accounts/forms";
+import type { SecurityApi } from "../accounts/security-api";
 import type { Membership } from "../organizations/organization";
 import type { Role } from "../records/choices";
 import type { OnlineApi } from "../sync/online-api";
@@ -29,6 +30,7 @@ export function placeOf({ organization, member }: Membership): Place {
 
 /** Everything outside one organization's store: accounts, organizations, and what needs a connection. */
 export interface Backend {
+  readonly security: SecurityApi;
   describe(): Promise<ServerInfo>;
   signIn(request: SignInRequest): Promise<User>;
   signOut(): Promise<void>;

@@ -1,5 +1,6 @@
 import { v4 as newId } from "uuid";
 import { LOGIN_FORM, REGISTER_FORM, type User } from "../accounts/forms";
+import { SecurityApi } from "../accounts/security-api";
 import { foundingMember } from "../members/founder";
 import { type Membership, ORGANIZATION_FORM, type Organization } from "../organizations/organization";
 import { Problem } from "../problems/problem";
@@ -72,6 +73,7 @@ export class MemoryBackend implements Backend {
     return new OnlineApi(unreachable, organization.id);
   }
 
+  security = new SecurityApi(unreachable);
   signOutEverywhere = unreachable;
   changePassword = unreachable;
   requestResetMail = unreachable;

@@ -1,4 +1,5 @@
 import type { User } from "../accounts/forms";
+import { doneFrame, SecurityApi } from "../accounts/security-api";
 import type { Membership, Organization } from "../organizations/organization";
 import { Problem } from "../problems/problem";
 import { type } from "../records/schema";
@@ -7,7 +8,6 @@ import { placeOf } from "../store/backend";
 import type { DataStore } from "../store/data-store";
 import type { ApiClient } from "./api-client";
 import { COPY_PREFIX, type DeviceStorage, DRAFT_PREFIX, PHOTO_PREFIX } from "./device-storage";
-import { HttpStore } from "./http-store";
 import type { OnlineApi } from "./online-api";
 import { onlineAt } from "./online-api";
 import { Queue } from "./queue";
@@ -21,7 +21,6 @@ export interface Device {
   openSocket?: OpenSocket | undefined;
 }
 
-const doneFrame = type({ done: "true" });
 const infoFrame = type({ signUpOpen: "boolean", demoRoles: "string[]" });
 const membershipsFrame = type({ items: type({ organization: { id: "string" }, member: { id: "string" } }).array() });
 
@@ -30,6 +29,10 @@ export class HttpBackend implements Backend {
     private readonly api: ApiClient,
     private readonly device: Device,
   ) {}
+
+  get security(): SecurityApi {
+    return new SecurityApi((request) => this.api.authorized(request));
+  }
 
   describe(): Promise<ServerInfo> {
     return this.api.anonymous({ path: "/auth/options", frame: infoFrame });
@@ -72,6 +75,8 @@ export class HttpBackend implements Backend {
   }
 
   async openStore(membership: Membership): Promise<DataStore> {
+    // The store brings every command with it, and signing in needs none.
+    const { HttpStore } = await import("./http-store");
     const storage = await this.storageOf(placeOf(membership));
     return HttpStore.open({ api: this.api, storage, membership, openSocket: this.device.openSocket });
   }

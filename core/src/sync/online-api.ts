@@ -1,3 +1,4 @@
+import { SecurityApi } from "../accounts/security-api";
 import type { Member } from "../records/entities";
 import { type } from "../records/schema";
 import type { Place } from "../store/backend";
@@ -20,6 +21,10 @@ export class OnlineApi {
     private readonly send: Send,
     private readonly organizationId: string,
   ) {}
+
+  get security(): SecurityApi {
+    return new SecurityApi(this.send);
+  }
 
   /** For a feature that declares its own calls. The path is within the organization. */
   call<Reply>(request: Request): Promise<Reply> {
@@ -49,6 +54,14 @@ export class OnlineApi {
 
   issueResetCode(memberId: string): Promise<{ resetCode: string }> {
     return this.write("POST", `/members/${memberId}/reset-code`, {});
+  }
+
+  signOutMember(id: string): Promise<unknown> {
+    return this.write("POST", `/members/${id}/sign-out`, {});
+  }
+
+  erasePerson(id: string): Promise<unknown> {
+    return this.call({ method: "POST", path: `/beneficiaries/${id}/erase`, body: {}, frame: record, unhurried: true });
   }
 
   updateProfile(values: object): Promise<Member> {

@@ -1,8 +1,9 @@
 import { type Actor, resolveActor } from "@rollbook/core/access/actor";
-import type { Organization } from "@rollbook/core/organizations/organization";
+import type { Membership, Organization } from "@rollbook/core/organizations/organization";
 import { Problem } from "@rollbook/core/problems/problem";
 import { all, is } from "@rollbook/core/records/filter";
 import { pick } from "es-toolkit";
+import { hasTwoStep } from "../accounts/second-step";
 import type { OrganizationRow } from "../database/database";
 import { SqlRows } from "../database/sql-rows";
 import type { Services } from "../services";
@@ -15,7 +16,17 @@ export interface Caller {
 }
 
 export function publicOrganization(row: OrganizationRow): Organization {
-  return pick(row, ["id", "name", "country", "timeZone", "ageBands", "createdAt"]);
+  return {
+    ...pick(row, ["id", "name", "country", "timeZone", "ageBands", "createdAt"]),
+    requiresTwoStep: Boolean(row.requiresTwoStep),
+  };
+}
+
+export async function membershipIn(rows: SqlRows, row: OrganizationRow, userId: string): Promise<Membership> {
+  const [member] = await rows.find("members", all(is("userId", userId), is("status", "active")));
+  if (!member) throw new Problem("not-a-member");
+  const isShut = row.requiresTwoStep && member.role === "admin" && !(await hasTwoStep(rows.connection.sql, userId));
+  return { organization: publicOrganization(row), member, needsTwoStep: Boolean(isShut) };
 }
 
 /** The Member row decides on every request, so a revocation or a change of scope acts at once. */
@@ -25,9 +36,9 @@ export async function actorIn(
   userId: string,
   now: number,
 ): Promise<Actor> {
-  const [member] = await rows.find("members", all(is("userId", userId), is("status", "active")));
-  if (!member) throw new Problem("not-a-member");
-  return resolveActor({ organization: publicOrganization(organization), member }, rows, now);
+  const membership = await membershipIn(rows, organization, userId);
+  if (membership.needsTwoStep) throw new Problem("two-step-required");
+  return resolveActor(membership, rows, now);
 }
 
 export async function readAs(

@@ -17,6 +17,9 @@ const ACCOUNT_ROUTES = [
   ...["register", "login", "accept", "reset", "refresh", "logout", "logout-all", "password", "forgot"].map(
     (name) => `POST /auth/${name}`,
   ),
+  ...["start", "confirm", "recovery-codes", "stop"].map((name) => `POST /auth/two-step/${name}`),
+  ...["two-step", "devices", "downloads/{ticket}"].map((name) => `GET /auth/${name}`),
+  "POST /auth/devices/{id}/end",
   "POST /orgs",
 ];
 

@@ -5,12 +5,12 @@ import { range } from "es-toolkit";
 const ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
 
 /** A one-time code, such as `7KQ2-M9XD-4HTW`. */
-export function newCode(): string {
+export function newCode(blocks = 3): string {
   const block = (): string =>
     range(4)
       .map(() => ALPHABET[randomInt(ALPHABET.length)])
       .join("");
-  return [block(), block(), block()].join("-");
+  return range(blocks).map(block).join("-");
 }
 
 export function hashCode(code: string): string {

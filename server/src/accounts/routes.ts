@@ -16,6 +16,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import { documented, formSchema, listOf, objectOf, TEXT } from "../http/openapi";
 import { acceptInvitation } from "../members/invitations";
 import type { Services } from "../services";
+import { deviceNameOf } from "./device-name";
 import { resetPassword } from "./passwords";
 import { endSignIn, type Issued, REFRESH_SECONDS, refreshSignIn, startSignIn } from "./sign-ins";
 import { logIn, register } from "./users";
@@ -27,6 +28,8 @@ export interface AccountOptions {
   /** Accounts that open without a password. Only `rollbook demo` passes any. */
   demoUsers?: Record<Role, User>;
 }
+
+type Identify = (services: Services, body: unknown, device: string) => Promise<User>;
 
 const COOKIE = "rollbook_refresh";
 const REFRESH_FORM = { refreshToken: optional(text(1000)) };
@@ -64,7 +67,7 @@ export function accountRoutes(
     });
     return { accessToken: issued.accessToken, user: issued.user };
   };
-  const signInRoute = (
+  const tokenRoute = (
     way: string,
     summary: string,
     form: Kinds,
@@ -74,25 +77,27 @@ export function accountRoutes(
     app.post(`/auth/${way}`, documentation, async (request, reply) => deliver(request, reply, await signIn(request)));
   };
 
-  signInRoute("register", "Create an account", REGISTER_FORM, async ({ body }) => {
-    if (!signUpOpen) throw new Problem("sign-up-closed");
-    return startSignIn(services, await register(services, body));
-  });
-  signInRoute("login", "Sign in", LOGIN_FORM, async ({ body }) => startSignIn(services, await logIn(services, body)));
-  signInRoute("accept", "Accept an invitation and sign in", ACCEPT_FORM, async ({ body }) =>
-    startSignIn(services, await acceptInvitation(services, body)),
+  const signInRoute = (way: string, summary: string, form: Kinds, identify: Identify): void =>
+    tokenRoute(way, summary, form, async (request) => {
+      const device = await deviceNameOf(request);
+      return startSignIn(services, await identify(services, request.body, device), device);
+    });
+
+  signInRoute(
+    "register",
+    "Create an account",
+    REGISTER_FORM,
+    signUpOpen ? register : () => Promise.reject(new Problem("sign-up-closed")),
   );
-  signInRoute("reset", "Set a new password with a reset code, and sign in", RESET_FORM, async ({ body }) =>
-    startSignIn(services, await resetPassword(services, body)),
-  );
-  signInRoute("refresh", "Trade a refresh token for new tokens", REFRESH_FORM, (request) =>
+  signInRoute("login", "Sign in", LOGIN_FORM, logIn);
+  signInRoute("accept", "Accept an invitation and sign in", ACCEPT_FORM, acceptInvitation);
+  signInRoute("reset", "Set a new password with a reset code, and sign in", RESET_FORM, resetPassword);
+  tokenRoute("refresh", "Trade a refresh token for new tokens", REFRESH_FORM, (request) =>
     refreshSignIn(services, refreshTokenOf(request)),
   );
   if (demoUsers) {
     const form = { role: choice(ROLES) };
-    signInRoute("demo", "Sign in to the demo", form, ({ body }) =>
-      startSignIn(services, demoUsers[parseFields(form, body).role]),
-    );
+    signInRoute("demo", "Sign in to the demo", form, async (_, body) => demoUsers[parseFields(form, body).role]);
   }
 
   const logout = documented(() => ({

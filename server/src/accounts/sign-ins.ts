@@ -1,6 +1,8 @@
 import { randomUUID } from "node:crypto";
 import type { SignInReply, User } from "@rollbook/core/accounts/forms";
+import type { AccountEvent } from "@rollbook/core/audit/topics";
 import { Problem } from "@rollbook/core/problems/problem";
+import { auditAccount } from "../audit/account-events";
 import type { Services } from "../services";
 import type { AccessClaims } from "./tokens";
 
@@ -17,20 +19,38 @@ async function issue({ tokens }: Issuer, { id, email, name }: User, sid: string,
   };
 }
 
-export async function startSignIn(services: Issuer, user: User): Promise<Issued> {
-  const signIn = {
-    id: randomUUID(),
-    userId: user.id,
-    generation: 0,
-    lastUsedAt: new Date(services.now()).toISOString(),
-  };
-  await services.database.sql.insertInto("signIns").values(signIn).execute();
+/** A sign-in that was last used before this has lapsed. */
+export function lapsedBefore(now: number): string {
+  return new Date(now - REFRESH_SECONDS * 1000).toISOString();
+}
+
+export async function startSignIn(services: Issuer, user: User, device = ""): Promise<Issued> {
+  const { sql } = services.database;
+  const startedAt = new Date(services.now()).toISOString();
+  const signIn = { id: randomUUID(), userId: user.id, generation: 0, device, startedAt, lastUsedAt: startedAt };
+  await sql
+    .deleteFrom("signIns")
+    .where("userId", "=", user.id)
+    .where("lastUsedAt", "<=", lapsedBefore(services.now()))
+    .execute();
+  await sql.insertInto("signIns").values(signIn).execute();
+  await auditAccount(services, user.id, { event: "signed-in", device });
   return issue(services, user, signIn.id, signIn.generation);
 }
 
-export async function endSignIn({ database, tokens }: Services, refreshToken: string | undefined): Promise<void> {
-  const { sid } = await tokens.verify("refresh", refreshToken);
-  await database.sql.deleteFrom("signIns").where("id", "=", sid).execute();
+export async function endSignIn(
+  services: Services,
+  refreshToken: string | undefined,
+  event: AccountEvent = "signed-out",
+): Promise<void> {
+  const { sid } = await services.tokens.verify("refresh", refreshToken);
+  const ended = await services.database.sql
+    .deleteFrom("signIns")
+    .where("id", "=", sid)
+    .returningAll()
+    .executeTakeFirst();
+  if (ended && ended.lastUsedAt > lapsedBefore(services.now()))
+    await auditAccount(services, ended.userId, { event, device: ended.device });
 }
 
 /**
@@ -46,11 +66,11 @@ export async function refreshSignIn(services: Services, refreshToken: string | u
     .set({ generation: generation + 1, lastUsedAt: new Date(now).toISOString() })
     .where("id", "=", sid)
     .where("generation", "in", [generation, generation + 1])
-    .where("lastUsedAt", ">", new Date(now - REFRESH_SECONDS * 1000).toISOString())
+    .where("lastUsedAt", ">", lapsedBefore(now))
     .returning("userId")
     .executeTakeFirst();
   if (!signIn) {
-    await endSignIn(services, refreshToken);
+    await endSignIn(services, refreshToken, "token-reused");
     throw new Problem("signed-out");
   }
   const user = await sql.selectFrom("users").selectAll().where("id", "=", signIn.userId).executeTakeFirstOrThrow();
@@ -62,7 +82,12 @@ export async function verifySignIn(
   accessToken: string | undefined,
 ): Promise<AccessClaims> {
   const claims = await tokens.verify("access", accessToken);
-  const signIn = await database.sql.selectFrom("signIns").select("id").where("id", "=", claims.sid).executeTakeFirst();
-  if (!signIn) throw new Problem("signed-out");
+  const signIn = await database.sql
+    .selectFrom("signIns")
+    .select("userId")
+    .where("id", "=", claims.sid)
+    .executeTakeFirst();
+  // Whoever has the signing key, as from a backup, must still not pass as another user.
+  if (!signIn || signIn.userId !== claims.sub) throw new Problem("signed-out");
   return claims;
 }

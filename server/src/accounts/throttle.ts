@@ -10,8 +10,12 @@ function hashName(name: string): string {
   return createHash("sha256").update(name).digest("base64");
 }
 
-/** Allows ten attempts per name in 15 minutes. By name, so that thirty teachers behind one address do not lock each other out. */
-export async function countAttempt({ database: { sql }, now }: Services, name: string): Promise<void> {
+/** Limits the attempts in 15 minutes. By name, so that thirty teachers behind one address do not lock each other out. */
+export async function countAttempt(
+  { database: { sql }, now }: Services,
+  name: string,
+  allowed = MAX_ATTEMPTS,
+): Promise<void> {
   await sql
     .deleteFrom("signInAttempts")
     .where("firstAt", "<=", new Date(now() - THROTTLE_SECONDS * 1000).toISOString())
@@ -24,7 +28,7 @@ export async function countAttempt({ database: { sql }, now }: Services, name: s
     )
     .returning("attempts")
     .executeTakeFirstOrThrow();
-  if (attempts > MAX_ATTEMPTS) throw new Problem("throttled");
+  if (attempts > allowed) throw new Problem("throttled");
 }
 
 export async function forgetAttempts({ database }: Services, name: string): Promise<void> {
@@ -36,8 +40,9 @@ export async function throttled<Result>(
   services: Services,
   name: string,
   attempt: () => Promise<Result>,
+  allowed?: number,
 ): Promise<Result> {
-  await countAttempt(services, name);
+  await countAttempt(services, name, allowed);
   const result = await attempt();
   await forgetAttempts(services, name);
   return result;

@@ -3,8 +3,11 @@ import { hash, verify } from "@node-rs/argon2";
 import { LOGIN_FORM, REGISTER_FORM, type User } from "@rollbook/core/accounts/forms";
 import { invalid, Problem } from "@rollbook/core/problems/problem";
 import { parseFields } from "@rollbook/core/records/parse-fields";
+import { auditAccount } from "../audit/account-events";
 import type { Sql } from "../database/database";
 import type { Services } from "../services";
+import { refuseCommonPassword } from "./common-passwords";
+import { requireSecondStep } from "./second-step";
 import { throttled } from "./throttle";
 
 /** OWASP's minimum for Argon2id, the library's default algorithm. It fits a 512 MB host. */
@@ -43,16 +46,25 @@ export async function insertUser(sql: Sql, user: StoredUser, now: number): Promi
 
 export async function register({ database, now }: Services, body: unknown): Promise<User> {
   const { email, name, password } = parseFields(REGISTER_FORM, body);
+  await refuseCommonPassword("password", password, email);
   const user = { id: randomUUID(), email, name, passwordHash: await hashPassword(password) };
   await insertUser(database.sql, user, now());
   return user;
 }
 
-export function logIn(services: Services, body: unknown): Promise<User> {
-  const { email, password } = parseFields(LOGIN_FORM, body);
+export function logIn(services: Services, body: unknown, device: string): Promise<User> {
+  const { email, password, twoStepCode } = parseFields(LOGIN_FORM, body);
   return throttled(services, email, async () => {
     const user = await findUser(services.database.sql, email);
-    if (!(await passwordMatches(user, password)) || !user) throw new Problem("wrong-credentials");
+    if (!(await passwordMatches(user, password)) || !user) {
+      // Not waited for, because the delay would tell that the account exists.
+      if (user)
+        auditAccount(services, user.id, { event: "wrong-password", device }).catch((error: Error) =>
+          services.logFault("audit failed", error),
+        );
+      throw new Problem("wrong-credentials");
+    }
+    await requireSecondStep(services, user.id, twoStepCode);
     return user;
   });
 }

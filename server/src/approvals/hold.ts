@@ -2,6 +2,7 @@ import { can } from "@rollbook/core/access/permissions";
 import type { HoldReason } from "@rollbook/core/approvals/api";
 import type { SheetInput } from "@rollbook/core/attendance/commands";
 import { COMMANDS, isQueueable } from "@rollbook/core/commands/registry";
+import { describedBy, withoutErased } from "@rollbook/core/erasure/writes";
 import type { Problem } from "@rollbook/core/problems/problem";
 import { isProblem } from "@rollbook/core/problems/problem";
 import type { Role } from "@rollbook/core/records/choices";
@@ -14,6 +15,7 @@ import { v7 as orderedId } from "uuid";
 import type { Caller } from "../access/caller";
 import type { LockedOrganization } from "../commands/write";
 import type { Sql } from "../database/database";
+import { erasedAmong } from "../erasure/erased-among";
 
 /** Far above a month's work, and a bound on what a former member can put before the Admins. */
 const MAX_HELD_PER_AUTHOR = 5000;
@@ -72,8 +74,10 @@ export async function holdIfDue(
     .executeTakeFirstOrThrow();
   const [member] = await tables.find("members", is("email", email));
   if (!member || (await countHeld(sql, caller, member.id)) >= MAX_HELD_PER_AUTHOR) return false;
+  const allowed = withoutErased({ name, input }, await erasedAmong(tables, describedBy({ name, input })));
+  if (!allowed) return false;
   const times = { madeAt: new Date(madeAt).toISOString(), arrivedAt: new Date(now).toISOString() };
-  const write = { envelopeId, attempt, name, input: JSON.stringify(input), reason };
+  const write = { envelopeId, attempt, name, input: JSON.stringify(allowed), reason };
   await sql
     .insertInto("heldWrites")
     .values({ ...caller, id: orderedId(), memberId: member.id, ...write, ...times })

@@ -12,7 +12,9 @@ export type Engine = "sqlite" | "postgres";
 /** A row of an entity's table. Its columns are declared in core, and checked against the migrations by a test. */
 export type StoredRow = Record<string, unknown>;
 
-export interface OrganizationRow extends Organization {
+export interface OrganizationRow extends Omit<Organization, "requiresTwoStep"> {
+  /** A number on SQLite. */
+  requiresTwoStep?: boolean | number | null | undefined;
   /** Raised by every write while it holds this row's lock, so versions commit in order. */
   version: number;
   /** Changes when versions stop meaning what they meant, as after a restore. Cursors carry it. */
@@ -67,6 +69,7 @@ export interface Authorship {
 /** The tables that only the server has. */
 interface ServerTables extends AccountTables {
   settings: { name: string; value: string };
+  downloads: { ticketHash: string; orgId: string; userId: string; request: string; expiresAt: string };
   organizations: OrganizationRow;
   photos: { orgId: string; beneficiaryId: string; jpeg: Buffer };
   invitations: { orgId: string; memberId: string; codeHash: string; expiresAt: string };

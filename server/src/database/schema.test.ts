@@ -7,7 +7,8 @@ import { openDatabase } from "./open";
 import { keyColumns } from "./rows";
 
 const server = testServer();
-const SHARED_TABLES = /^(settings|users|signIns|signInAttempts|resetCodes|organizations|kysely_|sqlite_)/;
+const SHARED_TABLES =
+  /^(settings|users|signIns|signInAttempts|resetCodes|twoStep|recoveryCodes|downloads|organizations|kysely_|sqlite_)/;
 
 // Each gives one row per column of every index and foreign key, in order.
 const CATALOGUE = {

@@ -1,7 +1,9 @@
-import { passwordRoutes } from "../accounts/password-routes";
+import { securityRoutes } from "../accounts/security-routes";
 import { approvalRoutes } from "../approvals/routes";
 import { attendanceRoutes } from "../attendance/routes";
-import { historyRoutes } from "../history/routes";
+import { auditRoutes } from "../audit/routes";
+import { erasureRoutes } from "../erasure/routes";
+import { downloadRoutes } from "../exports/routes";
 import { importRoutes } from "../imports/routes";
 import { memberRoutes } from "../members/routes";
 import { organizationRoutes } from "../organizations/routes";
@@ -12,7 +14,7 @@ import { staffAttendanceRoutes } from "../staff/routes";
 import { syncRoutes } from "../sync/routes";
 
 export const FEATURE_ROUTES = [
-  passwordRoutes,
+  securityRoutes,
   organizationRoutes,
   recordRoutes,
   memberRoutes,
@@ -22,6 +24,8 @@ export const FEATURE_ROUTES = [
   reportRoutes,
   syncRoutes,
   approvalRoutes,
-  historyRoutes,
+  auditRoutes,
+  erasureRoutes,
+  downloadRoutes,
   importRoutes,
 ];

@@ -5,6 +5,8 @@ import { invalid } from "@rollbook/core/problems/problem";
 import { all, is } from "@rollbook/core/records/filter";
 import { parseFields } from "@rollbook/core/records/parse-fields";
 import { hashCode, newCode } from "../accounts/codes";
+import { refuseCommonPassword } from "../accounts/common-passwords";
+import { requireSecondStep } from "../accounts/second-step";
 import { throttled } from "../accounts/throttle";
 import { findUser, hashPassword, insertUser, passwordMatches, type StoredUser } from "../accounts/users";
 import { type Writer, withOrganizationLocked } from "../commands/write";
@@ -26,7 +28,7 @@ export async function issueInvitation({ sql, organization, now }: Writer, member
 }
 
 export function acceptInvitation(services: Services, body: unknown): Promise<User> {
-  const { email, code, password, name } = parseFields(ACCEPT_FORM, body);
+  const { email, code, password, name, twoStepCode } = parseFields(ACCEPT_FORM, body);
   const { database } = services;
   const codeHash = hashCode(code);
   return throttled(services, email, async () => {
@@ -44,7 +46,8 @@ export function acceptInvitation(services: Services, body: unknown): Promise<Use
 
     const existing = await findUser(database.sql, email);
     if (existing && !(await passwordMatches(existing, password))) throw invalid("password", "existing-password");
-    if (!existing) parseFields({ password: newPassword }, { password });
+    if (existing) await requireSecondStep(services, existing.id, twoStepCode);
+    else await refuseCommonPassword("password", parseFields({ password: newPassword }, { password }).password, email);
     const user: StoredUser = existing ?? {
       id: randomUUID(),
       email,

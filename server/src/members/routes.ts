@@ -7,10 +7,13 @@ import { signInName } from "@rollbook/core/records/field";
 import { is } from "@rollbook/core/records/filter";
 import { asObject } from "@rollbook/core/records/parse-fields";
 import type { FastifyInstance } from "fastify";
-import { belongsOnlyTo, issueResetCode } from "../accounts/passwords";
+import { endDevices } from "../accounts/devices";
+import { belongsOnlyTo } from "../accounts/memberships";
+import { issueResetCode } from "../accounts/passwords";
 import { type Writer, writeAs } from "../commands/write";
 import { documented, formSchema, objectOf, TEXT } from "../http/openapi";
 import { callerOf, recordId } from "../http/route";
+import { languageOf } from "../languages/language-of";
 import { invitationMail } from "../mail/messages";
 import { readRecord, recordSchema } from "../records/representation";
 import type { Services } from "../services";
@@ -28,10 +31,16 @@ async function invite(
   return { ...member, email: String(email), invitationCode: await issueInvitation(writer, id) };
 }
 
-async function resetCodeFor({ reader, sql, organization, now, audit }: Writer, id: string): Promise<object> {
+async function accountOf({ reader }: Writer, id: string): Promise<string> {
   if (!can(reader.actor.member, "members.update")) throw new Problem("forbidden");
   const { userId, status } = await reader.get("members", id);
   if (!userId || status !== "active") throw new Problem("not-joined");
+  return userId;
+}
+
+async function resetCodeFor(writer: Writer, id: string): Promise<object> {
+  const { sql, organization, now, audit } = writer;
+  const userId = await accountOf(writer, id);
   if (!(await belongsOnlyTo(sql, userId, organization.id))) throw new Problem("shared-account");
   await audit({ entity: "members", entityId: id, action: "update", changes: { resetCodeIssued: [false, true] } });
   return { id, resetCode: await issueResetCode(sql, userId, { by: "admin", orgId: organization.id }, now) };
@@ -50,7 +59,7 @@ export function memberRoutes(app: FastifyInstance, services: Services): void {
       async (writer) => [await invite(writer, asObject(request.body)), writer.organization.name] as const,
     );
     const mailed = await services.mailer?.send(invitation.email, (url) =>
-      invitationMail(url, organizationName, invitation.invitationCode),
+      invitationMail(url, organizationName, invitation.invitationCode, languageOf(request)),
     );
     return { ...invitation, mailed: mailed ?? false };
   });
@@ -62,6 +71,22 @@ export function memberRoutes(app: FastifyInstance, services: Services): void {
   app.post("/orgs/:org/members/:id/reset-code", resetting, async (request) =>
     writeAs(services, await callerOf(services, request), (writer) => resetCodeFor(writer, recordId(request))),
   );
+
+  const signingOut = documented(() => ({
+    summary: "End a member's sign-ins, as when their phone is lost",
+    reply: objectOf({ id: TEXT }),
+  }));
+  app.post("/orgs/:org/members/:id/sign-out", signingOut, async (request) => {
+    const caller = await callerOf(services, request);
+    const id = recordId(request);
+    const userId = await writeAs(services, caller, async (writer) => {
+      const account = await accountOf(writer, id);
+      await writer.audit({ entity: "members", entityId: id, action: "update", changes: { signedOut: [false, true] } });
+      return account;
+    });
+    await endDevices(services, userId);
+    return { id };
+  });
 
   const profile = documented(() => ({
     summary: "Change one's own name or phone",

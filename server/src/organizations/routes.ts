@@ -2,14 +2,22 @@ import { randomUUID } from "node:crypto";
 import { can } from "@rollbook/core/access/permissions";
 import { writeAudited } from "@rollbook/core/commands/write-audited";
 import { foundingMember } from "@rollbook/core/members/founder";
-import { type Membership, ORGANIZATION_FORM, type Organization } from "@rollbook/core/organizations/organization";
+import {
+  type Membership,
+  ORGANIZATION_FORM,
+  type Organization,
+  SETTINGS_FORM,
+} from "@rollbook/core/organizations/organization";
 import { Problem } from "@rollbook/core/problems/problem";
 import { parseChanges, parseFields } from "@rollbook/core/records/parse-fields";
 import { mapValues } from "es-toolkit";
 import type { FastifyInstance } from "fastify";
-import { readAs } from "../access/caller";
+import { membershipIn } from "../access/caller";
+import { membershipsOf } from "../accounts/memberships";
+import { hasTwoStep } from "../accounts/second-step";
 import { SqlTables } from "../commands/sql-tables";
-import { writeAs } from "../commands/write";
+import { type Writer, writeAs } from "../commands/write";
+import { SqlRows } from "../database/sql-rows";
 import { documented, formSchema, kindSchema, listOf, objectOf, TEXT } from "../http/openapi";
 import { callerOf, signedInUser } from "../http/route";
 import { recordSchema } from "../records/representation";
@@ -22,8 +30,23 @@ const organizationSchema = (): object =>
     country: TEXT,
     timeZone: TEXT,
     ageBands: kindSchema(ORGANIZATION_FORM.ageBands),
+    requiresTwoStep: { type: "boolean" },
     createdAt: TEXT,
   });
+
+async function changeSettings({ reader: { actor }, sql, audit }: Writer, body: unknown): Promise<Organization> {
+  if (!can(actor.member, "organization.update")) throw new Problem("forbidden");
+  const { id, ...before } = actor.organization;
+  const changed = parseChanges(SETTINGS_FORM, body);
+  if (changed.requiresTwoStep && !(await hasTwoStep(sql, String(actor.member.userId))))
+    throw new Problem("two-step-off");
+  const after = { ...before, ...changed };
+  const stored = { ...after, requiresTwoStep: Number(after.requiresTwoStep) };
+  await sql.updateTable("organizations").set(stored).where("id", "=", id).execute();
+  const changes = mapValues(changed, (value, field) => [before[field], value]);
+  await audit({ entity: "organizations", entityId: id, action: "update", changes });
+  return { id, ...after };
+}
 
 export function organizationRoutes(app: FastifyInstance, services: Services): void {
   const { database } = services;
@@ -50,56 +73,40 @@ export function organizationRoutes(app: FastifyInstance, services: Services): vo
         { after: foundingMember(randomUUID(), { id: userId, email, name }, createdAt) },
       ]);
     });
-    return organization;
+    return { ...organization, requiresTwoStep: false };
   });
 
   const update = documented(() => ({
     summary: "Change an organization's settings",
-    body: formSchema(ORGANIZATION_FORM, { partial: true }),
+    body: formSchema(SETTINGS_FORM, { partial: true }),
     reply: organizationSchema(),
   }));
   app.patch("/orgs/:org", update, async (request) =>
-    writeAs(
-      services,
-      await callerOf(services, request),
-      async ({ reader: { actor }, sql, audit }): Promise<Organization> => {
-        if (!can(actor.member, "organization.update")) throw new Problem("forbidden");
-        const { id, ...before } = actor.organization;
-        const changed = parseChanges(ORGANIZATION_FORM, request.body);
-        await sql
-          .updateTable("organizations")
-          .set({ ...before, ...changed })
-          .where("id", "=", id)
-          .execute();
-        await audit({
-          entity: "organizations",
-          entityId: id,
-          action: "update",
-          changes: mapValues(changed, (value, field) => [before[field], value]),
-        });
-        return { id, ...before, ...changed };
-      },
-    ),
+    writeAs(services, await callerOf(services, request), (writer) => changeSettings(writer, request.body)),
   );
 
   const list = documented(() => ({
     summary: "List the caller's organizations",
     reply: objectOf({
-      items: listOf(objectOf({ organization: organizationSchema(), member: recordSchema("members") })),
+      items: listOf(
+        objectOf({
+          organization: organizationSchema(),
+          member: recordSchema("members"),
+          needsTwoStep: { type: "boolean" },
+        }),
+      ),
     }),
   }));
   app.get("/orgs", list, async (request) => {
     const { sub: userId } = await signedInUser(services, request);
-    const own = await database.sql
-      .selectFrom("members")
-      .select("orgId")
-      .where("userId", "=", userId)
-      .where("status", "=", "active")
-      .execute();
     const items: Membership[] = [];
-    for (const { orgId } of own) {
-      const { organization, member } = (await readAs(services, { userId, orgId: String(orgId) })).reader.actor;
-      items.push({ organization, member });
+    for (const { orgId } of await membershipsOf(database.sql, userId)) {
+      const row = await database.sql
+        .selectFrom("organizations")
+        .selectAll()
+        .where("id", "=", orgId)
+        .executeTakeFirstOrThrow();
+      items.push(await membershipIn(new SqlRows(database, orgId), row, userId));
     }
     return { items: items.sort((a, b) => a.organization.name.localeCompare(b.organization.name)) };
   });

@@ -226,6 +226,19 @@ export const ATTEMPTS = [
     prepare: twoPeople,
   },
   { route: "GET /history/{id}", roles: ADMIN, lists: true, prepare: ({ session }) => ({ id: session.id }) },
+  { route: "GET /audit", roles: ADMIN, lists: true, prepare: idOf("beneficiaries") },
+  ...["everything", "audit"].map((kind) => ({
+    route: `POST /exports/${kind}`,
+    roles: ADMIN,
+    unplaced: true,
+    prepare: () => ({}),
+  })),
+  {
+    route: "POST /beneficiaries/{id}/erase",
+    roles: ADMIN,
+    serverOnly: "beneficiaries.erase",
+    prepare: idOf("beneficiaries"),
+  },
   { route: "GET /approvals", roles: ADMIN, lists: true, prepare: heldSheet },
   ...["approve", "decline"].map((decision) => ({
     route: `POST /approvals/${decision}`,
@@ -378,6 +391,11 @@ export const ATTEMPTS = [
     serverOnly: "members.delete",
     prepare: async (site) => ({ id: (await freshMember(site)).id }),
   })),
+  {
+    route: "POST /members/{id}/sign-out",
+    roles: ADMIN,
+    prepare: async ({ admin }) => ({ id: (await admin.invite({ role: "viewer" })).member.id }),
+  },
   { route: "POST /members/{id}/reset-code", roles: ADMIN, prepare: memberId },
   {
     route: "PATCH /profile",
@@ -397,5 +415,6 @@ export const ATTEMPTS = [
     lists: true,
     prepare: ({ session }) => ({ id: session.id, query: `?sessionId=${session.id}` }),
   },
+  { route: "POST /sync/erased", roles: EVERYONE, unplaced: true, prepare: () => ({ body: { ids: [] } }) },
   { route: "POST /sync/push", roles: EVERYONE, unplaced: true, prepare: () => ({ body: { envelopes: [] } }) },
 ];

@@ -32,6 +32,7 @@ export const accounts = {
     unavailable: "Sign-in service unavailable, retry",
     demo: "Try the demo as",
     profile: "Profile",
+    yourAccount: "Your account",
     organization: "Organization",
     switchOrganization: "Switch organization",
     signOut: "Sign out",
@@ -45,6 +46,7 @@ export const accounts = {
   organizations: {
     title: "Organizations",
     new: "Create organization",
+    current: "Open now",
     emptyTitle: "You are not in an organization yet",
     emptyBody: "Create one and become its Admin, or join one with the code from your invitation.",
     settings: "Organization settings",
@@ -82,6 +84,9 @@ export const accounts = {
     revokeTitle: "Revoke {{name}}?",
     revokeBody: "They lose access at once. What they recorded stays, and you can invite them again.",
     resetPassword: "Give a password reset code",
+    signOut: "Sign out their devices",
+    signOutBody:
+      "For a lost or stolen phone. Each of their devices deletes its copy when it next connects, and needs the password again.",
     qrCode: "QR code of the link",
     link: "Link",
     shareLink: "Share link",

@@ -1,4 +1,4 @@
-import type { Kysely } from "kysely";
+import { type Kysely, sql } from "kysely";
 import type { Engine } from "../database";
 import { SERVER_WIDE_TABLES } from "./001-server-wide";
 import { defineTable, type TableDefinition } from "./define-table";
@@ -131,6 +131,7 @@ const TABLES: Record<string, TableDefinition> = {
       consentAt: "text",
       deleted: "boolean",
       withdrawn: "boolean",
+      erased: "boolean",
       mergedInto: "uuid?",
       formerCodes: "text",
       distinctFrom: "text",
@@ -235,7 +236,13 @@ const TABLES: Record<string, TableDefinition> = {
       changes: "text",
     },
     ["id"],
-    { indexes: [["recordId", "id"]] },
+    {
+      indexes: [
+        ["recordId", "id"],
+        ["entity", "id"],
+        ["userId", "entity", "id"],
+      ],
+    },
   ),
   receipts: owned({ userId: "uuid", id: "uuid", outcome: "text" }, ["userId", "id"]),
   imports: owned(
@@ -306,6 +313,33 @@ const TABLES: Record<string, TableDefinition> = {
   },
 };
 
+/** PostgreSQL's planner would keep samples of these, which could outlive an erasure. No query filters by them. */
+const UNSAMPLED = {
+  beneficiaries: [
+    "firstName",
+    "lastName",
+    "birthDate",
+    "externalId",
+    "phone",
+    "guardianName",
+    "guardianPhone",
+    "notes",
+    "custom",
+    "privateCustom",
+  ],
+  enrollments: ["endReason"],
+  followUps: ["note"],
+  attendance: ["note"],
+  photos: ["jpeg"],
+  audit: ["changes"],
+  heldWrites: ["input"],
+};
+
 export async function createSchema(database: Kysely<unknown>, engine: Engine): Promise<void> {
   for (const [name, definition] of Object.entries(TABLES)) await defineTable(database, engine, name, definition);
+  if (engine !== "postgres") return;
+  for (const [table, columns] of Object.entries(UNSAMPLED)) {
+    const changes = columns.map((column) => sql`alter ${sql.id(column)} set statistics 0`);
+    await sql`alter table ${sql.id(table)} ${sql.join(changes)}`.execute(database);
+  }
 }

@@ -1,5 +1,7 @@
 import type { TableDefinition } from "./define-table";
 
+const TO_USER = { columns: ["userId"], table: "users", theirs: ["id"] };
+
 /** The first migration's tables that belong to no one organization. */
 export const SERVER_WIDE_TABLES: Record<string, TableDefinition> = {
   settings: { columns: { name: "text", value: "text" }, key: ["name"] },
@@ -9,9 +11,16 @@ export const SERVER_WIDE_TABLES: Record<string, TableDefinition> = {
     unique: [["email"]],
   },
   signIns: {
-    columns: { id: "uuid", userId: "uuid", generation: "integer", lastUsedAt: "text" },
+    columns: {
+      id: "uuid",
+      userId: "uuid",
+      generation: "integer",
+      device: "text",
+      startedAt: "text",
+      lastUsedAt: "text",
+    },
     key: ["id"],
-    references: [{ columns: ["userId"], table: "users", theirs: ["id"] }],
+    references: [TO_USER],
   },
   signInAttempts: {
     columns: { nameHash: "text", attempts: "integer", firstAt: "text" },
@@ -21,7 +30,21 @@ export const SERVER_WIDE_TABLES: Record<string, TableDefinition> = {
   resetCodes: {
     columns: { userId: "uuid", origin: "text", codeHash: "text", expiresAt: "text", issuingOrgId: "uuid?" },
     key: ["userId", "origin"],
-    references: [{ columns: ["userId"], table: "users", theirs: ["id"] }],
+    references: [TO_USER],
+  },
+  twoStep: {
+    columns: { userId: "uuid", secret: "text", lastStep: "integer?" },
+    key: ["userId"],
+    references: [TO_USER],
+  },
+  recoveryCodes: {
+    columns: { userId: "uuid", codeHash: "text" },
+    key: ["userId", "codeHash"],
+    references: [TO_USER],
+  },
+  downloads: {
+    columns: { ticketHash: "text", orgId: "uuid", userId: "uuid", request: "text", expiresAt: "text" },
+    key: ["ticketHash"],
   },
   organizations: {
     columns: {
@@ -30,6 +53,7 @@ export const SERVER_WIDE_TABLES: Record<string, TableDefinition> = {
       country: "text",
       timeZone: "text",
       ageBands: "text?",
+      requiresTwoStep: "boolean?",
       createdAt: "text",
       version: "bigint",
       epoch: "uuid",

@@ -1,10 +1,11 @@
 import { invalid, isProblem } from "@rollbook/core/problems/problem";
 import type { ServerInfo } from "@rollbook/core/store/backend";
-import { useEffect, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { type Form, useForm } from "../forms/use-form";
 import { t } from "../messages/i18n";
 import { type LinkParams, useParams } from "../navigation/routes";
 import { SERVER } from "../platform/server-address";
+import { SecondStepDialog } from "./second-step";
 import { useAccount, useAccountState } from "./use-account";
 
 export interface SignInValues {
@@ -26,6 +27,8 @@ export function toServerUrl(typed: string): string {
 export function useSignIn(way: "login" | "register" | "accept" | "reset"): {
   form: Form<SignInValues>;
   submit(): void;
+  /** The dialog that asks for a two-step code, once the server has asked for one. */
+  secondStep: ReactNode;
 } {
   const account = useAccount();
   const { serverUrl, user } = useAccountState();
@@ -35,7 +38,19 @@ export function useSignIn(way: "login" | "register" | "accept" | "reset"): {
     describeFailure: (error) => (isProblem(error, "unreachable", "internal") ? t("accounts.unavailable") : undefined),
   });
   const { server, ...values } = form.values;
-  return { form, submit: () => form.submit(async () => account.signIn({ way, values }, toServerUrl(server))) };
+  const [asksForCode, setAsksForCode] = useState(false);
+  const signIn = async (twoStepCode?: string | null): Promise<void> =>
+    account.signIn({ way, values: { ...values, twoStepCode } }, toServerUrl(server));
+  const askForCode = (error: unknown): void => {
+    if (!isProblem(error, "two-step-code-needed")) throw error;
+    setAsksForCode(true);
+  };
+  return {
+    form,
+    // A form empties itself after a success, and this one may be only half done.
+    submit: async () => (await form.submit(() => signIn().catch(askForCode))) && form.set(form.edits),
+    secondStep: asksForCode && <SecondStepDialog signIn={signIn} onClose={() => setAsksForCode(false)} />,
+  };
 }
 
 const ORDINARY: ServerInfo = { signUpOpen: true, sendsMail: false, publicUrl: null, demoRoles: [] };

@@ -1,0 +1,65 @@
+import { idsFrame } from "@rollbook/core/erasure/api";
+import { parse } from "@rollbook/core/records/schema";
+import { Mutex } from "async-mutex";
+import type { FastifyInstance } from "fastify";
+import { readAs } from "../access/caller";
+import { writeAs } from "../commands/write";
+import { SqlRows } from "../database/sql-rows";
+import { documented, jsonSchema } from "../http/openapi";
+import { callerOf, recordId } from "../http/route";
+import { readRecord, recordSchema } from "../records/representation";
+import type { Services } from "../services";
+import { erasedAmong } from "./erased-among";
+import { notePurgeDue, purgeIfDue } from "./purge";
+import { clearTraces } from "./traces";
+
+const RETRY_PURGE_MS = 10 * 60_000;
+
+/** A purge that a crash, a full disk or a long read prevented is made up for at the next start or round. */
+function keepPurging(app: FastifyInstance, { database, logFault }: Services): () => Promise<void> {
+  const turn = new Mutex();
+  const purge = (): Promise<void> =>
+    turn
+      .runExclusive(() => purgeIfDue(database))
+      .catch((error: Error) => logFault("purge after erasure failed", error));
+  const timer = setInterval(purge, RETRY_PURGE_MS).unref();
+  app.addHook("onReady", async () => void purge());
+  app.addHook("preClose", async () => {
+    clearInterval(timer);
+    await turn.waitForUnlock();
+  });
+  return purge;
+}
+
+export function erasureRoutes(app: FastifyInstance, services: Services): void {
+  const { database } = services;
+  const purge = keepPurging(app, services);
+
+  const erasing = documented(() => ({
+    summary: "Erase a person for good, keeping only their code, gender, birth year and marks",
+    reply: recordSchema("beneficiaries"),
+  }));
+  app.post("/orgs/:org/beneficiaries/:id/erase", erasing, async (request) => {
+    const caller = await callerOf(services, request);
+    const id = recordId(request);
+    const remains = await writeAs(services, caller, async ({ run, reader, sql }) => {
+      await run("beneficiaries.erase", { id });
+      await clearTraces(new SqlRows({ engine: database.engine, sql }, caller.orgId), id);
+      await notePurgeDue(sql);
+      return readRecord(reader, "beneficiaries", id);
+    });
+    await purge();
+    return remains;
+  });
+
+  const asking = documented(() => ({
+    summary: "Which of the records that a device still mentions are of erased people",
+    body: jsonSchema(idsFrame),
+    reply: jsonSchema(idsFrame),
+  }));
+  app.post("/orgs/:org/sync/erased", asking, async (request) => {
+    const caller = await callerOf(services, request);
+    await readAs(services, caller);
+    return { ids: await erasedAmong(new SqlRows(database, caller.orgId), parse(idsFrame, request.body).ids) };
+  });
+}

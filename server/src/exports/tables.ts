@@ -1,0 +1,70 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
+import type { AuditFilters } from "@rollbook/core/audit/topics";
+import type { Organization } from "@rollbook/core/organizations/organization";
+import { type EntityName, fieldsOf } from "@rollbook/core/records/entities";
+import { sql } from "kysely";
+import { readEntries } from "../audit/entries";
+import type { Connection, StoredRow } from "../database/database";
+import { decodeRows, keyColumns } from "../database/rows";
+import type { Query } from "../database/sql-rows";
+
+const PAGE_ROWS = 500;
+
+/** Rows that are read only as fast as they are downloaded. No transaction stays open meanwhile. */
+export interface PagedTable {
+  columns: string[];
+  pages(): AsyncIterable<object[]>;
+}
+
+export async function* inKeyOrder(query: Query, key: string[], size = PAGE_ROWS): AsyncGenerator<StoredRow[]> {
+  const columns = sql.join(key.map((column) => sql.ref(column)));
+  const first = query.orderBy(columns).limit(size);
+  let page = (await first.execute()) as StoredRow[];
+  while (page.length > 0) {
+    const last = sql.join(key.map((column) => page.at(-1)?.[column]));
+    yield page;
+    await nextTurn();
+    page = (await first.where(sql<boolean>`(${columns}) > (${last})`).execute()) as StoredRow[];
+  }
+}
+
+export function rowsOf(connection: Connection, orgId: string, table: EntityName | "photos"): Query {
+  return (connection.sql.selectFrom(table) as unknown as Query).selectAll().where("orgId", "=", orgId);
+}
+
+export function entityTable(connection: Connection, orgId: string, entity: EntityName): PagedTable {
+  return {
+    columns: ["id", ...Object.keys(fieldsOf(entity))],
+    async *pages() {
+      for await (const page of inKeyOrder(rowsOf(connection, orgId, entity), keyColumns(entity)))
+        yield decodeRows(entity, page);
+    },
+  };
+}
+
+export function auditTable(connection: Connection, organization: Organization, filters: AuditFilters): PagedTable {
+  return {
+    columns: [
+      "id",
+      "at",
+      "madeAt",
+      "userId",
+      "author",
+      "approver",
+      "entity",
+      "entityId",
+      "recordId",
+      "action",
+      "changes",
+    ],
+    async *pages() {
+      let cursor: string | null = null;
+      do {
+        const { items, next } = await readEntries(connection, organization, { ...filters, cursor }, PAGE_ROWS);
+        if (items.length > 0) yield items;
+        await nextTurn();
+        cursor = next;
+      } while (cursor);
+    },
+  };
+}
