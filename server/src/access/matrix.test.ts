@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { COMMANDS } from "@rollbook/core/commands/registry";
 import { ENTITY_NAMES, fieldsOf } from "@rollbook/core/records/entities";
+import { unpackAll } from "@rollbook/core/sync/packed-rows";
 import JSZip from "jszip";
 import { beforeAll, expect, test } from "vitest";
 import { ATTEMPTS, EVERYONE } from "../testing/attempts";
@@ -170,7 +171,7 @@ test.each(EVERYONE.filter((role) => role !== "admin"))(
   async (role) => {
     const page = await clients[role].get("sync/pull");
     expect(page.completeAt).toBeDefined();
-    const { rows } = page;
+    const rows = unpackAll(page.rows);
     const { outOfScope: south, otherOrganization } = sites;
     const hidden = [south, otherOrganization].flatMap((site) => [
       site.project,

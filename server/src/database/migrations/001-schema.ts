@@ -216,7 +216,7 @@ const TABLES: Record<string, TableDefinition> = {
     },
     {
       indexes: [
-        ["date", "staffId", "status"],
+        ["date", "staffId", "status", "centerId", "checkIn", "checkOut"],
         ["centerId", "date"],
       ],
     },
