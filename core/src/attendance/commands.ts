@@ -11,7 +11,7 @@ import { type } from "../records/schema";
 import { countMarks, startsAt, statusByMarks } from "../sessions/session";
 import { admitPeople } from "./admit-people";
 import { isEditWindowOpen, sheetLock } from "./edit-window";
-import { differs, type MarkInput, noteAfter, outranks } from "./merge-mark";
+import { differs, type Mark, type MarkInput, noteAfter, outranks } from "./merge-mark";
 
 const MAX_MARKS_PER_SHEET = 5000;
 
@@ -23,7 +23,7 @@ export interface SheetInput {
 type MarkValues = { status: MarkStatus; note: string | null } | null;
 
 /** One audit entry holds a whole sheet, by person. `lost` is a write that a later one had outranked. */
-export type SheetAudit = Record<string, { before: MarkValues; after: MarkValues; lost?: true }>;
+export type SheetAudit = Record<string, { before: MarkValues; after: MarkValues; lost?: true | undefined }>;
 
 // Other keys pass, so that the rows of a sheet that was read can be sent back as they are.
 export const markList = type({
@@ -71,26 +71,43 @@ export async function saveSheet(
   const onlyAdds = syncedLate && transaction.occasion.origin !== "approval";
 
   const { timestamp: recordedAt, userId: recordedBy } = transaction;
-  const shared = { version: 0, sessionId, startsAt: startsAt(session), syncedLate, recordedBy, recordedAt };
+  const start = startsAt(session);
+  const markOf = ({ beneficiaryId, byDefault = false }: MarkInput, status: MarkStatus, note: string | null): Mark => ({
+    id: joinedId(sessionId, beneficiaryId),
+    version: 0,
+    sessionId,
+    beneficiaryId,
+    startsAt: start,
+    status,
+    note,
+    byDefault,
+    syncedLate,
+    recordedBy,
+    recordedAt,
+  });
   const changes: Change<"attendance">[] = [];
   const audit: SheetAudit = {};
   for (const record of records) {
-    const { beneficiaryId, status, byDefault = false } = record;
+    const { beneficiaryId, status } = record;
     const before = marks.get(beneficiaryId);
     const values = status && { status, note: noteAfter(record, before) };
     const wins = outranks(record, recordedAt, before, removedAt.get(beneficiaryId));
     if (differs(record, before)) {
       if (wins && before && onlyAdds) throw new Problem("edit-window-closed");
       const was = before ? { status: before.status, note: before.note } : null;
-      audit[beneficiaryId] = { before: was, after: values, ...(!wins && { lost: true }) };
+      audit[beneficiaryId] = { before: was, after: values, lost: wins ? undefined : true };
     }
     // An unchanged mark is written too: its newer time must outrank an older write still on its way.
     if (!wins || !(before || values || removedAt.has(beneficiaryId))) continue;
-    const mark = { id: joinedId(sessionId, beneficiaryId), beneficiaryId, byDefault, ...shared };
-    const after = values ? { ...mark, ...values } : undefined;
-    changes.push({ before: after ? before : (mark as Row<"attendance">), after });
-    if (after) marks.set(beneficiaryId, after);
-    else marks.delete(beneficiaryId);
+    if (values) {
+      const after = markOf(record, values.status, values.note);
+      changes.push({ before, after });
+      marks.set(beneficiaryId, after);
+    } else {
+      // A removal needs only the key, and one that is repeated has no stored mark to give it.
+      changes.push({ before: before ?? markOf(record, "absent", null), after: undefined });
+      marks.delete(beneficiaryId);
+    }
   }
 
   const { tables } = transaction;

@@ -9,7 +9,7 @@ import { pick } from "es-toolkit";
 import type { FastifyInstance } from "fastify";
 import { readAs } from "../access/caller";
 import type { ScopedReader } from "../access/scoped-reader";
-import { writeAs } from "../commands/write";
+import { type Writer, writeAs } from "../commands/write";
 import { documented, jsonSchema, listOf, objectOf, TEXT } from "../http/openapi";
 import { callerOf, recordId } from "../http/route";
 import type { Services } from "../services";
@@ -90,19 +90,17 @@ export function attendanceRoutes(app: FastifyInstance, services: Services): void
     };
   });
 
-  const save = documented(() => ({
+  const saving = documented(() => ({
     summary: "Save marks, all or none",
     body: objectOf({ records: jsonSchema(markList) }),
     reply: SHEET,
   }));
   // The app saves through the queue, so this small reply rarely crosses a slow network.
-  app.put(path, { ...save, compress: false }, async (request) => {
+  app.put(path, { ...saving, compress: false }, async (request) => {
     const caller = await callerOf(services, request);
     const input = { ...asObject(request.body), sessionId: recordId(request) } as SheetInput;
-    const reader = await writeAs(services, caller, async (writer) => {
-      await writer.run("attendance.save", input);
-      return writer.reader;
-    });
+    const save = ({ run, reader }: Writer): Promise<ScopedReader> => run("attendance.save", input).then(() => reader);
+    const reader = await writeAs(services, caller, save, input.sessionId);
     // Read after the commit, so that other writes do not wait for it.
     return readSheet(reader.on(services.database.sql), input.sessionId);
   });

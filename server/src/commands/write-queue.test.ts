@@ -1,27 +1,51 @@
 import { expect, test } from "vitest";
+import { newAdmin } from "../testing/client";
 import { testServer } from "../testing/test-server";
 import { WriteQueue } from "./write-queue";
 
 const server = testServer();
-const store = (sql, name) => sql.insertInto("settings").values({ name, value: "queued" }).execute();
-const stored = async (sql) =>
-  (await sql.selectFrom("settings").select("name").where("value", "=", "queued").orderBy("name").execute()).map(
-    ({ name }) => name,
-  );
 
-test("writes that share a commit fail alone, and are answered only once others can read them", async () => {
-  const { sql } = server.database;
-  const queue = new WriteQueue(sql);
+async function openQueue() {
+  const { orgId } = await newAdmin(server.url);
+  const queue = new WriteQueue(server.database);
+  return {
+    add: (sheetId, work) => queue.add(orgId, work, sheetId),
+    store: (sql, name) =>
+      sql
+        .insertInto("settings")
+        .values({ name: name + orgId, value: orgId })
+        .execute(),
+    async stored() {
+      const rows = await server.database.sql.selectFrom("settings").select("name").where("value", "=", orgId).execute();
+      return rows.map(({ name }) => name[0]).sort();
+    },
+  };
+}
+
+test("only sheets of different sessions share a commit, and nothing overtakes", async () => {
+  const { add } = await openQueue();
+  const sheetIds = ["a", "b", "A", "c", undefined, undefined, "d", "e"];
+  const versions = await Promise.all(sheetIds.map((id) => add(id, async (_, { version }) => version)));
+  expect(versions).toEqual([2, 2, 3, 3, 4, 5, 6, 6]);
+});
+
+test("a write is answered only once others can read it", async () => {
+  const { add, store, stored } = await openQueue();
+  const [seen] = await Promise.all(["a", "b"].map((id) => add(id, (sql) => store(sql, id)).then(stored)));
+  expect(seen).toEqual(["a", "b"]);
+});
+
+test("writes that wait together fail alone, and leave nothing behind", async () => {
+  const { add, store, stored } = await openQueue();
   const outcomes = await Promise.allSettled([
-    queue.add("one", (shared) => store(shared, "a")).then(() => stored(sql)),
-    queue.add("one", (shared) => store(shared, "b").then(() => Promise.reject(new Error("Refused")))),
-    queue.add("one", (shared) => store(shared, "c").then(() => store(shared, "a"))),
-    queue.add("one", (shared) => store(shared, "d").then(() => stored(sql))),
+    add("a", (sql) => store(sql, "a")),
+    add("b", (sql) => store(sql, "b").then(() => Promise.reject(new Error("Refused")))),
+    add("c", (sql) => store(sql, "c").then(() => store(sql, "a"))),
+    add("d", async (sql) => {
+      for (const name of "defg") await store(sql, name);
+    }),
   ]);
-  expect(outcomes).toMatchObject([
-    { value: ["a", "d"] },
-    { reason: { message: "Refused" } },
-    { status: "rejected" },
-    { value: [] },
-  ]);
+  expect(outcomes.map(({ status }) => status)).toEqual(["fulfilled", "rejected", "rejected", "fulfilled"]);
+  expect(outcomes[1].reason.message).toBe("Refused");
+  expect(await stored()).toEqual([..."adefg"]);
 });

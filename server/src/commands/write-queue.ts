@@ -1,41 +1,58 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { CompiledQuery } from "kysely";
-import type { Sql } from "../database/database";
+import { Problem } from "@rollbook/core/problems/problem";
+import { takeWhile } from "es-toolkit";
+import type { Database, OrganizationRow, Sql } from "../database/database";
 
-/** PostgreSQL slows down past 64 savepoints in a transaction. */
+/** Keeps the wait for a shared commit short. */
 const MOST_PER_COMMIT = 32;
+
+/** The organization's `version` is that of this write. */
+type Work<Result> = (sql: Sql, organization: OrganizationRow) => Promise<Result>;
 
 interface Waiting {
   /** Resolves to how to tell the caller, once that is safe. */
-  run(sql: Sql): Promise<() => void>;
+  run: Work<() => void>;
   reject(error: unknown): void;
+  sheetId: string | undefined;
 }
 
-async function runAmongOthers(sql: Sql, write: Waiting): Promise<() => void> {
-  const execute = (text: string): Promise<unknown> => sql.executeQuery(CompiledQuery.raw(text));
-  await execute("savepoint one");
-  const answer = await write.run(sql).catch(async (error: unknown) => {
-    // A full disk or a lost connection ends the whole transaction, and is then every write's reason.
-    await execute("rollback to one").catch(() => Promise.reject(error));
-    return () => write.reject(error);
-  });
-  await execute("release one");
-  return answer;
+async function lock(sql: Sql, orgId: string): Promise<OrganizationRow> {
+  const organization = await sql
+    .updateTable("organizations")
+    .set((row) => ({ version: row("version", "+", 1) }))
+    .where("id", "=", orgId)
+    .returningAll()
+    .executeTakeFirst();
+  if (!organization) throw new Problem("not-a-member");
+  return organization;
+}
+
+/** The first write, or the sheets of different sessions that stand first. */
+function takeNext(line: Waiting[]): Waiting[] {
+  const seen = new Set<string>();
+  const isNew = (id: string | undefined): boolean => id !== undefined && seen.size < seen.add(id).size;
+  const sheets = takeWhile(line.slice(0, MOST_PER_COMMIT), ({ sheetId }) => isNew(sheetId));
+  return line.splice(0, Math.max(1, sheets.length));
 }
 
 /**
- * An organization's writes take turns anyway, so those that wait together share one commit and one wait for the disk.
- * Each applies whole or not at all, and none is answered before the commit.
+ * An organization's writes take turns, each in a transaction that holds its version counter from the start.
+ * Sheets of different sessions cannot affect each other, so those that wait together run side by side and share
+ * one wait for the disk. Each write applies whole or not at all, and none is answered before its commit.
  */
 export class WriteQueue {
   private readonly lines = new Map<string, Waiting[]>();
 
-  constructor(private readonly sql: Sql) {}
+  constructor(private readonly database: Database) {}
 
-  add<Result>(orgId: string, work: (sql: Sql) => Promise<Result>): Promise<Result> {
+  /** Give `sheetId` if `work` saves that session's sheet and nothing else. It may then be rolled back and run again. */
+  add<Result>(orgId: string, work: Work<Result>, sheetId?: string): Promise<Result> {
     return new Promise((resolve, reject) => {
-      const run: Waiting["run"] = (sql) => work(sql).then((result) => () => resolve(result));
-      if (!this.lines.get(orgId)?.push({ run, reject })) void this.serve(orgId, [{ run, reject }]);
+      const run: Waiting["run"] = (...locked) => work(...locked).then((result) => () => resolve(result));
+      const waiting = { run, reject, sheetId: sheetId?.toLowerCase() };
+      const line = this.lines.get(orgId);
+      if (line) line.push(waiting);
+      else void this.serve(orgId, [waiting]);
     });
   }
 
@@ -43,21 +60,27 @@ export class WriteQueue {
     this.lines.set(orgId, line);
     while (line.length > 0) {
       await nextTurn();
-      await this.commit(line.splice(0, MOST_PER_COMMIT));
+      await this.commit(orgId, takeNext(line));
     }
     this.lines.delete(orgId);
   }
 
-  private async commit(writes: Waiting[]): Promise<void> {
-    const answers: (() => void)[] = [];
+  private async commit(orgId: string, writes: Waiting[]): Promise<void> {
+    let someFailed = false;
     try {
-      await this.sql.transaction().execute(async (sql) => {
-        for (const write of writes)
-          answers.push(await (writes.length === 1 ? write.run(sql) : runAmongOthers(sql, write)));
+      const answers = await this.database.write(async (sql) => {
+        const organization = await lock(sql, orgId);
+        const runs = writes.map(({ run }) => run(sql, organization));
+        // None may still be running when the transaction is rolled back.
+        someFailed = (await Promise.allSettled(runs)).some(({ status }) => status === "rejected");
+        return Promise.all(runs);
       });
       for (const answer of answers) answer();
     } catch (error) {
-      for (const write of writes) write.reject(error);
+      for (const write of writes) {
+        if (someFailed && writes.length > 1) await this.commit(orgId, [write]);
+        else write.reject(error);
+      }
     }
   }
 }

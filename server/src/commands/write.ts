@@ -5,7 +5,7 @@ import { COMMANDS } from "@rollbook/core/commands/registry";
 import type { AuditEntry } from "@rollbook/core/commands/tables";
 import { type Occasion, Transaction } from "@rollbook/core/commands/transaction";
 import { followMerges } from "@rollbook/core/duplicates/follow-merges";
-import { Problem } from "@rollbook/core/problems/problem";
+import type { Problem } from "@rollbook/core/problems/problem";
 import { actorIn, type Caller } from "../access/caller";
 import { ScopedReader } from "../access/scoped-reader";
 import type { OrganizationRow, Sql } from "../database/database";
@@ -26,20 +26,16 @@ export async function withOrganizationLocked<Result>(
   { database, writeQueue, changeFeed, now: clock }: Services,
   { orgId, userId }: Caller,
   work: (locked: LockedOrganization) => Promise<Result>,
+  sheetId?: string,
 ): Promise<Result> {
-  const changed: Changed = [];
-  const result = await writeQueue.add(orgId, async (sql) => {
-    const organization = await sql
-      .updateTable("organizations")
-      .set((row) => ({ version: row("version", "+", 1) }))
-      .where("id", "=", orgId)
-      .returningAll()
-      .executeTakeFirst();
-    if (!organization) throw new Problem("not-a-member");
+  let changed: Changed = [];
+  const write = async (sql: Sql, organization: OrganizationRow): Promise<Result> => {
     const now = clock();
+    changed = [];
     const stamp = { orgId, version: organization.version, userId, at: new Date(now).toISOString(), changed };
     return work({ sql, tables: new SqlTables({ engine: database.engine, sql }, stamp), organization, now });
-  });
+  };
+  const result = await writeQueue.add(orgId, write, sheetId);
   changeFeed.announce(orgId, loneSheet(changed));
   return result;
 }
@@ -79,8 +75,9 @@ export function writeAs<Result>(
   services: Services,
   caller: Caller,
   work: (writer: Writer) => Promise<Result>,
+  sheetId?: string,
 ): Promise<Result> {
-  return withOrganizationLocked(services, caller, async ({ tables, ...locked }) => {
+  const asMember = async ({ tables, ...locked }: LockedOrganization): Promise<Result> => {
     const actor = await actorIn(tables, locked.organization, caller.userId, locked.now);
     return work({
       ...locked,
@@ -89,5 +86,6 @@ export function writeAs<Result>(
       run: (name, input, occasion = { commandId: randomUUID(), madeAt: locked.now, origin: "direct" }) =>
         runCommand(tables, actor, { name, input }, occasion),
     });
-  });
+  };
+  return withOrganizationLocked(services, caller, asMember, sheetId);
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { EventEmitter } from "node:events";
-import { Kysely, PostgresDialect, sql as raw } from "kysely";
+import { Kysely, PostgresDialect, type PostgresPool, sql as raw } from "kysely";
 import pg from "pg";
 import type { Database, Sql } from "./database";
 import { CHANNEL, listenForNews } from "./postgres-listener";
@@ -21,6 +21,21 @@ const REPORT_SETTINGS = [
   "idle_in_transaction_session_timeout = 0",
 ];
 
+/** Kysely's own transaction waits for each answer, so `work` gets an instance whose every connection is that one. */
+async function inPipeline<Result>(pool: PostgresPool, work: (sql: Sql) => Promise<Result>): Promise<Result> {
+  const client = await pool.connect();
+  let broken = false;
+  const release = (discard = false): void => {
+    broken ||= discard;
+  };
+  const kept = { ...client, release };
+  const sql: Sql = new Kysely({ dialect: new PostgresDialect({ pool: { ...pool, connect: async () => kept } }) });
+  return sql
+    .transaction()
+    .execute(() => work(sql))
+    .finally(() => client.release(broken));
+}
+
 export function openPostgres(connectionString: string): Database {
   const types = new pg.TypeOverrides();
   // Versions and counts arrive as text otherwise. None comes near 2^53.
@@ -36,16 +51,23 @@ export function openPostgres(connectionString: string): Database {
     keepAliveInitialDelayMillis: 10_000,
   };
   // Two connections stay open through quiet spells, so that the next request finds its statements prepared.
-  const pool = new pg.Pool({ ...config, min: 2, onConnect: (client) => client.query(SESSION_SETTINGS) });
+  const pool = new pg.Pool({
+    ...config,
+    min: 2,
+    pipeline: true,
+    onConnect: (client) => client.query(SESSION_SETTINGS),
+  });
   // An idle connection that breaks is replaced. Unhandled, the event would end the process.
   pool.on("error", () => {});
 
-  const sql: Sql = new Kysely({ dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }) });
+  const preparing = withPreparedStatements(pool);
+  const sql: Sql = new Kysely({ dialect: new PostgresDialect({ pool: preparing }) });
   const changes = new EventEmitter();
   const stopListening = listenForNews(config, (news) => changes.emit("change", news));
   return {
     engine: "postgres",
     sql,
+    write: (work) => inPipeline(preparing, work),
     report: (read) =>
       sql
         .transaction()

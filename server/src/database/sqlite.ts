@@ -38,6 +38,8 @@ export function openSqlite(path: string): Database {
   const sql: Sql = new Kysely({
     dialect: sqliteDialect(withStatementCache(file), withStatementCache(new Sqlite(path, { readonly: true }))),
   });
+  // For whoever has the writer's turn. Kysely's own transaction is slow to line up statements that come together.
+  const direct = soleConnection(file).sql;
   const reader: Sql = new Kysely({ dialect: threadDialect(path) });
   const changes = new EventEmitter();
   const analyze = (): Promise<void> => sql.transaction().execute(async () => optimize(file));
@@ -48,6 +50,7 @@ export function openSqlite(path: string): Database {
   return {
     engine: "sqlite",
     sql,
+    write: (work) => sql.transaction().execute(() => work(direct)),
     report: (read) => reader.transaction().execute(read),
     publish: async (news) => void changes.emit("change", news),
     subscribe: (listener) => void changes.on("change", listener),

@@ -59,7 +59,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   const mailer = options.mail && (await createMailer(options.mail, (error) => logFault("mail failed", error)));
   const services: Services = {
     database,
-    writeQueue: new WriteQueue(database.sql),
+    writeQueue: new WriteQueue(database),
     changeFeed,
     mailer,
     now,

@@ -2,7 +2,7 @@ import type { CommandInput, CommandName } from "@rollbook/core/commands/registry
 import { isQueueable } from "@rollbook/core/commands/registry";
 import { photoInput } from "@rollbook/core/photos/commands";
 import { isProblem, Problem } from "@rollbook/core/problems/problem";
-import { parse } from "@rollbook/core/records/schema";
+import { parse, type } from "@rollbook/core/records/schema";
 import type { Envelope, Outcome, PushReply, PushRequest, Verdict } from "@rollbook/core/sync/protocol";
 import { ENVELOPE_FORMAT, pushRequest } from "@rollbook/core/sync/protocol";
 import { clamp } from "es-toolkit";
@@ -10,11 +10,13 @@ import type { Caller } from "../access/caller";
 import { readAs } from "../access/caller";
 import type { Dated } from "../approvals/hold";
 import { holdIfDue } from "../approvals/hold";
-import { withOrganizationLocked, writeAs } from "../commands/write";
+import { type Writer, withOrganizationLocked, writeAs } from "../commands/write";
 import { cleanPhoto } from "../photos/clean-photo";
 import type { Services } from "../services";
 import { appliedVerdict, earlierVerdict, findReceipts, storeReceipt } from "./receipts";
 import { readStamp } from "./stamp";
+
+const sheetEnvelope = type({ name: "'attendance.save'", input: { sessionId: "string" } });
 
 /** A queued photo is no more to be trusted than an upload. */
 async function withCleanPhoto(envelope: Envelope): Promise<Envelope> {
@@ -26,7 +28,7 @@ async function withCleanPhoto(envelope: Envelope): Promise<Envelope> {
 /** Runs an envelope at most once: its receipt is written in the same transaction as its effect. */
 function applyOnce(services: Services, caller: Caller, envelope: Envelope, madeAt: number): Promise<Verdict> {
   const { id, name, input, dependsOn } = envelope;
-  return writeAs(services, caller, async ({ sql, organization, run }) => {
+  const apply = async ({ sql, organization, run }: Writer): Promise<Verdict> => {
     const receipts = await findReceipts(sql, caller, [id, ...dependsOn]);
     const earlier = earlierVerdict(receipts, envelope);
     if (earlier) return earlier;
@@ -35,7 +37,8 @@ function applyOnce(services: Services, caller: Caller, envelope: Envelope, madeA
     if (!isQueueable(name)) throw new Problem("not-queueable");
     const notice = await run(name, input as CommandInput<CommandName>, { commandId: id, madeAt, origin: "queue" });
     return storeReceipt(sql, caller, appliedVerdict(id, organization.version, madeAt, notice));
-  });
+  };
+  return writeAs(services, caller, apply, sheetEnvelope.allows(envelope) ? envelope.input.sessionId : undefined);
 }
 
 async function judge(services: Services, caller: Caller, sent: Envelope, dated: Dated): Promise<Verdict> {
