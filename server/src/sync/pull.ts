@@ -5,10 +5,11 @@ import { CARRIED, PULLED_ENTITIES, type PullReply, type RowsByEntity } from "@ro
 import { difference, sumBy, uniqBy } from "es-toolkit";
 import { sql } from "kysely";
 import type { ScopedReader } from "../access/scoped-reader";
-import type { OrganizationRow } from "../database/database";
+import type { Connection, OrganizationRow } from "../database/database";
 import type { Query } from "../database/sql-rows";
 import { type Cursor, decodeCursor, encodeCursor, type Point, scopeKeyOf } from "./cursor";
 import { findDoubtful, windowOn } from "./departures";
+import { findLatestVersions, type LatestVersions } from "./latest-versions";
 
 /** About this many rows to a page, marks included: small enough to resume on a weak signal and to keep others' requests moving. */
 const PAGE_ROWS = 5000;
@@ -48,10 +49,11 @@ async function addChanges(
   reader: ScopedReader,
   have: Point | undefined,
   pass: Pass,
+  latest: LatestVersions,
 ): Promise<Pass | undefined> {
   let room = PAGE_ROWS;
   for (const [index, entity] of PULLED_ENTITIES.entries()) {
-    if (index < pass.entity) continue;
+    if (index < pass.entity || (latest[entity] ?? 0) <= (have?.version ?? 0)) continue;
     const filter = all(windowOn(entity, pass.to.day), have ? atLeast("version", have.version + 1) : EVERYTHING);
     let after = index === pass.entity ? pass.after : undefined;
     for (let exhausted = false; !exhausted; ) {
@@ -80,6 +82,7 @@ async function addChanges(
  * changes between two pages has a higher one and comes again with the next pass.
  */
 export async function pull(
+  connection: Connection,
   reader: ScopedReader,
   organization: OrganizationRow,
   cursorText: unknown,
@@ -97,7 +100,8 @@ export async function pull(
 
   const page: Page = { rows: {}, removed: {} };
   if (have && !upToDate && !cursor?.pass) await addDepartures(page, reader, have, pass.to);
-  const next = upToDate ? undefined : await addChanges(page, reader, have, pass);
+  const latest = upToDate ? {} : await findLatestVersions(connection, organization.id);
+  const next = await addChanges(page, reader, have, pass, latest);
   return {
     cursor: encodeCursor(next ? { ...identity, ...(have && { have }), pass: next } : { ...identity, have: pass.to }),
     epoch,

@@ -67,7 +67,7 @@ export function syncRoutes(app: FastifyInstance, services: Services): void {
     const caller = await callerOf(services, request);
     const { reader, organization } = await readAs(services, caller);
     const { member, now } = reader.actor;
-    const page = await pull(reader, organization, queryOf(request).cursor);
+    const page = await pull(services.database, reader, organization, queryOf(request).cursor);
     const waiting =
       page.membership && (can(member, "approvals.browse") ? await countHeld(services.database.sql, caller) : 0);
     return { ...page, approvals: waiting, stamp: issueStamp(services.tokens, caller, { at: now, role: member.role }) };
