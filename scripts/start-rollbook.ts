@@ -3,7 +3,8 @@ import { once } from "node:events";
 import { createInterface } from "node:readline";
 import { fileURLToPath } from "node:url";
 
-export const BUILT_COMMAND = fileURLToPath(new URL("../dist/rollbook.js", import.meta.url));
+/** `TEST_COMMAND` points the tests at an installed copy instead. */
+export const BUILT_COMMAND = process.env.TEST_COMMAND ?? fileURLToPath(new URL("../dist/rollbook.js", import.meta.url));
 
 export interface RunningServer {
   url: string;

@@ -26,7 +26,9 @@ export async function tendBackups({ folder, sql, keepDays, log, write }: DailyBa
     if (!(await sql.selectFrom("users").select("id").limit(1).executeTakeFirst())) return;
     const path = newBackupPath(folder, "daily.backup");
     const { bavail, bsize } = statfsSync(dirname(path));
-    if (bavail * bsize < statSync(join(folder, SQLITE_FILE)).size) throw new Error("the disk is nearly full");
+    // A backup must not be what fills the database's disk.
+    const databaseBytes = statSync(join(folder, SQLITE_FILE), { throwIfNoEntry: false })?.size ?? 0;
+    if (bavail * bsize < databaseBytes) throw new Error("the disk is nearly full");
     await write(path);
     log.info({ path, bytes: statSync(path).size }, "backup made");
   }

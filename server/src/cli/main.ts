@@ -21,9 +21,9 @@ program
   .addOption(setting("--no-sign-up", "create accounts by invitation only"))
   .addOption(setting("--trust-proxy <addresses>", "proxies whose X-Forwarded headers count").argParser(parseProxies))
   .addOption(
-    setting("--keep-backups <days>", "how long SQLite's daily backups stay; 0 makes none")
-      .argParser(numberUpTo(3650))
-      .default(7),
+    setting("--keep-backups <days>", "days of daily backups to keep (default: 7 on SQLite, 0 on PostgreSQL)").argParser(
+      numberUpTo(3650),
+    ),
   )
   .addOption(
     setting("--log-level <level>", "debug adds each request")

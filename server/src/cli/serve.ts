@@ -5,12 +5,14 @@ import { locateDatabase, mailSettings } from "./environment";
 import { type Address, listen } from "./listen";
 import { openOrExplain } from "./open-database";
 
+const DEFAULT_KEEP_DAYS = 7;
+
 interface ServeOptions extends Address {
   data: string;
   url?: string;
   signUp: boolean;
   trustProxy?: string[];
-  keepBackups: number;
+  keepBackups?: number;
   logLevel: LogLevel;
 }
 
@@ -45,14 +47,8 @@ export async function serve({
     { host, port },
     { database, publicUrl: url, signUpOpen: signUp, mail, trustProxy, logLevel },
   );
-  if ("folder" in location && keepBackups > 0) {
-    const { folder } = location;
-    void keepDailyBackups({
-      folder,
-      sql: database.sql,
-      keepDays: keepBackups,
-      log,
-      write: (path) => backUpAside(folder, path),
-    });
-  }
+  // PostgreSQL's servers may be many, and need have no disk of their own.
+  const keepDays = keepBackups ?? (database.engine === "sqlite" ? DEFAULT_KEEP_DAYS : 0);
+  const write = (path: string): Promise<void> => backUpAside(data, path);
+  if (keepDays > 0) void keepDailyBackups({ folder: data, sql: database.sql, keepDays, log, write });
 }
