@@ -2,7 +2,8 @@ import { can } from "@rollbook/core/access/permissions";
 import { Problem } from "@rollbook/core/problems/problem";
 import type { Filter } from "@rollbook/core/records/filter";
 import { parse, type } from "@rollbook/core/records/schema";
-import type { PullReply } from "@rollbook/core/sync/protocol";
+import { packAll } from "@rollbook/core/sync/packed-rows";
+import type { PackedPull } from "@rollbook/core/sync/protocol";
 import {
   olderQuery,
   PROTOCOL,
@@ -62,7 +63,7 @@ export function syncRoutes(app: FastifyInstance, services: Services): void {
     query: objectOf({ cursor: TEXT }, []),
     reply: jsonSchema(replyFrames.pull),
   }));
-  app.get(`${path}/pull`, pulling, async (request): Promise<PullReply> => {
+  app.get(`${path}/pull`, pulling, async (request): Promise<PackedPull> => {
     requireSameProtocol(request);
     const caller = await callerOf(services, request);
     const { reader, organization } = await readAs(services, caller);
@@ -70,7 +71,12 @@ export function syncRoutes(app: FastifyInstance, services: Services): void {
     const page = await pull(services.database, reader, organization, queryOf(request).cursor);
     const waiting =
       page.membership && (can(member, "approvals.browse") ? await countHeld(services.database.sql, caller) : 0);
-    return { ...page, approvals: waiting, stamp: issueStamp(services.tokens, caller, { at: now, role: member.role }) };
+    return {
+      ...page,
+      rows: packAll(page.rows),
+      approvals: waiting,
+      stamp: issueStamp(services.tokens, caller, { at: now, role: member.role }),
+    };
   });
 
   const pushing = documented(() => ({
