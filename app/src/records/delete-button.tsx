@@ -1,7 +1,6 @@
 import { isProblem } from "@rollbook/core/problems/problem";
 import { linksOf, type RecordInput, writableKinds } from "@rollbook/core/records/collections";
 import type { DataStore } from "@rollbook/core/store/data-store";
-import { takeRightWhile } from "es-toolkit/array";
 import { mapValues, pickBy } from "es-toolkit/object";
 import { type ReactNode, useState } from "react";
 import { isArchived, nameOf } from "../data/labels";
@@ -13,6 +12,7 @@ import { t } from "../messages/i18n";
 import { attempt, errorMessage } from "../messages/problems";
 import { type Screened, useNavigator } from "../navigation/routes";
 import { useOfferUndo } from "./undo-offers";
+import { useCloseRecord } from "./use-record-actions";
 
 /** How a record that cannot be deleted is put away instead. */
 const ARCHIVING: { [C in Screened]?: RecordInput<C> } = {
@@ -74,7 +74,7 @@ function Refusal({ collection, id, error, onDone, onClose }: Props & { error: un
 export function DeleteButton(props: Props): ReactNode {
   const { collection, id, onDone } = props;
   const store = useStore();
-  const navigator = useNavigator();
+  const closeRecord = useCloseRecord();
   const offerUndo = useOfferUndo();
   const [verdict, setVerdict] = useState<"deletable" | { error: unknown }>();
   const name = nameOf(store, collection, id) ?? "";
@@ -89,8 +89,7 @@ export function DeleteButton(props: Props): ReactNode {
     if (!(await attempt(store.run(`${collection}.delete`, { id }), undo ? undefined : label))) return;
     if (undo) offerUndo({ label, undo });
     onDone();
-    const { routes } = navigator.getState();
-    navigator.pop(takeRightWhile(routes, ({ params }) => !!params && "id" in params && params.id === id).length);
+    closeRecord(id);
   };
   const consequence = (): string =>
     collection === "beneficiaries"

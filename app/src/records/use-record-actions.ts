@@ -1,4 +1,5 @@
 import type { Permission } from "@rollbook/core/access/permissions";
+import { takeRightWhile } from "es-toolkit/array";
 import { useCan } from "../data/use-store";
 import type { Action } from "../kit/button";
 import { t } from "../messages/i18n";
@@ -27,5 +28,14 @@ export function useRecordActions(): RecordActions {
       id && can(`${collection === "activities" ? "programs" : collection}.browse`)
         ? () => navigator.push(`${collection}.show`, { id })
         : undefined,
+  };
+}
+
+/** Leaves a deleted record's form, and its page beneath. */
+export function useCloseRecord(): (id: string) => void {
+  const navigator = useNavigator();
+  return (id) => {
+    const { routes } = navigator.getState();
+    navigator.pop(takeRightWhile(routes, ({ params }) => !!params && "id" in params && params.id === id).length);
   };
 }

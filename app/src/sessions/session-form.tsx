@@ -6,7 +6,7 @@ import type { DataStore } from "@rollbook/core/store/data-store";
 import { pick } from "es-toolkit/object";
 import { DateTime } from "luxon";
 import type { ReactNode } from "react";
-import { isArchived } from "../data/labels";
+import { detailOf, isArchived } from "../data/labels";
 import { useCan, useStore, useToday } from "../data/use-store";
 import { PeriodFields } from "../forms/period-fields";
 import { RecordFormPage } from "../forms/record-form-page";
@@ -25,6 +25,7 @@ import { t } from "../messages/i18n";
 import type { FormParams } from "../navigation/routes";
 import { useNavigator, useParams } from "../navigation/routes";
 import { CancelButton } from "./cancellation";
+import { DeleteFollowingButton } from "./delete-following-button";
 import { SessionPreview } from "./session-preview";
 import { WeekdaysField } from "./weekdays-field";
 
@@ -78,6 +79,7 @@ export function SessionForm(): ReactNode {
   const { weekdays, applyTo, activityId, date } = form.values;
   const session = store.get("sessions", form.id);
   const program = programOf(store, activityId);
+  const activity = store.get("activities", activityId);
   const following = applyTo === "following";
   const lacksActivity = !useCan()("activities.create") && store.list("activities", ofGroup).every(isArchived);
   // The program's dates are on another screen, so an error has to bring them along.
@@ -100,7 +102,13 @@ export function SessionForm(): ReactNode {
         />
       )}
       {!following && (
-        <ReferenceField {...form.input("activityId")} collection="activities" filter={ofGroup} create={{ groupId }} />
+        <ReferenceField
+          {...form.input("activityId")}
+          collection="activities"
+          filter={ofGroup}
+          create={{ groupId }}
+          hint={activity && detailOf(store, "activities", activity)}
+        />
       )}
       <CalendarField {...withProgramDates(form.input("date"))} mode="date" />
       <PeriodFields mode="time" start={form.input("startTime")} end={form.input("endTime")} />
@@ -131,6 +139,7 @@ export function SessionForm(): ReactNode {
           }}
         />
       )}
+      {session && following && <DeleteFollowingButton id={session.id} onDone={form.reset} />}
     </RecordFormPage>
   );
 }

@@ -100,9 +100,23 @@ function setFollowingCancelled(cancelled: boolean): Command<{ id: string }> {
   });
 }
 
+/** For a series that was a mistake: cancelled sessions would count as such in reports. */
+const deleteFollowing = defineCommand<{ id: string }>({
+  input: byId,
+  permission: "sessions.delete",
+  async effect(transaction, { id }) {
+    const sessions = await followingOf(transaction, await transaction.target("sessions", id));
+    await transaction.writeAll(
+      "sessions",
+      sessions.map((before) => ({ before })),
+    );
+  },
+});
+
 export const seriesCommands = {
   "activities.addSeries": createSeries,
   "sessions.changeFollowing": changeFollowing,
   "sessions.cancelFollowing": setFollowingCancelled(true),
   "sessions.restoreFollowing": setFollowingCancelled(false),
+  "sessions.deleteFollowing": deleteFollowing,
 };

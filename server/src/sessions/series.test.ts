@@ -96,6 +96,12 @@ test("a change to this and following leaves earlier and held sessions alone, and
   ).toEqual({ date: "series-outside-program" });
 });
 
+test("deleting this and following leaves the earlier sessions and the held one", async () => {
+  const { admin, series } = await withSeries();
+  await admin.ok("POST", `sessions/${series[1].id}/delete-following`);
+  expect(await summary(admin, "status")).toEqual(["03-01 scheduled", "03-08 held"]);
+});
+
 test("cancelling this and following spares held sessions, and can be undone except on closed days", async () => {
   const { admin, series } = await withSeries();
   await admin.ok("POST", `sessions/${series[1].id}/cancel-following`);

@@ -18,6 +18,9 @@ export const term = {
     cancel: "Cancel this and following",
     cancelTitle: "Cancel this session and the later ones?",
     cancelBody: "Sessions that were held stay. You can undo this here.",
+    delete: "Delete this and following",
+    deleteTitle: "Delete this session and the later ones?",
+    deleteBody: "Sessions that were held stay. The others count nowhere, not even as cancelled. This cannot be undone.",
     restore: "Undo the cancellation of this and following",
   },
   timetable: {
