@@ -27,7 +27,7 @@ import { attempt, toastDone, toastFailure } from "../messages/problems";
 import { describeMark } from "../records/describe-values";
 import type { Session } from "../sessions/queries";
 import type { WriteDescription } from "../sync/describe-write";
-import { describeProblem, describeWrite } from "../sync/describe-write";
+import { describeProblem, describeWrite, exceptionsFirst } from "../sync/describe-write";
 
 /** A sheet is shown against what is saved now, since that is what approving would change. */
 function describeHeld(store: DataStore, held: HeldWrite, { items, rows }: Approvals): WriteDescription {
@@ -36,10 +36,10 @@ function describeHeld(store: DataStore, held: HeldWrite, { items, rows }: Approv
   const session = rows.sessions?.find(({ id }) => id === sessionId) as Session | undefined;
   if (!session || !records) return described;
   const marks = (rows.attendance as Mark[] | undefined)?.filter((mark) => mark.sessionId === sessionId);
-  const content = records.map((record, index) => {
+  const content = exceptionsFirst(records).map((record, index) => {
     const [name = "", after = ""] = described.content[index] ?? [];
     const saved = marks?.find(({ beneficiaryId }) => beneficiaryId === record.beneficiaryId);
-    if (!saved || !differs(record, saved)) return { rank: record.status === "present" ? 2 : 1, name, value: after };
+    if (!saved || !differs(record, saved)) return { rank: 1, name, value: after };
     const change = { before: describeMark(saved), after };
     return {
       rank: 0,

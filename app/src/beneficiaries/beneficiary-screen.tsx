@@ -13,6 +13,7 @@ import { FollowUpsSection } from "../follow-ups/follow-ups-section";
 import { Button } from "../kit/button";
 import { Facts } from "../kit/facts";
 import { Column, Row } from "../kit/stack";
+import { space } from "../kit/tokens";
 import { formatBirthDate, formatDay, formatList } from "../messages/format";
 import { t } from "../messages/i18n";
 import { useParams } from "../navigation/routes";
@@ -59,12 +60,7 @@ export function BeneficiaryScreen(): ReactNode {
       }
     >
       {person.deleted && <HiddenBanner person={person} />}
-      {(photo || call) && (
-        <Row wrap gap={4} style={{ alignItems: "flex-end" }}>
-          <Portrait jpeg={photo} />
-          {call && <Button {...call} />}
-        </Row>
-      )}
+      <Portrait jpeg={photo} />
       <Facts
         facts={[
           [t("fields.birthDate"), formatBirthDate(person.birthDate)],
@@ -84,6 +80,11 @@ export function BeneficiaryScreen(): ReactNode {
           [t("fields.notes"), person.notes],
         ]}
       />
+      {call && (
+        <Row style={{ marginVertical: -space(3) }}>
+          <Button kind="quiet" {...call} />
+        </Row>
+      )}
       <SideBySide>
         <AttendanceCalendar personId={id} />
         <Column gap={5}>

@@ -4,6 +4,7 @@ import { type Action, Button } from "../kit/button";
 import { Page } from "../kit/page";
 import { Cell, Column, Row } from "../kit/stack";
 import { SubmitContext } from "../kit/text-field";
+import { WIDTH } from "../kit/tokens";
 import { t } from "../messages/i18n";
 import type { Form } from "./use-form";
 
@@ -38,7 +39,7 @@ export function FormPage<Values>({
     <>
       {failure && <Banner tone="danger" icon="alert" label={failure} />}
       {aboveButtons}
-      <Row gap={2} wrap>
+      <Row gap={2} wrap style={broad && { alignSelf: "flex-end", width: "100%", maxWidth: WIDTH.dialog }}>
         {alternative && (
           <Cell minWidth={200}>
             <Button {...alternative} disabled={form.busy} />

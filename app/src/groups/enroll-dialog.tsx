@@ -67,7 +67,10 @@ export function EnrollDialog({ groupId, enrolledIds, onClose }: Props & { enroll
       chosenIds={chosen}
       onChoose={(id) => setChosen(xor(chosen, [id]))}
       onClose={onClose}
-      finish={{ label: t("groups.enrollChosen", { count: chosen.length }), onPress: enroll }}
+      finish={{
+        label: chosen.length > 0 ? t("groups.enrollChosen", { count: chosen.length }) : t("common.done"),
+        onPress: enroll,
+      }}
       create={
         register
           ? { ...register, onPress: closeAndRegister }

@@ -52,7 +52,7 @@ export function HomeScreen(): ReactNode {
           {settingUp && <Checklist left={left} />}
           {!wide && (
             <Column gap={1} style={{ marginTop: -space(4) }}>
-              <SyncLine onPress={() => navigator.push("sync")} />
+              <SyncLine underBanner onPress={() => navigator.push("sync")} />
               <SectionMenu />
             </Column>
           )}

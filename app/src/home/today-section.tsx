@@ -1,3 +1,4 @@
+import { partition } from "es-toolkit/array";
 import type { ReactNode } from "react";
 import { useMembership, useStore, useToday } from "../data/use-store";
 import { Section } from "../kit/card";
@@ -9,7 +10,7 @@ import { useRecordActions } from "../records/use-record-actions";
 import { nextSessionDay, type Session, sessionsOn } from "../sessions/queries";
 import { SessionRow } from "../sessions/session-row";
 
-/** Today's sessions. On a free day, the next day that has any follows. */
+/** Today's sessions, those that still need a sheet first. On a free day, the next day that has any follows. */
 export function TodaySection({ sessions }: { sessions: Session[] }): ReactNode {
   const store = useStore();
   const today = useToday();
@@ -25,7 +26,7 @@ export function TodaySection({ sessions }: { sessions: Session[] }): ReactNode {
   return (
     <>
       <Section title={t("home.today")} action={useRecordActions().create("sessions")}>
-        {rowsOf(sessions)}
+        {rowsOf(partition(sessions, ({ status }) => status === "scheduled").flat())}
       </Section>
       {nextDay && <Section title={formatDay(nextDay, "full")}>{rowsOf(sessionsOn(store, nextDay))}</Section>}
     </>

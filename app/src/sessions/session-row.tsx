@@ -1,6 +1,7 @@
 import { sheetLock } from "@rollbook/core/attendance/edit-window";
 import { totalMarks } from "@rollbook/core/sessions/session";
 import type { DataStore } from "@rollbook/core/store/data-store";
+import { compact } from "es-toolkit/array";
 import type { ReactNode } from "react";
 import { sheetDraftKey } from "../attendance/use-roll-call";
 import { nameOf, namesOf } from "../data/labels";
@@ -47,11 +48,12 @@ export function sessionTime({ startTime, endTime }: Session): string {
   return formatTimes(startTime, endTime);
 }
 
-export function useSessionStatus(session: Session): Status {
+/** Where the session stands and then, as it may for weeks without a signal, that the server has yet to hear of it. */
+export function useSessionStatuses(session: Session): [Status, ...Status[]] {
   const store = useStore();
   const today = useToday();
   const unsaved = useStoreValue(store, () => store.draft(sheetDraftKey(session.id)) !== undefined);
-  return usePending(session.id) ?? statusOf(store, session, today, unsaved);
+  return [statusOf(store, session, today, unsaved), ...compact([usePending(session.id)])];
 }
 
 export function substituteOf(store: DataStore, { substituteStaffId }: Session): string | undefined {
@@ -71,7 +73,8 @@ export function SessionRow({ session, withDate, atKnownCenter }: Props): ReactNo
   const store = useStore();
   const navigator = useNavigator();
   const wide = useIsWide();
-  const status = useSessionStatus(session);
+  const statuses = useSessionStatuses(session);
+  const badges = statuses.map((status) => <Badge key={status.label} {...status} />);
   const { id, date, startTime, endTime, centerId, location } = session;
   const title = sessionTitle(store, session);
   const when = joinParts(withDate && formatDay(date, "weekday"), sessionTime(session));
@@ -83,7 +86,7 @@ export function SessionRow({ session, withDate, atKnownCenter }: Props): ReactNo
   );
   return (
     <Touchable
-      label={[title, joinParts(when, details), status.label].join(", ")}
+      label={[title, joinParts(when, details), ...statuses.map(({ label }) => label)].join(", ")}
       onPress={() => navigator.push("sessions.show", { id })}
       style={{ paddingHorizontal: space(4), paddingVertical: space(3), outlineOffset: -2 }}
     >
@@ -97,13 +100,17 @@ export function SessionRow({ session, withDate, atKnownCenter }: Props): ReactNo
         <Column grow gap={wide ? 0 : 1}>
           <Text>{title}</Text>
           <Row wrap style={{ columnGap: space(2), rowGap: space(1) }}>
-            {!wide && <Badge {...status} />}
+            {!wide && badges}
             <Text variant="small" ink="muted">
               {withDate ? joinParts(sessionTime(session), substituteOf(store, session)) : details}
             </Text>
           </Row>
         </Column>
-        {wide && <Badge {...status} />}
+        {wide && (
+          <Column gap={1} style={{ alignItems: "flex-end" }}>
+            {badges}
+          </Column>
+        )}
       </Row>
     </Touchable>
   );

@@ -7,7 +7,7 @@ import type { ProblemDocument } from "@rollbook/core/problems/problem";
 import type { StaffMark, StaffSheetInput } from "@rollbook/core/staff/attendance";
 import type { DataStore, UnsentWrite } from "@rollbook/core/store/data-store";
 import { savedAsNew } from "@rollbook/core/sync/targets";
-import { uniqBy } from "es-toolkit/array";
+import { partition, uniqBy } from "es-toolkit/array";
 import { customFacts } from "../custom-fields/definitions";
 import { nameOf } from "../data/labels";
 import { formatDay, joinParts } from "../messages/format";
@@ -56,6 +56,11 @@ function describeBatch(store: DataStore, { collection, records }: Batch): WriteD
   };
 }
 
+/** A long sheet shows only its first lines, and the absences are what its reader looks for. */
+export function exceptionsFirst(records: SheetInput["records"]): SheetInput["records"] {
+  return partition(records, ({ status }) => status !== "present").flat();
+}
+
 /** What a record that the store does not hold was going to be called. */
 function typedName({ values }: RecordWrite): string | undefined {
   return (
@@ -78,7 +83,10 @@ export function describeWrite(store: DataStore, { name, input }: Write, others: 
     const { sessionId, records } = input as SheetInput;
     return {
       title: t("sync.writes.sheet", { name: named("sessions", sessionId) }),
-      content: records.map((record) => [named("beneficiaries", record.beneficiaryId), describeMark(record)]),
+      content: exceptionsFirst(records).map((record) => [
+        named("beneficiaries", record.beneficiaryId),
+        describeMark(record),
+      ]),
     };
   }
   if (name === "staffAttendance.save") {

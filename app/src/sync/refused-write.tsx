@@ -1,6 +1,7 @@
 import type { SheetInput } from "@rollbook/core/attendance/commands";
 import { sheetLock } from "@rollbook/core/attendance/edit-window";
 import { addDays } from "@rollbook/core/calendar/days";
+import type { ProblemCode } from "@rollbook/core/problems/catalogue";
 import { atLeast, is } from "@rollbook/core/records/filter";
 import type { SaveInput } from "@rollbook/core/records/save-record";
 import { startsAt } from "@rollbook/core/sessions/session";
@@ -27,6 +28,16 @@ import { sessionTime } from "../sessions/session-row";
 import { describeProblem, describeWrite } from "./describe-write";
 import { FixDialog, fixableValues } from "./fix-dialog";
 
+/** Refusals that no change to the write itself would lift. */
+const BEYOND_FIXING: ProblemCode[] = [
+  "dependency-refused",
+  "marks-left-out",
+  "person-deleted",
+  "person-erased",
+  "person-merged",
+  "consent-withdrawn",
+];
+
 /** Other sessions that a sheet could have been meant for, such as the one that replaced a cancelled one. */
 function alternativesTo(store: DataStore, sessionId: string): Option[] {
   const session = store.get("sessions", sessionId);
@@ -49,7 +60,7 @@ function FixButton({ write }: { write: UnsentWrite }): ReactNode {
   const { id, sessionId, updateOnly, centerId, date } = write.input as Partial<
     SaveInput & SheetInput & StaffSheetInput
   >;
-  if (write.problem?.code === "dependency-refused" || write.problem?.code === "marks-left-out") return null;
+  if (write.problem && BEYOND_FIXING.includes(write.problem.code)) return null;
   const fix = (onPress: () => void): ReactNode => <Button kind="primary" label={t("sync.fix")} onPress={onPress} />;
   if (write.name === "staffAttendance.save" && can("staffAttendance.browse"))
     return fix(() =>
@@ -58,7 +69,7 @@ function FixButton({ write }: { write: UnsentWrite }): ReactNode {
   if (sessionId && write.problem?.code !== "invalid")
     return (
       <>
-        <Button label={t("sync.otherSession")} onPress={() => setChoosing(true)} />
+        <Button kind="primary" label={t("sync.otherSession")} onPress={() => setChoosing(true)} />
         {choosing && (
           <OptionDialog
             title={t("sync.otherSession")}

@@ -16,13 +16,15 @@ export function summarize(
   now: number,
   slow: boolean,
 ): Status {
-  if (needsAttention.length > 0)
-    return { icon: "alert", tone: "danger", label: t("sync.attention", { count: needsAttention.length }) };
   if (connection === "app-too-old" || connection === "server-too-old")
     return { icon: "alert", tone: "warning", label: t("sync.outdated") };
   if (connection === "online" && waiting.length === 0 && !slow) {
     if (photosToFetch > 0) return { icon: "syncing", tone: "muted", label: t("sync.photos", { count: photosToFetch }) };
-    return { icon: "synced", tone: "muted", label: t("sync.upToDate") };
+    return {
+      icon: "synced",
+      tone: "muted",
+      label: t(needsAttention.length > 0 ? "sync.restUpToDate" : "sync.upToDate"),
+    };
   }
   const offline = connection === "offline";
   const quiet = waiting.length === 0 && t("sync.connecting");
@@ -35,9 +37,13 @@ export function summarize(
   };
 }
 
-/** One quiet line, loud only when something needs attention. */
-export function SyncLine({ onPress }: { onPress(): void }): ReactNode {
-  const { icon, tone, label } = summarize(useSyncStatus(), useStore().now(), useHasSlowCall());
+/** One quiet line, loud only when something needs attention and no banner above it says so. */
+export function SyncLine({ underBanner, onPress }: { underBanner?: boolean; onPress(): void }): ReactNode {
+  const status = useSyncStatus();
+  const summary = summarize(status, useStore().now(), useHasSlowCall());
+  const count = underBanner ? 0 : status.needsAttention.length;
+  const { icon, tone, label }: Status =
+    count > 0 ? { icon: "alert", tone: "danger", label: t("sync.attention", { count }) } : summary;
   return (
     <Touchable
       label={joinParts(t("sync.title"), label)}

@@ -7,6 +7,7 @@ import { Section } from "../kit/card";
 import { ListRow } from "../kit/list-row";
 import { LongRows } from "../kit/long-rows";
 import { Page } from "../kit/page";
+import { Column } from "../kit/stack";
 import { formatMoment } from "../messages/format";
 import { t } from "../messages/i18n";
 import { describeWrite } from "./describe-write";
@@ -30,14 +31,16 @@ export function SyncScreen(): ReactNode {
   return (
     <Page narrow title={t("sync.title")}>
       <Banner
-        {...summarize({ ...status, needsAttention: [] }, now, slow)}
+        {...summarize(status, now, slow)}
         action={{ label: t(slow ? "common.retry" : "sync.now"), onPress: syncNow }}
       />
       {status.needsAttention.length > 0 && (
         <Section title={t("sync.needsAttention")}>
-          {status.needsAttention.map((write) => (
-            <RefusedWrite key={write.id} write={write} />
-          ))}
+          <Column gap={3}>
+            {status.needsAttention.map((write) => (
+              <RefusedWrite key={write.id} write={write} />
+            ))}
+          </Column>
         </Section>
       )}
       {status.held.length > 0 && (

@@ -1,7 +1,7 @@
 import type { Day } from "@rollbook/core/calendar/days";
 import { addDays, earlierOf, laterOf } from "@rollbook/core/calendar/days";
 import { closureOn } from "@rollbook/core/closures/closures";
-import { all, EVERYTHING, is, isIn } from "@rollbook/core/records/filter";
+import { all, EVERYTHING, is, isIn, related } from "@rollbook/core/records/filter";
 import type { DataStore } from "@rollbook/core/store/data-store";
 import { uniq } from "es-toolkit/array";
 import type { ReactNode } from "react";
@@ -69,7 +69,8 @@ export function TimetableScreen(): ReactNode {
   const teaches = member.role === "teacher";
   const chosen = Object.values(KINDS).find((field) => params[field]);
   // A Project manager knows every center by name, also those where they have nothing.
-  const usualCenterId = member.centerIds[0] ?? listByName(store, "activities", is("archived", false))[0]?.centerId;
+  const usualCenterId =
+    member.centerIds[0] ?? listByName(store, "centers", related("id", "activities", "centerId", EVERYTHING))[0]?.id;
   const usual = subjects.find(({ id }) => id === `centerId ${usualCenterId}`) ?? subjects[0];
   const subject = chosen ? `${chosen} ${params[chosen]}` : teaches ? undefined : usual?.id;
   const [field, id] = subject?.split(" ") ?? [];

@@ -14,18 +14,23 @@ import { formatDay, joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
 import { useNavigator } from "../navigation/routes";
 import type { Session } from "../sessions/queries";
-import { SessionRow, sessionTime, sessionTitle, useSessionStatus } from "../sessions/session-row";
+import { SessionRow, sessionTime, sessionTitle, useSessionStatuses } from "../sessions/session-row";
 
 /** A session in a day's narrow column. */
 function SessionTile({ session }: { session: Session }): ReactNode {
   const store = useStore();
   const navigator = useNavigator();
-  const status = useSessionStatus(session);
-  const fill = useColors()[`${status.tone}Soft`];
+  const statuses = useSessionStatuses(session);
+  const fill = useColors()[`${statuses[0].tone}Soft`];
   const title = sessionTitle(store, session);
   return (
     <Touchable
-      label={[title, formatDay(session.date, "weekday"), sessionTime(session), status.label].join(", ")}
+      label={[
+        title,
+        formatDay(session.date, "weekday"),
+        sessionTime(session),
+        ...statuses.map(({ label }) => label),
+      ].join(", ")}
       fill={fill}
       onPress={() => navigator.push("sessions.show", { id: session.id })}
       style={{ borderRadius: RADIUS.control, padding: space(2), gap: space(1) }}
@@ -37,12 +42,14 @@ function SessionTile({ session }: { session: Session }): ReactNode {
         <Text variant="label">{nameOf(store, "activities", session.activityId)}</Text>
         {session.groupId && <Text variant="small">{nameOf(store, "groups", session.groupId)}</Text>}
       </Column>
-      <Row gap={1} style={{ alignItems: "flex-start" }}>
-        <Icon name={status.icon} ink={status.tone} size={14} />
-        <Text variant="tiny" ink={status.tone}>
-          {status.label}
-        </Text>
-      </Row>
+      {statuses.map((status) => (
+        <Row key={status.label} gap={1} style={{ alignItems: "flex-start" }}>
+          <Icon name={status.icon} ink={status.tone} size={14} />
+          <Text variant="tiny" ink={status.tone}>
+            {status.label}
+          </Text>
+        </Row>
+      ))}
     </Touchable>
   );
 }
