@@ -1,4 +1,5 @@
 import { compact } from "es-toolkit/array";
+import { cloneDeep } from "es-toolkit/object";
 import { v4 as newId } from "uuid";
 import type { Membership } from "../organizations/organization";
 import type { MemoryTables } from "../store/memory-tables";
@@ -53,7 +54,9 @@ export class LocalCopy {
     const state = stored.get(STATE_KEY) as CopyState | undefined;
     const chunks = [...stored].filter(([key]) => key.startsWith(ROWS_PREFIX)) as [string, StoredChunk][];
     const usable = state?.format === COPY_FORMAT && chunks.every(([, chunk]) => chunk?.columns);
-    this.state = usable ? state : { format: COPY_FORMAT, membership, clockOffset: 0, shown: freshPrefix() };
+    // The caller's membership may come to hold proxies, which IndexedDB refuses to store.
+    const fresh = { format: COPY_FORMAT, membership: cloneDeep(membership), clockOffset: 0, shown: freshPrefix() };
+    this.state = usable ? state : fresh;
     this.shown = new StoredRows(this.state.shown);
     this.incoming = this.state.incoming ? new StoredRows(this.state.incoming) : undefined;
     for (const [key, chunk] of chunks) {
