@@ -1,6 +1,6 @@
 import type { InitialState } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import { type ReactNode, use, useEffect, useRef, useState } from "react";
+import { type ReactNode, use, useCallback, useEffect, useRef, useState } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import type { Account } from "./accounts/account";
 import { AccountContext, useAccount, useAccountState } from "./accounts/use-account";
@@ -30,8 +30,13 @@ function Stage({ languageTag }: { languageTag: string }): ReactNode {
   const visit = `${stage} ${organizationId} ${signInCount}`;
   const lastPlace = useRef<{ visit: string; memberId: string | undefined; state: InitialState }>(undefined);
   const interrupted = useRef<typeof lastPlace.current>(undefined);
+  const waitingLink = useRef<string>(undefined);
+  const keepLink = useCallback((path: string) => {
+    waitingLink.current = path;
+  }, []);
   const onMove = (state: InitialState): void => {
     const previous = lastPlace.current;
+    if (memberId || previous?.memberId) waitingLink.current = undefined;
     if (memberId) interrupted.current = undefined;
     else if (previous?.memberId && expired) interrupted.current = previous;
     lastPlace.current = { visit, memberId, state };
@@ -58,7 +63,15 @@ function Stage({ languageTag }: { languageTag: string }): ReactNode {
   const startAt = resumed ?? kept ?? (lastPlace.current && { routes: [{ name: screens[0].name }] });
   return (
     <StoreContext value={store}>
-      <Navigator key={`${visit} ${languageTag}`} stageScreens={screens} role={role} startAt={startAt} onMove={onMove} />
+      <Navigator
+        key={`${visit} ${languageTag}`}
+        stageScreens={screens}
+        role={role}
+        startAt={startAt}
+        waitingLink={waitingLink.current}
+        onLinkToWait={keepLink}
+        onMove={onMove}
+      />
     </StoreContext>
   );
 }

@@ -6,7 +6,7 @@ import { Button } from "./button";
 import { Card, Divider } from "./card";
 import { SCROLL_KEYS } from "./keyboard";
 import { Row } from "./stack";
-import { type Table, useTableLayout } from "./table-layout";
+import { figuresSide, type Table, useTableLayout } from "./table-layout";
 import { Text } from "./text";
 import { aligned } from "./text-flow";
 import { useColors } from "./theme";
@@ -59,7 +59,7 @@ export function FigureTable<Link>({
   const { width, gutter, stacked, name, figure } = useTableLayout(columns, shown, room);
   const heading = (text: string, style: ViewStyle): ReactNode => (
     <View key={text} role="columnheader" style={style}>
-      <Text variant="tiny" ink="muted" style={[{ padding: space(1) }, style !== name && aligned("end")]}>
+      <Text variant="tiny" ink="muted" style={[{ padding: space(1) }, style !== name && aligned(figuresSide())]}>
         {text}
       </Text>
     </View>

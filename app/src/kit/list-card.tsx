@@ -6,6 +6,7 @@ import { LIST_KEYS } from "./keyboard";
 import { Column } from "./stack";
 import { useColors, useIsWide } from "./theme";
 import { RADIUS, space } from "./tokens";
+import { WhileShown } from "./while-shown";
 
 /** Points of rows drawn beyond the screen, so that a quick scroll meets no blank ones. */
 const DRAW_AHEAD = 600;
@@ -42,26 +43,28 @@ export function ListCard<Item>({ header, footer, bleed, subject, ...list }: Prop
       {header}
       {header ? <Divider /> : null}
       <Column style={{ height: shortHeight ?? height, flexGrow: 1, flexShrink: 1 }}>
-        <FlashList
-          {...list}
-          {...LIST_KEYS.list}
-          ref={scroller}
-          drawDistance={DRAW_AHEAD}
-          ItemSeparatorComponent={Divider}
-          ListFooterComponent={
-            footer ? (
-              <>
-                <Divider />
-                {footer}
-              </>
-            ) : null
-          }
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
-          onContentSizeChange={(_, rows) =>
-            setShortHeight(!fills && rows > 0 && rows < height ? Math.ceil(rows) : undefined)
-          }
-        />
+        <WhileShown>
+          <FlashList
+            {...list}
+            {...LIST_KEYS.list}
+            ref={scroller}
+            drawDistance={DRAW_AHEAD}
+            ItemSeparatorComponent={Divider}
+            ListFooterComponent={
+              footer ? (
+                <>
+                  <Divider />
+                  {footer}
+                </>
+              ) : null
+            }
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={{ disabled: true }}
+            onContentSizeChange={(_, rows) =>
+              setShortHeight(!fills && rows > 0 && rows < height ? Math.ceil(rows) : undefined)
+            }
+          />
+        </WhileShown>
       </Column>
     </Column>
   );

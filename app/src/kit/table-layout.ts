@@ -1,5 +1,6 @@
 import { sum } from "es-toolkit/math";
 import type { ViewStyle } from "react-native";
+import { isRightToLeft } from "../messages/direction";
 import { useFontScale } from "./text-flow";
 import { useIsWide } from "./theme";
 import { space, TOUCH_TARGET } from "./tokens";
@@ -34,6 +35,11 @@ interface TableLayout {
   figure(column: number): ViewStyle;
 }
 
+/** Digits run from the left in every language, so figures line up on the right. */
+export function figuresSide(): "start" | "end" {
+  return isRightToLeft() ? "start" : "end";
+}
+
 /** Sizes columns by their longest word, because every row must agree on them before any is drawn. */
 export function useTableLayout(columns: string[], rows: TableRow<unknown>[], room: number): TableLayout {
   const fontScale = useFontScale();
@@ -56,6 +62,6 @@ export function useTableLayout(columns: string[], rows: TableRow<unknown>[], roo
     gutter,
     stacked,
     name: { ...name, alignItems: "flex-start" },
-    figure: (column) => ({ flexBasis: widths[column], flexGrow: 1, alignItems: "flex-end" }),
+    figure: (column) => ({ flexBasis: widths[column], flexGrow: 1, alignItems: `flex-${figuresSide()}` }),
   };
 }

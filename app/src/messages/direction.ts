@@ -20,6 +20,8 @@ export function isRightToLeft(): boolean {
 
 /** Keeps a part of a text, such as a name or a phone number, in its own order and from reordering the rest. */
 export function isolate(part: string): string {
+  // What was put together from isolated parts runs with the layout already.
+  if (part.includes(ISOLATE)) return part;
   return isRightToLeft() || RIGHT_TO_LEFT_LETTER.test(part) ? ISOLATE + part + END_ISOLATE : part;
 }
 

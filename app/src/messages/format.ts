@@ -16,7 +16,7 @@ const DAY_STYLES = {
   weekdayAlone: { weekday: "short" },
   monthInFull: { month: "long", year: "numeric" },
   short: { day: "numeric", month: "short" },
-  month: { month: "short", year: "2-digit" },
+  month: { month: "short", year: "numeric" },
 } satisfies Record<string, DateTimeFormatOptions>;
 
 export function formatDay(day: Day, style: keyof typeof DAY_STYLES | DateTimeFormatOptions = "medium"): string {

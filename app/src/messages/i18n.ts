@@ -1,10 +1,9 @@
 import { createInstance } from "i18next";
 import type { en } from "./en";
-import type { language } from "./en/language";
 
 declare module "i18next" {
   interface CustomTypeOptions {
-    resources: { translation: typeof en & typeof language };
+    resources: { translation: typeof en };
   }
 }
 

@@ -1,6 +1,5 @@
 import type { Catalogue, Language } from "@rollbook/core/languages/languages";
 import { isolate } from "./direction";
-import { language as own } from "./en/language";
 import { formatCount } from "./format";
 import { i18n } from "./i18n";
 
@@ -23,6 +22,6 @@ i18n.services.formatter?.add("number", (count: number) => formatCount(count));
 
 /** Makes it the language of `t`, with the dates and numbers of that region. */
 export async function speak(language: Language, region?: string): Promise<void> {
-  i18n.addResourceBundle(language, "translation", { ...own, ...(await CATALOGUES[language]()) });
+  i18n.addResourceBundle(language, "translation", await CATALOGUES[language]());
   await i18n.changeLanguage(region ? `${language}-${region}` : language);
 }

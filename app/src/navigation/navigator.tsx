@@ -1,6 +1,7 @@
 import {
   DarkTheme,
   DefaultTheme,
+  getStateFromPath,
   type InitialState,
   type LinkingOptions,
   NavigationContainer,
@@ -36,10 +37,13 @@ interface Props {
   role: Role | undefined;
   /** Where to start instead of at the address that the app was opened with. */
   startAt: InitialState | undefined;
+  /** The path of a link that was opened before signing in. It takes the place of `startAt`, if it leads anywhere. */
+  waitingLink: string | undefined;
+  onLinkToWait(path: string): void;
   onMove(state: InitialState): void;
 }
 
-export function Navigator({ stageScreens, role, startAt, onMove }: Props): ReactNode {
+export function Navigator({ stageScreens, role, startAt, waitingLink, onLinkToWait, onMove }: Props): ReactNode {
   const container = useNavigationContainerRef<Routes>();
   const [routeNames, setRouteNames] = useState<string[]>([]);
   const noteRoutes = (): void => {
@@ -55,18 +59,28 @@ export function Navigator({ stageScreens, role, startAt, onMove }: Props): React
     () => stageScreens.filter(({ permission }) => !permission || (role && can({ role }, permission))),
     [stageScreens, role],
   );
+  const opensByAddress = !startAt;
   const linking = useMemo((): LinkingOptions<Routes> => {
     const paths = Object.fromEntries(screens.map(({ name, path }) => [name, path]));
     // A page opened by its address still has the first screen under it to go back to.
-    return { prefixes: ["rollbook://"], config: { initialRouteName: stageScreens[0].name, screens: paths } };
-  }, [screens, stageScreens]);
+    return {
+      prefixes: ["rollbook://"],
+      config: { initialRouteName: stageScreens[0].name, screens: paths },
+      getStateFromPath(path, config) {
+        const state = getStateFromPath(path, config);
+        // A navigator that is told where to start is also shown the address that the one before it left behind.
+        if (!state && (opensByAddress || container.isReady())) onLinkToWait(path);
+        return state;
+      },
+    };
+  }, [screens, stageScreens, opensByAddress, container, onLinkToWait]);
 
   return (
     <NavigationContainer
       ref={container}
       linking={linking}
       direction={layoutDirection()}
-      initialState={startAt}
+      initialState={(waitingLink && getStateFromPath(waitingLink, linking.config)) || startAt}
       theme={{ ...base, colors: { ...base.colors, background: ground } }}
       documentTitle={{ formatter: pageTitle }}
       onReady={noteRoutes}

@@ -13,7 +13,7 @@ const inLanguage = translator(MAIL_WORDING);
 /** A link or a code stands on a line of its own, where right-to-left text cannot reorder it. */
 const paragraphs = (...texts: string[]): string => texts.join("\n\n");
 
-export function invitationMail(publicUrl: string, organization: string, code: string, language: Language = "en"): Mail {
+export function invitationMail(publicUrl: string, organization: string, code: string, language: Language): Mail {
   const t = inLanguage(language);
   return {
     subject: t("invitation.subject", { organization }),
@@ -27,7 +27,7 @@ export function invitationMail(publicUrl: string, organization: string, code: st
   };
 }
 
-export function resetMail(publicUrl: string, code: string, language: Language = "en"): Mail {
+export function resetMail(publicUrl: string, code: string, language: Language): Mail {
   const t = inLanguage(language);
   const link = `${publicUrl}/reset-password?code=${code}`;
   return {

@@ -1,9 +1,10 @@
+import { problems } from "@rollbook/core/languages/es/problems";
 import { accounts } from "./accounts";
 import { attendance } from "./attendance";
 import { common } from "./common";
 import { imports } from "./imports";
 import { language } from "./language";
-import { problems } from "./problems";
+import { protection } from "./protection";
 import { records } from "./records";
 import { reports } from "./reports";
 import { sync } from "./sync";
@@ -16,6 +17,7 @@ export const es = {
   ...imports,
   ...language,
   ...problems,
+  ...protection,
   ...records,
   ...reports,
   ...sync,

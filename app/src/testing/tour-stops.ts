@@ -1,0 +1,66 @@
+const record = (collection, ...presses) => ({
+  [`${collection}.new`]: [`${collection}/new`],
+  [`${collection}.show`]: [`${collection}/:${collection}`, ...presses],
+  [`${collection}.edit`]: [`${collection}/:${collection}/edit`],
+});
+
+/**
+ * Where the browser's tour finds each screen: its address, and then what to press for more of it, by message key.
+ * ":groups" stands for the id of a group.
+ */
+export const TOUR_STOPS = {
+  signedOut: {
+    register: ["create-account", "accounts.register"],
+    accept: ["join"],
+    reset: ["reset-password"],
+    login: [""],
+  },
+  choosing: {
+    "organizations.new": ["organizations/new", "fields.country"],
+    organizations: [""],
+  },
+  working: {
+    home: [""],
+    sessions: ["attendance"],
+    ...record("sessions", "attendance.noteFor"),
+    "sessions.new": ["sessions/new?activityId=:activities", "series.repeat"],
+    timetable: ["timetable"],
+    "closures.new": ["closures/new"],
+    reports: ["reports", "reports.tabs.reach", "reports.tabs.people", "reports.tabs.staff"],
+    "reports.people": ["reports/people"],
+    "reports.sessions": ["reports/sessions"],
+    "reports.staffDays": ["reports/staff-days"],
+    "reports.atRisk": ["reports/at-risk"],
+    beneficiaries: ["beneficiaries"],
+    ...record("beneficiaries", "followUps.new"),
+    "beneficiaries.new": ["beneficiaries/new", "fields.groupIds", "common.save"],
+    "beneficiaries.import": ["beneficiaries/import"],
+    "beneficiaries.duplicates": ["beneficiaries/duplicates"],
+    "beneficiaries.merge": ["beneficiaries/:beneficiaries/merge/:namesake"],
+    groups: ["groups"],
+    ...record("groups", "register.title"),
+    "groups.move": ["groups/:groups/move"],
+    "groups.copy": ["groups/:groups/copy"],
+    programs: ["programs"],
+    ...record("programs"),
+    ...record("activities"),
+    projects: ["projects"],
+    ...record("projects"),
+    centers: ["centers"],
+    ...record("centers"),
+    ...record("departments"),
+    staff: ["staff"],
+    ...record("staff"),
+    "staff.import": ["staff/import"],
+    staffAttendance: ["staff-attendance"],
+    members: ["members"],
+    "members.new": ["members/new"],
+    "members.show": ["members/:members"],
+    approvals: ["approvals"],
+    history: ["history/beneficiaries/:namesake"],
+    sync: ["sync"],
+    "profile.settings": ["settings"],
+    "profile.customFields": ["settings/fields", "customFields.new"],
+    profile: ["profile", "language.title", "accounts.editDetails"],
+  },
+};
