@@ -26,7 +26,7 @@ export function Text({ variant = "body", ink = "text", centered, style, children
   const color = useColors()[ink];
   return (
     <NativeText
-      style={[typeStyle(variant), { color, flexShrink: 1 }, aligned(centered ? "center" : "start"), style]}
+      style={[typeStyle(variant), { color, flexShrink: 1, minWidth: 0 }, aligned(centered ? "center" : "start"), style]}
       {...flowing(children, typeof children === "string" ? directionOf(children) : layoutDirection())}
       {...props}
     />

@@ -65,6 +65,8 @@ export const common = {
     capacity: "السعة",
     targetReach: "العدد المستهدف للوصول",
     targetRate: "نسبة الحضور المستهدفة (%)",
+    requiresTwoStep: "إلزام المسؤولين بالتحقق بخطوتين",
+    displayName: "الاسم",
     ageBands: "فئاتكم العمرية",
     firstName: "الاسم الأول",
     lastName: "اسم العائلة",

@@ -43,7 +43,7 @@ export const records = {
     joins: "يلتحق في {{date}}",
     until: "حتى {{date}}",
     copy: "نسخ إلى فصل جديد",
-    copyName: "{{- name}}، فصل جديد",
+    copyName: "{{- name}} (فصل جديد)",
     makeCopy: "إنشاء النسخة",
     copyNote: "تُنشأ مجموعة جديدة بمعلمي {{name}}. تبقى الكشوف والتقارير مع المجموعة القديمة.",
     copyProgramHint: "تُنسخ إليه أنشطة المجموعة، جاهزة للجدولة.",

@@ -34,6 +34,7 @@ export const accounts = {
     unavailable: "El servicio de acceso no está disponible; reintenta",
     demo: "Prueba la demo como",
     profile: "Perfil",
+    yourAccount: "Tu cuenta",
     organization: "Organización",
     switchOrganization: "Cambiar de organización",
     signOut: "Cerrar sesión",
@@ -49,6 +50,7 @@ export const accounts = {
   organizations: {
     title: "Organizaciones",
     "new": "Crear organización",
+    current: "Abierta ahora",
     emptyTitle: "Aún no estás en ninguna organización",
     emptyBody: "Crea una y serás su administrador, o únete a una con el código de tu invitación.",
     settings: "Ajustes de la organización",
@@ -92,6 +94,9 @@ export const accounts = {
     revokeTitle: "¿Revocar el acceso de {{name}}?",
     revokeBody: "Pierde el acceso de inmediato. Lo que registró se conserva, y puedes enviarle otra invitación.",
     resetPassword: "Dar un código para restablecer la contraseña",
+    signOut: "Desconectar sus dispositivos",
+    signOutBody:
+      "Para un teléfono perdido o robado. Cada dispositivo suyo elimina su copia al volver a conectarse y pide de nuevo la contraseña.",
     qrCode: "Código QR del enlace",
     link: "Enlace",
     shareLink: "Compartir enlace",

@@ -65,6 +65,8 @@ export const common = {
     capacity: "Cupo",
     targetReach: "Meta de personas alcanzadas",
     targetRate: "Meta de asistencia (%)",
+    requiresTwoStep: "Exigir la verificación en dos pasos a los administradores",
+    displayName: "Nombre",
     ageBands: "Rangos de edad propios",
     firstName: "Nombre",
     lastName: "Apellidos",

@@ -35,6 +35,7 @@ export const accounts = {
     unavailable: "Service de connexion indisponible, réessayez",
     demo: "Essayer la démo en tant que",
     profile: "Profil",
+    yourAccount: "Votre compte",
     organization: "Organisation",
     switchOrganization: "Changer d’organisation",
     signOut: "Se déconnecter",
@@ -50,6 +51,7 @@ export const accounts = {
   organizations: {
     title: "Organisations",
     "new": "Créer une organisation",
+    current: "Ouverte",
     emptyTitle: "Vous n’avez pas encore d’organisation",
     emptyBody: "Créez-en une pour en devenir l’administrateur, ou rejoignez-en une avec le code de votre invitation.",
     settings: "Paramètres de l’organisation",
@@ -93,6 +95,9 @@ export const accounts = {
     revokeTitle: "Révoquer {{name}} ?",
     revokeBody: "Son accès cesse aussitôt. Ses saisies restent, et vous pourrez l’inviter à nouveau.",
     resetPassword: "Donner un code de réinitialisation",
+    signOut: "Déconnecter ses appareils",
+    signOutBody:
+      "Pour un téléphone perdu ou volé. Chacun de ses appareils supprime sa copie à la prochaine connexion, et redemande le mot de passe.",
     qrCode: "Code QR du lien",
     link: "Lien",
     shareLink: "Partager le lien",

@@ -65,6 +65,8 @@ export const common = {
     capacity: "Capacité",
     targetReach: "Cible de personnes atteintes",
     targetRate: "Taux de présence visé (%)",
+    requiresTwoStep: "Imposer la connexion en deux étapes aux administrateurs",
+    displayName: "Nom",
     ageBands: "Vos propres tranches d’âge",
     firstName: "Prénom",
     lastName: "Nom de famille",
