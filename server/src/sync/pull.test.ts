@@ -3,6 +3,7 @@ import { seededRandom } from "@rollbook/core/demo/random";
 import { ENTITY_NAMES } from "@rollbook/core/records/entities";
 import { EVERYTHING, related } from "@rollbook/core/records/filter";
 import { MemoryOrganization } from "@rollbook/core/store/memory-store";
+import { unpackAll } from "@rollbook/core/sync/packed-rows";
 import { sortBy } from "es-toolkit";
 import { sql as raw } from "kysely";
 import { expect, onTestFinished, test, vi } from "vitest";
@@ -140,7 +141,7 @@ test("field case 11: among 20,000 people a teacher is sent their 30, also when t
   const sent = [];
   const cut = async (...request) => {
     const text = await (await fetch(...request)).text();
-    sent.push(...JSON.parse(text).rows.beneficiaries);
+    sent.push(...unpackAll(JSON.parse(text).rows).beneficiaries);
     return new Response(text.slice(0, text.length / 2));
   };
   const device = await openDevice(teacher, { network: cut });
