@@ -30,6 +30,7 @@ export const ACTIONS = [
   action("sessions/change-following", "sessions.changeFollowing", "Change a series from here on", FOLLOWING_FORM),
   action("sessions/cancel-following", "sessions.cancelFollowing", "Cancel a series from here on"),
   action("sessions/restore-following", "sessions.restoreFollowing", "Undo a series' cancellations from here on"),
+  action("sessions/delete-following", "sessions.deleteFollowing", "Delete a series from here on"),
   action("beneficiaries/restore", "beneficiaries.restore", "Undo a soft delete"),
   action("beneficiaries/withdraw-consent", "beneficiaries.withdrawConsent", "Record that consent was withdrawn"),
   action("beneficiaries/renew-consent", "beneficiaries.renewConsent", "Record that consent was given again"),

@@ -254,6 +254,12 @@ export const ATTEMPTS = [
     prepare: idOf("sessions"),
     command: `sessions.${verb}Following`,
   })),
+  {
+    route: "POST /sessions/{id}/delete-following",
+    roles: PLANNERS,
+    prepare: idOf("sessions"),
+    command: "sessions.deleteFollowing",
+  },
   ...[
     [
       "activities/{id}/series",
