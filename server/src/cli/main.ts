@@ -65,6 +65,7 @@ program
   .command("reset-password")
   .description("Print a one-time code with which an account sets a new password.")
   .argument("<name>", "the account's e-mail address or username")
+  .option("--two-step", "also turn off two-step sign-in, if the phone and the recovery codes are lost")
   .addOption(dataFolder())
   .action(async (name, flags) => (await import("./reset-password")).resetPassword(name, flags));
 
