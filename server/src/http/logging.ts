@@ -41,9 +41,10 @@ export function loggingOptions(level: LogLevel): Pick<FastifyServerOptions, "log
 }
 
 export function logRequests(app: FastifyInstance): void {
-  app.addHook("onResponse", async (request, { statusCode, elapsedTime }) =>
-    request.log.debug({ req: request, status: statusCode, ms: Math.round(elapsedTime) }, "request"),
-  );
+  app.addHook("onResponse", async (request, { statusCode: status, elapsedTime }) => {
+    if (status === 403 || status === 429) request.log.info({ req: request, status }, "request refused");
+    else request.log.debug({ req: request, status, ms: Math.round(elapsedTime) }, "request");
+  });
 }
 
 export function faultLogger({ log }: FastifyInstance): LogFault {
