@@ -11,7 +11,7 @@ import { t } from "../messages/i18n";
 type Describe<C extends SyncedCollection> = (row: Visible<C>, store: DataStore) => string | undefined;
 
 export const DELETED = all(is("deleted", true), is("withdrawn", false), is("mergedInto", null));
-export const WITHDRAWN = is("withdrawn", true);
+export const WITHDRAWN = all(is("withdrawn", true), is("erased", false));
 
 const byName = (row: { name: string }): string => row.name;
 

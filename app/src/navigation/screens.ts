@@ -1,10 +1,12 @@
 import type { Permission } from "@rollbook/core/access/permissions";
 import type { ComponentType } from "react";
 import { ProfileScreen } from "../accounts/profile-screen";
+import { SecurityScreen } from "../accounts/security-screen";
 import { ActivityForm } from "../activities/activity-form";
 import { ActivityScreen } from "../activities/activity-screen";
 import { ApprovalsScreen } from "../approvals/approvals-screen";
 import { SheetScreen } from "../attendance/sheet-screen";
+import { AuditScreen } from "../audit/audit-screen";
 import { BeneficiariesScreen } from "../beneficiaries/beneficiaries-screen";
 import { BeneficiaryForm } from "../beneficiaries/beneficiary-form";
 import { BeneficiaryScreen } from "../beneficiaries/beneficiary-screen";
@@ -79,6 +81,10 @@ export const SCREENS = {
   working: [
     { name: "home", path: "", component: HomeScreen },
     { name: "profile", path: "profile", component: ProfileScreen, needsNoRows: true },
+    { name: "profile.security", path: "profile/security", component: SecurityScreen, needsNoRows: true },
+    { name: "profile.organizations", path: "organizations", component: OrganizationsScreen, needsNoRows: true },
+    { name: "organizations.new", path: "organizations/new", component: OrganizationForm, needsNoRows: true },
+    { name: "profile.audit", path: "audit", component: AuditScreen, permission: "history.browse" },
     { name: "sync", path: "sync", component: SyncScreen, needsNoRows: true },
     { name: "sessions", path: "attendance", component: SessionsScreen, permission: "sessions.browse" },
     { name: "timetable", path: "timetable", component: TimetableScreen, permission: "timetable.browse" },

@@ -4,6 +4,7 @@ import { isEqual } from "es-toolkit/predicate";
 import { v4 as newId } from "uuid";
 import type { CommandInput, CommandName } from "../commands/registry";
 import { isQueueable } from "../commands/registry";
+import { forgetErased } from "../erasure/forget-erased";
 import type { Membership } from "../organizations/organization";
 import { PhotoCache } from "../photos/photo-cache";
 import type { ProblemCode } from "../problems/catalogue";
@@ -248,6 +249,7 @@ export class HttpStore extends DataStore {
     if (this.tendedAt === page.cursor) return;
     await this.update(() => this.forgetDeparted(), "status");
     await this.sender.askAboutHeld();
+    await forgetErased(this, this.queue, this.online, (change) => this.update(change));
     this.tendedAt = page.cursor;
   }
 
