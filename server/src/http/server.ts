@@ -70,7 +70,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     if (!refusalOf(error)) logFault("request failed", error, request);
     replyWithProblem(error, reply);
   });
-  if (logLevel === "debug") logRequests(app);
+  logRequests(app);
   app.addHook("onClose", async () => {
     changeFeed.close();
     await database.close();
