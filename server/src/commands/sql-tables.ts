@@ -9,7 +9,6 @@ import { orderedIds } from "../database/ordered-ids";
 import { encodeFields, insertRows, keyColumns, upsertRows } from "../database/rows";
 import { SqlRows } from "../database/sql-rows";
 import { runStatement } from "../database/statement";
-import type { Changed } from "../sync/lone-sheet";
 import { OPENS, tombstoneOf } from "../sync/tombstones";
 
 export interface Stamp extends Partial<Authorship> {
@@ -17,8 +16,8 @@ export interface Stamp extends Partial<Authorship> {
   version: number;
   userId: string;
   at: string;
-  /** Gathers what the write applies. */
-  changed?: Changed;
+  /** Gathers the entities that the write changes. */
+  changed?: Set<EntityName>;
 }
 
 const AUDIT_COLUMNS = [
@@ -65,7 +64,7 @@ export class SqlTables extends SqlRows implements Tables {
   async apply<E extends EntityName>(entity: E, typedChanges: Change<E>[]): Promise<void> {
     const changes = typedChanges as { before?: AnyRow; after?: AnyRow }[];
     if (changes.length === 0) return;
-    this.stamp.changed?.push({ entity, changes });
+    this.stamp.changed?.add(entity);
     const { sql } = this.connection;
     const { orgId, version, at, madeAt = at } = this.stamp;
     const [{ before, after } = {}] = changes;

@@ -24,7 +24,7 @@ async function openQueue() {
 
 test("only sheets of different sessions share a commit, and nothing overtakes", async () => {
   const { add } = await openQueue();
-  const sheetIds = ["a", "b", "A", "c", undefined, undefined, "d", "e"];
+  const sheetIds = ["a", "b", "a", "c", undefined, undefined, "d", "e"];
   const versions = await Promise.all(sheetIds.map((id) => add(id, async (_, { version }) => version)));
   expect(versions).toEqual([2, 2, 3, 3, 4, 5, 6, 6]);
 });

@@ -49,7 +49,7 @@ export class WriteQueue {
   add<Result>(orgId: string, work: Work<Result>, sheetId?: string): Promise<Result> {
     return new Promise((resolve, reject) => {
       const run: Waiting["run"] = (...locked) => work(...locked).then((result) => () => resolve(result));
-      const waiting = { run, reject, sheetId: sheetId?.toLowerCase() };
+      const waiting = { run, reject, sheetId };
       const line = this.lines.get(orgId);
       if (line) line.push(waiting);
       else void this.serve(orgId, [waiting]);

@@ -6,11 +6,11 @@ import type { AuditEntry } from "@rollbook/core/commands/tables";
 import { type Occasion, Transaction } from "@rollbook/core/commands/transaction";
 import { followMerges } from "@rollbook/core/duplicates/follow-merges";
 import type { Problem } from "@rollbook/core/problems/problem";
+import type { EntityName } from "@rollbook/core/records/entities";
 import { actorIn, type Caller } from "../access/caller";
 import { ScopedReader } from "../access/scoped-reader";
 import type { OrganizationRow, Sql } from "../database/database";
 import type { Services } from "../services";
-import { type Changed, loneSheet } from "../sync/lone-sheet";
 import { SqlTables } from "./sql-tables";
 
 export interface LockedOrganization {
@@ -28,15 +28,15 @@ export async function withOrganizationLocked<Result>(
   work: (locked: LockedOrganization) => Promise<Result>,
   sheetId?: string,
 ): Promise<Result> {
-  let changed: Changed = [];
+  const changed = new Set<EntityName>();
   const write = async (sql: Sql, organization: OrganizationRow): Promise<Result> => {
     const now = clock();
-    changed = [];
     const stamp = { orgId, version: organization.version, userId, at: new Date(now).toISOString(), changed };
     return work({ sql, tables: new SqlTables({ engine: database.engine, sql }, stamp), organization, now });
   };
   const result = await writeQueue.add(orgId, write, sheetId);
-  changeFeed.announce(orgId, loneSheet(changed));
+  // A newcomer on a sheet concerns more devices than hold its session.
+  changeFeed.announce(orgId, changed.has("beneficiaries") ? undefined : sheetId);
   return result;
 }
 

@@ -6,7 +6,7 @@ import { openDatabase } from "../database/open";
 import { createServer } from "../http/server";
 import { clientFor, newAdmin } from "../testing/client";
 import { openDevice } from "../testing/device";
-import { school } from "../testing/school";
+import { addSite, marks, school } from "../testing/school";
 import { testServer } from "../testing/test-server";
 
 const server = testServer();
@@ -37,6 +37,28 @@ test("another member's change arrives by itself, and the socket carries none of 
   await clientFor(url, admin.session, admin.orgId).ok("PATCH", `centers/${center.id}`, { name: "Renamed" });
   await soon(() => expect(store.get("centers", center.id).name).toBe("Renamed"));
   expect(new Set(heard)).toEqual(new Set(['{"type":"changed"}']));
+});
+
+test("a sheet wakes only the devices that hold its session, also after their scope has changed", async () => {
+  const { admin, session, people, group } = await school(server.url);
+  const south = await addSite(admin, "South", 0);
+  const teachers = [];
+  for (const { id } of [group, south.group]) teachers.push(await admin.invite({ role: "teacher", groupIds: [id] }));
+  const [own, other] = await Promise.all(teachers.map(listeningDevice));
+  const save = (status) => admin.ok("PUT", `sessions/${session.id}/attendance`, { records: marks(people, status) });
+  const statusOn = ({ store }) => store.list("attendance")[0]?.status;
+
+  const heardBefore = other.heard.length;
+  for (const status of ["absent", "late"]) {
+    await save(status);
+    await soon(() => expect(statusOn(own)).toBe(status));
+  }
+  expect(other.heard).toHaveLength(heardBefore);
+
+  await admin.ok("PATCH", `sessions/${session.id}`, { substituteStaffId: other.store.list("staff")[0].id });
+  await soon(() => expect(statusOn(other)).toBe("late"));
+  await save("excused");
+  await soon(() => expect(statusOn(other)).toBe("excused"));
 });
 
 test("a revoked member's device finds out without asking", async () => {

@@ -49,7 +49,9 @@ export class ChangeFeed {
 
   /** With `sessionId` if only that session's marks changed, which spares every device that does not hold it. */
   announce(orgId: string, sessionId?: string): void {
-    if (this.due.get(orgId)?.sheets.push(sessionId)) return;
+    const gathering = this.due.get(orgId);
+    gathering?.sheets.push(sessionId);
+    if (gathering) return;
     const sheets = [sessionId];
     const publish = (): void => {
       this.due.delete(orgId);

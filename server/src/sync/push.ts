@@ -2,6 +2,7 @@ import type { CommandInput, CommandName } from "@rollbook/core/commands/registry
 import { isQueueable } from "@rollbook/core/commands/registry";
 import { photoInput } from "@rollbook/core/photos/commands";
 import { isProblem, Problem } from "@rollbook/core/problems/problem";
+import { idSchema } from "@rollbook/core/records/field";
 import { parse, type } from "@rollbook/core/records/schema";
 import type { Envelope, Outcome, PushReply, PushRequest, Verdict } from "@rollbook/core/sync/protocol";
 import { ENVELOPE_FORMAT, pushRequest } from "@rollbook/core/sync/protocol";
@@ -16,7 +17,7 @@ import type { Services } from "../services";
 import { appliedVerdict, earlierVerdict, findReceipts, storeReceipt } from "./receipts";
 import { readStamp } from "./stamp";
 
-const sheetEnvelope = type({ name: "'attendance.save'", input: { sessionId: "string" } });
+const sheetEnvelope = type({ name: "'attendance.save'", input: { sessionId: idSchema } });
 
 /** A queued photo is no more to be trusted than an upload. */
 async function withCleanPhoto(envelope: Envelope): Promise<Envelope> {
@@ -38,7 +39,8 @@ function applyOnce(services: Services, caller: Caller, envelope: Envelope, madeA
     const notice = await run(name, input as CommandInput<CommandName>, { commandId: id, madeAt, origin: "queue" });
     return storeReceipt(sql, caller, appliedVerdict(id, organization.version, madeAt, notice));
   };
-  return writeAs(services, caller, apply, sheetEnvelope.allows(envelope) ? envelope.input.sessionId : undefined);
+  const sheetId = sheetEnvelope.allows(envelope) ? envelope.input.sessionId.toLowerCase() : undefined;
+  return writeAs(services, caller, apply, sheetId);
 }
 
 async function judge(services: Services, caller: Caller, sent: Envelope, dated: Dated): Promise<Verdict> {
