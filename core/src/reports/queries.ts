@@ -1,4 +1,5 @@
 import { pick } from "es-toolkit/object";
+import { LANGUAGES } from "../languages/languages";
 import { invalid } from "../problems/problem";
 import { GENDERS } from "../records/choices";
 import {
@@ -80,7 +81,12 @@ export const QUERIES = {
     page,
   },
   printable: { ...exporting, unit, by },
-  export: { ...exporting, format: withInitial("zip", choice(EXPORT_FORMATS)), ticket: optional(id) },
+  export: {
+    ...exporting,
+    format: withInitial("zip", choice(EXPORT_FORMATS)),
+    language: optional(choice(LANGUAGES)),
+    ticket: optional(id),
+  },
 };
 
 export type QueryName = keyof typeof QUERIES;

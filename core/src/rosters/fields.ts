@@ -75,8 +75,12 @@ export function mappableFields(kind: RosterKind, customFields: readonly CustomFi
   return [...LIST_FIELDS[kind], ...IMPORT_ONLY_FIELDS[kind], ...customFields.map(customColumn)];
 }
 
-export function titleOf(field: RosterField, customFields: readonly CustomField[] = []): string {
-  return customFields.find((custom) => customColumn(custom) === field)?.label ?? FIELD_TITLES[field as StandardField];
+export function titleOf(
+  field: RosterField,
+  customFields: readonly CustomField[] = [],
+  titles: Record<StandardField, string> = FIELD_TITLES,
+): string {
+  return customFields.find((custom) => customColumn(custom) === field)?.label ?? titles[field as StandardField];
 }
 
 /** Several columns may add to a list. Any other field has one. */

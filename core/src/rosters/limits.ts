@@ -6,6 +6,5 @@ export const ROSTER_LIMITS = {
   /** Filled rows below the column titles. */
   rows: 100_000,
   columns: 500,
-  /** The rectangles from A1 to each sheet's last filled row and column, which are held in memory whole. */
-  cells: 20_000_000,
+  mergedCells: 20_000_000,
 } as const;

@@ -6,46 +6,19 @@ import type { ImportRecord } from "@rollbook/core/imports/api";
 import { invalid, Problem } from "@rollbook/core/problems/problem";
 import type { EntityName } from "@rollbook/core/records/entities";
 import { ENTITY_NAMES } from "@rollbook/core/records/entities";
-import { chunk, compact, sumBy } from "es-toolkit";
+import { compact } from "es-toolkit";
 import { v7 as orderedId } from "uuid";
 import type { Caller } from "../access/caller";
 import { actorIn } from "../access/caller";
 import { withOrganizationLocked } from "../commands/write";
 import type { ImportRow } from "../database/database";
 import type { Services } from "../services";
-import type { Changes, Plan } from "./plan";
-import { breathe, ROWS_PER_BREATH } from "./plan";
+import type { Plan } from "./plan";
 import type { Reading } from "./reading";
 import { planImport } from "./reading";
 
 export function toImportRecord({ id, kind, author, at, summary }: ImportRow): ImportRecord {
   return { id, kind, author, at, ...JSON.parse(summary) };
-}
-
-/** Writes in parts, between which the server answers others. `onProgress` gets the fraction that is done. */
-export async function writeChanges(
-  tables: Tables,
-  changes: Changes,
-  order: EntityName[],
-  onProgress: (fraction: number) => void = () => {},
-): Promise<void> {
-  const total = sumBy(Object.values(changes), (list) => list.length);
-  let done = 0;
-  for (const entity of order) {
-    // Two parts at a time, so that one is prepared while PostgreSQL stores the other.
-    const parts = chunk((changes[entity] ?? []) as Change<EntityName>[], ROWS_PER_BREATH).values();
-    const write = async (): Promise<void> => {
-      for (const part of parts) {
-        await writeAudited(tables, entity, part);
-        done += part.length;
-        onProgress(done / total);
-        await breathe();
-      }
-    };
-    // Both must have stopped before a failure ends the transaction.
-    for (const outcome of await Promise.allSettled([write(), write()]))
-      if (outcome.status === "rejected") throw outcome.reason;
-  }
 }
 
 async function giveCodes(tables: Tables, { changes }: Plan): Promise<void> {
@@ -77,11 +50,14 @@ export function applyImport(
     if (earlier?.userId === caller.userId) return toImportRecord(earlier);
     if (earlier) throw new Problem("forbidden");
 
-    const plan = await planImport(tables, actor, reading);
-    if (plan.withoutConsent > 0 && !options.attestsConsent) throw invalid("attestsConsent", "attestation-required");
     const auditFrom = orderedId();
-    await giveCodes(tables, plan);
-    await writeChanges(tables, plan.changes, ENTITY_NAMES, onProgress);
+    const plan = await planImport(tables, actor, reading, async (part, fraction) => {
+      if (part.withoutConsent > 0 && !options.attestsConsent) throw invalid("attestsConsent", "attestation-required");
+      await giveCodes(tables, part);
+      for (const entity of ENTITY_NAMES)
+        await writeAudited(tables, entity, (part.changes[entity] ?? []) as Change<EntityName>[]);
+      onProgress(fraction);
+    });
 
     const summary = { counts: plan.counts, attestedConsent: plan.withoutConsent > 0, undone: null };
     const author = actor.member.displayName || actor.member.email;

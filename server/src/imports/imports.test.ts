@@ -154,7 +154,9 @@ test("while an import is being written, reads are answered and see none of it; i
     seen.push((await everyone(admin)).length, (await admin.get(`imports/${id}/progress`)).fraction);
     throw new Error("A fault that this test plants");
   });
-  const reply = await send(admin, "PUT", id, "Name,Group,Consent\nLina Odeh,North,yes");
+  const reply = await send(admin, "PUT", id, `Name,Group,Consent\n${"Omar,,yes\n".repeat(500)}Lina Odeh,North,yes`, {
+    importAnyway: "all",
+  });
   planted.mockRestore();
   expect([refusal(reply), seen, (await everyone(admin)).length]).toEqual(["500 internal", [4, 0.5], 4]);
 });
@@ -179,6 +181,19 @@ B-00001,Aya North,0700000000,Imported,,,yes
   expect(
     await server.database.sql.selectFrom("audit").select("id").where("changes", "like", "%Zebrafish%").execute(),
   ).toEqual([]);
+});
+
+test("a list of several parts is imported, found again and undone as one", async () => {
+  const { admin, project } = await school(server.url);
+  const rows = range(1100).map((number) => `,N${number},Child,North,Class ${number % 2},yes`);
+  const file = ["Code,External ID,Name,Center,Group,Consent", ...rows, "B-00005,,Given Out Meanwhile,,,yes"].join("\n");
+  const options = { newGroupsProjectId: project.id, importAnyway: "all" };
+  const { id, counts } = await run(admin, file, options);
+  expect(counts).toMatchObject({ added: 1100, updated: 0, newGroups: 2, refused: 1 });
+  expect((await preview(admin, file, options)).counts).toMatchObject({ added: 0, unchanged: 1100, refused: 1 });
+  expect((await preview(admin, await admin.get("spreadsheets/beneficiaries?language=ar"))).counts.unchanged).toBe(1104);
+  expect((await admin.ok("POST", `imports/${id}/undo`)).undone.kept).toBe(0);
+  expect([(await everyone(admin)).length, (await admin.ids("groups")).length]).toEqual([4, 1]);
 });
 
 test("staff are imported with their centers, and found again by their id", async () => {

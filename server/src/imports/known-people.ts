@@ -1,30 +1,35 @@
 import type { Row } from "@rollbook/core/records/entities";
-import { EVERYTHING, isEverything } from "@rollbook/core/records/filter";
+import { EVERYTHING, isIn } from "@rollbook/core/records/filter";
 import type { RosterBeneficiary } from "@rollbook/core/rosters/roster";
 import { union } from "es-toolkit";
+import { readColumns } from "./in-pages";
 import type { Planning } from "./plan";
 import { findWritable, RowFault } from "./plan";
 
 type Person = Row<"beneficiaries">;
+type Identity = Pick<Person, "id" | "code" | "externalId" | "mergedInto">;
 
 /** Finds whom a row is about, by code or reference number, and through merges. */
 export class KnownPeople {
-  private readonly byId: Map<string, Person>;
-  private readonly byCode: Map<string | null, Person>;
-  private readonly byNumber = new Map<string, Person[]>();
+  private readonly byId: Map<string, Identity>;
+  private readonly byCode: Map<string | null, Identity>;
+  private readonly byNumber = new Map<string, Identity[]>();
   private readonly claimed = new Set<string>();
+  private writable = new Map<string, Person>();
 
   static async load(planning: Planning): Promise<KnownPeople> {
-    const everyone = await planning.source.find("beneficiaries", EVERYTHING);
-    const writable = isEverything(planning.actor.scope.beneficiaries.writable)
-      ? everyone
-      : await findWritable(planning, "beneficiaries");
-    return new KnownPeople(everyone, new Set(writable.map(({ id }) => id)));
+    const { source, roster } = planning;
+    const identifies = roster.columns.some(({ field }) => field === "code" || field === "externalId");
+    const everyone = source.from("beneficiaries", EVERYTHING);
+    return new KnownPeople(
+      planning,
+      identifies ? await readColumns<Identity>(everyone, ["id", "code", "externalId", "mergedInto"]) : [],
+    );
   }
 
   private constructor(
-    everyone: Person[],
-    private readonly writableIds: Set<string>,
+    private readonly planning: Planning,
+    everyone: Identity[],
   ) {
     this.byId = new Map(everyone.map((person) => [person.id, person]));
     this.byCode = new Map(everyone.map((person) => [person.code, this.successorOf(person)]));
@@ -37,23 +42,36 @@ export class KnownPeople {
     }
   }
 
+  /** Reads the records that these rows are about, for `claim`. Resolves to their ids. */
+  async fetch(rows: RosterBeneficiary[]): Promise<string[]> {
+    const ids = rows.flatMap((row) => this.identify(row)?.id ?? []);
+    const people = await findWritable(this.planning, "beneficiaries", isIn("id", ids));
+    this.writable = new Map(people.map((person) => [person.id, person]));
+    return ids;
+  }
+
   /** Undefined for someone new. */
-  claim({ code, externalId }: RosterBeneficiary): Person | undefined {
-    const numbered = this.byNumber.get(externalId ?? "") ?? [];
-    const person = code ? this.byCode.get(code) : numbered[0];
-    const field = code ? "code" : "externalId";
-    if (code && !(person && this.writableIds.has(person.id))) throw new RowFault(field, "unknown-code");
-    if (!person) return undefined;
-    if (!code && numbered.length > 1) throw new RowFault(field, "shared-number");
-    if (!this.writableIds.has(person.id)) throw new RowFault(field, "out-of-scope");
-    if (numbered.length > 0 && !numbered.includes(person)) throw new RowFault("externalId", "other-person");
+  claim(row: RosterBeneficiary): Person | undefined {
+    const numbered = this.byNumber.get(row.externalId ?? "") ?? [];
+    const identity = this.identify(row);
+    const person = this.writable.get(identity?.id ?? "");
+    const field = row.code ? "code" : "externalId";
+    if (row.code && !person) throw new RowFault(field, "unknown-code");
+    if (!identity) return undefined;
+    if (!row.code && numbered.length > 1) throw new RowFault(field, "shared-number");
+    if (!person) throw new RowFault(field, "out-of-scope");
+    if (numbered.length > 0 && !numbered.includes(identity)) throw new RowFault("externalId", "other-person");
     if (person.deleted) throw new RowFault(field, "hidden-person");
     if (this.claimed.has(person.id)) throw new RowFault(field, "same-person");
     this.claimed.add(person.id);
     return person;
   }
 
-  private successorOf(person: Person): Person {
+  private identify({ code, externalId = "" }: RosterBeneficiary): Identity | undefined {
+    return code ? this.byCode.get(code) : this.byNumber.get(externalId)?.[0];
+  }
+
+  private successorOf(person: Identity): Identity {
     return this.byId.get(person.mergedInto ?? "") ?? person;
   }
 }

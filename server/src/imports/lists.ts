@@ -2,13 +2,19 @@ import { seesWholeOrganization } from "@rollbook/core/access/reach";
 import { customValuesOf } from "@rollbook/core/custom-fields/values";
 import { currentOn } from "@rollbook/core/enrollments/periods";
 import type { Where } from "@rollbook/core/records/filter";
-import { all, EVERYTHING, is } from "@rollbook/core/records/filter";
+import { all, EVERYTHING, is, isIn } from "@rollbook/core/records/filter";
 import type { RosterKind } from "@rollbook/core/rosters/fields";
 import type { ListRow } from "@rollbook/core/rosters/roster";
-import { compact, groupBy, sortBy } from "es-toolkit";
+import { chunk, compact, groupBy, sortBy } from "es-toolkit";
 import type { ScopedReader } from "../access/scoped-reader";
+import { breathe, ROWS_PER_PAGE, readColumns } from "./in-pages";
 
-type Rows<Kind extends RosterKind> = Promise<ListRow<Kind>[]>;
+type Rows<Kind extends RosterKind> = AsyncGenerator<ListRow<Kind>>;
+
+type Coded = { id: string; code: string | null };
+
+const inOrderOfCodes = <Person extends Coded>(people: Person[]): Person[] =>
+  sortBy(people, [({ code }) => code?.length, "code"]);
 
 async function namesById(
   reader: ScopedReader,
@@ -18,33 +24,39 @@ async function namesById(
 }
 
 /** Those whom the reader could also import again: people who are in their scope by name alone are left out. */
-async function beneficiaryRows(reader: ScopedReader): Rows<"beneficiaries"> {
+async function* beneficiaryRows(reader: ScopedReader): Rows<"beneficiaries"> {
   const { scope, today, member } = reader.actor;
-  const people = await reader.find(
-    "beneficiaries",
-    all(is("deleted", false), scope.beneficiaries.writable) as Where<"beneficiaries">,
-  );
-  const enrollments = groupBy(await reader.find("enrollments", currentOn(today)), (row) => row.beneficiaryId);
+  const inScope = all(is("deleted", false), scope.beneficiaries.writable) as Where<"beneficiaries">;
+  const listed = await readColumns<Coded>(reader.from("beneficiaries", inScope), ["id", "code"]);
   const [centers, groups] = [await namesById(reader, "centers"), await namesById(reader, "groups")];
   const isOwn = (centerId: string): boolean => seesWholeOrganization(member) || member.centerIds.includes(centerId);
-  return sortBy(people, [({ code }) => code?.length, "code"]).map((person) => {
-    const own = sortBy(enrollments[person.id] ?? [], ["startDate"]);
-    const centerName = person.centerId && isOwn(person.centerId) ? centers[person.centerId] : undefined;
-    return {
-      ...person,
-      centerName,
-      groupNames: compact(own.map(({ groupId }) => groups[groupId])),
-      startDate: own[0]?.startDate,
-      custom: customValuesOf(person),
-    } as ListRow<"beneficiaries">;
-  });
+  for (const ids of chunk(
+    inOrderOfCodes(listed).map(({ id }) => id),
+    ROWS_PER_PAGE,
+  )) {
+    const people = await reader.find("beneficiaries", isIn("id", ids));
+    const current = await reader.find("enrollments", all(isIn("beneficiaryId", ids), currentOn(today)));
+    const enrollments = groupBy(current, (row) => row.beneficiaryId);
+    for (const person of inOrderOfCodes(people)) {
+      const own = sortBy(enrollments[person.id] ?? [], ["startDate"]);
+      const centerName = person.centerId && isOwn(person.centerId) ? centers[person.centerId] : undefined;
+      yield {
+        ...person,
+        centerName,
+        groupNames: compact(own.map(({ groupId }) => groups[groupId])),
+        startDate: own[0]?.startDate,
+        custom: customValuesOf(person),
+      } as ListRow<"beneficiaries">;
+    }
+    await breathe();
+  }
 }
 
-async function staffRows(reader: ScopedReader): Rows<"staff"> {
+async function* staffRows(reader: ScopedReader): Rows<"staff"> {
   const staff = await reader.find("staff", reader.actor.scope.staff.writable as Where<"staff">);
   const links = groupBy(await reader.find("staffCenters", EVERYTHING), ({ staffId }) => staffId);
   const centers = await namesById(reader, "centers");
-  return sortBy(staff, ["fullName"]).map(
+  yield* sortBy(staff, ["fullName"]).map(
     (person) =>
       ({
         ...person,

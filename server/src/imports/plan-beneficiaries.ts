@@ -4,14 +4,14 @@ import { customValuesOf, storeCustomValues } from "@rollbook/core/custom-fields/
 import { FieldErrors } from "@rollbook/core/problems/problem";
 import type { Row } from "@rollbook/core/records/entities";
 import { ENTITIES } from "@rollbook/core/records/entities";
-import { EVERYTHING } from "@rollbook/core/records/filter";
+import { EVERYTHING, isIn } from "@rollbook/core/records/filter";
 import { fillOmitted } from "@rollbook/core/records/parse-fields";
 import type { RosterBeneficiary } from "@rollbook/core/rosters/roster";
 import { groupBy, isEqual, keyBy, pick, uniqBy } from "es-toolkit";
 import { orderedIds } from "../database/ordered-ids";
 import { KnownPeople } from "./known-people";
 import { Places } from "./places";
-import type { Planning } from "./plan";
+import type { Planning, PlanRow } from "./plan";
 import { findWritable, Plan, RowFault } from "./plan";
 
 type Person = Row<"beneficiaries">;
@@ -39,14 +39,14 @@ function valuesOf(read: RosterBeneficiary, before: Person | undefined): Partial<
 }
 
 /** New people have no code yet. An import adds enrollments, and never ends one. */
-export async function planBeneficiaries(planning: Planning, people: RosterBeneficiary[]): Promise<Plan> {
+export async function planBeneficiaries(planning: Planning): Promise<Plan> {
   const { source, actor, options, duplicateRows } = planning;
   const plan = new Plan();
   const newId = orderedIds();
   const [places, known] = [await Places.load(planning, plan), await KnownPeople.load(planning)];
   const definitions = await source.find("customFields", EVERYTHING);
   const groupsById = keyBy(places.groups, ({ id }) => id);
-  const enrollments = groupBy(await findWritable(planning, "enrollments"), (row) => row.beneficiaryId);
+  let enrollments: Record<string, Row<"enrollments">[]> = {};
   const at = new Date(actor.now).toISOString();
   const blank = fillOmitted(
     ENTITIES.beneficiaries,
@@ -73,7 +73,7 @@ export async function planBeneficiaries(planning: Planning, people: RosterBenefi
     return groups;
   }
 
-  await plan.addRows(people, (read) => {
+  const planRow: PlanRow<RosterBeneficiary> = (read) => {
     const before = known.claim(read);
     if (!before && duplicateRows.has(read.row)) throw new RowFault(null, "duplicate");
     const startDate = read.startDate ?? options.startDate ?? actor.today;
@@ -109,6 +109,11 @@ export async function planBeneficiaries(planning: Planning, people: RosterBenefi
     }
     if (!before && !read.consent) plan.withoutConsent++;
     return before ? (changed || groups.length > 0 ? "updated" : "unchanged") : "added";
+  };
+  await plan.addRows(planning, async (part: RosterBeneficiary[]) => {
+    const theirs = isIn("beneficiaryId", await known.fetch(part));
+    enrollments = groupBy(await findWritable(planning, "enrollments", theirs), (row) => row.beneficiaryId);
+    return planRow;
   });
   return plan;
 }

@@ -7,11 +7,11 @@ import type { RosterStaff } from "@rollbook/core/rosters/roster";
 import { compact, groupBy, isEqual, keyBy, pick, uniq } from "es-toolkit";
 import { orderedIds } from "../database/ordered-ids";
 import { Places } from "./places";
-import type { Planning } from "./plan";
+import type { Planning, PlanRow } from "./plan";
 import { findWritable, Plan, RowFault } from "./plan";
 
 /** Staff are found by their Rollbook id. An import adds centers to them, and never takes one away. */
-export async function planStaff(planning: Planning, people: RosterStaff[]): Promise<Plan> {
+export async function planStaff(planning: Planning): Promise<Plan> {
   const { source, actor, options, duplicateRows } = planning;
   const plan = new Plan();
   const newId = orderedIds();
@@ -20,7 +20,7 @@ export async function planStaff(planning: Planning, people: RosterStaff[]): Prom
   const links = groupBy(await source.find("staffCenters", EVERYTHING), ({ staffId }) => staffId);
   const centers = keyBy(await source.find("centers", actor.scope.centers.rows as Where<"centers">), ({ id }) => id);
 
-  await plan.addRows(people, (read) => {
+  const planRow: PlanRow<RosterStaff> = (read) => {
     const before = known[read.id ?? ""];
     if (read.id && !before) throw new RowFault("id", "unknown-code");
     if (!before && duplicateRows.has(read.row)) throw new RowFault(null, "duplicate");
@@ -47,6 +47,7 @@ export async function planStaff(planning: Planning, people: RosterStaff[]): Prom
         after: { id: joinedId(after.id, centerId), version: 0, staffId: after.id, centerId },
       });
     return before ? (changed || centerIds.length > 0 ? "updated" : "unchanged") : "added";
-  });
+  };
+  await plan.addRows(planning, async () => planRow);
   return plan;
 }

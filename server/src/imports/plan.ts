@@ -1,16 +1,14 @@
-import { setImmediate } from "node:timers/promises";
+import { deserialize } from "node:v8";
 import type { Actor } from "@rollbook/core/access/actor";
-import type { Change, RowSource } from "@rollbook/core/commands/tables";
+import type { Change } from "@rollbook/core/commands/tables";
 import type { ImportCounts } from "@rollbook/core/imports/api";
 import type { ImportErrorCode, ImportOptions } from "@rollbook/core/imports/options";
 import type { EntityName, Row } from "@rollbook/core/records/entities";
-import type { Where } from "@rollbook/core/records/filter";
+import { all, EVERYTHING, type Filter, type Where } from "@rollbook/core/records/filter";
 import type { RosterField } from "@rollbook/core/rosters/fields";
-import { chunk } from "es-toolkit";
-
-/** Lets other requests in, between parts of a long piece of work. */
-export const breathe = (): Promise<void> => setImmediate();
-export const ROWS_PER_BREATH = 500;
+import type { SqlRows } from "../database/sql-rows";
+import type { PackedRoster } from "../rosters/packed-roster";
+import { breathe } from "./in-pages";
 
 /** Ends the planning of one row. */
 export class RowFault {
@@ -20,11 +18,15 @@ export class RowFault {
   ) {}
 }
 
-export type Changes = { [E in EntityName]?: Change<E>[] };
+type Changes = { [E in EntityName]?: Change<E>[] };
 
-/** What an import would write. It is worked out in full before anything is. */
+/** Adds nothing unless the whole row is good, and says what became of it. */
+export type PlanRow<Person> = (person: Person) => "added" | "updated" | "unchanged";
+
+/** What an import does, worked out one part of the file at a time. */
 export class Plan {
-  readonly changes: Changes = {};
+  /** Those of the present part. */
+  changes: Changes = {};
   readonly counts: ImportCounts = { added: 0, updated: 0, unchanged: 0, duplicates: 0, refused: 0, newGroups: 0 };
   readonly faults: { row: number; field: RosterField | null; code: ImportErrorCode }[] = [];
   readonly unknownGroups = new Set<string>();
@@ -35,12 +37,14 @@ export class Plan {
     (this.changes[entity] as Change<E>[]).push(change);
   }
 
-  /** `planRow` adds nothing unless the whole row is good, and says what became of it. */
+  /** `prepare` reads what the rows of one part refer to. */
   async addRows<Person extends { row: number }>(
-    people: Person[],
-    planRow: (person: Person) => "added" | "updated" | "unchanged",
+    { roster: { parts }, store }: Planning,
+    prepare: (part: Person[]) => Promise<PlanRow<Person>>,
   ): Promise<void> {
-    for (const part of chunk(people, ROWS_PER_BREATH)) {
+    for (const [index, packed] of parts.entries()) {
+      const part: Person[] = deserialize(packed);
+      const planRow = await prepare(part);
       for (const person of part) {
         try {
           this.counts[planRow(person)]++;
@@ -50,22 +54,28 @@ export class Plan {
           this.counts[fault.code === "duplicate" ? "duplicates" : "refused"]++;
         }
       }
+      await store?.(this, (index + 1) / parts.length);
+      this.changes = {};
       await breathe();
     }
   }
 }
 
 export interface Planning {
-  source: RowSource;
+  source: SqlRows;
+  roster: PackedRoster;
   actor: Actor;
   options: ImportOptions;
   /** The rows to leave out as likely duplicates, unless they turn out to update someone. */
   duplicateRows: Set<number>;
+  /** Takes the changes of each part, and the fraction of the file that is then done. A preview has none. */
+  store?: ((plan: Plan, fraction: number) => Promise<void>) | undefined;
 }
 
 export function findWritable<E extends EntityName>(
   { source, actor }: Pick<Planning, "source" | "actor">,
   entity: E,
+  filter: Filter = EVERYTHING,
 ): Promise<Row<E>[]> {
-  return source.find(entity, actor.scope[entity].writable as Where<E>);
+  return source.find(entity, all(filter, actor.scope[entity].writable) as Where<E>);
 }

@@ -1,19 +1,23 @@
+import { deserialize } from "node:v8";
 import { fullName } from "@rollbook/core/beneficiaries/person";
 import type { ImportPreview, NamedPerson } from "@rollbook/core/imports/api";
+import { isIn } from "@rollbook/core/records/filter";
 import type { RosterKind } from "@rollbook/core/rosters/fields";
 import type { KnownPerson, RosterPerson } from "@rollbook/core/rosters/roster";
-import { compact, keyBy, pick, uniqBy } from "es-toolkit";
+import { compact, keyBy, pick } from "es-toolkit";
+import type { ScopedReader } from "../access/scoped-reader";
+import type { PackedRoster } from "../rosters/packed-roster";
+import { breathe } from "./in-pages";
 import type { Plan } from "./plan";
 import type { Reading } from "./reading";
-import { problemsOf } from "./reading";
+import { PROBLEMS_SHOWN, problemsOf } from "./reading";
 
-const SHOWN = { sample: 5, problems: 100, duplicates: 100, groups: 50 };
+const SHOWN = { sample: 5, duplicates: 100, groups: 50 };
 
-function named(person: RosterPerson<RosterKind> | KnownPerson | undefined): NamedPerson {
-  if (!person) return { name: "" };
-  if ("fullName" in person) return { name: person.fullName };
+function named(person: Partial<KnownPerson & { fullName: string }> = {}): NamedPerson {
+  if (person.fullName) return { name: person.fullName };
   return {
-    name: fullName({ firstName: person.firstName, lastName: person.lastName ?? "" }),
+    name: fullName({ firstName: person.firstName ?? "", lastName: person.lastName ?? "" }),
     birthDate: person.birthDate,
     code: person.code,
   };
@@ -27,23 +31,38 @@ function detailsOf(person: RosterPerson<RosterKind>): string[] {
   );
 }
 
-export function previewOf(reading: Reading, plan: Plan): ImportPreview {
-  const { roster, rosterOptions, options } = reading;
-  const byRow = keyBy(roster.people, ({ row }) => row);
-  const known = keyBy(rosterOptions.known ?? [], ({ id }) => id);
+async function peopleInRows({ parts }: PackedRoster, rows: number[]): Promise<RosterPerson<RosterKind>[]> {
+  const wanted = new Set(rows);
+  const found: RosterPerson<RosterKind>[] = [];
+  for (const part of parts) {
+    if (found.length === wanted.size) break;
+    found.push(...(deserialize(part) as typeof found).filter(({ row }) => wanted.has(row)));
+    await breathe();
+  }
+  return found;
+}
+
+export async function previewOf(reader: ScopedReader, reading: Reading, plan: Plan): Promise<ImportPreview> {
+  const { roster, options } = reading;
   const leftOut = new Set(plan.faults.filter(({ code }) => code === "duplicate").map(({ row }) => row));
   const wanted = (row: number): boolean => options.importAnyway === "all" || !!options.importAnyway?.includes(row);
-  const duplicates = uniqBy(roster.duplicates, ({ row }) => row).filter(({ row }) => leftOut.has(row) || wanted(row));
+  const duplicates = roster.duplicates.filter(({ row }) => leftOut.has(row) || wanted(row)).slice(0, SHOWN.duplicates);
+  const rows = duplicates.flatMap((pair) => ("otherRow" in pair ? [pair.row, pair.otherRow] : pair.row));
+  const byRow = keyBy(await peopleInRows(roster, rows), ({ row }) => row);
+  const otherIds = duplicates.flatMap((pair) => ("otherId" in pair ? pair.otherId : []));
+  const known = keyBy(await reader.find(options.kind, isIn("id", otherIds)), ({ id }) => id);
+  const firstPeople: RosterPerson<RosterKind>[] = roster.parts[0] ? deserialize(roster.parts[0]) : [];
   return {
     ...pick(roster, ["refusal", "sheets", "sheet", "columns", "questions"]),
     counts: plan.counts,
-    sample: roster.people
+    sample: firstPeople
       .slice(0, SHOWN.sample)
       .map((person) => ({ row: person.row, ...named(person), details: detailsOf(person) })),
-    problems: problemsOf(reading, plan)
+    problems: [...roster.problems, ...problemsOf(reading, plan)]
+      .sort((one, other) => one.row - other.row)
       .filter(({ code }) => code !== "duplicate")
-      .slice(0, SHOWN.problems),
-    duplicates: duplicates.slice(0, SHOWN.duplicates).map((duplicate) => ({
+      .slice(0, PROBLEMS_SHOWN),
+    duplicates: duplicates.map((duplicate) => ({
       row: duplicate.row,
       person: named(byRow[duplicate.row]),
       imported: wanted(duplicate.row),

@@ -1,21 +1,25 @@
 import type { Actor } from "@rollbook/core/access/actor";
-import type { RowSource } from "@rollbook/core/commands/tables";
 import type { ImportProblem } from "@rollbook/core/imports/api";
 import type { ImportOptions } from "@rollbook/core/imports/options";
 import { IMPORT_ERRORS } from "@rollbook/core/imports/options";
-import { EVERYTHING, is } from "@rollbook/core/records/filter";
+import { all, EVERYTHING, type Filter, is, not, type Where } from "@rollbook/core/records/filter";
 import type { CustomField, RosterKind } from "@rollbook/core/rosters/fields";
-import type { KnownPerson, Roster, RosterBeneficiary, RosterOptions, RosterStaff } from "@rollbook/core/rosters/roster";
+import type { KnownPerson, RosterOptions } from "@rollbook/core/rosters/roster";
 import { difference, pick, sortBy } from "es-toolkit";
 import type { ScopedReader } from "../access/scoped-reader";
-import { readRoster } from "../rosters/rosters";
-import type { Plan } from "./plan";
+import type { Query, SqlRows } from "../database/sql-rows";
+import type { PackedRoster } from "../rosters/packed-roster";
+import { readPackedRoster } from "../rosters/rosters";
+import { readColumns } from "./in-pages";
+import type { Plan, Planning } from "./plan";
 import { planBeneficiaries } from "./plan-beneficiaries";
 import { planStaff } from "./plan-staff";
 
-/** A file as read for one importer, with what it was compared against. */
+export const PROBLEMS_SHOWN = 100;
+
+/** A file as read for one importer. */
 export interface Reading {
-  roster: Roster;
+  roster: PackedRoster;
   rosterOptions: RosterOptions;
   options: ImportOptions;
 }
@@ -28,11 +32,15 @@ export async function customColumns(reader: ScopedReader, kind: RosterKind): Pro
 async function knownPeople(reader: ScopedReader, kind: RosterKind): Promise<KnownPerson[]> {
   if (kind === "staff")
     return (await reader.find("staff", EVERYTHING)).map(({ id, fullName: firstName }) => ({ id, firstName }));
-  const people = await reader.find("beneficiaries", is("deleted", false));
-  return people.map(
-    ({ id, code, externalId, firstName, lastName, birthDate, gender }) =>
-      ({ id, code, externalId, firstName, lastName, birthDate, gender }) as KnownPerson,
-  );
+  // Those who may import see all of a person, or only the name of one who has left their scope.
+  const { masked } = reader.actor.scope.beneficiaries;
+  const people = (filter: Filter): Query =>
+    reader.from("beneficiaries", all(is("deleted", false), filter) as Where<"beneficiaries">);
+  const names = ["id", "code", "firstName", "lastName"] as const;
+  return [
+    ...(await readColumns<KnownPerson>(people(masked), [...names, "externalId", "birthDate", "gender"])),
+    ...(await readColumns<KnownPerson>(people(not(masked)), [...names])),
+  ];
 }
 
 /** Runs on a thread of its own, and before any lock is taken. */
@@ -43,12 +51,17 @@ export async function readUpload(reader: ScopedReader, file: Uint8Array, options
     answers,
     today: reader.actor.today,
     customFields: await customColumns(reader, kind),
-    known: await knownPeople(reader, kind),
   };
-  return { roster: await readRoster(file, rosterOptions), rosterOptions, options };
+  const known = await knownPeople(reader, kind);
+  return { roster: await readPackedRoster(file, { ...rosterOptions, known }, PROBLEMS_SHOWN), rosterOptions, options };
 }
 
-export async function planImport(source: RowSource, actor: Actor, { roster, options }: Reading): Promise<Plan> {
+export async function planImport(
+  source: SqlRows,
+  actor: Actor,
+  { roster, options }: Reading,
+  store?: Planning["store"],
+): Promise<Plan> {
   const { importAnyway = [] } = options;
   const leftOut =
     importAnyway === "all"
@@ -57,19 +70,16 @@ export async function planImport(source: RowSource, actor: Actor, { roster, opti
           roster.duplicates.map(({ row }) => row),
           importAnyway,
         );
-  const planning = { source, actor, options, duplicateRows: new Set(leftOut) };
-  const plan = await (options.kind === "staff"
-    ? planStaff(planning, roster.people as RosterStaff[])
-    : planBeneficiaries(planning, roster.people as RosterBeneficiary[]));
-  plan.counts.refused += new Set(roster.problems.map(({ row }) => row)).size;
+  const planning = { source, actor, roster, options, store, duplicateRows: new Set(leftOut) };
+  const plan = await (options.kind === "staff" ? planStaff(planning) : planBeneficiaries(planning));
+  plan.counts.refused += roster.refusedRows;
   return plan;
 }
 
-/** The reader's problems and the plan's, in the order of the rows. */
+/** Why rows that were read well are left out. */
 export function problemsOf({ roster }: Reading, plan: Plan): ImportProblem[] {
-  const planned = plan.faults.map(({ row, field, code }) => {
+  return plan.faults.map(({ row, field, code }) => {
     const column = roster.columns.find((candidate) => field && candidate.field === field)?.column ?? "";
     return { row, column, field, code, message: IMPORT_ERRORS[code] };
   });
-  return [...roster.problems, ...planned].sort((one, other) => one.row - other.row);
 }

@@ -10,7 +10,8 @@ import { writeAs } from "../commands/write";
 import { SqlRows } from "../database/sql-rows";
 import { documented, jsonSchema, listOf, objectOf, TEXT } from "../http/openapi";
 import { callerOf, queryOf, readPermitted, recordId } from "../http/route";
-import { writeBadRows, writeList, writeTemplate } from "../rosters/rosters";
+import { languageOf } from "../languages/language-of";
+import { writeBadRows } from "../rosters/rosters";
 import type { Services } from "../services";
 import { applyImport, toImportRecord } from "./apply";
 import { listRows } from "./lists";
@@ -51,6 +52,7 @@ function uploadRoutes(app: FastifyInstance, services: Services, running: Map<str
     const reading = await readUpload(reader, file, parse(optionsQuery, queryOf(request)).options);
     return {
       caller,
+      reader,
       file,
       reading,
       plan: () => planImport(new SqlRows(services.database, caller.orgId), reader.actor, reading),
@@ -61,8 +63,8 @@ function uploadRoutes(app: FastifyInstance, services: Services, running: Map<str
     `${path}/preview`,
     about("What importing a spreadsheet would do", () => jsonSchema(previewFrame)),
     async (request) => {
-      const { reading, plan } = await read(request);
-      return previewOf(reading, await plan());
+      const { reader, reading, plan } = await read(request);
+      return previewOf(reader, reading, await plan());
     },
   );
 
@@ -75,7 +77,7 @@ function uploadRoutes(app: FastifyInstance, services: Services, running: Map<str
       return sendWorkbook(
         reply,
         "rows-to-fix",
-        await writeBadRows(file, reading.rosterOptions, problemsOf(reading, await plan())),
+        await writeBadRows(file, reading.rosterOptions, problemsOf(reading, await plan()), languageOf(request)),
       );
     },
   );
@@ -141,11 +143,9 @@ export function importRoutes(app: FastifyInstance, services: Services): void {
       documented(() => ({ summary: `An empty spreadsheet for ${kind}`, reply: WORKBOOK })),
       async (request, reply) => {
         const { reader } = await readPermitted(services, request, "imports.browse");
-        return sendWorkbook(
-          reply,
-          `${kind}-template`,
-          await writeTemplate({ kind, customFields: await customColumns(reader, kind) }),
-        );
+        const format = { kind, customFields: await customColumns(reader, kind) };
+        const { writeTemplate } = await import("../rosters/writers/write-list");
+        return sendWorkbook(reply, `${kind}-template`, await writeTemplate(format, languageOf(request)));
       },
     );
     app.get(
@@ -153,20 +153,18 @@ export function importRoutes(app: FastifyInstance, services: Services): void {
       documented(() => ({ summary: `The ${kind} in scope, as a spreadsheet that imports back`, reply: WORKBOOK })),
       async (request, reply) => {
         const { caller, reader } = await readPermitted(services, request, "imports.browse");
-        const rows = await listRows(reader, kind);
+        const format = { kind, customFields: await customColumns(reader, kind) };
+        const { writeList } = await import("../rosters/writers/write-list");
+        const { file, rowCount } = await writeList(listRows(reader, kind), format, languageOf(request));
         await writeAs(services, caller, ({ audit }) =>
           audit({
             entity: "exports",
             entityId: caller.orgId,
             action: "create",
-            changes: { export: { list: kind, rows: rows.length } },
+            changes: { export: { list: kind, rows: rowCount } },
           }),
         );
-        return sendWorkbook(
-          reply,
-          kind,
-          await writeList(rows, { kind, customFields: await customColumns(reader, kind) }),
-        );
+        return sendWorkbook(reply, kind, file);
       },
     );
   }

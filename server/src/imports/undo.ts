@@ -1,13 +1,14 @@
 import type { Actor } from "@rollbook/core/access/actor";
 import { can } from "@rollbook/core/access/permissions";
-import type { AuditEntry } from "@rollbook/core/commands/tables";
+import type { AuditEntry, Change } from "@rollbook/core/commands/tables";
+import { writeAudited } from "@rollbook/core/commands/write-audited";
 import type { ImportRecord } from "@rollbook/core/imports/api";
 import { Problem } from "@rollbook/core/problems/problem";
 import type { Collection } from "@rollbook/core/records/collections";
 import { referencesTo } from "@rollbook/core/records/delete-record";
 import type { AnyRow, EntityName } from "@rollbook/core/records/entities";
-import { ENTITY_NAMES, fieldsOf } from "@rollbook/core/records/entities";
-import { all, isIn } from "@rollbook/core/records/filter";
+import { fieldsOf } from "@rollbook/core/records/entities";
+import { all, EVERYTHING, type Filter, is, isIn } from "@rollbook/core/records/filter";
 import { isEqual, keyBy } from "es-toolkit";
 import type { Caller } from "../access/caller";
 import { actorIn } from "../access/caller";
@@ -16,31 +17,22 @@ import { withOrganizationLocked } from "../commands/write";
 import type { ImportRow, Sql } from "../database/database";
 import type { Query } from "../database/sql-rows";
 import type { Services } from "../services";
-import { toImportRecord, writeChanges } from "./apply";
-import type { Changes } from "./plan";
-import { breathe } from "./plan";
+import { toImportRecord } from "./apply";
+import { inPages } from "./in-pages";
+import { findWritable } from "./plan";
 
-type Entry = { entity: EntityName; entityId: string; action: AuditEntry["action"]; changes: string };
+type Entry = {
+  id: string;
+  entity: EntityName;
+  entityId: string;
+  recordId: string;
+  action: AuditEntry["action"];
+  changes: string;
+};
+type Written = { row: AnyRow; entry: Entry };
 
-/** What an import makes, each with the rows that it may have made for it and the field by which they name it. */
-const OWNED = { beneficiaries: ["enrollments", "beneficiaryId"], staff: ["staffCenters", "staffId"] } as const;
-
-/** Of the rows that the import created, those that anything else now depends on. */
-async function usedSince(
-  { tables }: LockedOrganization,
-  entity: Collection,
-  created: AnyRow[],
-  removedIds: Set<string>,
-): Promise<Set<string>> {
-  const ids = created.map(({ id }) => id);
-  const used = new Set<string>();
-  for (const { entity: other, field } of referencesTo(entity)) {
-    for (const row of (await tables.find(other, isIn(field, ids) as never)) as AnyRow[])
-      if (!removedIds.has(row.id)) used.add(String(row[field]));
-    await breathe();
-  }
-  return used;
-}
+/** What an import makes, each with the rows that it may have made for it. */
+const LINKS = { beneficiaries: "enrollments", staff: "staffCenters" } as const;
 
 function isAsCreated(row: AnyRow, { entity, changes }: Entry): boolean {
   const created = JSON.parse(changes) as Record<string, [null, unknown]>;
@@ -62,47 +54,104 @@ function reverted(row: AnyRow, entry: Entry): AnyRow {
   };
 }
 
-async function planUndo(
-  locked: LockedOrganization,
-  actor: Actor,
-  { kind }: ImportRow,
-  entries: Entry[],
-): Promise<{ changes: Changes; kept: number }> {
-  const [link, ownerField] = OWNED[kind];
-  const written = async (entity: EntityName, action: Entry["action"]): Promise<AnyRow[]> => {
-    const ids = entries
-      .filter((entry) => entry.entity === entity && entry.action === action)
-      .map(({ entityId }) => entityId);
-    await breathe();
-    return (await locked.tables.find(entity, all(isIn("id", ids), actor.scope[entity].writable) as never)) as AnyRow[];
-  };
-  const entryOf = keyBy(entries, ({ entityId }) => entityId);
-  const untouched = (rows: AnyRow[]): AnyRow[] => rows.filter((row) => isAsCreated(row, entryOf[row.id] as Entry));
-  const idsOf = (rows: AnyRow[]): Set<string> => new Set(rows.map(({ id }) => id));
+/** One import's audit entries, taken back a page at a time. */
+class Undoing {
+  /** Of the people whom the import added. */
+  readonly keptIds = new Set<string>();
+  removed = 0;
 
-  const [people, links] = [untouched(await written(kind, "create")), untouched(await written(link, "create"))];
-  const usedPeople = await usedSince(locked, kind, people, idsOf(links));
-  const gone = people.filter(({ id }) => !usedPeople.has(id));
-  const addedIds = new Set(
-    entries.filter(({ entity, action }) => entity === kind && action === "create").map(({ entityId }) => entityId),
-  );
-  const goneIds = idsOf(gone);
-  const goneLinks = links.filter(
-    (row) => goneIds.has(String(row[ownerField])) || !addedIds.has(String(row[ownerField])),
-  );
-  const groups = untouched(await written("groups", "create"));
-  const usedGroups = await usedSince(locked, "groups", groups, idsOf(goneLinks));
+  constructor(
+    private readonly locked: LockedOrganization,
+    private readonly actor: Actor,
+    private readonly stored: ImportRow,
+  ) {}
 
-  const edited = (await written(kind, "update"))
-    .filter((row) => !row.deleted)
-    .map((before) => ({ before, after: reverted(before, entryOf[before.id] as Entry) }));
-  const removal = (before: AnyRow) => ({ before });
-  const changes = {
-    [kind]: [...gone.map(removal), ...edited],
-    [link]: goneLinks.map(removal),
-    groups: groups.filter(({ id }) => !usedGroups.has(id)).map(removal),
-  };
-  return { changes: changes as Changes, kept: addedIds.size - gone.length };
+  async run(): Promise<void> {
+    const { kind } = this.stored;
+    for await (const added of this.pagesOf(kind, "create")) await this.removePeople(added);
+    for await (const edits of this.pagesOf(kind, "update")) {
+      const edited = (await this.rowsOf(edits)).filter(({ row }) => !row.deleted);
+      await this.write(
+        kind,
+        edited.map(({ row, entry }) => ({ before: row, after: reverted(row, entry) })),
+      );
+    }
+    for await (const links of this.pagesOf(LINKS[kind], "create"))
+      await this.remove(LINKS[kind], await this.untouched(links.filter(({ recordId }) => !this.keptIds.has(recordId))));
+    for await (const groups of this.pagesOf("groups", "create"))
+      await this.remove("groups", await this.unused("groups", await this.untouched(groups), []));
+  }
+
+  private async removePeople(added: Entry[]): Promise<void> {
+    const { kind } = this.stored;
+    const addedIds = added.map(({ entityId }) => entityId);
+    const links = await this.untouched(await this.entries(LINKS[kind], "create", isIn("recordId", addedIds)).execute());
+    const gone = await this.unused(kind, await this.untouched(added), links);
+    const goneIds = new Set(gone.map(({ row }) => row.id));
+    await this.remove(
+      LINKS[kind],
+      links.filter(({ entry }) => goneIds.has(entry.recordId)),
+    );
+    await this.remove(kind, gone);
+    // A wrong file must not live on in the history of people who no longer exist.
+    const { sql, tables } = this.locked;
+    await sql
+      .deleteFrom("audit")
+      .where(tables.condition("audit", isIn("recordId", [...goneIds]), "probe"))
+      .execute();
+    this.removed += gone.length;
+    for (const id of addedIds) if (!goneIds.has(id)) this.keptIds.add(id);
+  }
+
+  private entries(entity: EntityName, action: Entry["action"], filter: Filter): Query<Entry> {
+    const { sql, tables } = this.locked;
+    const own = all(is("version", this.stored.version), is("entity", entity), is("action", action), filter);
+    return sql
+      .selectFrom("audit")
+      .select(["id", "entity", "entityId", "recordId", "action", "changes"])
+      .where(tables.condition("audit", own, "probe")) as unknown as Query<Entry>;
+  }
+
+  private pagesOf(entity: EntityName, action: Entry["action"]): AsyncGenerator<Entry[]> {
+    const entries = this.entries(entity, action, EVERYTHING);
+    return inPages((toPage) => toPage(entries).$castTo<Entry>().execute(), this.stored.auditFrom);
+  }
+
+  /** Those that still exist, and that the actor may change. */
+  private async rowsOf(entries: Entry[]): Promise<Written[]> {
+    if (!entries[0]) return [];
+    const entryOf = keyBy(entries, ({ entityId }) => entityId);
+    const reach = { source: this.locked.tables, actor: this.actor };
+    const rows = (await findWritable(reach, entries[0].entity, isIn("id", Object.keys(entryOf)))) as AnyRow[];
+    return rows.map((row) => ({ row, entry: entryOf[row.id] as Entry }));
+  }
+
+  private async untouched(entries: Entry[]): Promise<Written[]> {
+    return (await this.rowsOf(entries)).filter(({ row, entry }) => isAsCreated(row, entry));
+  }
+
+  /** Those that nothing depends on, apart from `ownLinks`. */
+  private async unused(entity: Collection, created: Written[], ownLinks: Written[]): Promise<Written[]> {
+    const ids = created.map(({ row }) => row.id);
+    const linkIds = new Set(ownLinks.map(({ row }) => row.id));
+    const used = new Set<unknown>();
+    for (const { entity: other, field } of referencesTo(entity)) {
+      for (const row of (await this.locked.tables.find(other, isIn(field, ids) as never)) as AnyRow[])
+        if (!linkIds.has(row.id)) used.add(row[field]);
+    }
+    return created.filter(({ row }) => !used.has(row.id));
+  }
+
+  private remove(entity: EntityName, rows: Written[]): Promise<void> {
+    return this.write(
+      entity,
+      rows.map(({ row }) => ({ before: row })),
+    );
+  }
+
+  private write(entity: EntityName, changes: { before: AnyRow; after?: AnyRow }[]): Promise<void> {
+    return writeAudited(this.locked.tables, entity, changes as Change<EntityName>[]);
+  }
 }
 
 /** Takes back what an import did, except where someone has built on it since. */
@@ -115,23 +164,9 @@ export function undoImport(services: Services, caller: Caller, id: string): Prom
     if (!stored) throw new Problem("not-found");
     if (toImportRecord(stored).undone) return toImportRecord(stored);
 
-    const audit = sql
-      .selectFrom("audit")
-      .select(["entity", "entityId", "action", "changes"])
-      .where("orgId", "=", caller.orgId);
-    const { changes, kept } = await planUndo(
-      locked,
-      actor,
-      stored,
-      (await audit.where("id", ">", stored.auditFrom).where("version", "=", stored.version).execute()) as Entry[],
-    );
-    await writeChanges(tables, changes, ENTITY_NAMES.toReversed());
-    // A wrong file must not live on in the history of people who no longer exist.
-    const removedIds = (changes[stored.kind] ?? []).flatMap(({ before, after }) => (before && !after ? before.id : []));
-    await sql
-      .deleteFrom("audit")
-      .where(tables.condition("audit", isIn("recordId", removedIds), "probe"))
-      .execute();
+    const undoing = new Undoing(locked, actor, stored);
+    await undoing.run();
+    const [removed, kept] = [undoing.removed, undoing.keptIds.size];
 
     const undone = { at: new Date(now).toISOString(), kept };
     const summary = JSON.stringify({ ...JSON.parse(stored.summary), undone });
@@ -142,7 +177,7 @@ export function undoImport(services: Services, caller: Caller, id: string): Prom
         entityId: caller.orgId,
         recordId: id,
         action: "delete",
-        changes: { import: { kind: stored.kind, removed: removedIds.length, kept } },
+        changes: { import: { kind: stored.kind, removed, kept } },
       },
     ]);
     return toImportRecord({ ...stored, summary });

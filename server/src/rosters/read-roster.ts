@@ -6,8 +6,7 @@ import { readRows } from "./read-rows";
 import { emptyRoster, Refusal, refusedRoster } from "./refusal";
 import { rosterDuplicates } from "./roster-duplicates";
 
-/** Keeps its thread busy for seconds on a long list, so a server calls it through `rosters.ts`. */
-export async function readRoster<Kind extends RosterKind>(
+async function readPeople<Kind extends RosterKind>(
   file: Uint8Array,
   options: RosterOptions<Kind>,
 ): Promise<Roster<Kind>> {
@@ -22,11 +21,19 @@ export async function readRoster<Kind extends RosterKind>(
       questions,
     };
     if (!table || questions.length > 0) return outline;
-    const { people, problems } = readRows(table, columns, conventions, options);
-    const duplicates = rosterDuplicates(people, options.known ?? []);
-    return { ...outline, people, problems, duplicates };
+    return { ...outline, ...readRows(table, columns, conventions, options) };
   } catch (error) {
     if (error instanceof Refusal) return refusedRoster(error);
     throw error;
   }
+}
+
+/** Keeps its thread busy for seconds on a long list, so a server calls it through `rosters.ts`. */
+export async function readRoster<Kind extends RosterKind>(
+  file: Uint8Array,
+  options: RosterOptions<Kind>,
+): Promise<Roster<Kind>> {
+  // In two steps, so that the file's cells are let go before the search builds its index.
+  const roster = await readPeople(file, options);
+  return { ...roster, duplicates: rosterDuplicates(roster.people, options.known ?? []) };
 }

@@ -3,7 +3,8 @@ import { Worker } from "node:worker_threads";
 import { Semaphore } from "es-toolkit";
 import type { JobName } from "./jobs";
 
-const HEAP_MEGABYTES = 1536;
+/** Enough for a list at the limits, and little enough that the server still fits a machine of 512 MB. */
+const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 200, maxYoungGenerationSizeMb: 12 };
 const TIMEOUT_MS = 120_000;
 /** An import is several calls in a row, and a new thread takes longer to start than a short list does to read. */
 const KEPT_MS = 15_000;
@@ -11,7 +12,7 @@ const KEPT_MS = 15_000;
 const LIGHT_JOB_MS = 250;
 
 // Memory is the whole process's, so the limit on threads is too.
-const turns = new Semaphore(2);
+const turns = new Semaphore(1);
 const idle = new Map<Worker, NodeJS.Timeout>();
 
 function takeThread(): Worker {
@@ -22,7 +23,7 @@ function takeThread(): Worker {
     return worker;
   }
   return new Worker(new URL("./roster-thread.js", import.meta.url), {
-    resourceLimits: { maxOldGenerationSizeMb: HEAP_MEGABYTES },
+    resourceLimits: RESOURCE_LIMITS,
   });
 }
 

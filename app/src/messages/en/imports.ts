@@ -1,16 +1,7 @@
-import { IMPORT_ERRORS } from "@rollbook/core/imports/options";
-import { FIELD_ERRORS } from "@rollbook/core/problems/catalogue";
-import { FIELD_TITLES } from "@rollbook/core/rosters/fields";
-import { ROSTER_CHOICES, ROSTER_ERRORS, ROSTER_QUESTIONS, ROSTER_REFUSALS } from "@rollbook/core/rosters/messages";
+import { rosters } from "@rollbook/core/imports/messages";
 
 export const imports = {
-  rosters: {
-    titles: FIELD_TITLES,
-    refusals: ROSTER_REFUSALS,
-    questions: ROSTER_QUESTIONS,
-    choices: ROSTER_CHOICES,
-    errors: { ...FIELD_ERRORS, ...ROSTER_ERRORS, ...IMPORT_ERRORS },
-  },
+  rosters,
   imports: {
     open: "Import or export",
     fromSpreadsheet: "Import a spreadsheet",

@@ -1,4 +1,5 @@
 import { inventOrganization } from "@rollbook/core/demo/generate";
+import { catalogueFaults } from "@rollbook/core/testing/catalogue-faults";
 import { countBy, sumBy, zipObject } from "es-toolkit";
 import JSZip from "jszip";
 import Papa from "papaparse";
@@ -8,6 +9,10 @@ import { loadWithClients } from "../../testing/invented";
 import { markFigures } from "../../testing/recount";
 import { marks, school } from "../../testing/school";
 import { TODAY, testServer } from "../../testing/test-server";
+import { ar } from "./messages/ar";
+import { en } from "./messages/en";
+import { es } from "./messages/es";
+import { fr } from "./messages/fr";
 
 const server = testServer();
 
@@ -34,13 +39,13 @@ async function exported(client, query) {
     files.texts[name] = text;
     files[name] = Papa.parse(text.slice(1), { header: true, skipEmptyLines: true }).data;
   }
-  return { ...files, stated: Object.fromEntries(files.summary.map(({ item, value }) => [item, value])) };
+  return { ...files, stated: Object.fromEntries(files.summary.map(({ Item, Value }) => [Item, Value])) };
 }
 
 test("every file is in the zip with a byte-order mark, even when empty", async () => {
   const { texts, attendance, staff_attendance } = await exported((await school(server.url)).admin, "");
   expect(Object.keys(texts)).toEqual(TABLES);
-  for (const text of Object.values(texts)) expect(text).toMatch(/^\ufeff\w+,/);
+  for (const text of Object.values(texts)) expect(text).toMatch(/^\ufeff[\w ]+,/);
   expect([attendance, staff_attendance]).toEqual([[], []]);
 });
 
@@ -106,7 +111,9 @@ test("each role's totals can be recomputed from the rows that it exports", async
     for (const { gender, band, count } of reach.cells) {
       const ageBand = band.replace("-", " to ");
       expect(reached.filter((person) => person.gender === gender && person.ageBand === ageBand)).toHaveLength(count);
-      expect(files.reach.find((line) => line.ageBand === ageBand)[gender === "f" ? "female" : "male"]).toBe(`${count}`);
+      expect(files.reach.find((line) => line["Age band"] === ageBand)[gender === "f" ? "Female" : "Male"]).toBe(
+        `${count}`,
+      );
     }
     expect(stated).toMatchObject({ "People reached": `${reached.length}`, "Attendance rate (%)": `${report.rate}` });
     expect([...attendance.map(({ firstName }) => firstName), ...staff.map(({ fullName }) => fullName)]).not.toContain(
@@ -191,3 +198,24 @@ test("the workbook has a sheet for each file, with real dates and numbers, and t
   });
   expect(sheets[0].data).toContainEqual(["People reached", 1]);
 });
+
+test.each(Object.entries({ ar, fr, es }))(
+  "an export in %s is worded in it, except what programs read",
+  async (language, words) => {
+    expect(catalogueFaults(en, words, language)).toEqual([]);
+    const { admin, session, people } = await school(server.url);
+    await admin.create("customFields", { label: "Disability", type: "yesNo" });
+    await admin.mark(session.id, marks(people, "late"));
+    const [english, translated] = [await exported(admin, ""), await exported(admin, `language=${language}`)];
+    const unchanged = TABLES.filter((name) => translated.texts[name] === english.texts[name]);
+    expect(unchanged).toEqual(["people", "sessions", "attendance", "staff_attendance"]);
+
+    const file = await admin.get(`reports/export?format=xlsx&language=${language}`);
+    const sheets = await readWorkbook(file);
+    expect(sheets.map(({ sheet }) => sheet)).toEqual(Object.values(words.sheets));
+    expect(zipObject(...sheets.at(-2).data)).toMatchObject({ [words.titles.status]: words.values.late });
+    expect(JSON.stringify(sheets)).not.toMatch(/(titles|values)\./);
+    const markup = await (await JSZip.loadAsync(file)).file("xl/worksheets/sheet1.xml").async("string");
+    expect(markup.includes('rightToLeft="1"')).toBe(language === "ar");
+  },
+);

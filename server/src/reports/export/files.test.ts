@@ -11,13 +11,13 @@ import { zipOf } from "./zip";
 
 const numbers = (count) =>
   tableOf(
-    "marks",
+    "Marks",
     ["value"],
     range(count).map((value) => ({ value })),
   );
 
 test("a table that is too long for one sheet goes on in the next, with no row lost or doubled", async () => {
-  const sheets = await readWorkbook(await buffer(zipOf(workbookFiles([numbers(1000)], 450))));
+  const sheets = await readWorkbook(await buffer(zipOf(workbookFiles([numbers(1000)], "en", 450))));
   expect(sheets.map(({ sheet, data }) => `${sheet}: ${data.length - 1}`)).toEqual([
     "Marks: 450",
     "Marks 2: 450",
@@ -28,7 +28,7 @@ test("a table that is too long for one sheet goes on in the next, with no row lo
 
 test("characters that XML cannot hold are written as a spreadsheet's own escapes", async () => {
   const table = tableOf("names", ["name"], [{ name: "a\u0007b_x0041_\uffff" }]);
-  const zip = await JSZip.loadAsync(await buffer(zipOf(workbookFiles([table]))));
+  const zip = await JSZip.loadAsync(await buffer(zipOf(workbookFiles([table], "en"))));
   expect(await zip.file("xl/worksheets/sheet1.xml").async("string")).toContain("<t>a_x0007_b_x005f_x0041__xffff_</t>");
 });
 

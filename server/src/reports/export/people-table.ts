@@ -4,9 +4,10 @@ import type { ScopedReader } from "../../access/scoped-reader";
 import type { Names } from "../names";
 import { byCode, findWithheld } from "../people";
 import { MARK_COLUMNS, spellBand, yesOrNo } from "./summary-tables";
-import { type Cell, columnsNamed, type Table } from "./table";
+import { type Cell, columnsNamed } from "./table";
+import type { ReportTable, Title } from "./wording";
 
-const COLUMNS = [
+const COLUMNS: Title[] = [
   "code",
   "firstName",
   "lastName",
@@ -25,7 +26,7 @@ export async function peopleTable(
   people: Participant[],
   names: Names,
   minimum: Minimum,
-): Promise<Table> {
+): Promise<ReportTable> {
   const withheld = await findWithheld(reader, people);
   function* rows(): Generator<Cell[]> {
     for (const person of [...people].sort(byCode)) {

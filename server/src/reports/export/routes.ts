@@ -10,6 +10,7 @@ import type { Caller } from "../../access/caller";
 import { writeAs } from "../../commands/write";
 import { documented, formSchema, jsonSchema } from "../../http/openapi";
 import { queryOf, readPermitted } from "../../http/route";
+import { languageOf } from "../../languages/language-of";
 import type { Services } from "../../services";
 import { takeCensus } from "../census";
 import { openReport } from "../request";
@@ -17,6 +18,7 @@ import { csvFiles } from "./csv";
 import { gatherFigures } from "./figures";
 import { ExportProgress } from "./progress";
 import { gatherTables } from "./tables";
+import { asCsvFile, asSheet, inLanguage } from "./wording";
 import { workbookFiles } from "./workbook";
 import { zipOf } from "./zip";
 
@@ -41,14 +43,17 @@ export function exportRoutes(app: FastifyInstance, services: Services): void {
   }));
   app.get("/orgs/:org/reports/export", exporting, async (request, reply) => {
     const { caller, query, read } = await openReport(services, request, "export");
+    const language = languageOf(request);
+    const t = inLanguage(language);
     const { tables, ...range } = await read(async (selection) => ({
       from: selection.from,
       to: selection.to,
-      tables: await gatherTables(selection, query),
+      tables: await gatherTables(selection, query, t),
     }));
     await auditExport(caller, query, range);
-    const archive = await progress.follow(caller, query.ticket, tables, async (followed) =>
-      zipOf(query.format === "zip" ? await csvFiles(followed) : workbookFiles(followed)),
+    const worded = tables.map((table) => (query.format === "zip" ? asCsvFile : asSheet)(table, t));
+    const archive = await progress.follow(caller, query.ticket, worded, async (followed) =>
+      zipOf(query.format === "zip" ? await csvFiles(followed) : workbookFiles(followed, language)),
     );
     reply.header("content-disposition", `attachment; filename="${exportName(range, query.format)}"`);
     return reply.type(MEDIA_TYPES[query.format]).send(archive);

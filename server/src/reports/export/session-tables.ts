@@ -5,9 +5,20 @@ import { type Heading, headingOf, markOf, ORIGIN, type Origin } from "../ledger/
 import type { Names } from "../names";
 import { inState, pagesIn, type Selection, sessionsIn } from "../selection";
 import { readByDate } from "./read-by-date";
-import { type Cell, columnsNamed, type Table } from "./table";
+import { type Cell, columnsNamed } from "./table";
+import type { ReportTable, Title } from "./wording";
 
-const SESSION = ["date", "startTime", "endTime", "project", "center", "group", "activity", "activityType", "sessionId"];
+const SESSION: Title[] = [
+  "date",
+  "startTime",
+  "endTime",
+  "project",
+  "center",
+  "group",
+  "activity",
+  "activityType",
+  "sessionId",
+];
 
 async function sessionDescriber(reader: ScopedReader): Promise<(session: Heading, origin: Origin) => Cell[]> {
   const names = new Map<string | null, string>();
@@ -29,7 +40,7 @@ function missedSessions(selection: Selection, state: "cancelled" | "notRecorded"
 }
 
 /** One row per session and one per mark. They are made from the packed sheets as the file is written. */
-export async function sessionTables(selection: Selection, names: Names, markCount: number): Promise<Table[]> {
+export async function sessionTables(selection: Selection, names: Names, markCount: number): Promise<ReportTable[]> {
   const describe = await sessionDescriber(selection.reader);
   const held = (await pagesIn(selection))
     .flatMap((page) => page.sheets.map((sheet) => ({ page, sheet })))

@@ -1,7 +1,9 @@
 import { hoursOf } from "@rollbook/core/reports/lists";
 import type { PrintableReport } from "@rollbook/core/reports/printable";
 import { countIn, type Reach, type ReachReport } from "@rollbook/core/reports/reach";
-import { type Cell, type Table, tableOf } from "./table";
+import { pick } from "es-toolkit";
+import { type Cell, tableOf } from "./table";
+import { type ReportTable, type Title, type Wording, wordFor } from "./wording";
 
 export const MARK_COLUMNS = ["present", "late", "absent", "excused"] as const;
 const FIGURE_COLUMNS = ["rate", ...MARK_COLUMNS, "sessionsHeld", "sessionsCancelled", "sessionsNotRecorded"] as const;
@@ -11,47 +13,40 @@ export const yesOrNo = (value: boolean): string => (value ? "yes" : "no");
 /** A spreadsheet would read "5-11" in a CSV file as a date. */
 export const spellBand = (band: string): string => band.replace("-", " to ");
 
-function summaryTable({ about, attendance, reach, staff }: PrintableReport): Table {
+function summaryTable({ about, attendance, reach, staff }: PrintableReport, t: Wording): ReportTable {
   const { previous } = attendance;
-  const items: Record<string, Cell> = {
-    Organization: about.organization,
-    From: attendance.from,
-    To: attendance.to,
-    Project: about.project ?? "All",
-    Center: about.center ?? "All",
-    Group: about.group ?? "All",
-    Scope: about.wholeOrganization ? "Whole organization" : "The exporter's projects and centers",
-    "Age bands": reach.bandSet === "own" ? "The organization's own" : reach.bandSet.toUpperCase(),
-    "Minimum rate (%)": about.minRate ?? "None",
-    "Minimum sessions": about.minSessions ?? "None",
-    "With names": yesOrNo(about.withNames),
-    Made: `${about.madeOn} ${about.madeAt} ${about.timeZone}`,
-    "People reached": reach.total,
-    "Of them, new": reach.new,
-    "Of them, left": reach.left,
-    "Attendance rate (%)": attendance.rate,
-    Present: attendance.present,
-    Late: attendance.late,
-    Absent: attendance.absent,
-    Excused: attendance.excused,
-    "Sessions held": attendance.sessionsHeld,
-    "Sessions cancelled": attendance.sessionsCancelled,
-    "Sessions not recorded": attendance.sessionsNotRecorded,
-    "People at risk": attendance.atRisk.length,
-    "Previous period": `${previous.from} to ${previous.to}`,
-    "Previous rate (%)": previous.rate,
-    "Staff days present": staff.present,
-    "Staff days absent": staff.absent,
-    "Staff days on leave": staff.leave,
-    "Staff hours": hoursOf(staff.minutes),
+  const items: Partial<Record<Title, Cell>> = {
+    organization: about.organization,
+    from: attendance.from,
+    to: attendance.to,
+    project: about.project ?? t("values.all"),
+    center: about.center ?? t("values.all"),
+    group: about.group ?? t("values.all"),
+    scope: t(about.wholeOrganization ? "wholeOrganization" : "ownScope"),
+    ageBands: reach.bandSet === "own" ? t("ownBands") : reach.bandSet.toUpperCase(),
+    minRate: about.minRate ?? t("values.none"),
+    minSessions: about.minSessions ?? t("values.none"),
+    withNames: wordFor(yesOrNo(about.withNames), t),
+    made: `${about.madeOn} ${about.madeAt} ${about.timeZone}`,
+    peopleReached: reach.total,
+    peopleNew: reach.new,
+    peopleLeft: reach.left,
+    ...pick(attendance, FIGURE_COLUMNS),
+    peopleAtRisk: attendance.atRisk.length,
+    previousPeriod: `${previous.from} – ${previous.to}`,
+    previousRate: previous.rate,
+    staffPresent: staff.present,
+    staffAbsent: staff.absent,
+    staffLeave: staff.leave,
+    staffHours: hoursOf(staff.minutes),
   };
-  const rows = Object.entries(items).map(([item, value]) => ({ item, value }));
+  const rows = Object.entries(items).map(([item, value]) => ({ item: t(`titles.${item as Title}`), value }));
   return tableOf("summary", ["item", "value"], rows);
 }
 
 /** The whole report and then each breakdown's rows: a line for all ages, and one for each band. */
-function reachTable(whole: ReachReport, breakdowns: ReachReport[]): Table {
-  const linesOf = (by: string | null, name: string, reach: Reach) =>
+function reachTable(whole: ReachReport, breakdowns: ReachReport[], t: Wording): ReportTable {
+  const linesOf = (by: string, name: string, reach: Reach) =>
     [undefined, ...whole.bands].map((band) => ({
       by,
       name,
@@ -65,26 +60,26 @@ function reachTable(whole: ReachReport, breakdowns: ReachReport[]): Table {
       left: band ? null : reach.left,
     }));
   const lines = [
-    ...linesOf("total", "Everyone", whole),
+    ...linesOf(t("titles.total"), t("everyone"), whole),
     ...breakdowns.flatMap(({ by, fieldLabel, rows }) =>
-      rows.flatMap((row) => linesOf(fieldLabel ?? by, row.name ?? row.key, row)),
+      rows.flatMap((row) => linesOf(fieldLabel ?? t(`titles.${by as Title}`), row.name ?? wordFor(row.key, t), row)),
     ),
   ];
   const columns = ["by", "name", "ageBand", "female", "male", "other", "notStated", "total", "new", "left"] as const;
   return tableOf("reach", columns, lines);
 }
 
-export function summaryTables(figures: PrintableReport, breakdowns: ReachReport[]): Table[] {
+export function summaryTables(figures: PrintableReport, breakdowns: ReachReport[], t: Wording): ReportTable[] {
   const { attendance, comparisons, reach, staff, targets } = figures;
   const compared = comparisons.flatMap(({ by, rows }) =>
-    rows.map((row) => ({ ...row, by, name: row.name ?? row.key, center: row.detail })),
+    rows.map((row) => ({ ...row, by: t(`titles.${by}`), name: row.name ?? wordFor(row.key, t), center: row.detail })),
   );
   const projects = targets.projects.map((row) => ({ ...row, project: row.name, partial: yesOrNo(row.partial) }));
   const atRisk = attendance.atRisk.map((person) => ({ ...person, left: yesOrNo(person.left) }));
   const worked = staff.rows.map((row) => ({ ...row, hours: hoursOf(row.minutes) }));
   return [
-    summaryTable(figures),
-    reachTable(reach, breakdowns),
+    summaryTable(figures, t),
+    reachTable(reach, breakdowns, t),
     tableOf("targets", ["project", "reached", "targetReach", "rate", "targetRate", "partial"], projects),
     tableOf("trend", ["from", "to", ...FIGURE_COLUMNS], attendance.trend.periods),
     tableOf("comparison", ["by", "name", "center", ...FIGURE_COLUMNS], compared),

@@ -1,16 +1,16 @@
-export type Cell = string | number | null | undefined;
+export type Cell = string | number | Date | null | undefined;
 
-export interface Column {
-  name: string;
+export interface Column<Name = string> {
+  name: Name;
   /** In characters, for the workbook. */
   width: number;
-  kind?: "date" | "rate" | "number";
+  kind?: "date" | "rate" | "number" | "text";
 }
 
 /** One CSV file, or one sheet of the workbook. A long one makes its rows as they are read, once. */
-export interface Table {
-  name: string;
-  columns: Column[];
+export interface Table<Name = string, ColumnName = string> {
+  name: Name;
+  columns: Column<ColumnName>[];
   rowCount: number;
   rows: Iterable<Cell[]>;
 }
@@ -21,22 +21,27 @@ export interface ArchivedFile {
 }
 
 const NAME_COLUMNS = ["firstName", "lastName", "fullName"];
-const LONG_TEXTS = ["item", "name", "project", "center", "group", "activity", ...NAME_COLUMNS];
+const LONG_TEXTS = ["by", "name", "project", "center", "group", "activity", ...NAME_COLUMNS];
+const LONGEST_TEXTS = ["item", "value", "sessionId", "staffId"];
 const KINDS: Record<string, Column["kind"]> = { date: "date", from: "date", to: "date", rate: "rate" };
 
-export function columnsNamed(names: readonly string[]): Column[] {
+export function columnsNamed<const Name extends string>(names: readonly Name[]): Column<Name>[] {
   return names.map((name) => {
-    const width = name === "value" || name.endsWith("Id") ? 38 : LONG_TEXTS.includes(name) ? 26 : name.length + 6;
-    return { name, width: Math.max(width, 12), kind: KINDS[name] };
+    const width = LONGEST_TEXTS.includes(name) ? 40 : LONG_TEXTS.includes(name) ? 26 : 13;
+    return { name, width, kind: KINDS[name] };
   });
 }
 
-export function tableOf<Item>(name: string, fields: readonly (keyof Item & string)[], items: Item[]): Table {
-  const rows = items.map((item) => fields.map((field) => item[field] as Cell));
+export function tableOf<const Name extends string, const Field extends string>(
+  name: Name,
+  fields: readonly Field[],
+  items: Record<NoInfer<Field>, Cell>[],
+): Table<Name, Field> {
+  const rows = items.map((item) => fields.map((field) => item[field]));
   return { name, columns: columnsNamed(fields), rowCount: rows.length, rows };
 }
 
-export function withoutNameColumns(table: Table): Table {
+export function withoutNameColumns<Whole extends Table>(table: Whole): Whole {
   const isKept = table.columns.map(({ name }) => !NAME_COLUMNS.includes(name));
   const kept = <Item>(items: Item[]): Item[] => items.filter((_, index) => isKept[index]);
   function* rows(): Generator<Cell[]> {

@@ -13,11 +13,12 @@ import { peopleTable } from "./people-table";
 import { readByDate } from "./read-by-date";
 import { sessionTables } from "./session-tables";
 import { summaryTables } from "./summary-tables";
-import { type Cell, columnsNamed, type Table, withoutNameColumns } from "./table";
+import { type Cell, columnsNamed, withoutNameColumns } from "./table";
+import type { ReportTable, Wording } from "./wording";
 
 const REACH_BREAKDOWNS = ["project", "center", "activityType"] as const;
 
-async function staffDaysTable(selection: Selection, staff: StaffReport): Promise<Table> {
+async function staffDaysTable(selection: Selection, staff: StaffReport): Promise<ReportTable> {
   const { reader } = selection;
   const fields = ["date", "centerId", "staffId", "status", "checkIn", "checkOut"] as const;
   const days = await readByDate(reader, "staffAttendance", staffDaysIn(selection), [...fields]);
@@ -33,7 +34,11 @@ async function staffDaysTable(selection: Selection, staff: StaffReport): Promise
 }
 
 /** Reads all that an export needs from one snapshot, so its totals equal its rows and a slow download locks nothing. */
-export async function gatherTables(selection: Selection, query: ReportQuery<"export">): Promise<Table[]> {
+export async function gatherTables(
+  selection: Selection,
+  query: ReportQuery<"export">,
+  t: Wording,
+): Promise<ReportTable[]> {
   const { reader } = selection;
   const census = await takeCensus(selection, query.bands);
   const { people } = census;
@@ -45,7 +50,7 @@ export async function gatherTables(selection: Selection, query: ReportQuery<"exp
   const ids = people.map(({ id }) => id);
   const names = await lookUpPeople(reader, ids);
   const tables = [
-    ...summaryTables(figures, breakdowns),
+    ...summaryTables(figures, breakdowns, t),
     await peopleTable(reader, people, names, query),
     ...(await sessionTables(selection, names, sumBy(people, totalMarks))),
     await staffDaysTable(selection, figures.staff),

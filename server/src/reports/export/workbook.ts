@@ -1,7 +1,9 @@
+import type { Language } from "@rollbook/core/languages/languages";
 import { range } from "es-toolkit";
-import { MAIN, STYLES, XML } from "./styles";
+import { dir } from "i18next";
+import { MAIN, stylesXml, XML } from "./styles";
 import { type ArchivedFile, inParts, type Table } from "./table";
-import { titleOf, worksheetXml } from "./worksheet";
+import { worksheetXml } from "./worksheet";
 
 /** A spreadsheet's limit, less the header. A longer table goes on in the next sheet. */
 const MAX_ROWS = 1_048_575;
@@ -25,14 +27,15 @@ function contentTypes(parts: [kind: string, path: string][]): string {
 <Default Extension="xml" ContentType="application/xml"/>${entries.join("")}</Types>`;
 }
 
-/** The files inside an .xlsx. They are written here because write-excel-file needs every cell in memory at once. */
-export function workbookFiles(tables: Table[], maxRows = MAX_ROWS): ArchivedFile[] {
+/** The files inside an .xlsx. They are written here so that no more than a few rows are in memory at once. */
+export function workbookFiles(tables: Table[], language: Language, maxRows = MAX_ROWS): ArchivedFile[] {
+  const isRightToLeft = dir(language) === "rtl";
   const sheets = tables
     .flatMap(({ name, columns, rows, rowCount }) => {
       const remaining = rows[Symbol.iterator]();
       return range(0, Math.max(rowCount, 1), maxRows).map((start, index) => ({
-        title: titleOf(index === 0 ? name : `${name} ${index + 1}`),
-        parts: worksheetXml(columns, inParts(remaining, Math.min(maxRows, rowCount - start))),
+        title: index === 0 ? name : `${name} ${index + 1}`,
+        parts: worksheetXml(columns, inParts(remaining, Math.min(maxRows, rowCount - start)), isRightToLeft),
       }));
     })
     .map((sheet, index) => ({ ...sheet, number: index + 1, path: `worksheets/sheet${index + 1}.xml` }));
@@ -44,7 +47,7 @@ export function workbookFiles(tables: Table[], maxRows = MAX_ROWS): ArchivedFile
     "xl/workbook.xml": `${XML}<workbook ${MAIN} xmlns:r="${RELATIONS}"><bookViews><workbookView/></bookViews>
 <sheets>${listed.join("")}</sheets></workbook>`,
     "xl/_rels/workbook.xml.rels": relations(contents),
-    "xl/styles.xml": STYLES,
+    "xl/styles.xml": stylesXml(isRightToLeft),
   };
   return [
     ...Object.entries(small).map(([name, text]) => ({ name, parts: [text] })),

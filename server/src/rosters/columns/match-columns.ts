@@ -4,11 +4,12 @@ import {
   LIST_FIELDS,
   mappableFields,
   type RosterField,
-  titleOf,
+  type RosterKind,
 } from "@rollbook/core/rosters/fields";
 import type { RosterColumn, RosterOptions } from "@rollbook/core/rosters/roster";
-import { compact } from "es-toolkit";
+import { compact, intersection, maxBy } from "es-toolkit";
 import { cellText, columnLetter, isFilled } from "../files/sheet";
+import { LIST_MESSAGES } from "../messages";
 import { Refusal } from "../refusal";
 import { foldValue, ROLLBOOK_CODE } from "../values/words";
 import type { Meaning } from "./known-titles";
@@ -53,19 +54,21 @@ function bareName(others: (RosterField | Meaning | null | undefined)[]): RosterF
   return hasLast ? "firstName" : "fullName";
 }
 
-/** What a title may stand for, the likeliest first. A custom field comes before all but an export's own titles. */
-function fieldsTitled(
-  title: string,
-  standard: RosterField | undefined,
-  { kind, customFields = [] }: RosterOptions,
-): RosterField[] {
-  const custom = customFields.filter(({ label }) => foldValue(label) === foldValue(title)).map(customColumn);
-  const isExported = LIST_FIELDS[kind].some((field) => titleOf(field) === title);
-  return isExported || custom.length === 0 ? compact([standard, ...custom]) : custom;
+/** Those of `titles` that an exported list has too, in the language in which there are the most. */
+function exportedAmong(titles: string[], kind: RosterKind): string[] {
+  const lists = Object.values(LIST_MESSAGES).map((messages) =>
+    LIST_FIELDS[kind].map((field) => messages.titles[field]),
+  );
+  return (
+    maxBy(
+      lists.map((list) => intersection(list, titles)),
+      ({ length }) => length,
+    ) ?? []
+  );
 }
 
 export function matchColumns(table: Table, options: RosterOptions): Column[] {
-  const { kind, customFields, answers } = options;
+  const { kind, customFields = [], answers } = options;
   const columns = columnsOf(table);
   const remapped = answers?.columns ?? {};
   const mappable = mappableFields(kind, customFields);
@@ -73,9 +76,15 @@ export function matchColumns(table: Table, options: RosterOptions): Column[] {
     if (field && !(mappable.includes(field) && columns.some(({ column }) => column === letter)))
       throw new Refusal("no-such-column", { column: letter, field });
 
-  const meanings = columns.map(({ column, title }) => (column in remapped ? remapped[column] : meaningOf(title)));
+  const exported = exportedAmong(table.titles, kind);
+  const customTitled = (title: string): RosterField[] =>
+    customFields.filter(({ label }) => foldValue(label) === foldValue(title)).map(customColumn);
+  // A custom field comes before all but an export's own titles.
+  const standardMeaning = (title: string): Meaning | undefined =>
+    exported.includes(title) || customTitled(title).length === 0 ? meaningOf(title) : undefined;
+  const meanings = columns.map(({ column, title }) => (column in remapped ? remapped[column] : standardMeaning(title)));
   const standardField = (column: Column): RosterField | undefined => {
-    const meaning = meaningOf(column.title);
+    const meaning = standardMeaning(column.title);
     if (meaning === "name") return bareName(meanings);
     if (meaning === "code" && holdsOwnCodes(column, table)) return "externalId";
     if (meaning === "centerName" || meaning === "centerNames") return kind === "staff" ? "centerNames" : "centerName";
@@ -87,7 +96,7 @@ export function matchColumns(table: Table, options: RosterOptions): Column[] {
     if (column.column in remapped) return { ...column, field: remapped[column.column] ?? null };
     const meant = standardField(column);
     const standard = mappable.find((field) => field === meant);
-    const fields = fieldsTitled(column.title, standard, options).filter(
+    const fields = compact([standard, ...customTitled(column.title)]).filter(
       (field) => isList(field) || !chosen.includes(field),
     );
     const field = fields.find((candidate) => !taken.has(candidate)) ?? fields[0] ?? null;

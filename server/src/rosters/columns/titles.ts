@@ -1,6 +1,6 @@
 import { foldForSearch } from "@rollbook/core/records/search";
-import { FIELD_TITLES } from "@rollbook/core/rosters/fields";
 import { memoize } from "es-toolkit";
+import { LIST_MESSAGES } from "../messages";
 import { FILLERS, KNOWN_TITLES, type Meaning, phrases, SUBJECTS } from "./known-titles";
 
 const LONGEST_TITLE = 120;
@@ -21,15 +21,19 @@ function tellingWords(words: string[]): string[] {
 const inOrder = new Map<string, Meaning>();
 const inAnyOrder = new Map<string, Meaning>();
 
-for (const [meaning, list] of Object.entries(KNOWN_TITLES) as [Meaning, string][]) {
-  for (const title of [meaning === "name" ? "" : FIELD_TITLES[meaning], ...phrases(list)].filter(Boolean)) {
-    const words = wordsOf(title);
-    const telling = tellingWords(words);
-    inOrder.set(words.join(""), meaning).set(telling.join(""), meaning);
-    const sorted = telling.toSorted().join(" ");
-    if (!inAnyOrder.has(sorted)) inAnyOrder.set(sorted, meaning);
-  }
+function learn(title: string, meaning: Meaning): void {
+  const words = wordsOf(title);
+  const telling = tellingWords(words);
+  inOrder.set(words.join(""), meaning).set(telling.join(""), meaning);
+  const sorted = telling.toSorted().join(" ");
+  if (!inAnyOrder.has(sorted)) inAnyOrder.set(sorted, meaning);
 }
+
+for (const { titles } of Object.values(LIST_MESSAGES))
+  for (const [meaning, title] of Object.entries(titles)) learn(title, meaning as Meaning);
+// These come last and so prevail: "Nombre", which titles the first name in an export, may be the whole name elsewhere.
+for (const [meaning, list] of Object.entries(KNOWN_TITLES))
+  for (const title of phrases(list).filter(Boolean)) learn(title, meaning as Meaning);
 
 function lookUp(title: string): Meaning | undefined {
   const words = wordsOf(title);

@@ -4,7 +4,7 @@ import iconv from "iconv-lite";
 import { chardet } from "jschardet";
 import Papa from "papaparse";
 import { Refusal } from "../refusal";
-import { isFilled, MOST_SHEET_ROWS, type Sheet, type SheetRow, TOP_ROWS, textCell } from "./sheet";
+import { isFilled, MOST_SHEET_ROWS, type Sheet, type SheetRow, TOP_ROWS, textCells } from "./sheet";
 
 // With every encoding to choose from, French is taken for Polish.
 const ENCODINGS = ["utf-8", "utf-8-sig", "utf-16", "utf-16-le", "windows-1252", "windows-1256", "windows-1251"];
@@ -25,13 +25,15 @@ function decode(bytes: Buffer): string {
 }
 
 /** Some systems write `="0791"` to keep Excel from dropping the zero. */
-function toCell(text: string): string {
-  return textCell(text.startsWith('="') && text.endsWith('"') ? text.slice(2, -1) : text);
+function unwrapped(text: string): string {
+  return text.startsWith('="') && text.endsWith('"') ? text.slice(2, -1) : text;
 }
 
 function topRows(text: string, delimiter: string): SheetRow[] {
   const { data } = Papa.parse<string[]>(text.slice(0, PREVIEW_CHARACTERS), { delimiter, skipEmptyLines: "greedy" });
-  return data.slice(0, TOP_ROWS).map((cells, index) => ({ number: index + 1, cells: cells.map(toCell) }));
+  return data
+    .slice(0, TOP_ROWS)
+    .map((cells, index) => ({ number: index + 1, cells: cells.map(unwrapped).map(textCells()) }));
 }
 
 /** The parser takes a quotation mark as such only straight after the separator, and people type a space there. */
@@ -47,6 +49,7 @@ export function readCsv(bytes: Buffer, rateAsTable: (rows: SheetRow[]) => number
   if (MARKUP.test(text)) throw new Refusal("other-format");
   const delimiter = maxBy(SEPARATORS, (separator) => rateAsTable(topRows(text, separator))) ?? ",";
   const rows: SheetRow[] = [];
+  const textCell = textCells();
   let number = 0;
   Papa.parse<string[]>(closeUpQuotes(text, delimiter), {
     delimiter,
@@ -57,7 +60,7 @@ export function readCsv(bytes: Buffer, rateAsTable: (rows: SheetRow[]) => number
       number++;
       if (errors.length > 0) throw new Refusal("broken-quotes", { row: number });
       if (data.findLastIndex(isFilled) >= ROSTER_LIMITS.columns) throw new Refusal("too-many-cells");
-      const cells = data.slice(0, ROSTER_LIMITS.columns).map(toCell);
+      const cells = data.slice(0, ROSTER_LIMITS.columns).map(unwrapped).map(textCell);
       if (cells.some(isFilled)) rows.push({ number, cells });
       if (rows.length > MOST_SHEET_ROWS || number > MOST_LINES) throw new Refusal("too-many-rows");
     },

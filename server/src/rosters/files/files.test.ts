@@ -37,12 +37,12 @@ test.each([
   ["other-format", () => "<html><table><tr><td>Name</td></tr></table></html>"],
   ["damaged", () => WORKBOOK.subarray(0, 3000)],
   ["damaged", () => withRows("<row><c><v>")],
+  ["damaged", () => withRows(`<row><c><v>${"1".repeat(2_000_000)}</v></c></row>`)],
   ["file-too-large", () => Buffer.alloc(ROSTER_LIMITS.bytes + 1, "a")],
   ["unpacks-too-large", declaringHugePart],
   ["too-many-rows", () => `Name\n${"A1\n".repeat(ROSTER_LIMITS.rows + 1)}`],
   ["too-many-rows", () => withRows(Array.from({ length: 100_100 }, (_, at) => numberAt("A", at + 11)).join(""))],
   ["too-many-cells", () => withRows(numberAt("XFD", 11))],
-  ["too-many-cells", () => withRows(numberAt("AZ", 1_000_000))],
   ["too-many-cells", () => `Name,Age\nLina${",".repeat(600)}x`],
   ["broken-quotes", () => 'Name,Notes\nLina,"new\nOmar,old'],
   ["second-table", () => "Name,Phone,Notes\nLina,,\nNotes,Name,Age\nnew,Omar,9"],
@@ -60,6 +60,19 @@ describe("a workbook is read as a person sees it", () => {
     const empty = Array.from({ length: 100_100 }, (_, at) => `<row r="${at + 11}"><c r="B${at + 11}" s="1"/></row>`);
     const { people, problems } = await read(withRows(empty.join("") + numberAt("G", 100_111)));
     expect([people.length, problems]).toMatchObject([7, [{ row: 100_111, field: "firstName" }]]);
+  });
+
+  test("a sheet may have prefixes, runs of text, numbered characters and cells without an address", async () => {
+    const cell = (...runs) =>
+      `<x:c t="inlineStr"><x:is>${runs.map((run) => `<x:r><x:t>${run}</x:t></x:r>`).join("\n")}<x:rPh><x:t>hint</x:t></x:rPh></x:is></x:c>`;
+    const rows = [
+      cell("Name") + cell("Phone") + cell("Born") + cell("Consent"),
+      `${cell("Zo", "&#233;&#127793;")}<x:c/><x:c t="d"><x:v>2016-05-04T00:00:00</x:v></x:c><x:c t="b"><x:v>1</x:v></x:c>`,
+    ];
+    const markup = `<x:worksheet xmlns:x="main"><x:sheetData><x:row>${rows.join("</x:row><x:row>")}</x:row></x:sheetData></x:worksheet>`;
+    expect((await read(withPart(WORKBOOK, SHEET_PART, () => markup))).people).toEqual([
+      { row: 2, firstName: "Zoé🌱", birthDate: "2016-05-04", consent: true },
+    ]);
   });
 
   test("a format that shows a leading zero keeps it", async () => {
@@ -81,6 +94,7 @@ describe("a workbook is read as a person sees it", () => {
 
   test.each([
     ["formula-error", '<c r="D10" t="e"><f>A1</f><v>#REF!</v></c>'],
+    ["formula-error", '<c r="D10"><f>A1</f><v/></c>'],
     ["not-birth-date", '<c r="D10" s="1"><v>2016</v></c>'],
   ])("a birth date that only seems to be one is the problem %s", async (code, cell) => {
     const file = withPart(WORKBOOK, SHEET_PART, (markup) => markup.replace(/<c r="D10".*?<\/c>/, cell));

@@ -29,9 +29,25 @@ export function cellText(cell: Cell | undefined): string {
   return cell instanceof Date ? cell.toISOString().slice(0, 10) : String(cell ?? "");
 }
 
-/** macOS writes an accent as a character of its own, which looks the same and compares differently. */
-export function textCell(text: string): string {
-  return text.trim().normalize();
+const MOST_SHARED_TEXTS = 50_000;
+
+/** Makes text cells, and keeps a text that a list repeats only once. */
+export function textCells(): (text: string) => string {
+  const shared = new Map<string, string>();
+  return (text) => {
+    const known = shared.get(text);
+    if (known !== undefined) return known;
+    // macOS writes an accent as a character of its own. The copy lets go of the file, which a slice would keep alive.
+    const cell = Buffer.from(text.trim().normalize()).toString();
+    if (shared.size < MOST_SHARED_TEXTS) shared.set(cell, cell);
+    return cell;
+  };
+}
+
+/** The day that a spreadsheet stores as this number. */
+export function dateNumbered(days: number, countsFrom1904 = false): Date {
+  const dayZero = countsFrom1904 ? Date.UTC(1904, 0, 1) : Date.UTC(1899, 11, 30);
+  return new Date(dayZero + Math.floor(days) * 86_400_000);
 }
 
 export function columnLetter(index: number): string {

@@ -1,66 +1,78 @@
+/// <reference path="./saxen.d.ts" />
 import { ROSTER_LIMITS } from "@rollbook/core/rosters/limits";
-import { sum } from "es-toolkit";
-import { unzipSync } from "fflate";
+import { decodeXML } from "entities/decode";
+import { mapKeys, mapValues, sumBy } from "es-toolkit";
+import { Parser } from "saxen";
+import { type Entry, fromBufferPromise, type ZipFile } from "yauzl";
 import { Refusal } from "../refusal";
-import { columnIndex, MOST_SHEET_ROWS } from "./sheet";
-
-export type Parts = Record<string, Uint8Array>;
 
 export const WORKBOOK_PART = "xl/workbook.xml";
-// An empty cell that only has a style closes itself.
-const FILLED_CELL = /<(?:\w+:)?c\s[^<>]*?\br="([A-Z]+)(\d+)"[^<>]*(?<!\/)>/g;
+/** Far above a cell's 32,767 characters. The parser reads an unfinished text again with each chunk. */
+const LONGEST_BETWEEN_TAGS = 1_000_000;
 
-/** One character for each byte, so that a part can be searched and changed without decoding it. */
-export function markupOf(part: Uint8Array | undefined): string {
-  return part ? Buffer.from(part.buffer, part.byteOffset, part.byteLength).toString("latin1") : "";
+export type Attributes = Record<string, string | undefined>;
+
+/** Names come without their prefix. */
+export interface XmlListener {
+  open(name: string, attributes: () => Attributes): void;
+  text?(text: string): void;
+  close?(name: string): void;
 }
 
-export function tagsNamed(name: string, markup: string): string[] {
-  return markup.match(new RegExp(`<(?:\\w+:)?${name}\\s[^<>]*>`, "g")) ?? [];
-}
+const withoutPrefix = (name: string): string => name.slice(name.indexOf(":") + 1);
 
-export function attribute(name: string, tag: string): string {
-  return new RegExp(`[\\s:]${name}="([^"]*)"`).exec(tag)?.[1] ?? "";
-}
-
-/** The size is checked before anything is unpacked, and no part can grow past the size that it declares. */
-export function unpack(bytes: Uint8Array): Parts {
-  const sizes: [name: string, size: number][] = [];
-  unzipSync(bytes, {
-    filter({ name, size, originalSize }) {
-      sizes.push([name, Math.max(size, originalSize)]);
-      return false;
-    },
-  });
-  if (!sizes.some(([name]) => name === WORKBOOK_PART)) throw new Refusal("other-format");
-  if (sum(sizes.map(([, size]) => size)) > ROSTER_LIMITS.unpackedBytes) throw new Refusal("unpacks-too-large");
-  return unzipSync(bytes, { filter: ({ name }) => /^xl\/.*\.(xml|rels)$/.test(name) });
-}
-
-/** The path of each sheet's part, in the order of the tabs. */
-export function sheetPaths(parts: Parts): string[] {
-  const relations = tagsNamed("Relationship", markupOf(parts["xl/_rels/workbook.xml.rels"]));
-  const targets = new Map(relations.map((tag) => [attribute("Id", tag), attribute("Target", tag)]));
-  return tagsNamed("sheet", markupOf(parts[WORKBOOK_PART])).map((tag) => {
-    const target = targets.get(attribute("id", tag)) ?? "";
-    return target.startsWith("/") ? target.slice(1) : `xl/${target}`;
-  });
-}
-
-/** Formatting a whole sheet can store a million empty rows, on which the library would spend minutes. */
-export function withoutEmptyRows(markup: string): string {
-  return markup.replace(/<c r=[^<>]*\/>/g, "").replace(/<row r=[^<>]*(?:\/>|><\/row>)/g, "");
-}
-
-/** The number of cells from A1 to the last filled row and column. Far quicker than parsing, so a refusal comes at once. */
-export function measureSheet(markup: string): number {
-  let [rows, lastRow, width] = [0, 0, 0];
-  for (const [, letters = "", digits] of markup.matchAll(FILLED_CELL)) {
-    width = Math.max(width, columnIndex(letters) + 1);
-    if (Number(digits) <= lastRow) continue;
-    lastRow = Number(digits);
-    if (++rows > MOST_SHEET_ROWS) throw new Refusal("too-many-rows");
+/** The XML files in an .xlsx. They are read as streams, because a list of 100,000 people unpacks to about 70 MB. */
+export class Parts {
+  /** The size is checked before anything is unpacked, and no part can grow past the size that it declares. */
+  static async open(bytes: Buffer): Promise<Parts> {
+    const zip = await fromBufferPromise(bytes);
+    const entries = new Map<string, Entry>();
+    for await (const entry of zip.eachEntry()) entries.set(entry.fileName.toLowerCase(), entry);
+    if (!entries.has(WORKBOOK_PART)) throw new Refusal("other-format");
+    if (sumBy([...entries.values()], (entry) => entry.uncompressedSize) > ROSTER_LIMITS.unpackedBytes)
+      throw new Refusal("unpacks-too-large");
+    return new Parts(zip, entries);
   }
-  if (width > ROSTER_LIMITS.columns) throw new Refusal("too-many-cells");
-  return lastRow * width;
+
+  private constructor(
+    private readonly zip: ZipFile,
+    private readonly entries: Map<string, Entry>,
+  ) {}
+
+  async read(path: string, listener: XmlListener): Promise<void> {
+    const entry = this.entries.get(path.toLowerCase());
+    if (!entry) return;
+    let sinceTag = 0;
+    const parser = new Parser()
+      .on("openTag", (name, attributes) => {
+        sinceTag = 0;
+        listener.open(withoutPrefix(name), attributes);
+      })
+      .on("text", (text) => listener.text?.(decodeXML(text.replaceAll("\r\n", "\n"))))
+      .on("cdata", (text) => listener.text?.(text))
+      .on("closeTag", (name) => listener.close?.(withoutPrefix(name)));
+    for await (const chunk of (await this.zip.openReadStreamPromise(entry)).setEncoding("utf8")) {
+      sinceTag += chunk.length;
+      if (sinceTag > LONGEST_BETWEEN_TAGS) throw new Refusal("damaged");
+      parser.write(chunk);
+    }
+    parser.end();
+  }
+
+  /** The attributes of each element of a small part that has this name and this parent. */
+  async elements(path: string, parent: string, wanted: string): Promise<Attributes[]> {
+    const found: Attributes[] = [];
+    const ancestors: string[] = [];
+    await this.read(path, {
+      open(name, attributes) {
+        if (name === wanted && ancestors.at(-1) === parent) {
+          const decoded = mapValues(attributes(), (value = "") => decodeXML(value));
+          found.push(mapKeys(decoded, (_, key) => withoutPrefix(key)));
+        }
+        ancestors.push(name);
+      },
+      close: () => ancestors.pop(),
+    });
+    return found;
+  }
 }

@@ -1,6 +1,6 @@
 import type { Day } from "@rollbook/core/calendar/days";
 import type { DateOrder } from "@rollbook/core/rosters/answers";
-import { type Cell, cellText } from "../files/sheet";
+import { type Cell, cellText, dateNumbered } from "../files/sheet";
 import { foldValue, MONTHS } from "./words";
 
 /** A cell's date as `YYYY-MM-DD` or `YYYY` under each order. The field's kind decides whether it is a real one. */
@@ -16,7 +16,6 @@ export interface Calendar {
 export const FIRST_PLAUSIBLE_DATE_CELL = "1910-01-01";
 
 const LONGEST_DATE = 60;
-const DAY_MILLISECONDS = 86_400_000;
 const TIME_OF_DAY = /[ t,]+\d\d?:\d\d(:\d\d(\.\d+)?)? ?([ap]\.? ?m\.?|[صم]|z|[+-]\d\d:?\d\d)?$/;
 const WEEKDAY =
   /^((mon|tues|wednes|thurs|fri|satur|sun)day|(lun|mar|mercre|jeu|vendre|same)di|dimanche|lunes|martes|miercoles|jueves|viernes|sabado|domingo),? /;
@@ -28,15 +27,10 @@ function compose(year: string, month: string | number, day: string, { latest }: 
   return `20${year}${rest}` <= latest ? `20${year}${rest}` : `19${year}${rest}`;
 }
 
-function fromDayNumber(days: number, { countsFrom1904 }: Calendar): string {
-  const dayZero = countsFrom1904 ? Date.UTC(1904, 0, 1) : Date.UTC(1899, 11, 30);
-  return cellText(new Date(dayZero + Math.floor(days) * DAY_MILLISECONDS));
-}
-
 /** The spellings that can be read in only one way. */
 function readUnambiguous(text: string, calendar: Calendar): string {
   if (/^\d{4}(\.0)?$/.test(text)) return text.slice(0, 4);
-  if (/^\d{5}(\.\d+)?$/.test(text)) return fromDayNumber(Number(text), calendar);
+  if (/^\d{5}(\.\d+)?$/.test(text)) return cellText(dateNumbered(Number(text), calendar.countsFrom1904));
   const yearFirst = /^(\d{4})[-/.\\ ]+(\d\d?)[-/.\\ ]+(\d\d?)$/.exec(text) ?? /^(\d{4})(\d\d)(\d\d)$/.exec(text);
   if (yearFirst) return compose(yearFirst[1] ?? "", yearFirst[2] ?? "", yearFirst[3] ?? "", calendar);
 

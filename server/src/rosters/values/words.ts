@@ -1,6 +1,7 @@
 import type { Gender } from "@rollbook/core/records/choices";
 import { foldForSearch } from "@rollbook/core/records/search";
 import { phrases } from "../columns/known-titles";
+import { LIST_MESSAGES } from "../messages";
 
 // English, French, Spanish and Arabic, in that order. All but the English are model-translated.
 
@@ -20,6 +21,8 @@ function dictionary<Value>(...entries: [Value, string][]): Map<string, Value> {
   return new Map(entries.flatMap(([value, list]) => phrases(list).map((phrase) => [foldValue(phrase), value])));
 }
 
+const WRITTEN = Object.values(LIST_MESSAGES);
+
 /** The letters M and G are not here, because their sense depends on the language. */
 export const GENDER_WORDS = dictionary<Gender>(
   [
@@ -29,12 +32,15 @@ export const GENDER_WORDS = dictionary<Gender>(
   ["m", "male, boy, b, man, masculin, garçon, homme, h, masculino, hombre, niño, chico, varón, v, ذكر, ولد, صبي, ذ"],
   ["other", "other, non-binary, autre, non binaire, otro, otra, no binario, آخر, أخرى"],
   ["unstated", "unstated, not stated, prefer not to say, non précisé, no indicado, sin especificar, غير محدد"],
+  ...WRITTEN.flatMap(({ genders }) => Object.entries(genders) as [Gender, string][]),
 );
 
 /** X is not here: it is a tick to some and a cross to others. */
 export const YES_OR_NO = dictionary(
   [true, "yes, y, true, 1, ✓, ✔, ☑, ✅, oui, o, vrai, sí, s, verdadero, نعم, موافق, موافقة, صحيح"],
   [false, "no, n, false, 0, ✗, ✘, ☐, ❌, non, faux, falso, لا, كلا, غير موافق, خطأ"],
+  [true, WRITTEN.map(({ yes }) => yes).join()],
+  [false, WRITTEN.map(({ no }) => no).join()],
 );
 
 const NOTHING = dictionary([

@@ -1,42 +1,48 @@
+import type { ImportProblem } from "@rollbook/core/imports/api";
+import type { Language } from "@rollbook/core/languages/languages";
 import { titleOf } from "@rollbook/core/rosters/fields";
 import type { RosterOptions } from "@rollbook/core/rosters/roster";
-import { groupBy } from "es-toolkit";
+import { groupBy, memoize } from "es-toolkit";
+import { translator } from "../../languages/translator";
 import type { Column } from "../columns/match-columns";
 import { readLayout } from "../layout";
+import { LIST_MESSAGES } from "../messages";
+import { readRows } from "../read-rows";
 import { writeSheet } from "./write-sheet";
 
-/** A roster's problem, or one that was found later, such as an unknown center. */
-export interface RowCause {
-  row: number;
-  column?: string;
-  message: string;
-}
+const inLanguage = translator(LIST_MESSAGES);
+const CAUSE_TITLES = Object.values(LIST_MESSAGES).map(({ cause }) => cause);
 
-const CAUSE_TITLE = "Problem to fix";
-const LEFT_OUT = "Left out:";
-
-/** The rows as they were, each followed by its causes. `file` and `options` are those of the reading that found them. */
+/** The rows as they were, each followed by its causes: the reader's, and those `foundLater`, such as an unknown center. */
 export async function writeBadRows(
   file: Uint8Array,
   options: RosterOptions,
-  causes: readonly RowCause[],
+  foundLater: readonly ImportProblem[],
+  language: Language,
 ): Promise<Buffer> {
-  const { table, columns } = await readLayout(file, options);
+  const t = inLanguage(language);
+  const { table, columns, conventions } = await readLayout(file, options);
   // The causes in a file that is itself one of bad rows are out of date.
-  const kept = columns.filter(({ title }) => title !== CAUSE_TITLE);
+  const kept = columns.filter(({ title }) => !CAUSE_TITLES.includes(title));
   // Titles say what a column was taken for, so that the fixed file needs no remapping.
   const titleFor = ({ column, title, field }: Column): string => {
-    if (field) return titleOf(field, options.customFields);
-    return options.answers?.columns?.[column] === undefined ? title : `${LEFT_OUT} ${title}`;
+    if (field) return titleOf(field, options.customFields, LIST_MESSAGES[language].titles);
+    return options.answers?.columns?.[column] === undefined ? title : t("leftOut", { title });
   };
   const titles = new Map(kept.map((column) => [column.column, titleFor(column)]));
-  const describe = ({ column = "", message }: RowCause): string =>
-    titles.get(column) ? `${titles.get(column)}: ${message}` : message;
+  const describe = memoize(
+    ({ column, code, params }: ImportProblem): string => {
+      const [title, cause] = [titles.get(column), t(`errors.${code}`, params)];
+      return title ? t("inColumn", { title, cause }) : cause;
+    },
+    { getCacheKey: ({ column, message }) => `${column} ${message}` },
+  );
 
-  const causesByRow = groupBy(causes, ({ row }) => row);
-  const rows = (table?.rows ?? []).flatMap(({ number, cells }) => {
-    const cause = causesByRow[number]?.map(describe).join(" | ");
-    return cause ? [[...kept.map(({ index }) => cells[index] ?? ""), `Row ${number}. ${cause}`]] : [];
+  const problems = table ? readRows(table, columns, conventions, options).problems : [];
+  const causesByRow = groupBy([...problems, ...foundLater], ({ row }) => row);
+  const rows = (table?.rows ?? []).flatMap(({ number: row, cells }) => {
+    const causes = causesByRow[row]?.map((problem) => describe(problem)).join(" | ");
+    return causes ? [[...kept.map(({ index }) => cells[index] ?? ""), t("inRow", { row, causes })]] : [];
   });
-  return writeSheet("Rows to fix", [...titles.values(), CAUSE_TITLE], rows);
+  return writeSheet(t("sheets.badRows"), [...titles.values(), t("cause")], rows, language);
 }

@@ -1,14 +1,17 @@
+import { LANGUAGES } from "@rollbook/core/languages/languages";
 import { GENDERS } from "@rollbook/core/records/choices";
+import { catalogueFaults } from "@rollbook/core/testing/catalogue-faults";
 import { omit } from "es-toolkit";
 import fc from "fast-check";
 import readExcelFile from "read-excel-file/node";
 import { expect, test } from "vitest";
+import { LIST_MESSAGES } from "../messages";
 import { OPTIONS, partOf, read, SHEET_PART, sample, workbook } from "../testing/files";
 import { meansNothing } from "../values/words";
 import { writeBadRows } from "./write-bad-rows";
 import { writeList, writeTemplate } from "./write-list";
 
-const RUNS = { seed: 14, numRuns: 60 };
+const RUNS = { seed: 14, numRuns: 25 };
 const AWKWARD = [
   "=1+1",
   "+1",
@@ -22,6 +25,7 @@ const AWKWARD = [
   "1/2",
   "TRUE",
   "_x000D_",
+  "_x0041\rb",
   "<&>",
   "a\r\nb",
   "Total",
@@ -32,7 +36,7 @@ const AWKWARD = [
 const customFields = [
   { id: "t", label: "Notes", type: "text" },
   { id: "n", label: "Age", type: "number" },
-  { id: "d", label: "Arrived", type: "date" },
+  { id: "d", label: "Prénom", type: "date" },
   { id: "y", label: "إعاقة", type: "yesNo" },
   { id: "c", label: "Status", type: "choice", choices: ["Refugee", "refugee", "None", "1"] },
 ] as const;
@@ -53,9 +57,15 @@ const custom = fc.record(
 );
 
 async function expectRoundTrip(rows, kind) {
-  const roster = await read(await writeList(rows, { kind, customFields }), { kind, customFields });
-  expect(roster).toMatchObject({ headerRow: 1, questions: [], problems: [] });
-  expect(roster.people.map((person) => omit(person, ["row"]))).toEqual(rows);
+  for (const language of LANGUAGES) {
+    const { file } = await writeList(rows, { kind, customFields }, language);
+    const roster = await read(file, { kind, customFields });
+    expect(roster, language).toMatchObject({ headerRow: 1, questions: [], problems: [] });
+    expect(
+      roster.people.map((person) => omit(person, ["row"])),
+      language,
+    ).toEqual(rows);
+  }
 }
 
 test("any list of beneficiaries imports back unchanged", async () => {
@@ -107,26 +117,34 @@ test("names and phones are text cells that open as typed", async () => {
     { firstName: 'أحمد، "علي"', phone: "+962791234567" },
     { firstName: "=1+1", phone: "0791234567" },
   ];
-  const file = await writeList(rows, OPTIONS);
+  const { file } = await writeList(rows, OPTIONS, "en");
   const [{ data }] = await readExcelFile(file);
   expect(data.slice(1).map((cells) => cells.filter(Boolean))).toEqual(rows.map(Object.values));
   expect(partOf(file, SHEET_PART)).not.toContain("<f>");
   await expectRoundTrip(rows, "beneficiaries");
 });
 
-test.each(["beneficiaries", "staff"])("the template of %s holds nobody, and each column is matched", async (kind) => {
-  const file = await writeTemplate({ kind, customFields });
+test.each(
+  LANGUAGES.flatMap((language) => [
+    ["beneficiaries", language],
+    ["staff", language],
+  ]),
+)("the template of %s in %s holds nobody, and each column is matched", async (kind, language) => {
+  const file = await writeTemplate({ kind, customFields }, language);
   const roster = await read(file, { kind, customFields });
   expect(roster).toMatchObject({ people: [], problems: [], questions: [] });
   expect(new Set(roster.columns.map(({ field }) => field).filter(Boolean)).size).toBe(kind === "staff" ? 11 : 18);
 
   const [, style] = /<col style="(\d)"/.exec(partOf(file, SHEET_PART));
-  expect(partOf(file, "xl/styles.xml").match(/<xf\b[^>]*>/g)[style]).toContain('numFmtId="49"');
+  expect(
+    partOf(file, "xl/styles.xml")
+      .split("<cellXfs")[1]
+      .match(/<xf\b[^>]*>/g)[style],
+  ).toContain('numFmtId="49"');
 });
 
-async function badRowsOf(file: Uint8Array, answers = {}) {
-  const { problems } = await read(file, { answers });
-  const [{ data }] = await readExcelFile(await writeBadRows(file, { ...OPTIONS, answers }, problems));
+async function badRowsOf(file: Uint8Array, answers = {}, language = "en") {
+  const [{ data }] = await readExcelFile(await writeBadRows(file, { ...OPTIONS, answers }, [], language));
   return data;
 }
 
@@ -152,9 +170,12 @@ test("the bad rows keep their cells, give their cause, and import once fixed", a
   ]);
 });
 
-test("the bad rows need no remapping a second time", async () => {
+test.each(LANGUAGES)("the bad rows in %s say their cause, and need no remapping a second time", async (language) => {
+  const words = LIST_MESSAGES[language];
+  expect(catalogueFaults(LIST_MESSAGES.en, words, language)).toEqual([]);
   const file = Buffer.from("Kid,Years,Phone\nLina,nine,office");
-  const rows = await badRowsOf(file, { headerRow: 1, columns: { A: "fullName", B: "age", C: null } });
+  const rows = await badRowsOf(file, { headerRow: 1, columns: { A: "fullName", B: "age", C: null } }, language);
+  expect(rows[1].at(-1)).toContain(words.errors["not-age"]);
   rows[1][1] = 9;
   expect((await read(await workbook({ Rows: rows }))).people).toEqual([
     { row: 2, firstName: "Lina", birthDate: "2018", age: 9 },

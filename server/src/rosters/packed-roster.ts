@@ -1,0 +1,29 @@
+import { serialize } from "node:v8";
+import type { Roster, RosterOptions } from "@rollbook/core/rosters/roster";
+import { chunk, uniqBy } from "es-toolkit";
+import { readRoster } from "./read-roster";
+
+const PEOPLE_PER_PART = 500;
+
+/** A roster of which the server's own thread holds and unpacks only a little at a time. */
+export interface PackedRoster extends Omit<Roster, "people"> {
+  /** Each is a serialized list of people. */
+  parts: Uint8Array[];
+  /** `problems` has only the first few. */
+  refusedRows: number;
+}
+
+export async function readPackedRoster(
+  file: Uint8Array,
+  options: RosterOptions,
+  mostProblems: number,
+): Promise<PackedRoster> {
+  const { people, problems, duplicates, ...outline } = await readRoster(file, options);
+  return {
+    ...outline,
+    parts: chunk(people, PEOPLE_PER_PART).map((part) => serialize(part)),
+    refusedRows: new Set(problems.map(({ row }) => row)).size,
+    problems: problems.slice(0, mostProblems),
+    duplicates: uniqBy(duplicates, ({ row }) => row),
+  };
+}
