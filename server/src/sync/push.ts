@@ -12,6 +12,7 @@ import { readAs } from "../access/caller";
 import type { Dated } from "../approvals/hold";
 import { holdIfDue } from "../approvals/hold";
 import { type Writer, withOrganizationLocked, writeAs } from "../commands/write";
+import { outageOf } from "../http/outage";
 import { cleanPhoto } from "../photos/clean-photo";
 import type { Services } from "../services";
 import { appliedVerdict, earlierVerdict, findReceipts, storeReceipt } from "./receipts";
@@ -91,6 +92,8 @@ async function judgeAll(services: Services, caller: Caller, envelopes: Envelope[
     } catch (fault) {
       // It is the account that is shut out for now, so its writes go on waiting.
       if (isProblem(fault, "two-step-required")) throw fault;
+      // Every write would meet the same outage, and the device can tell its user why they wait.
+      if (outageOf(fault) && outcomes.length === 0) throw fault;
       services.logFault("queued write failed", fault as Error);
       return [...outcomes, { id: envelope.id, status: "deferred" }];
     }
