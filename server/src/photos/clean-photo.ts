@@ -1,8 +1,12 @@
 import { PHOTO_SIZE } from "@rollbook/core/photos/commands";
 import { invalid } from "@rollbook/core/problems/problem";
+import { Mutex } from "async-mutex";
 
 const MAX_PIXELS = 50_000_000;
 const DECODERS = ["VipsForeignLoadJpegBuffer", "VipsForeignLoadPngBuffer", "VipsForeignLoadWebpBuffer"];
+
+// A progressive JPEG at the limit takes 150 MB to decode, and memory is the whole process's.
+const oneAtATime = new Mutex();
 
 /**
  * Decodes a photo and writes it afresh as a small base64 JPEG. That proves it to be an image, and leaves
@@ -17,7 +21,8 @@ export async function cleanPhoto(upload: Buffer): Promise<string> {
   try {
     const upright = sharp(upload, { limitInputPixels: MAX_PIXELS }).rotate();
     const small = upright.resize(PHOTO_SIZE, PHOTO_SIZE, { fit: "inside", withoutEnlargement: true });
-    return (await small.flatten({ background: "white" }).jpeg({ quality: 80 }).toBuffer()).toString("base64");
+    const jpeg = small.flatten({ background: "white" }).jpeg({ quality: 80 });
+    return (await oneAtATime.runExclusive(() => jpeg.toBuffer())).toString("base64");
   } catch {
     throw invalid("photo", "not-image");
   }
