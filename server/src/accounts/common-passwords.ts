@@ -9,9 +9,9 @@ function stemsOf(password: string): string[] {
 
 export async function refuseCommonPassword(field: string, password: string, signInName: string): Promise<void> {
   // Loaded on first use, since most runs of the server see no new password.
-  const { dictionary } = await import("@zxcvbn-ts/language-common");
+  const { COMMON_PASSWORDS } = await import("./password-list");
   const obvious = ["rollbook", signInName, signInName.split("@")[0]];
   const isGuessed = (stem: string): boolean =>
-    stem.length <= 4 || obvious.includes(stem) || dictionary["passwords-common"].includes(stem);
+    stem.length <= 4 || obvious.includes(stem) || COMMON_PASSWORDS.includes(stem);
   if (stemsOf(password).some(isGuessed)) throw invalid(field, "common-password");
 }
