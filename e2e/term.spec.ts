@@ -34,8 +34,10 @@ test("a 12-week timetable, a closed week and a move mid-term give the right shee
 
   await page.goto(`/groups/${group.id}`);
   await button(page, "New session").click();
-  await field(page, "Date").fill(day(-21));
+  await field(page, "Date").fill(day(-20));
   await page.getByRole("checkbox", { name: "Repeat every week" }).click();
+  // Until the days are chosen, they follow the date.
+  await field(page, "Date").fill(day(-21));
   await page.getByRole("checkbox", { name: weekdayOf(day(2)) }).click();
   await field(page, "Until").fill(day(-22));
   await button(page, "Save").click();
@@ -133,6 +135,9 @@ test("offline, a Coordinator is warned of a clash, and changes and cancels the r
   await editNextWeeks();
   await button(page, "Cancel this and following").click();
   await button(page.getByRole("dialog"), "Cancel this and following").click();
+  await button(page, "Back").click();
+  await button(page, "Next week").click();
+  await expect(button(page, /^Reading · Falcons.*Cancelled, pending sync$/)).toBeVisible();
   await context.setOffline(false);
   const series = async () =>
     (await admin.get("sessions")).items.filter(({ seriesId }) => seriesId).sort((a, b) => a.date.localeCompare(b.date));

@@ -11,7 +11,9 @@ const STEPS = ["centers", "projects", "groups", "beneficiaries", "programs", "ac
 
 type Step = (typeof STEPS)[number];
 
+/** None after the first roll call, since an organization that only hands things out never needs a group. */
 export function stepsLeft(store: DataStore): Step[] {
+  if (store.list("sessions").some(({ status }) => status === "held")) return [];
   return STEPS.filter((step) => store.list(step, EVERYTHING).length === 0);
 }
 

@@ -1,3 +1,4 @@
+import { seesWholeOrganization } from "@rollbook/core/access/reach";
 import { partition } from "es-toolkit/array";
 import type { ReactNode } from "react";
 import { useMembership, useStore, useToday } from "../data/use-store";
@@ -15,8 +16,10 @@ export function TodaySection({ sessions }: { sessions: Session[] }): ReactNode {
   const store = useStore();
   const today = useToday();
   const wide = useIsWide();
-  const teaches = useMembership().member.role === "teacher";
-  const hasScope = store.list("projects").length + store.list("centers").length > 0;
+  const { member } = useMembership();
+  const teaches = member.role === "teacher";
+  const hasScope =
+    store.list("projects").length > 0 || (!teaches && (seesWholeOrganization(member) || member.centerIds.length > 0));
   const nextDay = sessions.length === 0 && nextSessionDay(store, today);
   const rowsOf = (items: Session[]): ReactNode => (
     <LongRows items={items} first={wide || teaches ? 8 : 3} empty={t(hasScope ? "home.noSessions" : "home.noScope")}>

@@ -30,7 +30,7 @@ import { SessionPreview } from "./session-preview";
 import { WeekdaysField } from "./weekdays-field";
 
 interface Repeating {
-  /** Set while the form makes a series. */
+  repeats: boolean | null;
   weekdays: number[] | null;
   untilDate: string | null;
   applyTo: "one" | "following" | null;
@@ -47,10 +47,13 @@ function programOf(store: DataStore, activityId: string | null | undefined): Vis
   return store.get("programs", store.get("activities", activityId)?.programId);
 }
 
-function toWrite({ applyTo, weekdays, untilDate, ...values }: SessionValues, id: string | undefined): FormWrite {
+function toWrite(
+  { applyTo, repeats, weekdays, untilDate, ...values }: SessionValues,
+  id: string | undefined,
+): FormWrite {
   const timing = pick(values, ["date", "startTime", "endTime", "location"]);
   if (id && applyTo === "following") return { name: "sessions.changeFollowing", input: { id, values: timing } };
-  if (!weekdays || !values.activityId) return { values };
+  if (!repeats || !values.activityId) return { values };
   return { name: "activities.addSeries", input: { id: values.activityId, values: { ...timing, weekdays, untilDate } } };
 }
 
@@ -71,12 +74,15 @@ export function SessionForm(): ReactNode {
         date,
         startTime: "09:00",
         endTime: anHourAfter(edits.startTime ?? "09:00"),
+        // A refused series that is being corrected brings its days.
+        repeats: !!edits.weekdays,
+        weekdays: [parseDay(dayOf(edits.date ?? date, today)).weekday],
         untilDate: program?.endDate,
       };
     },
     { toWrite },
   );
-  const { weekdays, applyTo, activityId, date } = form.values;
+  const { repeats, applyTo, activityId } = form.values;
   const session = store.get("sessions", form.id);
   const program = programOf(store, activityId);
   const activity = store.get("activities", activityId);
@@ -87,8 +93,6 @@ export function SessionForm(): ReactNode {
     field.error === t("fieldErrors.outside-program") && program
       ? { ...field, error: `${field.error} (${formatPeriod(program)})` }
       : field;
-  const setRepeating = (repeats: unknown): void =>
-    form.set({ weekdays: repeats ? [parseDay(dayOf(date ?? "", today)).weekday] : null });
   return (
     <RecordFormPage form={form} deletable={!following}>
       {lacksActivity && <Banner tone="info" icon="activities" label={t("activities.noneToSchedule")} />}
@@ -112,8 +116,8 @@ export function SessionForm(): ReactNode {
       )}
       <CalendarField {...withProgramDates(form.input("date"))} mode="date" />
       <PeriodFields mode="time" start={form.input("startTime")} end={form.input("endTime")} />
-      {!session && <CheckField label={t("series.repeat")} value={!!weekdays} onChange={setRepeating} />}
-      {weekdays && (
+      {!session && <CheckField {...form.field("repeats", t("series.repeat"))} />}
+      {repeats && (
         <>
           <WeekdaysField {...form.input("weekdays")} />
           <CalendarField {...withProgramDates(form.input("untilDate"))} mode="date" />
@@ -121,7 +125,7 @@ export function SessionForm(): ReactNode {
       )}
       <SessionPreview values={form.values} session={session} quiet={form.hasErrors} />
       <TextField {...form.input("location")} optional />
-      {!weekdays && !following && (
+      {!repeats && !following && (
         <ReferenceField
           {...form.input("substituteStaffId")}
           optional

@@ -38,8 +38,8 @@ function planOf(
   values: SessionValues,
   activity: Visible<"activities">,
 ): SeriesPlan | Problem | undefined {
-  const { date, untilDate, weekdays } = values;
-  if (!weekdays?.length || !date || !untilDate || !isDay(date) || !isDay(untilDate)) return undefined;
+  const { repeats, date, untilDate, weekdays } = values;
+  if (!repeats || !weekdays?.length || !date || !untilDate || !isDay(date) || !isDay(untilDate)) return undefined;
   const program = store.get("programs", activity.programId) as Period | undefined;
   try {
     return planSeries({ date, untilDate, weekdays }, program, store.list("closures", closuresAt(activity.centerId)));
@@ -80,14 +80,14 @@ interface Props {
 /** What saving would make, and what it would clash with. A clash only warns. */
 export function SessionPreview({ values, session, quiet }: Props): ReactNode {
   const store = useStore();
-  const { date, startTime, endTime, weekdays, applyTo, substituteStaffId } = values;
+  const { date, startTime, endTime, repeats, applyTo, substituteStaffId } = values;
   const activity = store.get("activities", values.activityId);
   if (!activity || !date || !isDay(date) || !startTime || !endTime) return null;
   const plan = planOf(store, values, activity);
   if (isProblem(plan)) return !quiet && <Banner tone="warning" icon="alert" label={errorMessage(plan)} />;
 
   const following = session && applyTo === "following";
-  const dates = weekdays ? (plan?.dates ?? []) : following ? followingDates(store, session, date) : [date];
+  const dates = repeats ? (plan?.dates ?? []) : following ? followingDates(store, session, date) : [date];
   const isOwn = (other: Session): boolean =>
     other.id === session?.id || (!!following && other.seriesId === session.seriesId);
   const clash = describeClashes(
@@ -95,7 +95,7 @@ export function SessionPreview({ values, session, quiet }: Props): ReactNode {
     activity.id,
     findClashes(store, { activityId: activity.id, substituteStaffId, startTime, endTime }, dates, isOwn),
   );
-  const closure = !weekdays && closureOn(store.list("closures"), { centerId: activity.centerId, date });
+  const closure = !repeats && closureOn(store.list("closures"), { centerId: activity.centerId, date });
   return (
     <>
       {plan && (

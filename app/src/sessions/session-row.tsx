@@ -91,7 +91,10 @@ export function SessionRow({ session, withDate, atKnownCenter }: Props): ReactNo
       style={{ paddingHorizontal: space(4), paddingVertical: space(3), outlineOffset: -2 }}
     >
       <Row gap={3}>
-        <Column gap={wide ? 0 : 1} style={{ minWidth: space(withDate ? 12 : 10) }}>
+        <Column
+          gap={wide ? 0 : 1}
+          style={{ minWidth: space(withDate ? 12 : 10), alignSelf: "flex-start", paddingTop: space(0.5) }}
+        >
           <Text variant="label">{withDate ? formatDay(date, "short") : startTime}</Text>
           <Text variant="small" ink="muted">
             {withDate ? formatDay(date, "weekdayAlone") : endTime}

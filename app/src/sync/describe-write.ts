@@ -77,7 +77,7 @@ export function describeWrite(store: DataStore, { name, input }: Write, others: 
     [input, ...others.map((other) => other.input)].flatMap(
       (other) => ((other as RecordWrite).id === id && typedName(other as RecordWrite)) || [],
     )[0] ??
-    t("sync.writes.record");
+    t(collection === "sessions" ? "sync.writes.session" : "sync.writes.record");
 
   if (name === "attendance.save") {
     const { sessionId, records } = input as SheetInput;

@@ -12,13 +12,14 @@ import { t } from "../messages/i18n";
 import { useHasSlowCall } from "./slow-call-toast";
 
 export function summarize(
-  { connection, waiting, needsAttention, lastSyncedAt, photosToFetch }: SyncStatus,
+  { connection, waiting, held, needsAttention, lastSyncedAt, photosToFetch }: SyncStatus,
   now: number,
   slow: boolean,
 ): Status {
   if (connection === "app-too-old" || connection === "server-too-old")
     return { icon: "alert", tone: "warning", label: t("sync.outdated") };
   if (connection === "online" && waiting.length === 0 && !slow) {
+    if (held.length > 0) return { icon: "late", tone: "muted", label: t("sync.heldCount", { count: held.length }) };
     if (photosToFetch > 0) return { icon: "syncing", tone: "muted", label: t("sync.photos", { count: photosToFetch }) };
     return {
       icon: "synced",

@@ -50,11 +50,13 @@ export function SyncScreen(): ReactNode {
           </LongRows>
         </Section>
       )}
-      <Section title={t("sync.waitingTitle")}>
-        <LongRows items={status.waiting} empty={t("sync.nothingWaiting")}>
-          {rowOf}
-        </LongRows>
-      </Section>
+      {(status.waiting.length > 0 || status.held.length + status.needsAttention.length === 0) && (
+        <Section title={t("sync.waitingTitle")}>
+          <LongRows items={status.waiting} empty={t("sync.nothingWaiting")}>
+            {rowOf}
+          </LongRows>
+        </Section>
+      )}
     </Page>
   );
 }

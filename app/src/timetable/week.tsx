@@ -101,9 +101,9 @@ export function Week({ days, sessions, closedFor }: Props): ReactNode {
             >
               {day === today ? t("home.today") : formatDay(day, "weekday")}
             </Text>
-            {closed(day) && (
+            {(closed(day) || !byDay[day]) && (
               <Text variant="tiny" ink="muted" centered>
-                {closed(day)}
+                {closed(day) ?? t("timetable.free")}
               </Text>
             )}
             {byDay[day]?.map((session) => (

@@ -51,6 +51,7 @@ export const common = {
     undeletable: "{{name}} cannot be deleted",
     archive: "Archive",
     archivedHint: "Not offered in forms, but kept in reports",
+    screenFailed: "This screen could not be shown. Your saved work is safe.",
     openFailed: "Rollbook could not open its storage on this device.",
   },
   fields: {

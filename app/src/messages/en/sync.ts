@@ -3,6 +3,7 @@ export const sync = {
     title: "Sync",
     pending: "pending sync",
     held: "Waiting for approval",
+    heldCount: "{{count}} waiting for approval",
     heldTitle: "Waiting for an Admin",
     heldNote: "These are safe on the server, and count once an Admin approves them.",
     slow: "The server is slow to answer",
@@ -58,6 +59,7 @@ export const sync = {
       sheet: "Attendance for {{name}}",
       batch: "Changes to {{count}} records",
       record: "a record",
+      session: "a session that is no longer on this device",
     },
   },
   approvals: {
