@@ -32,6 +32,8 @@ export interface SyncStatus {
   /** On the server, until an Admin approves them. */
   held: UnsentWrite[];
   needsAttention: UnsentWrite[];
+  /** Writes wait because the server has no room for them. */
+  serverDiskFull?: boolean;
   /** The stored queue, or a part of it, could not be read. */
   lostWrites: boolean;
   /** For an Admin: how many of the members' writes wait for approval. */

@@ -68,6 +68,7 @@ export class HttpStore extends DataStore {
   private nextRound: Promise<void> | undefined;
   private view = new MemoryTables();
   private connection: SyncStatus["connection"] = "connecting";
+  private serverDiskFull = false;
   /** The last cursor for which photos and held writes were looked after. */
   private tendedAt: string | undefined;
   private rowsReceived = 0;
@@ -203,6 +204,7 @@ export class HttpStore extends DataStore {
       waiting: writes.filter(isWaiting),
       held: writes.filter(isHeld),
       needsAttention: writes.filter((write) => write.problem),
+      serverDiskFull: this.serverDiskFull,
       lostWrites: damagedKeys.size > 0,
       approvals: synced?.approvals ?? 0,
     };
@@ -230,6 +232,7 @@ export class HttpStore extends DataStore {
     } catch (error) {
       this.connection = connectionAfter(error);
     }
+    this.serverDiskFull = isProblem(sendFailure, "disk-full");
     this.changed("status");
     if (this.connection === "online") void this.photos.fetchMissing();
     await this.triggers?.afterRound({ reached: this.connection === "online", sentAll: !sendFailure });
