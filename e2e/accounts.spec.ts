@@ -64,6 +64,8 @@ test("Profile changes the name, the password and the organization, and signs out
   await button(page, "Save").click();
   await expect(shown(page, "0791234567")).toBeVisible();
 
+  await button(page, "Switch organization").click();
+  await button(page, "Back").click();
   await button(page, "Organization settings").click();
   await field(page, "Name").fill("Renamed Relief");
   await button(page, "Save").click();
@@ -83,6 +85,7 @@ test("Profile changes the name, the password and the organization, and signs out
     email: admin.session.user.email,
     password: "a brand new password",
   });
+  await button(page, "Sign-in and devices").click();
   await button(page, "Sign out all devices").click();
   await button(page.getByRole("dialog"), "Sign out all devices").click();
   await expect(button(page, "Sign in")).toBeVisible();

@@ -4,7 +4,7 @@ import { files } from "expo-sqlite";
 import { Linking } from "react-native";
 import { App } from "../app";
 import { openStorage } from "../platform/device-storage";
-import { openAppAs, press } from "../testing/open-app";
+import { openAppAs, press, type } from "../testing/open-app";
 import { Account } from "./account";
 
 async function restarted(connect) {
@@ -38,4 +38,16 @@ test("after signing out, a restart opens nothing", async () => {
   await screen.findByRole("button", { name: "Sign in" });
   const { user, store, memberships } = await restarted(connect);
   expect([user, store, memberships.length]).toEqual([undefined, undefined, 0]);
+});
+
+test("a phone hands its two-step key to an authenticator app, since it cannot scan its own screen", async () => {
+  const { account } = await openAppAs("teacher", { answer: async () => ({ on: false, items: [] }) });
+  const key = { secret: "ABCDEFGH", uri: "otpauth://totp/Rollbook?secret=ABCDEFGH" };
+  account.backend.security.startTwoStep = async () => key;
+  for (const name of ["Profile", "Sign-in and devices", "Set up two-step sign-in"]) await press(name);
+  await type("Current password", "any password");
+  await press("Continue");
+  Linking.openURL.mockResolvedValueOnce(true);
+  await press("Open in an authenticator app");
+  expect(Linking.openURL).toHaveBeenCalledWith(key.uri);
 });

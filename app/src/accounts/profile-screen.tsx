@@ -1,20 +1,17 @@
 import { type ReactNode, useState } from "react";
 import { useCan, useMembership } from "../data/use-store";
-import { RowsCard } from "../kit/card";
-import { ConfirmedButton } from "../kit/dialog";
+import { RowsCard, Section } from "../kit/card";
 import { Facts } from "../kit/facts";
 import { ListRow } from "../kit/list-row";
 import { Page } from "../kit/page";
-import { Column } from "../kit/stack";
 import { t } from "../messages/i18n";
-import { attempt } from "../messages/problems";
+import { LanguageRow } from "../messages/language-choice";
 import { useNavigator } from "../navigation/routes";
+import { ExportDialog } from "../organizations/export-dialog";
 import { DetailsDialog, PasswordDialog } from "./profile-dialogs";
 import { SignOutButton } from "./sign-out-button";
-import { useAccount } from "./use-account";
 
 export function ProfileScreen(): ReactNode {
-  const account = useAccount();
   const { organization, member } = useMembership();
   const navigator = useNavigator();
   const can = useCan();
@@ -30,27 +27,32 @@ export function ProfileScreen(): ReactNode {
           [t("fields.role"), t(`roles.${member.role}`)],
         ]}
       />
-      <RowsCard>
-        <ListRow title={t("accounts.editDetails")} onPress={() => setDialog(() => DetailsDialog)} />
-        <ListRow title={t("accounts.changePassword")} onPress={() => setDialog(() => PasswordDialog)} />
-        {can("organization.update") && (
-          <ListRow title={t("organizations.settings")} onPress={() => navigator.push("profile.settings")} />
-        )}
-        {can("customFields.update") && (
-          <ListRow title={t("customFields.title")} onPress={() => navigator.push("profile.customFields")} />
-        )}
-        <ListRow title={t("accounts.switchOrganization")} onPress={() => attempt(account.choose(undefined))} />
-      </RowsCard>
-      <Column gap={2}>
-        <SignOutButton />
-        <ConfirmedButton
-          label={t("accounts.signOutEverywhere")}
-          title={t("accounts.signOutEverywhere")}
-          body={t("accounts.everywhereBody")}
-          keepLabel={t("accounts.stay")}
-          onPress={() => attempt(account.signOutEverywhere())}
-        />
-      </Column>
+      <Section title={t("accounts.yourAccount")}>
+        <RowsCard>
+          <ListRow title={t("accounts.editDetails")} onPress={() => setDialog(() => DetailsDialog)} />
+          <LanguageRow />
+          <ListRow title={t("accounts.changePassword")} onPress={() => setDialog(() => PasswordDialog)} />
+          <ListRow title={t("security.title")} onPress={() => navigator.push("profile.security")} />
+        </RowsCard>
+      </Section>
+      <Section title={t("accounts.organization")}>
+        <RowsCard>
+          {can("organization.update") && (
+            <ListRow title={t("organizations.settings")} onPress={() => navigator.push("profile.settings")} />
+          )}
+          {can("customFields.update") && (
+            <ListRow title={t("customFields.title")} onPress={() => navigator.push("profile.customFields")} />
+          )}
+          {can("history.browse") && (
+            <ListRow title={t("audit.title")} onPress={() => navigator.push("profile.audit")} />
+          )}
+          {can("organization.export") && (
+            <ListRow title={t("exportAll.title")} onPress={() => setDialog(() => ExportDialog)} />
+          )}
+          <ListRow title={t("accounts.switchOrganization")} onPress={() => navigator.push("profile.organizations")} />
+        </RowsCard>
+      </Section>
+      <SignOutButton />
       {Dialog && <Dialog onClose={() => setDialog(undefined)} />}
     </Page>
   );

@@ -21,7 +21,7 @@ export function SecondStepField(
           kind="code"
         />
       ) : (
-        <TextField {...field} label={t("twoStep.code")} hint={t("twoStep.codeHint")} kind="number" />
+        <TextField {...field} label={t("twoStep.code")} hint={t("twoStep.codeHint")} kind="oneTimeCode" />
       )}
       <Button
         kind="quiet"

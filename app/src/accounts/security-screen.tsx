@@ -29,7 +29,7 @@ function DeviceRow({ device, onEnded }: { device: SignedInDevice; onEnded(): voi
   const name = device.device || t("security.otherDevice");
   return (
     <Column role="group" aria-label={name} style={{ padding: space(4), paddingTop: space(1) }}>
-      <Row wrap style={{ justifyContent: "space-between", minHeight: space(11) }}>
+      <Row wrap style={{ justifyContent: "space-between", alignContent: "center", minHeight: space(11) }}>
         <Text variant="strong">{name}</Text>
         {device.current ? (
           <Badge tone="accent" icon="done" label={t("security.thisDevice")} />

@@ -51,7 +51,7 @@ function ScanStep({ secret, uri, onResult, onClose }: TwoStepKey & Step<string[]
       </Column>
       {Platform.OS !== "web" && <Button label={t("twoStep.openApp")} onPress={openApp} />}
       <Facts facts={[[t("twoStep.key"), secret.replace(/.{4}(?!$)/g, "$& ")]]} />
-      <TextField {...form.field("twoStepCode", t("twoStep.code"))} hint={t("twoStep.codeHint")} kind="number" />
+      <TextField {...form.field("twoStepCode", t("twoStep.code"))} hint={t("twoStep.codeHint")} kind="oneTimeCode" />
     </FormDialog>
   );
 }

@@ -8,6 +8,7 @@ import { Dialog } from "../kit/dialog";
 import { Lines } from "../kit/lines";
 import { ListRow } from "../kit/list-row";
 import { Text } from "../kit/text";
+import { joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
 import { SCREENED, useNavigator } from "../navigation/routes";
 import { describeEvent } from "./describe-event";
@@ -22,7 +23,7 @@ export function EventRow({ entry, members }: { entry: HistoryEntry; members: Mem
   const collection = members.some((member) => member.id === id)
     ? "members"
     : SCREENED.find((name) => store.get(name, id));
-  const gist = content.length === 1 ? content[0]?.[1] : undefined;
+  const gist = content.length === 1 ? joinParts(...content.flat()) : undefined;
   const openRecord = (): void => {
     setOpen(false);
     if (collection) navigator.push(`${collection}.show`, { id });

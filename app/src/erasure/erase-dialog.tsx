@@ -32,6 +32,7 @@ export function EraseDialog({ person, onClose }: { person: Visible<"beneficiarie
       title={t("erasure.title", { name: fullName(person) })}
       form={form}
       submitLabel={t("erasure.erase")}
+      destructive
       save={erase}
       onClose={onClose}
     >

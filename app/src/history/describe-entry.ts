@@ -1,7 +1,7 @@
 import type { SheetAudit } from "@rollbook/core/attendance/commands";
 import type { CustomValues } from "@rollbook/core/custom-fields/values";
 import type { HistoryEntry } from "@rollbook/core/history/api";
-import type { AnyRow, EntityName } from "@rollbook/core/records/entities";
+import type { AnyRow, EntityName, Member } from "@rollbook/core/records/entities";
 import type { DataStore } from "@rollbook/core/store/data-store";
 import { sortBy } from "es-toolkit/array";
 import { customFieldsIn, describeCustomValue } from "../custom-fields/definitions";
@@ -66,6 +66,19 @@ function otherEndOf(store: DataStore, { entity, entityId, changes }: HistoryEntr
   return describeValue(store, field, after ?? before ?? stored?.[field] ?? entityId.split("_")[0]);
 }
 
+function describeDeed(changes: HistoryEntry["changes"]): string | undefined {
+  const deed = DEEDS.find((name) => name in changes);
+  if (deed) return t(`audit.deeds.${deed}`);
+  const { withdrawn } = changes as { withdrawn?: boolean[] };
+  return withdrawn && t(withdrawn[1] ? "fields.withdrawn" : "beneficiaries.renewConsent");
+}
+
+function describeMembership({ status, role }: HistoryEntry["changes"]): string {
+  const [, now] = (status ?? []) as Member["status"][];
+  if (now) return t(`audit.membership.${now}`);
+  return t(role ? "audit.membership.role" : "history.actions.update");
+}
+
 export function describeEntry(store: DataStore, entry: HistoryEntry): WriteDescription {
   const { entity, action, changes } = entry;
   if (entity === "attendance")
@@ -73,11 +86,12 @@ export function describeEntry(store: DataStore, entry: HistoryEntry): WriteDescr
       title: t(`history.sheet.${action === "create" ? action : "update"}`),
       content: describeSheet(store, entry),
     };
-  const deed = action === "update" && DEEDS.find((name) => name in changes);
-  if (deed) return { title: t(`audit.deeds.${deed}`), content: [] };
+  const deed = action === "update" && describeDeed(changes);
+  if (deed) return { title: deed, content: [] };
   const otherEnd = OTHER_ENDS[entity];
   const shown = Object.entries(changes as Record<string, [unknown, unknown]>).filter(
-    ([field, [, now]]) => isLabelled(field) && !(otherEnd && IMPLIED.includes(field)) && (action !== "create" || now),
+    ([field, [, now]]) =>
+      isLabelled(field) && !(otherEnd && IMPLIED.includes(field)) && (action !== "create" || (now && String(now))),
   );
   const content = shown.map(([field, [was, now]]): [string, string] => {
     const change = { before: describeValue(store, field, was), after: describeValue(store, field, now) };
@@ -89,6 +103,7 @@ export function describeEntry(store: DataStore, entry: HistoryEntry): WriteDescr
   });
   if (entity === "beneficiaries") content.push(...describeCustom(store, entry));
   if (entity === "followUps") return { title: t(`history.followUp.${action}`), content };
+  if (entity === "members") return { title: describeMembership(changes), content };
   if (!otherEnd) return { title: t(`history.actions.${action}`), content };
   const kind = entity === "enrollments" ? "enrollment" : entity === "staffAttendance" ? "staffDay" : "link";
   return { title: t(`history.${kind}.${action}`, { name: otherEndOf(store, entry, otherEnd) }), content };

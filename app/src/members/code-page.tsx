@@ -36,6 +36,8 @@ export function CodePage({ purpose, member, code, mailed, onDone }: Props): Reac
   const slip: Slip = {
     title: t(`members.codes.${purpose}.slipTitle`, { organization: organization.name }),
     instructions: t(`members.codes.${purpose}.instructions`),
+    validity: t(`members.codes.${purpose}.validity`),
+    name: member.displayName,
     link,
     facts: [
       [t("accounts.code"), code],

@@ -37,6 +37,7 @@ function MemberForm({ member }: { member: Member }): ReactNode {
 
   const { id, userId, email, status } = member;
   const [staff] = store.list("staff", is("memberId", id));
+  const isActiveColleague = status === "active" && id !== store.membership.member.id;
   const save = async (): Promise<void> => {
     if (!(await form.submit(() => store.sync().then(() => online.updateMember(id, form.edits))))) return;
     toastDone(t("common.saved"));
@@ -72,13 +73,10 @@ function MemberForm({ member }: { member: Member }): ReactNode {
           <ListRow title={t("members.openStaff")} onPress={() => navigator.push("staff.show", { id: staff.id })} />
         )}
         {userId && <ListRow title={t("audit.title")} onPress={() => navigator.push("profile.audit", { userId })} />}
-        {status === "active" ? (
-          <ListRow title={t("members.resetPassword")} onPress={() => attempt(issueResetCode())} />
-        ) : (
-          <ListRow title={t("members.inviteAgain")} onPress={() => form.submit(inviteAgain)} />
-        )}
+        {isActiveColleague && <ListRow title={t("members.resetPassword")} onPress={() => attempt(issueResetCode())} />}
+        {status !== "active" && <ListRow title={t("members.inviteAgain")} onPress={() => form.submit(inviteAgain)} />}
       </RowsCard>
-      {status === "active" && (
+      {isActiveColleague && (
         <ConfirmedButton
           label={t("members.signOut")}
           title={t("security.endTitle", { name: memberName(member) })}

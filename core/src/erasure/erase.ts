@@ -40,6 +40,7 @@ export const erasePerson = defineCommand<{ id: string }>({
       await transaction.update("beneficiaries", person, {
         ...after,
         birthDate,
+        centerId: null,
         consent: false,
         withdrawn: true,
         erased: true,

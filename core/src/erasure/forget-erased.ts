@@ -9,9 +9,14 @@ import { describedBy, withoutErased } from "./writes";
 
 type Draft = Record<string, { note?: unknown } | null> & { beneficiaryIds?: string[] };
 
-/** Half a roll call is keyed by person, and half a move lists its people. */
-function describedInDraft(draft: Draft | null): string[] {
-  return [...Object.keys(draft ?? {}).filter((key) => draft?.[key]?.note), ...(draft?.beneficiaryIds ?? [])];
+/** Half a roll call has notes by person. Half a move lists its people, or has one in its key. */
+function describedInDraft(store: DataStore, key: string): string[] {
+  const draft = (store.draft(key) ?? {}) as Draft;
+  return [
+    ...Object.keys(draft).filter((personId) => draft[personId]?.note),
+    ...(draft.beneficiaryIds ?? []),
+    ...key.split("/").filter((part) => store.get("beneficiaries", part)),
+  ];
 }
 
 function isKnownUnerased(store: DataStore, id: string): boolean {
@@ -29,8 +34,8 @@ export async function forgetErased(
   online: OnlineApi,
   update: (change: () => Promise<void>) => Promise<void>,
 ): Promise<void> {
-  const drafts = store.draftKeys("").map((key) => store.draft(key) as Draft);
-  const described = uniq([...queue.writes.flatMap(describedBy), ...drafts.flatMap(describedInDraft)]);
+  const inDrafts = store.draftKeys("").flatMap((key) => describedInDraft(store, key));
+  const described = uniq([...queue.writes.flatMap(describedBy), ...inDrafts]);
   const doubtful = described.filter((id) => !isKnownUnerased(store, id));
   const erasedIds = await fetchErased(online, doubtful);
   if (erasedIds.length === 0) return;
@@ -42,8 +47,9 @@ export async function forgetErased(
     return queue.change(...partition(cleaned, ({ input }) => input !== undefined));
   });
   for (const key of store.draftKeys("")) {
-    if (!mentionsAny(store.draft(key), erasedIds)) continue;
+    if (!mentionsAny([key, store.draft(key)], erasedIds)) continue;
     const rest = omit(store.draft(key) as Draft, erasedIds);
-    await store.keepDraft(key, mentionsAny(rest, erasedIds) || Object.keys(rest).length === 0 ? undefined : rest);
+    const isWorthKeeping = Object.keys(rest).length > 0 && !mentionsAny([key, rest], erasedIds);
+    await store.keepDraft(key, isWorthKeeping ? rest : undefined);
   }
 }

@@ -30,7 +30,7 @@ export function fetchHistory(
   online: OnlineApi,
   { id, cursor }: { id: string; cursor?: string | undefined },
 ): Promise<HistoryPage> {
-  return online.call({ path: `/history/${id}`, query: { cursor }, frame: historyFrame });
+  return online.call({ path: `/history/${encodeURIComponent(id)}`, query: { cursor }, frame: historyFrame });
 }
 
 /** The history of the whole organization. */

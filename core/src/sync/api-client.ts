@@ -78,17 +78,24 @@ export class ApiClient {
 
   async signIn(path: string, body: unknown): Promise<SignInReply> {
     const reply = await this.anonymous<SignInReply>({ method: "POST", path, body, frame: signInFrame });
+    const replaced = (await this.vault.load())?.refreshToken;
     this.turn++;
     await this.vault.save(reply);
+    // If this fails, the old sign-in stays in the list of devices until it lapses.
+    if (replaced) await this.end(replaced).catch(() => {});
     return reply;
   }
 
   /** The tokens go even if the server cannot be told. */
   async signOut(): Promise<void> {
-    const body = { refreshToken: (await this.vault.load())?.refreshToken };
+    const stored = await this.vault.load();
     this.turn++;
     await this.vault.save(undefined);
-    await this.anonymous({ method: "POST", path: "/auth/logout", body, frame: type.object });
+    await this.end(stored?.refreshToken);
+  }
+
+  private end(refreshToken: string | undefined): Promise<unknown> {
+    return this.anonymous({ method: "POST", path: "/auth/logout", body: { refreshToken }, frame: type.object });
   }
 
   /** One refresh at a time: a second one with the same token would look like a theft. */

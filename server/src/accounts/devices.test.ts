@@ -34,3 +34,20 @@ test("an Admin signs a member out of a lost phone", async () => {
   await admin.ok("POST", `members/${teacher.member.id}/sign-out`);
   expect(refusal(await teacher.send("GET", "sync/pull"))).toBe("401 signed-out");
 });
+
+test("a browser that signs in again gives up its earlier sign-in, in a cookie that no subdomain can plant", async () => {
+  const admin = await newAdmin(server.url);
+  const signInWith = async (cookie) => {
+    const headers = { cookie, "x-refresh-token-mode": "cookie", origin: server.url.replace("http", "https") };
+    const reply = await admin.send(
+      "POST",
+      "/auth/login",
+      { email: admin.session.user.email, password: PASSWORD },
+      headers,
+    );
+    return reply.headers.get("set-cookie");
+  };
+  const [first] = (await signInWith("")).split(";");
+  expect(await signInWith(first)).toMatch(/^__Host-.*Path=\/;.*Secure/);
+  expect((await admin.get("/auth/devices")).items).toHaveLength(2);
+});

@@ -4,10 +4,9 @@ import {
   REGISTER_FORM,
   RESET_FORM,
   type SignInReply,
-  TOKEN_MODE_HEADER,
   type User,
 } from "@rollbook/core/accounts/forms";
-import { isProblem, Problem } from "@rollbook/core/problems/problem";
+import { Problem } from "@rollbook/core/problems/problem";
 import { ROLES, type Role } from "@rollbook/core/records/choices";
 import { choice, type Kinds, optional, text } from "@rollbook/core/records/field";
 import { parseFields } from "@rollbook/core/records/parse-fields";
@@ -18,7 +17,8 @@ import { acceptInvitation } from "../members/invitations";
 import type { Services } from "../services";
 import { deviceNameOf } from "./device-name";
 import { resetPassword } from "./passwords";
-import { endSignIn, type Issued, REFRESH_SECONDS, refreshSignIn, startSignIn } from "./sign-ins";
+import { refreshCookieOf } from "./refresh-cookie";
+import { endSignIn, type Issued, refreshSignIn, startSignIn } from "./sign-ins";
 import { logIn, register } from "./users";
 
 export interface AccountOptions {
@@ -31,7 +31,6 @@ export interface AccountOptions {
 
 type Identify = (services: Services, body: unknown, device: string) => Promise<User>;
 
-const COOKIE = "rollbook_refresh";
 const REFRESH_FORM = { refreshToken: optional(text(1000)) };
 const SIGN_IN_REPLY = objectOf({
   accessToken: TEXT,
@@ -39,33 +38,19 @@ const SIGN_IN_REPLY = objectOf({
   user: objectOf({ id: TEXT, email: TEXT, name: TEXT }),
 });
 
-/** Another site's page cannot set this header, so it also keeps the cookie from being used against its owner. */
-function usesCookie(request: FastifyRequest): boolean {
-  return request.headers[TOKEN_MODE_HEADER] === "cookie";
-}
-
-function refreshTokenOf(request: FastifyRequest): string | undefined {
-  return usesCookie(request)
-    ? request.cookies[COOKIE]
-    : (parseFields(REFRESH_FORM, request.body).refreshToken ?? undefined);
-}
-
 export function accountRoutes(
   app: FastifyInstance,
   services: Services,
   { signUpOpen, publicUrl, demoUsers }: AccountOptions,
 ): void {
+  const refreshTokenOf = (request: FastifyRequest): string | undefined => {
+    const cookie = refreshCookieOf(request, publicUrl);
+    return cookie ? cookie.token : (parseFields(REFRESH_FORM, request.body).refreshToken ?? undefined);
+  };
   const deliver = (request: FastifyRequest, reply: FastifyReply, issued: Issued): SignInReply => {
-    if (!usesCookie(request)) return issued;
-    const secure = [publicUrl, request.headers.origin].some((url) => url?.startsWith("https:"));
-    reply.setCookie(COOKIE, issued.refreshToken, {
-      path: "/auth",
-      httpOnly: true,
-      sameSite: "strict",
-      secure,
-      maxAge: REFRESH_SECONDS,
-    });
-    return { accessToken: issued.accessToken, user: issued.user };
+    const cookie = refreshCookieOf(request, publicUrl);
+    cookie?.set(reply, issued.refreshToken);
+    return cookie ? { accessToken: issued.accessToken, user: issued.user } : issued;
   };
   const tokenRoute = (
     way: string,
@@ -80,7 +65,10 @@ export function accountRoutes(
   const signInRoute = (way: string, summary: string, form: Kinds, identify: Identify): void =>
     tokenRoute(way, summary, form, async (request) => {
       const device = await deviceNameOf(request);
-      return startSignIn(services, await identify(services, request.body, device), device);
+      const user = await identify(services, request.body, device);
+      // A browser has room for one sign-in, and the one that it gives up must not live on.
+      await endSignIn(services, refreshCookieOf(request, publicUrl)?.token);
+      return startSignIn(services, user, device);
     });
 
   signInRoute(
@@ -107,10 +95,8 @@ export function accountRoutes(
     public: true,
   }));
   app.post("/auth/logout", logout, async (request, reply) => {
-    await endSignIn(services, refreshTokenOf(request)).catch((error: unknown) => {
-      if (!isProblem(error, "signed-out")) throw error;
-    });
-    reply.clearCookie(COOKIE, { path: "/auth" });
+    await endSignIn(services, refreshTokenOf(request));
+    refreshCookieOf(request, publicUrl)?.clear(reply);
     return {};
   });
 

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { SignInReply, User } from "@rollbook/core/accounts/forms";
 import type { AccountEvent } from "@rollbook/core/audit/topics";
-import { Problem } from "@rollbook/core/problems/problem";
+import { isProblem, Problem } from "@rollbook/core/problems/problem";
 import { auditAccount } from "../audit/account-events";
 import type { Services } from "../services";
 import type { AccessClaims } from "./tokens";
@@ -43,10 +43,13 @@ export async function endSignIn(
   refreshToken: string | undefined,
   event: AccountEvent = "signed-out",
 ): Promise<void> {
-  const { sid } = await services.tokens.verify("refresh", refreshToken);
+  const claims = await services.tokens.verify("refresh", refreshToken).catch((error: unknown) => {
+    if (!isProblem(error, "signed-out")) throw error;
+  });
+  if (!claims) return;
   const ended = await services.database.sql
     .deleteFrom("signIns")
-    .where("id", "=", sid)
+    .where("id", "=", claims.sid)
     .returningAll()
     .executeTakeFirst();
   if (ended && ended.lastUsedAt > lapsedBefore(services.now()))

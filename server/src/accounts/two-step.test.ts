@@ -57,8 +57,10 @@ test("neither a reset nor an invitation skips the second step, or gives more gue
   for (const way of ways) expect((await way(nextCode())).status).toBe(200);
 });
 
-test("a stolen access token cannot set up, replace or turn off the second step", async () => {
+test("a stolen access token can change neither the password nor the second step", async () => {
   const admin = await newAdmin(server.url);
+  const [own] = await admin.ids("members");
+  expect(refusal(await admin.send("POST", `members/${own}/reset-code`))).toBe("403 forbidden");
   const post = (action, body) => admin.send("POST", `/auth/two-step/${action}`, body);
   expect(fieldCodes(await post("start", { password: "a guess" }))).toEqual({ password: "wrong-password" });
   const { nextCode, recoveryCodes } = await turnOn(admin);

@@ -1,6 +1,5 @@
 import { idsFrame } from "@rollbook/core/erasure/api";
 import { parse } from "@rollbook/core/records/schema";
-import { Mutex } from "async-mutex";
 import type { FastifyInstance } from "fastify";
 import { readAs } from "../access/caller";
 import { writeAs } from "../commands/write";
@@ -10,26 +9,9 @@ import { callerOf, recordId } from "../http/route";
 import { readRecord, recordSchema } from "../records/representation";
 import type { Services } from "../services";
 import { erasedAmong } from "./erased-among";
-import { notePurgeDue, purgeIfDue } from "./purge";
+import { keepPurging } from "./keep-purging";
+import { notePurgeDue } from "./purge";
 import { clearTraces } from "./traces";
-
-const RETRY_PURGE_MS = 10 * 60_000;
-
-/** A purge that a crash, a full disk or a long read prevented is made up for at the next start or round. */
-function keepPurging(app: FastifyInstance, { database, logFault }: Services): () => Promise<void> {
-  const turn = new Mutex();
-  const purge = (): Promise<void> =>
-    turn
-      .runExclusive(() => purgeIfDue(database))
-      .catch((error: Error) => logFault("purge after erasure failed", error));
-  const timer = setInterval(purge, RETRY_PURGE_MS).unref();
-  app.addHook("onReady", async () => void purge());
-  app.addHook("preClose", async () => {
-    clearInterval(timer);
-    await turn.waitForUnlock();
-  });
-  return purge;
-}
 
 export function erasureRoutes(app: FastifyInstance, services: Services): void {
   const { database } = services;

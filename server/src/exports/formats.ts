@@ -1,5 +1,6 @@
 import { pick } from "es-toolkit";
 import type { StoredRow } from "../database/database";
+import { BYTE_ORDER_MARK, csvLines } from "../reports/export/csv";
 import type { Cell } from "../reports/export/table";
 import type { PagedTable } from "./tables";
 
@@ -8,9 +9,8 @@ function toCell(value: unknown): Cell {
 }
 
 export async function* asCsv({ columns, pages }: PagedTable): AsyncGenerator<string> {
-  const { default: Papa } = await import("papaparse");
-  const lines = (rows: Cell[][]): string => `${Papa.unparse(rows, { escapeFormulae: /^\s*[=+\-@]|^[\t\r]/ })}\r\n`;
-  yield `\ufeff${lines([columns])}`;
+  const lines = await csvLines();
+  yield BYTE_ORDER_MARK + lines([columns]);
   for await (const rows of pages())
     yield lines(rows.map((row) => columns.map((name) => toCell((row as StoredRow)[name]))));
 }

@@ -41,6 +41,8 @@ async function accountOf({ reader }: Writer, id: string): Promise<string> {
 async function resetCodeFor(writer: Writer, id: string): Promise<object> {
   const { sql, organization, now, audit } = writer;
   const userId = await accountOf(writer, id);
+  // Whoever has an Admin's open laptop must not get past the question for the current password.
+  if (id === writer.reader.actor.member.id) throw new Problem("forbidden");
   if (!(await belongsOnlyTo(sql, userId, organization.id))) throw new Problem("shared-account");
   await audit({ entity: "members", entityId: id, action: "update", changes: { resetCodeIssued: [false, true] } });
   return { id, resetCode: await issueResetCode(sql, userId, { by: "admin", orgId: organization.id }, now) };

@@ -104,6 +104,7 @@ export const protection = {
       signedOut: "Devices signed out by an Admin",
       declinedWrite: "A change was not approved",
     },
+    membership: { invited: "Invited", active: "Joined", revoked: "Access revoked", role: "Role changed" },
     exports: {
       everything: "Exported everything",
       audit: "Exported the audit log",
