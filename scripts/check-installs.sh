@@ -12,6 +12,6 @@ for source in "$scratch/$(npm pack --silent --pack-destination "$scratch")" "git
     (cd "$prefix" && npm install --loglevel error --global="$global" --prefix "$prefix" "$source")
     [[ $global == true ]] && bin=$prefix/bin || bin=$prefix/node_modules/.bin
     echo "rollbook $("$bin/rollbook" --version) from $source, global: $global"
-    TEST_COMMAND=$bin/rollbook npx playwright test --config e2e --workers 1 --project phone main-job
+    TEST_COMMAND=$bin/rollbook npx playwright test main-job --config e2e --workers 1 --project phone
   done
 done
