@@ -56,7 +56,7 @@ export function CollectionPage<C extends Listed>(props: Props<C>): ReactNode {
   const section: Listed = collection;
   const create = actions.create(collection);
 
-  if (records.length === 0 && store.list(collection).length === 0) {
+  if (records.length === 0 && (!views || store.list(collection).length === 0)) {
     return (
       <Page title={t(`${section}.title`)}>
         <EmptyState icon={section} title={t(create ? `${section}.emptyCreate` : `${section}.empty`)} action={create}>
