@@ -1,3 +1,4 @@
+import type { SheetLine } from "@rollbook/core/attendance/sheet";
 import { fullName } from "@rollbook/core/beneficiaries/person";
 import { MARK_STATUSES, type MarkStatus } from "@rollbook/core/records/choices";
 import { memo, type ReactNode } from "react";
@@ -15,30 +16,33 @@ import { Touchable } from "../kit/touchable";
 import { joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
 import { STATUS_TONES } from "./statuses";
-import type { Entry, RollCall } from "./use-roll-call";
+import { type Mark, useEntry, useMark } from "./use-roll-call";
 
 interface ToggleProps {
+  personId: string;
   status: MarkStatus;
   chosen: boolean;
   tabStop: boolean;
-  onPress(): void;
+  onMark: Mark;
 }
 
-function StatusToggle({ status, chosen, tabStop, onPress }: ToggleProps): ReactNode {
+const StatusToggle = memo(function StatusToggle({ personId, status, chosen, tabStop, onMark }: ToggleProps): ReactNode {
   const colors = useColors();
   const wide = useIsWide();
   const label = t(`attendance.statuses.${status}`);
   const ink = chosen ? "onStrong" : "muted";
-  const Layout = wide ? Row : Column;
   return (
     <Touchable
       role="radio"
       aria-checked={chosen}
       tabStop={tabStop}
       label={label}
-      onPress={onPress}
+      onPress={() => onMark(personId, { status })}
       fill={colors[chosen ? STATUS_TONES[status] : "ground"]}
       style={{
+        flexDirection: wide ? "row" : "column",
+        alignItems: "center",
+        gap: wide ? space(1) : 0,
         flexGrow: 1,
         minWidth: space(12),
         minHeight: space(wide ? 11 : 13),
@@ -46,23 +50,24 @@ function StatusToggle({ status, chosen, tabStop, onPress }: ToggleProps): ReactN
         borderRadius: RADIUS.control,
       }}
     >
-      <Layout gap={wide ? 1 : 0} style={{ alignItems: "center", justifyContent: "center" }}>
-        <Icon name={status} ink={ink} size={wide ? 16 : 20} />
-        <Text variant={wide ? "label" : "tiny"} ink={ink}>
-          {label}
-        </Text>
-      </Layout>
+      <Icon name={status} ink={ink} size={wide ? 16 : 20} />
+      <Text variant={wide ? "label" : "tiny"} ink={ink}>
+        {label}
+      </Text>
     </Touchable>
   );
-}
+});
 
-interface Props extends Entry {
-  onMark: RollCall["mark"];
+interface Props {
+  sessionId: string;
+  line: SheetLine;
   onOpenNote(personId: string): void;
 }
 
-/** One person with all four statuses a tap away, and one Tab stop. Memoized, so that a tap draws one row again. */
-export const MarkRow = memo(function MarkRow({ person, status, note, onMark, onOpenNote }: Props): ReactNode {
+/** One person with all four statuses a tap away, and one Tab stop. */
+export const MarkRow = memo(function MarkRow({ sessionId, line, onOpenNote }: Props): ReactNode {
+  const { person, status, note } = useEntry(sessionId, line);
+  const mark = useMark(sessionId);
   const name = fullName(person);
   const wide = useIsWide();
   const { width } = useWindowDimensions();
@@ -93,10 +98,11 @@ export const MarkRow = memo(function MarkRow({ person, status, note, onMark, onO
         {MARK_STATUSES.map((option) => (
           <StatusToggle
             key={option}
+            personId={person.id}
             status={option}
             chosen={option === status}
             tabStop={option === (status ?? "present")}
-            onPress={() => onMark(person.id, { status: option })}
+            onMark={mark}
           />
         ))}
       </Row>
@@ -104,7 +110,8 @@ export const MarkRow = memo(function MarkRow({ person, status, note, onMark, onO
   );
 });
 
-export function ReadOnlyMarkRow({ person, status, note }: Entry): ReactNode {
+export function ReadOnlyMarkRow({ person, mark }: SheetLine): ReactNode {
+  const { status, note } = mark ?? {};
   const badge = status ? (
     <Badge icon={status} tone={STATUS_TONES[status]} label={t(`attendance.statuses.${status}`)} />
   ) : (

@@ -1,3 +1,4 @@
+import type { SheetLine } from "@rollbook/core/attendance/sheet";
 import { fullName } from "@rollbook/core/beneficiaries/person";
 import { MARK_STATUSES } from "@rollbook/core/records/choices";
 import type { ReactNode } from "react";
@@ -7,19 +8,21 @@ import { Dialog } from "../kit/dialog";
 import { TextField } from "../kit/text-field";
 import { t } from "../messages/i18n";
 import { Portrait, usePhoto } from "../photos/portrait";
-import type { Entry, RollCall } from "./use-roll-call";
+import { useEntry, useMark } from "./use-roll-call";
 
 interface Props {
-  entry: Entry;
-  onMark: RollCall["mark"];
+  sessionId: string;
+  line: SheetLine;
   onClose(): void;
 }
 
 /** A note belongs to a mark, so the status comes first. */
-export function NoteDialog({ entry: { person, status, note }, onMark, onClose }: Props): ReactNode {
+export function NoteDialog({ sessionId, line, onClose }: Props): ReactNode {
+  const { person, status, note } = useEntry(sessionId, line);
+  const mark = useMark(sessionId);
   const photo = usePhoto(person);
   const removeMark = (): void => {
-    onMark(person.id, { status: null, note: null });
+    mark(person.id, { status: null, note: null });
     onClose();
   };
   return (
@@ -31,7 +34,7 @@ export function NoteDialog({ entry: { person, status, note }, onMark, onClose }:
         choices={MARK_STATUSES}
         labelOf={(choice) => t(`attendance.statuses.${choice}`)}
         hint={status ? undefined : t("attendance.noteNeedsMark")}
-        onChange={(chosen) => onMark(person.id, { status: chosen ?? null })}
+        onChange={(chosen) => mark(person.id, { status: chosen ?? null })}
       />
       {status && (
         <TextField
@@ -39,7 +42,7 @@ export function NoteDialog({ entry: { person, status, note }, onMark, onClose }:
           optional
           maxLength={500}
           value={note}
-          onChange={(typed) => onMark(person.id, { status, note: typed || null })}
+          onChange={(typed) => mark(person.id, { status, note: typed || null })}
         />
       )}
       <Button kind="primary" label={t("common.done")} onPress={onClose} />

@@ -1,4 +1,5 @@
 import { fullName } from "@rollbook/core/beneficiaries/person";
+import type { Visible } from "@rollbook/core/records/entities";
 import { hasAttended } from "@rollbook/core/sessions/session";
 import { HISTORY_DAYS } from "@rollbook/core/sync/protocol";
 import type { ReactNode } from "react";
@@ -8,16 +9,15 @@ import { Text } from "../kit/text";
 import { formatDay } from "../messages/format";
 import { t } from "../messages/i18n";
 import type { Session } from "../sessions/queries";
-import type { Entry } from "./use-roll-call";
 
 interface Props {
   session: Session;
-  entry: Entry;
+  person: Visible<"beneficiaries">;
   onRemove(): void;
 }
 
 /** Warns if the person who was just added has been served at another session of this activity. */
-export function ServedWarning({ session, entry: { person }, onRemove }: Props): ReactNode {
+export function ServedWarning({ session, person, onRemove }: Props): ReactNode {
   const { marks, coverage } = usePersonMarks(person.id);
   const earlier = marks
     .filter(

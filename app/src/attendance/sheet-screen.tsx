@@ -4,15 +4,12 @@ import { type ReactNode, useState } from "react";
 import { useIsBeyondDevice, useOlderRows } from "../data/use-older-rows";
 import { useMembership, useRecord, useStore } from "../data/use-store";
 import { HistoryButton } from "../history/history-button";
-import { Badge } from "../kit/badge";
 import { Banner } from "../kit/banner";
 import { Button } from "../kit/button";
 import { EmptyState, Loading } from "../kit/empty-state";
 import { ListCard } from "../kit/list-card";
 import { Page } from "../kit/page";
-import { Cell, Column, Row } from "../kit/stack";
-import { useIsWide } from "../kit/theme";
-import { space, TOUCH_TARGET } from "../kit/tokens";
+import { Row } from "../kit/stack";
 import { formatDay, joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
 import { useParams } from "../navigation/routes";
@@ -22,81 +19,29 @@ import { CancelledBanner } from "../sessions/cancellation";
 import type { Session } from "../sessions/queries";
 import { sessionTime, sessionTitle, substituteOf } from "../sessions/session-row";
 import { AttentionBanner } from "../sync/attention-banner";
-import { usePending } from "../sync/pending";
 import { PendingBadge } from "../sync/pending-badge";
 import { EmptyRoll } from "./empty-roll";
 import { MarkRow, ReadOnlyMarkRow } from "./mark-row";
 import { NoteDialog } from "./note-dialog";
-import { FinishButton, RunningCount } from "./sheet-footer";
-import { type RollCall, useRollCall } from "./use-roll-call";
+import { RunningCount, SheetFooter } from "./sheet-footer";
+import { SheetToolbar } from "./sheet-toolbar";
+import { useLines } from "./use-roll-call";
 import { useWalkIns } from "./use-walk-ins";
 
-function Toolbar({ session, rollCall }: { session: Session; rollCall: RollCall }): ReactNode {
-  const { entries, unsaved, undoAllPresent, markAllPresent, save } = rollCall;
-  const pending = usePending(session.id);
-  const incomplete = entries.some(({ status }) => status === null);
-  return (
-    <Row
-      wrap
-      style={{
-        justifyContent: "space-between",
-        alignContent: "center",
-        minHeight: TOUCH_TARGET,
-        paddingHorizontal: space(1),
-      }}
-    >
-      <Row>
-        {undoAllPresent && <Button kind="quiet" label={t("attendance.undoAllPresent")} onPress={undoAllPresent} />}
-        {!undoAllPresent && markAllPresent && (
-          <Button kind="quiet" label={t("attendance.allPresent")} onPress={markAllPresent} />
-        )}
-      </Row>
-      {unsaved && incomplete ? (
-        <Button kind="quiet" label={t("attendance.savePartial")} onPress={() => save({ restPresent: false })} />
-      ) : (
-        <Row style={{ paddingHorizontal: space(2) }}>
-          {unsaved && <Badge icon="edit" tone="warning" label={t("attendance.unsaved")} />}
-          {!unsaved && pending && <Badge {...pending} />}
-          {!unsaved && !pending && session.status === "held" && (
-            <Badge icon="done" tone="accent" label={t("attendance.held")} />
-          )}
-        </Row>
-      )}
-    </Row>
-  );
-}
-
+/** A locked sheet shows what is saved, not marks that can no longer be. */
 function Sheet({ session }: { session: Session }): ReactNode {
   const store = useStore();
   const { member, organization } = useMembership();
   const edit = useRecordActions().edit("sessions", session.id);
-  const rollCall = useRollCall(session);
-  const { lines } = rollCall;
-  const walkIns = useWalkIns(session, rollCall);
+  const lines = useLines(session);
+  const walkIns = useWalkIns(session, lines);
   const [noteForId, setNoteForId] = useState<string>();
   const lock = sheetLock(session, member, store.now(), organization.timeZone);
-  // A locked sheet shows what is saved, not marks that can no longer be.
-  const entries = lock
-    ? lines.map(({ person, mark }) => ({ person, status: mark?.status ?? null, note: mark?.note ?? null }))
-    : rollCall.entries;
-  const noteFor = entries.find(({ person }) => person.id === noteForId);
-  const Footer = useIsWide() ? Row : Column;
-  const footer = entries.length > 0 && (
-    <Footer gap={2} style={{ justifyContent: "space-between" }}>
-      <RunningCount entries={entries} />
-      {!lock && (
-        <Row gap={2}>
-          {!session.groupId && (
-            <Cell minWidth={160}>
-              <Button {...walkIns.add} />
-            </Cell>
-          )}
-          <Cell minWidth={session.groupId ? 300 : 100}>
-            <FinishButton {...rollCall} />
-          </Cell>
-        </Row>
-      )}
-    </Footer>
+  const noteFor = lines.find(({ person }) => person.id === noteForId);
+  const footer = lock ? (
+    <RunningCount statuses={lines.map(({ mark }) => mark?.status ?? null)} />
+  ) : (
+    <SheetFooter session={session} lines={lines} addPerson={walkIns.add} />
   );
   return (
     <Page
@@ -109,7 +54,7 @@ function Sheet({ session }: { session: Session }): ReactNode {
         substituteOf(store, session),
       )}
       action={edit}
-      footer={footer}
+      footer={lines.length > 0 && footer}
     >
       <AttentionBanner about={session.id} />
       {lock && <PendingBadge id={session.id} />}
@@ -121,30 +66,30 @@ function Sheet({ session }: { session: Session }): ReactNode {
         <Banner tone="info" icon="late" label={t(`problems.${lock}`)} />
       )}
       {!lock && walkIns.view}
-      {entries.length === 0 ? (
+      {lines.length === 0 ? (
         <EmptyRoll session={session} addPerson={lock ? undefined : walkIns.add} />
       ) : (
         <ListCard
           bleed
-          header={!lock && <Toolbar session={session} rollCall={rollCall} />}
+          header={!lock && <SheetToolbar session={session} lines={lines} />}
           footer={
             <Row wrap style={{ justifyContent: "space-between" }}>
               {!lock && session.groupId && <Button kind="quiet" {...walkIns.add} />}
               <HistoryButton collection="sessions" id={session.id} />
             </Row>
           }
-          data={entries}
+          data={lines}
           keyExtractor={({ person }) => person.id}
           renderItem={({ item }) =>
             lock ? (
               <ReadOnlyMarkRow {...item} />
             ) : (
-              <MarkRow {...item} onMark={rollCall.mark} onOpenNote={setNoteForId} />
+              <MarkRow sessionId={session.id} line={item} onOpenNote={setNoteForId} />
             )
           }
         />
       )}
-      {noteFor && <NoteDialog entry={noteFor} onMark={rollCall.mark} onClose={() => setNoteForId(undefined)} />}
+      {noteFor && <NoteDialog sessionId={session.id} line={noteFor} onClose={() => setNoteForId(undefined)} />}
     </Page>
   );
 }

@@ -3,7 +3,7 @@ import type { SheetLine } from "@rollbook/core/attendance/sheet";
 import type { MarkStatus } from "@rollbook/core/records/choices";
 import { joinedId } from "@rollbook/core/records/entities";
 import type { DataStore } from "@rollbook/core/store/data-store";
-import { omit, omitBy } from "es-toolkit/object";
+import { omit, omitBy, pickBy } from "es-toolkit/object";
 import { isEqual } from "es-toolkit/predicate";
 import { useCallback, useState } from "react";
 import { useQuery, useStore, useStoreValue } from "../data/use-store";
@@ -23,12 +23,12 @@ export interface Entry {
   note: string | null;
 }
 
+export type Mark = (personId: string, edit: Edits[string]) => void;
+
 export interface RollCall {
-  lines: SheetLine[];
   entries: Entry[];
   unsaved: boolean;
   saving: boolean;
-  mark(personId: string, edit: Edits[string]): void;
   /** Leaves saved marks alone, and is absent when there is nobody else to mark. */
   markAllPresent: (() => void) | undefined;
   /** Present right after `markAllPresent`. */
@@ -51,41 +51,55 @@ function entryOf({ person, mark }: SheetLine, edit: Edits[string] | undefined): 
   return { person, status: status ?? null, note: (edit?.note === undefined ? mark?.note : edit.note) ?? null };
 }
 
-/** Marks are kept on the device from the first tap, so leaving the sheet or the app loses none. */
-export function useRollCall(session: Session): RollCall {
-  const sessionId = session.id;
-  const store = useStore();
-  const draftKey = sheetDraftKey(sessionId);
-  const current = useCallback(() => (store.draft(draftKey) ?? NO_EDITS) as Edits, [store, draftKey]);
-  const edits = useStoreValue(store, current);
-  const lines = useQuery(
-    linesWith,
-    session,
-    Object.keys(edits)
-      .filter((id) => edits[id]?.walkIn)
-      .join(),
-  );
-  const [undoTo, setUndoTo] = useState<Edits>();
-  const [saving, setSaving] = useState(false);
-  const keep = useCallback(
-    (next: Edits, undo?: Edits) => {
-      setUndoTo(undo);
-      void attempt(store.keepDraft(draftKey, Object.keys(next).length > 0 ? next : undefined));
-    },
-    [store, draftKey],
-  );
+function editsOn(store: DataStore, sessionId: string): Edits {
+  return (store.draft(sheetDraftKey(sessionId)) ?? NO_EDITS) as Edits;
+}
 
-  const entries = lines.map((line) => entryOf(line, edits[line.person.id]));
-  const mark = useCallback(
-    (personId: string, edit: Edits[string]) => {
-      const earlier = current();
+/** Marks are kept on the device from the first tap, so leaving the sheet or the app loses none. */
+function keep(store: DataStore, sessionId: string, edits: Edits): void {
+  void attempt(store.keepDraft(sheetDraftKey(sessionId), Object.keys(edits).length > 0 ? edits : undefined));
+}
+
+export function currentEntry(store: DataStore, sessionId: string, line: SheetLine): Entry {
+  return entryOf(line, editsOn(store, sessionId)[line.person.id]);
+}
+
+/** Who is on the sheet. A tap leaves this alone, so it never draws the whole page again. */
+export function useLines(session: Session): SheetLine[] {
+  const store = useStore();
+  const walkInIds = useStoreValue(store, () =>
+    Object.keys(pickBy(editsOn(store, session.id), ({ walkIn }) => walkIn === true)).join(),
+  );
+  return useQuery(linesWith, session, walkInIds);
+}
+
+export function useEntry(sessionId: string, line: SheetLine): Entry {
+  const store = useStore();
+  const edit = useStoreValue(store, () => editsOn(store, sessionId)[line.person.id]);
+  return entryOf(line, edit);
+}
+
+export function useMark(sessionId: string): Mark {
+  const store = useStore();
+  return useCallback(
+    (personId, edit) => {
+      const earlier = editsOn(store, sessionId);
       // Taking back a tap is no removal, which would outrank a colleague's mark that is still on its way.
       if (edit.status === null && !store.get("attendance", joinedId(sessionId, personId)))
-        keep(omit(earlier, [personId]));
-      else keep({ ...earlier, [personId]: { ...earlier[personId], byDefault: false, ...edit } });
+        keep(store, sessionId, omit(earlier, [personId]));
+      else keep(store, sessionId, { ...earlier, [personId]: { ...earlier[personId], byDefault: false, ...edit } });
     },
-    [store, sessionId, current, keep],
+    [store, sessionId],
   );
+}
+
+/** The sheet as a whole. It follows every tap, so only small parts of the page should use it. */
+export function useRollCall(sessionId: string, lines: SheetLine[]): RollCall {
+  const store = useStore();
+  const edits = useStoreValue(store, () => editsOn(store, sessionId));
+  const [allPresent, setAllPresent] = useState<{ before: Edits; after: Edits }>();
+  const [saving, setSaving] = useState(false);
+  const entries = lines.map((line) => entryOf(line, edits[line.person.id]));
   const withPresent = (chosen: Entry[]): Edits => ({
     ...edits,
     ...Object.fromEntries(
@@ -96,22 +110,26 @@ export function useRollCall(session: Session): RollCall {
     ),
   });
   const notYetPresent = entries.filter(({ status }, row) => status !== "present" && !lines[row]?.mark);
+  const markAllPresent = (): void => {
+    const after = withPresent(notYetPresent);
+    setAllPresent({ before: edits, after });
+    keep(store, sessionId, after);
+  };
 
   return {
-    lines,
     entries,
     unsaved: entries.some(({ person }) => person.id in edits),
     saving,
-    mark,
-    markAllPresent: notYetPresent.length > 0 ? () => keep(withPresent(notYetPresent), edits) : undefined,
-    undoAllPresent: undoTo && (() => keep(undoTo)),
+    markAllPresent: notYetPresent.length > 0 ? markAllPresent : undefined,
+    undoAllPresent: allPresent?.after === edits ? () => keep(store, sessionId, allPresent.before) : undefined,
     async save({ restPresent }) {
       const sent = restPresent ? withPresent(entries.filter(({ status }) => status === null)) : edits;
       const records = Object.entries(sent).map(([beneficiaryId, edit]) => ({ beneficiaryId, ...edit }));
       setSaving(true);
       if (await attempt(store.run("attendance.save", { sessionId, records }), t("attendance.saved"))) {
         // A tap that came while saving is still unsaved.
-        keep(omitBy(current(), (edit, personId) => isEqual(edit, edits[personId])) as Edits);
+        const later = omitBy(editsOn(store, sessionId), (edit, personId) => isEqual(edit, edits[personId]));
+        keep(store, sessionId, later as Edits);
       }
       setSaving(false);
     },
