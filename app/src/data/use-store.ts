@@ -1,3 +1,4 @@
+import { NavigationContext } from "@react-navigation/native";
 import { can, type Permission } from "@rollbook/core/access/permissions";
 import type { Day } from "@rollbook/core/calendar/days";
 import type { Membership } from "@rollbook/core/organizations/organization";
@@ -14,12 +15,24 @@ export function useStore(): DataStore {
   return store;
 }
 
-/** Follows one value of a store, if there is a store. `read` must give the very same value until it changes. */
+/**
+ * Follows one value of a store, if there is a store. `read` must give the very same value until it changes.
+ * A screen that lies under another catches up when it is shown again, so it never slows the one in use.
+ */
 export function useStoreValue<Value>(store: DataStore | undefined, read: () => Value): Value {
-  return useSyncExternalStore(
-    useCallback((notify) => store?.subscribe(notify) ?? (() => {}), [store]),
-    read,
+  const screen = use(NavigationContext);
+  const subscribe = useCallback(
+    (notify: () => void) => {
+      const stopFollowing = store?.subscribe(() => screen?.isFocused() !== false && notify());
+      const stopWaiting = screen?.addListener("focus", notify);
+      return () => {
+        stopFollowing?.();
+        stopWaiting?.();
+      };
+    },
+    [store, screen],
   );
+  return useSyncExternalStore(subscribe, read);
 }
 
 export function useRowsRevision(): number {
