@@ -5,7 +5,7 @@ import memoizeOne from "memoize-one";
 export type Day = string;
 
 export function isDay(text: string): boolean {
-  return /^(19|2\d)\d\d-\d\d-\d\d$/.test(text) && parseDay(text).isValid;
+  return /^(19|2\d)\d\d-\d\d-\d\d$/.test(text) && new Date(text).getUTCDate() === Number(text.slice(8));
 }
 
 export function isTimeZone(name: string): boolean {
@@ -14,6 +14,7 @@ export function isTimeZone(name: string): boolean {
 }
 
 const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
 // A zone's offset is slow to look up, and every request asks for it several times.
 const dayOfMinute = memoizeOne((minute: number, zone: string) =>
   toDay(DateTime.fromMillis(minute * MINUTE_MS, { zone })),
@@ -24,16 +25,17 @@ export function dayAt(instant: number, timeZone: string): Day {
   return dayOfMinute(Math.floor(instant / MINUTE_MS), timeZone);
 }
 
+// A day alone is read as UTC, where all days are equally long. Luxon takes many times as long over these two.
 export function addDays(day: Day, days: number): Day {
-  return toDay(parseDay(day).plus({ days }));
+  return new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
 }
 
 export function daysBetween(from: Day, to: Day): number {
-  return parseDay(to).diff(parseDay(from), "days").days;
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
 export function laterOf(day: Day, other: Day): Day {
-  return day.localeCompare(other) > 0 ? day : other;
+  return day > other ? day : other;
 }
 
 export function earlierOf(day: Day, other: Day): Day {
