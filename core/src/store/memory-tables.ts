@@ -1,53 +1,8 @@
-import { compact, uniq } from "es-toolkit/array";
 import type { Change, RemovedRow, Tables } from "../commands/tables";
 import type { AnyRow, EntityName, Row } from "../records/entities";
 import { idSchema } from "../records/field";
-import { type Filter, isEverything, isNothing, narrowestTerm, type Scalar, type Where } from "../records/filter";
-
-type Term = ReturnType<typeof narrowestTerm>;
-
-/** One entity's rows. An index is built on first use and kept up from then on. */
-class Table {
-  /** Null hides the row of that id in the layer below. */
-  readonly rows = new Map<string, AnyRow | null>();
-  private readonly indexes = new Map<string, Map<unknown, Set<AnyRow>>>();
-
-  set(id: string, row: AnyRow | null | undefined): void {
-    const previous = this.rows.get(id);
-    for (const [field, index] of this.indexes) {
-      if (previous) index.get(previous[field])?.delete(previous);
-      if (row) addTo(index, row[field], row);
-    }
-    if (row === undefined) this.rows.delete(id);
-    else this.rows.set(id, row);
-  }
-
-  candidates(term: Term): AnyRow[] {
-    if (!term) return compact([...this.rows.values()]);
-    const values = uniq(term.values);
-    if (term.field === "id") return compact(values.map((id) => this.rows.get(id as string)));
-    const index = this.indexBy(term.field);
-    const found: AnyRow[] = [];
-    for (const value of values) for (const row of index.get(value) ?? []) found.push(row);
-    return found;
-  }
-
-  private indexBy(field: string): Map<unknown, Set<AnyRow>> {
-    let index = this.indexes.get(field);
-    if (!index) {
-      index = new Map();
-      for (const row of this.rows.values()) if (row) addTo(index, row[field], row);
-      this.indexes.set(field, index);
-    }
-    return index;
-  }
-}
-
-function addTo(index: Map<unknown, Set<AnyRow>>, value: unknown, row: AnyRow): void {
-  const rows = index.get(value);
-  if (rows) rows.add(row);
-  else index.set(value, new Set<AnyRow>().add(row));
-}
+import { type Filter, isNothing, narrowestTerm, type Scalar, type Where } from "../records/filter";
+import { Table, type Term } from "./table";
 
 /**
  * Rows in memory. A layer reads through to the one below and keeps its own changes apart,
@@ -62,6 +17,11 @@ export class MemoryTables implements Tables {
     readonly takeBeneficiaryNumbers: () => Promise<number | null> = async () => null,
   ) {}
 
+  /** Replaces all of an entity's rows. */
+  fill(entity: EntityName, rows: AnyRow[]): void {
+    this.tables.set(entity, new Table(rows));
+  }
+
   put(entity: EntityName, row: AnyRow): void {
     this.table(entity).set(row.id, row);
   }
@@ -71,14 +31,13 @@ export class MemoryTables implements Tables {
   }
 
   get(entity: EntityName, id: string): AnyRow | undefined {
-    const own = this.tables.get(entity)?.rows.get(id);
+    const own = this.tables.get(entity)?.byId.get(id);
     return own === undefined ? this.below?.get(entity, id) : (own ?? undefined);
   }
 
   select(entity: EntityName, filter: Filter): AnyRow[] {
     if (isNothing(filter)) return [];
-    const candidates = this.candidates(entity, narrowestTerm(filter));
-    return isEverything(filter) ? candidates : candidates.filter(this.predicate(filter));
+    return this.matching(entity, narrowestTerm(filter), this.predicate(filter));
   }
 
   predicate(filter: Filter): (row: AnyRow) => boolean {
@@ -113,7 +72,8 @@ export class MemoryTables implements Tables {
         return (row) => {
           const value = row[filter.field] as Scalar | null | undefined;
           return (
-            value != null && this.candidates(filter.entity, { field: filter.theirField, values: [value] }).some(theirs)
+            value != null &&
+            this.matching(filter.entity, { field: filter.theirField, values: [value] }, theirs).length > 0
           );
         };
       }
@@ -130,7 +90,7 @@ export class MemoryTables implements Tables {
   commit(layer: MemoryTables): void {
     for (const [id, jpeg] of layer.photos) this.photos.set(id, jpeg);
     for (const [entity, table] of layer.tables) {
-      for (const [id, row] of table.rows) row ? this.put(entity, row) : this.remove(entity, id);
+      for (const [id, row] of table.byId) row ? this.put(entity, row) : this.remove(entity, id);
     }
   }
 
@@ -158,7 +118,7 @@ export class MemoryTables implements Tables {
   /** The records that this layer creates. A row that only joins two others is none. */
   addedIds(): string[] {
     return [...this.tables].flatMap(([entity, table]) =>
-      [...table.rows.keys()].filter((id) => idSchema.allows(id) && !this.below?.get(entity, id)),
+      [...table.byId.keys()].filter((id) => idSchema.allows(id) && !this.below?.get(entity, id)),
     );
   }
 
@@ -172,9 +132,11 @@ export class MemoryTables implements Tables {
     return table;
   }
 
-  private candidates(entity: EntityName, term: Term): AnyRow[] {
+  private matching(entity: EntityName, term: Term, passes: (row: AnyRow) => boolean): AnyRow[] {
     const own = this.tables.get(entity);
-    const inherited = this.below?.candidates(entity, term) ?? [];
-    return own ? inherited.filter((row) => !own.rows.has(row.id)).concat(own.candidates(term)) : inherited;
+    const inherited = this.below?.matching(entity, term, passes) ?? [];
+    return own
+      ? inherited.filter((row) => !own.byId.has(row.id)).concat(own.candidates(term).filter(passes))
+      : inherited;
   }
 }

@@ -1,4 +1,4 @@
-import { compact } from "es-toolkit/array";
+import { compact, difference } from "es-toolkit/array";
 import { cloneDeep } from "es-toolkit/object";
 import { v4 as newId } from "uuid";
 import type { Membership } from "../organizations/organization";
@@ -44,7 +44,7 @@ export class LocalCopy {
   state: CopyState;
   private shown: StoredRows;
   private incoming: StoredRows | undefined;
-  private obsoleteKeys: string[] = [];
+  private obsoleteKeys: string[];
 
   constructor(
     private readonly storage: DeviceStorage,
@@ -57,13 +57,13 @@ export class LocalCopy {
     // The caller's membership may come to hold proxies, which IndexedDB refuses to store.
     const fresh = { format: COPY_FORMAT, membership: cloneDeep(membership), clockOffset: 0, shown: freshPrefix() };
     this.state = usable ? state : fresh;
-    this.shown = new StoredRows(this.state.shown);
-    this.incoming = this.state.incoming ? new StoredRows(this.state.incoming) : undefined;
-    for (const [key, chunk] of chunks) {
-      const owner = this.live().find(({ prefix }) => key.startsWith(prefix));
-      if (owner) owner.restore(key, chunk);
-      else this.obsoleteKeys.push(key);
-    }
+    this.shown = new StoredRows(this.state.shown, chunks);
+    this.incoming = this.state.incoming ? new StoredRows(this.state.incoming, chunks) : undefined;
+    const liveKeys = this.live().flatMap((rows) => rows.keys());
+    this.obsoleteKeys = difference(
+      chunks.map(([key]) => key),
+      liveKeys,
+    );
   }
 
   get tables(): MemoryTables {

@@ -78,5 +78,5 @@ export function packAll(rows: RowsByEntity): PackedByEntity {
 }
 
 export function unpackAll(packed: PackedByEntity): RowsByEntity {
-  return mapValues(packed as Required<PackedByEntity>, (rows) => (Array.isArray(rows) ? rows : unpackRows(rows)));
+  return mapValues(packed as Required<PackedByEntity>, unpackRows);
 }

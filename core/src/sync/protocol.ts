@@ -108,10 +108,11 @@ export type OlderQuery =
   { sessionId: string } | { from: Day; to: Day; centerId?: string | undefined; groupId?: string | undefined };
 
 const rowsByEntity = type({ "[string]": "Array" });
+const packedByEntity = type({ "[string]": { count: "number", base: "object", columns: "object" } });
 
 /** Checks the frame of each reply, so that a captive portal's page is never taken for data. */
 export const replyFrames = {
-  pull: type({ cursor: "string", epoch: "string", serverTime: "number", removed: rowsByEntity, rows: "object" }),
+  pull: type({ cursor: "string", epoch: "string", serverTime: "number", removed: rowsByEntity, rows: packedByEntity }),
   push: type({
     epoch: "string",
     outcomes: type({ id: "string", status: "'applied' | 'held' | 'refused' | 'deferred'" }).array(),

@@ -3,7 +3,7 @@ import type { AnyRow, EntityName } from "../records/entities";
 import { isIn } from "../records/filter";
 import { MemoryTables } from "../store/memory-tables";
 import { type PackedRows, packRows, unpackRows } from "./packed-rows";
-import type { PullReply } from "./protocol";
+import type { PullReply, RowsByEntity } from "./protocol";
 import { CARRIED } from "./protocol";
 
 // A write per row is slow in IndexedDB, and one value per entity would rewrite megabytes for each sheet.
@@ -28,14 +28,19 @@ export class StoredRows {
   /** What differs from the disk. It outlives a failed write, so the stored cursor never passes stored rows. */
   private readonly unsaved = new Set<Chunk>();
 
-  constructor(readonly prefix: string) {}
-
-  restore(key: string, { entity, ...packed }: StoredChunk): void {
-    const { ids } = this.addChunk(entity, key);
-    for (const row of unpackRows(packed)) {
-      ids.push(row.id);
-      this.tables.put(entity, row);
+  /** Takes those of the `stored` chunks that are under its prefix. */
+  constructor(
+    readonly prefix: string,
+    stored: [string, StoredChunk][] = [],
+  ) {
+    const restored: RowsByEntity = {};
+    for (const [key, { entity, ...packed }] of stored.filter(([key]) => key.startsWith(prefix))) {
+      const rows = unpackRows(packed);
+      this.addChunk(entity, key).ids = rows.map(({ id }) => id);
+      restored[entity] ??= [];
+      restored[entity].push(...rows);
     }
+    for (const [entity, rows] of Object.entries(restored)) this.tables.fill(entity as EntityName, rows);
   }
 
   take({ removed, rows }: PullReply): void {
