@@ -57,17 +57,11 @@ export interface Screen {
 /** The first is where the stage starts. */
 export type Screens = [Screen, ...Screen[]];
 
-function recordScreens(
-  collection: Screened,
-  show: ComponentType,
-  form: ComponentType,
-  browse: Permission,
-  edit: Permission = `${collection}.update`,
-): Screen[] {
+function recordScreens(collection: Screened, show: ComponentType, form: ComponentType, browse: Permission): Screen[] {
   return [
     { name: `${collection}.new`, path: `${collection}/new`, component: form, permission: `${collection}.create` },
     { name: `${collection}.show`, path: `${collection}/:id`, component: show, permission: browse },
-    { name: `${collection}.edit`, path: `${collection}/:id/edit`, component: form, permission: edit },
+    { name: `${collection}.edit`, path: `${collection}/:id/edit`, component: form, permission: `${collection}.update` },
   ];
 }
 
@@ -143,7 +137,7 @@ export const SCREENS = {
     ...FROM_LINKS,
     ...recordScreens("staff", StaffScreen, StaffForm, "staff.browse"),
     ...recordScreens("departments", DepartmentScreen, DepartmentForm, "departments.browse"),
-    ...recordScreens("projects", ProjectScreen, ProjectForm, "projects.browse", "projects.link"),
+    ...recordScreens("projects", ProjectScreen, ProjectForm, "projects.browse"),
     ...recordScreens("centers", CenterScreen, CenterForm, "centers.browse"),
     ...recordScreens("groups", GroupScreen, GroupForm, "groups.browse"),
     ...recordScreens("beneficiaries", BeneficiaryScreen, BeneficiaryForm, "beneficiaries.browse"),
