@@ -2,7 +2,7 @@ import type { SheetLine } from "@rollbook/core/attendance/sheet";
 import { fullName } from "@rollbook/core/beneficiaries/person";
 import { MARK_STATUSES, type MarkStatus } from "@rollbook/core/records/choices";
 import { memo, type ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { Badge } from "../kit/badge";
 import { Icon } from "../kit/icon";
 import { arrowKeys } from "../kit/keyboard";
@@ -17,6 +17,19 @@ import { joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
 import { STATUS_TONES } from "./statuses";
 import { type Mark, useEntry, useMark } from "./use-roll-call";
+
+const styles = StyleSheet.create({
+  toggle: {
+    flexGrow: 1,
+    alignItems: "center",
+    minWidth: space(12),
+    minHeight: space(13),
+    paddingHorizontal: 2,
+    borderRadius: RADIUS.control,
+  },
+  wideToggle: { flexDirection: "row", gap: space(1), minHeight: space(11), paddingHorizontal: space(3) },
+  person: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space(2), borderRadius: RADIUS.control },
+});
 
 interface ToggleProps {
   personId: string;
@@ -39,16 +52,7 @@ const StatusToggle = memo(function StatusToggle({ personId, status, chosen, tabS
       label={label}
       onPress={() => onMark(personId, { status })}
       fill={colors[chosen ? STATUS_TONES[status] : "ground"]}
-      style={{
-        flexDirection: wide ? "row" : "column",
-        alignItems: "center",
-        gap: wide ? space(1) : 0,
-        flexGrow: 1,
-        minWidth: space(12),
-        minHeight: space(wide ? 11 : 13),
-        paddingHorizontal: wide ? space(3) : 2,
-        borderRadius: RADIUS.control,
-      }}
+      style={[styles.toggle, wide && styles.wideToggle]}
     >
       <Icon name={status} ink={ink} size={wide ? 16 : 20} />
       <Text variant={wide ? "label" : "tiny"} ink={ink}>
@@ -84,7 +88,7 @@ export const MarkRow = memo(function MarkRow({ sessionId, line, onOpenNote }: Pr
         label={t("attendance.noteFor", { name })}
         tabStop={false}
         onPress={() => onOpenNote(person.id)}
-        style={{ flexGrow: 1, flexShrink: 1, paddingHorizontal: space(2), borderRadius: RADIUS.control }}
+        style={styles.person}
       >
         <Text>{name}</Text>
         <Row gap={1}>

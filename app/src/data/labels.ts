@@ -77,14 +77,29 @@ export function isArchived(row: object): boolean {
   return archived === true || status === "archived" || active === false;
 }
 
-/** Records by name; deleted people only for a filter that asks for them alone. Comparing folded text is far faster on a phone than `localeCompare`. */
+/** Comparing folded text is far faster on a phone than `localeCompare`. */
+function sortKeyOf(label: string): string {
+  return foldForSearch(label).replace(/\d+/g, (digits) => digits.padStart(6, "0"));
+}
+
+const personKeys = new WeakMap<Visible<"beneficiaries">, string>();
+
+/** Kept for as long as the row, because there can be 20,000 people to sort again after each sync. */
+export function personSortKey(person: Visible<"beneficiaries">): string {
+  if (!personKeys.has(person)) personKeys.set(person, sortKeyOf(fullName(person)));
+  return personKeys.get(person) as string;
+}
+
+/** Records by name; deleted people only for a filter that asks for them alone. */
 export function listByName<C extends SyncedCollection>(
   store: DataStore,
   collection: C,
   filter: Where<C> = EVERYTHING,
 ): Visible<C>[] {
   const sortKey = (row: Visible<C>): string =>
-    foldForSearch(labelOf(store, collection, row)).replace(/\d+/g, (digits) => digits.padStart(6, "0"));
+    collection === "beneficiaries"
+      ? personSortKey(row as Visible<"beneficiaries">)
+      : sortKeyOf(labelOf(store, collection, row));
   return store
     .list(
       collection,
@@ -93,6 +108,6 @@ export function listByName<C extends SyncedCollection>(
         : filter,
     )
     .map((row) => ({ row, key: sortKey(row) }))
-    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
+    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key !== b.key)))
     .map(({ row }) => row);
 }

@@ -2,7 +2,7 @@ import { addDays, type Day } from "@rollbook/core/calendar/days";
 import type { OlderQuery } from "@rollbook/core/sync/protocol";
 import { HISTORY_DAYS } from "@rollbook/core/sync/protocol";
 import { useEffect, useState } from "react";
-import { useStore, useSyncStatus, useToday } from "./use-store";
+import { useConnection, useStore, useToday } from "./use-store";
 
 export type OlderState = "ready" | "loading" | "unavailable";
 
@@ -15,7 +15,7 @@ export function useIsBeyondDevice(date: Day | undefined): boolean {
 export function useOlderRows(query: OlderQuery, needed: boolean): OlderState {
   const store = useStore();
   const value = JSON.stringify(query);
-  const { connection } = useSyncStatus();
+  const connection = useConnection();
   const [answer, setAnswer] = useState<{ value: string; loaded: boolean }>();
   useEffect(() => {
     if (!needed) return undefined;

@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import type { OnlineApi } from "@rollbook/core/sync/online-api";
 import { useEffect, useMemo, useState } from "react";
 import { useAccount } from "../accounts/use-account";
-import { useStore, useSyncStatus } from "./use-store";
+import { useConnection, useStore } from "./use-store";
 
 /** While changes are coming in, an answer on screen follows them at this pace. */
 const REFRESH_MS = 3000;
@@ -29,7 +29,7 @@ export function useAnswer<Question, Result>(
   const online = useOnline();
   const store = useStore();
   const focused = useIsFocused();
-  const connected = useSyncStatus().connection !== "offline";
+  const connected = useConnection() !== "offline";
   const [state, setState] = useState<{ result?: Result; error?: unknown; answers?: string }>({});
   const [attempts, setAttempts] = useState(0);
   const questionText = JSON.stringify(question);

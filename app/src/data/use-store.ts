@@ -62,6 +62,11 @@ export function useSyncStatus(): SyncStatus {
   return store.status;
 }
 
+export function useConnection(): SyncStatus["connection"] {
+  const store = useStore();
+  return useStoreValue(store, () => store.status.connection);
+}
+
 export function useMembership(): Membership {
   useRowsRevision();
   return useStore().membership;

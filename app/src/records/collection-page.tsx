@@ -1,7 +1,7 @@
 import type { Visible } from "@rollbook/core/records/entities";
 import { EVERYTHING, type Where } from "@rollbook/core/records/filter";
 import { searcher } from "@rollbook/core/records/search";
-import { type ReactNode, useEffect, useMemo, useState } from "react";
+import { type ReactNode, useDeferredValue, useEffect, useMemo, useState } from "react";
 import { detailOf, labelOf, listByName } from "../data/labels";
 import { useQuery, useStore } from "../data/use-store";
 import type { Action } from "../kit/button";
@@ -19,6 +19,9 @@ import { t } from "../messages/i18n";
 import type { Listed } from "../navigation/routes";
 import { PendingBadge } from "../sync/pending-badge";
 import { useRecordActions } from "./use-record-actions";
+
+/** A page opens with these, and finds places for the thousands below them afterwards. */
+const FIRST_ROWS = 100;
 
 interface Props<C extends Listed> {
   collection: C;
@@ -53,6 +56,7 @@ export function CollectionPage<C extends Listed>(props: Props<C>): ReactNode {
     const timer = setTimeout(() => search("a"), 200);
     return () => clearTimeout(timer);
   }, [search]);
+  const opened = useDeferredValue(true, false);
   const section: Listed = collection;
   const create = actions.create(collection);
 
@@ -92,7 +96,7 @@ export function CollectionPage<C extends Listed>(props: Props<C>): ReactNode {
       ) : (
         <RecordList
           subject={`${view} ${query}`}
-          items={found}
+          items={opened ? found : found.slice(0, FIRST_ROWS)}
           columns={[name, ...columns]}
           badgeOf={({ id }) => <PendingBadge id={id} />}
           onOpen={({ id }) => actions.open(collection, id)?.()}

@@ -1,3 +1,4 @@
+import { range } from "es-toolkit/math";
 import { mapValues } from "es-toolkit/object";
 import { type AnyRow, type EntityName, joinedId } from "../records/entities";
 import type { RowsByEntity } from "./protocol";
@@ -45,7 +46,7 @@ function columnOf(rows: AnyRow[], field: string): Required<Column> {
 }
 
 export function packRows(rows: AnyRow[]): PackedRows {
-  const packed: PackedRows = { count: rows.length, base: {}, columns: {} };
+  const packed: PackedRows = { count: rows.length, base: { id: rows[0]?.id }, columns: {} };
   if (rows.every((row) => row.id === markIdOf(row))) packed.marks = true;
   const everyField = {};
   for (const row of rows) Object.assign(everyField, row);
@@ -62,12 +63,12 @@ export function packRows(rows: AnyRow[]): PackedRows {
 
 /** Rows with an equal list share it, which is safe because a row is replaced and never changed. */
 export function unpackRows({ count, base, columns, marks }: PackedRows): AnyRow[] {
-  const rows = Array.from({ length: count }, () => ({ ...base }) as AnyRow);
+  const rows = range(count).map(() => ({ ...base }) as AnyRow);
   for (const [field, { values, picks }] of Object.entries(columns)) {
-    rows.forEach((row, index) => {
+    for (let index = 0; index < count; index++) {
       const pick = picks?.[index] ?? index;
-      if (pick !== WITHHELD) row[field] = values[pick];
-    });
+      if (pick !== WITHHELD) (rows[index] as AnyRow)[field] = values[pick];
+    }
   }
   if (marks) for (const row of rows) row.id = markIdOf(row);
   return rows;
