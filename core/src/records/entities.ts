@@ -242,5 +242,5 @@ export function fieldsOf(entity: EntityName): Record<string, Field> {
 
 /** The id of a row that joins two records, such as a mark or a link. */
 export function joinedId(...ids: string[]): string {
-  return ids.join("_");
+  return ids.reduce((joined, id) => `${joined}_${id}`);
 }

@@ -1,7 +1,9 @@
+const PLAIN_LATIN = /^[ -~]*$/;
 const ARABIC_VARIANTS: Record<string, string> = { ٱ: "ا", ة: "ه", ى: "ي" };
 
 /** Text as search compares it: without case, accents, Arabic diacritics, tatweel or letter variants. */
 export function foldForSearch(text: string): string {
+  if (PLAIN_LATIN.test(text)) return text.toLowerCase();
   // Decomposition also splits the hamza and madda from أ, إ and آ.
   return text
     .normalize("NFKD")
