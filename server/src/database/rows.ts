@@ -6,8 +6,8 @@ import { addAttendees } from "./attendee-rows";
 import { toParameter } from "./compile-filter";
 import type { Connection, StoredRow } from "./database";
 
-/** Below SQLite's limit of 32,766 parameters, for the widest table. */
-const ROWS_PER_STATEMENT = 500;
+/** SQLite keeps a prepared statement for each number of rows, and one of 500 rows takes megabytes. */
+const ROWS_PER_STATEMENT = { sqlite: 50, postgres: 500 };
 
 /** A mark's id is not stored, because it only repeats these two columns a million times. */
 export function keyColumns(entity: EntityName): string[] {
@@ -47,7 +47,7 @@ export async function insertRows(
   onConflict = "",
 ): Promise<void> {
   const into = `insert into "${table}" (${quoted(columns)})`;
-  for (const part of chunk(rows, ROWS_PER_STATEMENT)) {
+  for (const part of chunk(rows, ROWS_PER_STATEMENT[engine])) {
     if (engine === "postgres") {
       // One parameter for any number of rows, so that the statement is planned once.
       const source = `select ${quoted(columns)} from json_populate_recordset(null::"${table}", $1)`;
