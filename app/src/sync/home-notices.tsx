@@ -15,7 +15,7 @@ export const UpdatesContext = createContext<AppUpdates>(proxy({ check() {} }));
 export function HomeNotices(): ReactNode {
   const store = useStore();
   const navigator = useNavigator();
-  const { connection, lostWrites, approvals } = useSyncStatus();
+  const { connection, lostWrites, serverDiskFull, approvals } = useSyncStatus();
   const { install, check } = useSnapshot(use(UpdatesContext));
   const outdated = connection === "app-too-old" || connection === "server-too-old" ? connection : undefined;
   useEffect(() => {
@@ -37,6 +37,7 @@ export function HomeNotices(): ReactNode {
       ) : (
         update && <Banner tone="info" icon="syncing" label={t("sync.updateReady")} action={update} />
       )}
+      {serverDiskFull && <Banner tone="warning" icon="alert" label={t("sync.serverDiskFull")} />}
       <AttentionBanner />
       {approvals > 0 && (
         <Banner

@@ -10,6 +10,7 @@ export const sync = {
     slowShort: "Slow connection",
     outdated: "Update needed to sync",
     update: "Update",
+    serverDiskFull: "The server’s disk is full. Your work waits safely on this device. Tell whoever hosts Rollbook.",
     updateReady: "A new version of Rollbook is ready.",
     lost: "Changes that were waiting on this device could not be read, and are lost. Check your latest sheets.",
     photos_one: "{{count}} photo to fetch",
