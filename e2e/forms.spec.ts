@@ -1,3 +1,4 @@
+import { PASSWORD } from "@rollbook/server/testing/client";
 import { addClass, button, expect, expectFieldError, field, heading, shown, signIn, test } from "./fixtures";
 
 test("every invalid field shows its error, and the first takes the focus", async ({ page, admin }) => {
@@ -54,6 +55,22 @@ test("a screen has its own address and title, and survives a reload", async ({ p
   await expect(page).toHaveTitle("North · Rollbook");
   await page.goto(`/centers/${crypto.randomUUID()}`);
   await expect(heading(page, "Not found")).toBeVisible();
+});
+
+test("a link opened before signing in opens afterwards, and a covered list draws no more rows", async ({
+  page,
+  admin,
+}) => {
+  const names = Array.from({ length: 80 }, (_, index) => `Pupil ${index + 10}`);
+  await addClass(admin, names);
+  await page.goto("/beneficiaries");
+  await field(page, "E-mail address or username").fill(admin.session.user.email);
+  await field(page, "Password").fill(PASSWORD);
+  await page.keyboard.press("Enter");
+  await button(page, /^Pupil 10/).click();
+  await expect(shown(page, "No attendance yet")).toBeVisible();
+  await expect(page.getByText("Pupil 11")).toHaveCount(1);
+  await expect(page.getByText(names.at(-1))).toHaveCount(0);
 });
 
 test("signing in says when the password is wrong, and when the server is away", async ({ page, admin, context }) => {

@@ -170,11 +170,17 @@ test("a Coordinator adds a department and staff, gives a group its teacher, and 
   expect((await admin.get(`groups/${group.id}`)).teacherStaffIds).toHaveLength(1);
 });
 
-test("a Project manager enrolls someone by code and name", async ({ page, admin }) => {
-  const { center, project, group } = await addClass(admin, []);
+test("a Project manager links a center, and enrolls someone by code and name", async ({ page, admin }) => {
+  const { center, project } = await addClass(admin, []);
+  await admin.create("centers", { name: "South" });
   await admin.create("beneficiaries", { firstName: "Bilal", lastName: "Awad", consent: true, centerId: center.id });
   await signIn(page, await admin.invite({ role: "project_manager", projectIds: [project.id] }));
-  await page.goto(`/groups/${group.id}`);
+  await page.goto(`/projects/${project.id}`);
+  await button(page, "Link centers").click();
+  await page.getByRole("checkbox", { name: "South" }).click();
+  await button(page, "Save").click();
+  await expect.poll(async () => (await admin.get(`projects/${project.id}`)).centerIds).toHaveLength(2);
+  await button(page, /^Falcons/).click();
   await button(page, "Add people").click();
   await button(page, "Find by code and name").click();
   await field(page, "Code").fill("B-00001");

@@ -1,7 +1,7 @@
 import { PROJECT_STATUSES } from "@rollbook/core/records/choices";
 import { compact } from "es-toolkit/array";
 import type { ReactNode } from "react";
-import { useCan, useStore, useToday } from "../data/use-store";
+import { useStore, useToday } from "../data/use-store";
 import { PeriodFields } from "../forms/period-fields";
 import { RecordFormPage } from "../forms/record-form-page";
 import { onlyId, ReferenceField } from "../forms/reference-field";
@@ -14,7 +14,6 @@ import { t } from "../messages/i18n";
 export function ProjectForm(): ReactNode {
   const store = useStore();
   const today = useToday();
-  const editsAll = useCan()("projects.update");
   const form = useRecordForm("projects", ({ centerId }) => ({
     startDate: today,
     status: "active" as const,
@@ -22,30 +21,18 @@ export function ProjectForm(): ReactNode {
   }));
   return (
     <RecordFormPage form={form}>
-      {editsAll && (
-        <>
-          <TextField {...form.input("name")} />
-          <TextField {...form.input("code")} kind="code" hint={t("projects.codeHint")} />
-          <PeriodFields
-            mode="date"
-            start={form.input("startDate")}
-            end={{ ...form.input("endDate"), optional: true }}
-          />
-          <ChoiceField
-            {...form.input("status")}
-            choices={PROJECT_STATUSES.filter((status) => form.id || status !== "archived")}
-            labelOf={(status) => t(`projects.statuses.${status}`)}
-          />
-        </>
-      )}
+      <TextField {...form.input("name")} />
+      <TextField {...form.input("code")} kind="code" hint={t("projects.codeHint")} />
+      <PeriodFields mode="date" start={form.input("startDate")} end={{ ...form.input("endDate"), optional: true }} />
+      <ChoiceField
+        {...form.input("status")}
+        choices={PROJECT_STATUSES.filter((status) => form.id || status !== "archived")}
+        labelOf={(status) => t(`projects.statuses.${status}`)}
+      />
       <ReferenceField {...form.input("centerIds")} optional collection="centers" create={{}} />
-      {editsAll && (
-        <>
-          <NumberField {...form.input("targetReach")} optional hint={t("reports.targets.reachHint")} />
-          <NumberField {...form.input("targetRate")} optional />
-          <TextField {...form.input("description")} optional kind="long" />
-        </>
-      )}
+      <NumberField {...form.input("targetReach")} optional hint={t("reports.targets.reachHint")} />
+      <NumberField {...form.input("targetRate")} optional />
+      <TextField {...form.input("description")} optional kind="long" />
     </RecordFormPage>
   );
 }

@@ -1,6 +1,6 @@
 import { PROJECT_STATUSES } from "@rollbook/core/records/choices";
 import { EVERYTHING, is, isIn } from "@rollbook/core/records/filter";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useCan, useRecord, useStore } from "../data/use-store";
 import { describeGroupInProject } from "../groups/describe-group";
 import { ConfirmedButton } from "../kit/dialog";
@@ -17,6 +17,7 @@ import { RelatedSection } from "../records/related-section";
 import { SideBySide } from "../records/side-by-side";
 import { useRecordActions } from "../records/use-record-actions";
 import { AttendanceSummary } from "./attendance-summary";
+import { LinkCentersDialog } from "./link-centers-dialog";
 
 const BY_STATUS = PROJECT_STATUSES.map((status) => ({ status, filter: is("status", status) }));
 
@@ -43,8 +44,9 @@ export function ProjectScreen(): ReactNode {
   const actions = useRecordActions();
   const can = useCan();
   const project = useRecord("projects", id);
+  const [linking, setLinking] = useState(false);
   if (!project) return <MissingRecord />;
-  const edit = actions.edit("projects", id, "projects.link");
+  const link = { icon: "link", label: t("projects.linkCenters"), onPress: () => setLinking(true) } as const;
   const archive = (): Promise<boolean> =>
     attempt(store.save("projects", id, { status: "archived" }), t("common.archived"));
   const archiveButton = can("projects.update") && project.status !== "archived" && (
@@ -60,7 +62,7 @@ export function ProjectScreen(): ReactNode {
       collection="projects"
       id={id}
       title={project.name}
-      action={can("projects.update") ? edit : undefined}
+      action={actions.edit("projects", id)}
       tools={archiveButton}
     >
       <Facts
@@ -76,7 +78,7 @@ export function ProjectScreen(): ReactNode {
         <Column gap={5}>
           <RelatedSection
             collection="centers"
-            action={edit && { ...edit, icon: "link", label: t("projects.linkCenters") }}
+            action={can("projects.link") ? link : undefined}
             filter={isIn("id", store.linkedIds("projects", id, "centerIds"))}
             empty={t("projects.noCenters")}
           />
@@ -94,6 +96,7 @@ export function ProjectScreen(): ReactNode {
           describe={(groupId) => describeGroupInProject(store, groupId)}
         />
       </SideBySide>
+      {linking && <LinkCentersDialog projectId={id} onClose={() => setLinking(false)} />}
     </RecordPage>
   );
 }

@@ -1,4 +1,3 @@
-import type { Permission } from "@rollbook/core/access/permissions";
 import { takeRightWhile } from "es-toolkit/array";
 import { useCan } from "../data/use-store";
 import type { Action } from "../kit/button";
@@ -8,7 +7,7 @@ import { type FormParams, type Screened, useNavigator } from "../navigation/rout
 /** Each is undefined for a role that may not do it, so its control is not shown. */
 export interface RecordActions {
   create(collection: Screened, under?: FormParams): Required<Action> | undefined;
-  edit(collection: Screened, id: string, permission?: Permission): Required<Action> | undefined;
+  edit(collection: Screened, id: string): Required<Action> | undefined;
   open(collection: Screened, id: string | null | undefined): (() => void) | undefined;
 }
 
@@ -20,8 +19,8 @@ export function useRecordActions(): RecordActions {
       can(`${collection}.create`)
         ? { icon: "add", label: t(`${collection}.new`), onPress: () => navigator.push(`${collection}.new`, under) }
         : undefined,
-    edit: (collection, id, permission = `${collection}.update`) =>
-      can(permission)
+    edit: (collection, id) =>
+      can(`${collection}.update`)
         ? { icon: "edit", label: t("common.edit"), onPress: () => navigator.push(`${collection}.edit`, { id }) }
         : undefined,
     open: (collection, id) =>

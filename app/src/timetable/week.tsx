@@ -21,7 +21,8 @@ function SessionTile({ session }: { session: Session }): ReactNode {
   const store = useStore();
   const navigator = useNavigator();
   const statuses = useSessionStatuses(session);
-  const fill = useColors()[`${statuses[0].tone}Soft`];
+  const colors = useColors();
+  const cancelled = session.status === "cancelled";
   const title = sessionTitle(store, session);
   return (
     <Touchable
@@ -31,7 +32,7 @@ function SessionTile({ session }: { session: Session }): ReactNode {
         sessionTime(session),
         ...statuses.map(({ label }) => label),
       ].join(", ")}
-      fill={fill}
+      fill={cancelled ? undefined : colors[`${statuses[0].tone}Soft`]}
       onPress={() => navigator.push("sessions.show", { id: session.id })}
       style={{ borderRadius: RADIUS.control, padding: space(2), gap: space(1) }}
     >
@@ -39,7 +40,9 @@ function SessionTile({ session }: { session: Session }): ReactNode {
         {sessionTime(session)}
       </Text>
       <Column>
-        <Text variant="label">{nameOf(store, "activities", session.activityId)}</Text>
+        <Text variant="label" style={cancelled && { textDecorationLine: "line-through" }}>
+          {nameOf(store, "activities", session.activityId)}
+        </Text>
         {session.groupId && <Text variant="small">{nameOf(store, "groups", session.groupId)}</Text>}
       </Column>
       {statuses.map((status) => (
