@@ -83,7 +83,8 @@ export function AttendanceCalendar({ personId }: { personId: string }): ReactNod
   const { marks, coverage } = usePersonMarks(personId);
   const [chosen, setChosen] = useState<Day>();
   const day = chosen ?? marks.at(-1)?.startsAt.slice(0, 10) ?? today;
-  const weeks = range(1 - WEEKS_SHOWN, 1).map((week) => weekAround(addDays(day, week * 7)));
+  const lastWeek = weekAround(day);
+  const weeks = range(1 - WEEKS_SHOWN, 1).map((week) => lastWeek.map((each) => addDays(each, week * 7)));
   const [from = day, to = day] = [weeks[0]?.[0], weeks.at(-1)?.at(-1)];
   const counts = countMarks(marks.map(({ status }) => status));
   const since = marks[0] && t("beneficiaries.since", { date: formatDay(marks[0].startsAt.slice(0, 10)) });

@@ -21,19 +21,25 @@ export function findPeopleAtRisk(store: DataStore): PersonAtRisk[] {
   const today = store.today();
   const recent = store.list("sessions", all(is("status", "held"), atLeast("date", addDays(today, 1 - HISTORY_DAYS))));
   const counted = new Set(recent.map(({ id }) => id));
-  const absences = countBy(store.list("attendance", is("status", "absent")), (mark) => mark.beneficiaryId);
+  const marks = store.list("attendance");
+  const absences = countBy(
+    marks.filter(({ status }) => status === "absent"),
+    (mark) => mark.beneficiaryId,
+  );
   const candidateIds = Object.keys(absences).filter((id) => Number(absences[id]) >= AT_RISK.absences);
+  // One pass, because an index of everyone's marks would hold up an Admin's launch.
+  const marksOf = new Map<string, typeof marks>(candidateIds.map((id) => [id, []]));
+  for (const mark of marks) if (counted.has(mark.sessionId)) marksOf.get(mark.beneficiaryId)?.push(mark);
   const enrolled = related("id", "enrollments", "beneficiaryId", currentOn(today));
 
   const atRisk = store
     .list("beneficiaries", all(isIn("id", candidateIds), is("deleted", false), enrolled))
     .flatMap((person) => {
-      const own = is("beneficiaryId", person.id);
-      const marks = store.list("attendance", own).filter(({ sessionId }) => counted.has(sessionId));
-      const last = sortBy(marks, ["startsAt", "sessionId"]).slice(-AT_RISK.amongLast);
+      const last = sortBy(marksOf.get(person.id) ?? [], ["startsAt", "sessionId"]).slice(-AT_RISK.amongLast);
       const missed = last.filter(({ status }) => status === "absent");
       if (missed.length < AT_RISK.absences) return [];
-      const notes = store.list("followUps", all(own, atLeast("notedOn", String(missed[0]?.startsAt).slice(0, 10))));
+      const since = atLeast("notedOn", String(missed[0]?.startsAt).slice(0, 10));
+      const notes = store.list("followUps", all(is("beneficiaryId", person.id), since));
       return { person, absences: missed.length, among: last.length, followUp: sortBy(notes, ["notedOn"]).at(-1) };
     });
   return sortBy(atRisk, [
