@@ -1,8 +1,8 @@
 import { STAFF_STATUSES } from "@rollbook/core/records/choices";
-import { type AttendanceReport, formatRate } from "@rollbook/core/reports/attendance";
+import type { AttendanceReport } from "@rollbook/core/reports/attendance";
 import { countIn, type ReachReport } from "@rollbook/core/reports/reach";
 import type { Bar, Chart } from "../kit/bar-layout";
-import { formatCount } from "../messages/format";
+import { formatCount, formatDecimal } from "../messages/format";
 import { t } from "../messages/i18n";
 import { bandsShown } from "./reach-tables";
 import { bandName, formatRange, periodNames } from "./wording";
@@ -11,7 +11,7 @@ type Period = AttendanceReport["trend"]["periods"][number];
 type Height = Omit<Bar, "key" | "name" | "label">;
 
 const counted = (value: number): Height => ({ value, valueText: formatCount(value) });
-const rated = (rate: number | null): Height => ({ value: rate ?? 0, valueText: formatRate(rate) });
+const rated = (rate: number | null): Height => ({ value: rate ?? 0, valueText: formatDecimal(rate) });
 const named = (name: string, height: Height): Bar => ({ key: name, name, label: [name], ...height });
 
 function overTime(
@@ -37,7 +37,7 @@ export function rateChart(report: AttendanceReport): Chart {
     legend: compared ? { now: formatRange(report), before: formatRange(report.previous) } : undefined,
     ...overTime(report, ({ rate, previous }) => ({
       ...rated(rate),
-      shortText: rate?.toFixed(0),
+      shortText: rate === null ? undefined : formatCount(Math.round(rate)),
       before: compared && previous ? rated(previous.rate) : undefined,
     })),
   };

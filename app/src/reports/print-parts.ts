@@ -2,6 +2,7 @@ import { escape as escapeHtml } from "es-toolkit/string";
 import { BEFORE_INK, type Chart, layOutBars } from "../kit/bar-layout";
 import type { Table } from "../kit/table-layout";
 import { type Colors, PALETTES, TYPE, WEB_FONT } from "../kit/tokens";
+import { directionOf } from "../messages/direction";
 import type { TargetProgress } from "./wording";
 
 /** In points. */
@@ -21,16 +22,16 @@ export const STYLE = `<style>
   .figure b { display: block; font-size: 16pt; color: ${PAPER.accent} }
   .new-page { break-before: page }
   table { width: 100%; border-collapse: collapse; margin: 4pt 0 8pt; font-variant-numeric: tabular-nums }
-  th, td { padding: 3pt 6pt; border-bottom: 1px solid ${PAPER.line}; text-align: end; font-weight: normal }
+  th, td { padding: 3pt 6pt; border-bottom: 1px solid ${PAPER.line}; text-align: right; font-weight: normal }
   th:first-child { text-align: start } thead th { color: ${PAPER.muted}; font-size: 8.5pt }
   .total > * { font-weight: bold; background: ${PAPER.sunken} }
-  .track { height: 5pt; border-radius: 3pt; background: ${PAPER.line}; overflow: hidden; margin: 2pt 6pt 6pt 0 }
+  .track { height: 5pt; border-radius: 3pt; background: ${PAPER.line}; overflow: hidden; margin-block: 2pt 6pt; margin-inline-end: 6pt }
   .track div { height: 100%; background: ${PAPER.accent} }
-  svg { display: block; width: 100%; font-size: ${TYPE.tiny.fontSize}px } .centered { text-align: center }
+  svg { display: block; direction: ltr; width: 100%; font-size: ${TYPE.tiny.fontSize}px } .centered { text-align: center }
 </style>`;
 
 /** Everything that people typed goes through this. It also keeps an Arabic name from reordering what is beside it. */
-export const text = (value: string): string => `<bdi>${escapeHtml(value)}</bdi>`;
+export const text = (value: string): string => `<bdi dir="${directionOf(value)}">${escapeHtml(value)}</bdi>`;
 export const note = (value: string): string => `<p><small>${text(value)}</small></p>`;
 
 /** A long one may run over several pages. */

@@ -7,10 +7,9 @@ import { isDimension } from "@rollbook/core/reports/participants";
 import type { DayRange } from "@rollbook/core/reports/ranges";
 import type { TargetsReport } from "@rollbook/core/reports/reach";
 import type { DataStore } from "@rollbook/core/store/data-store";
-import type { DateTimeFormatOptions } from "luxon";
 import { nameOf } from "../data/labels";
 import { formatDay, formatPercent, joinParts } from "../messages/format";
-import { i18n, t } from "../messages/i18n";
+import { t } from "../messages/i18n";
 import type { Filters } from "./routes";
 
 type Unit = AttendanceReport["trend"]["unit"];
@@ -23,12 +22,13 @@ export function formatRange({ from, to }: DayRange): string {
 
 /** In full, and as two short lines for a chart's axis. */
 export function periodNames({ from }: DayRange, unit: Unit): { name: string; label: [string, string] } {
-  const part = (format: DateTimeFormatOptions): string =>
-    parseDay(from).toLocaleString(format, { locale: i18n.language });
-  const month = part({ month: "short" });
+  const month = formatDay(from, { month: "short" });
   return unit === "month"
-    ? { name: part({ month: "short", year: "numeric" }), label: [month, part({ year: "numeric" })] }
-    : { name: formatDay(from), label: [part({ day: "numeric" }), month] };
+    ? {
+        name: formatDay(from, { month: "short", year: "numeric" }),
+        label: [month, formatDay(from, { year: "numeric" })],
+      }
+    : { name: formatDay(from), label: [formatDay(from, { day: "numeric" }), month] };
 }
 
 export function bandName(band: string): string {

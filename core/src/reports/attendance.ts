@@ -76,10 +76,6 @@ export function attendanceRate({ present, late, absent }: MarkCounts): number | 
   return due === 0 ? null : Math.floor((attended * 2000 + due) / (due * 2)) / 10;
 }
 
-export function formatRate(rate: number | null): string {
-  return rate === null ? "—" : rate.toFixed(1);
-}
-
 export function pooled(parts: MarkCounts[]): MarkCounts & { rate: number | null } {
   const sum = (status: keyof MarkCounts): number => sumBy(parts, (part) => part[status]);
   const counts = { present: sum("present"), late: sum("late"), absent: sum("absent"), excused: sum("excused") };
