@@ -1,7 +1,7 @@
 import { memoize } from "es-toolkit/function";
 import { type BirthDate, isFullDate, shelvesOf, shelvesToSearch } from "./birth-dates";
 import { type Candidate, MOST_WORDS_TO_SHORTEN } from "./likeness";
-import { file, hashOf, keyOf, plus } from "./shelves";
+import { hashOf, keyOf, plus, Shelves } from "./shelves";
 import { indexTypos } from "./typo-index";
 
 // Reading a whole shelf would take quadratic time where thousands have the same name and birth date.
@@ -21,8 +21,8 @@ function shortenedKeys(words: string[]): number[] {
 /** Finds the few of `candidates` that are worth comparing with someone, without looking at the others. */
 export function indexCandidates<Entry extends Candidate>(candidates: Entry[]): (sought: Candidate) => Entry[] {
   const names = new Map<string, string[]>();
-  const byName = new Map<number, Entry[]>();
-  const byShortenedName = new Map<number, Entry[]>();
+  const byName = new Shelves<Entry>(candidates.length, MOST_FROM_ONE_SHELF);
+  const byShortenedName = new Shelves<Entry>(candidates.length, MOST_FROM_ONE_SHELF);
   const filedUnder = memoize((birthDate: BirthDate) => shelvesOf(birthDate).map(hashOf));
   const soughtUnder = memoize((birthDate: BirthDate) => shelvesToSearch(birthDate).map(hashOf));
   for (const entry of candidates) {
@@ -30,12 +30,12 @@ export function indexCandidates<Entry extends Candidate>(candidates: Entry[]): (
     const { birthDate } = entry.person;
     const key = keyOf(words);
     names.set(words.join(" "), words);
-    for (const shelf of filedUnder(birthDate)) file(byName, plus(key, shelf), entry, MOST_FROM_ONE_SHELF);
+    for (const shelf of filedUnder(birthDate)) byName.file(plus(key, shelf), entry);
     if (!isFullDate(birthDate)) continue;
     const date = hashOf(birthDate);
-    for (const short of shortenedKeys(words)) file(byShortenedName, plus(short, date), entry, MOST_FROM_ONE_SHELF);
+    for (const short of shortenedKeys(words)) byShortenedName.file(plus(short, date), entry);
   }
-  const mistypedKeys = indexTypos(names.values());
+  const mistypedKeys = indexTypos([...names.values()]);
 
   return ({ name: { words }, person: { birthDate } }) => {
     const found: Entry[] = [];

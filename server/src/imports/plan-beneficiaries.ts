@@ -48,11 +48,12 @@ export async function planBeneficiaries(planning: Planning): Promise<Plan> {
   const groupsById = keyBy(places.groups, ({ id }) => id);
   let enrollments: Record<string, Row<"enrollments">[]> = {};
   const at = new Date(actor.now).toISOString();
-  const blank = fillOmitted(
+  const defaults = fillOmitted(
     ENTITIES.beneficiaries,
     { consent: true, consentBy: String(actor.member.userId), consentAt: at },
     new FieldErrors(),
-  ) as Person;
+  );
+  const blank = { ...defaults, id: "", version: 0 } as Person;
 
   function groupsToJoin(
     read: RosterBeneficiary,
@@ -84,14 +85,13 @@ export async function planBeneficiaries(planning: Planning): Promise<Plan> {
 
     const custom =
       read.custom && storeCustomValues({ ...(before && customValuesOf(before)), ...read.custom }, definitions);
-    const after = {
-      ...(before ?? { ...blank, id: newId(), version: 0 }),
-      ...valuesOf(read, before),
-      ...custom,
+    // Spreading several objects into one would take most of a long list's time.
+    const after = Object.assign({ ...(before ?? blank) }, valuesOf(read, before), custom, {
+      id: before?.id ?? newId(),
       centerId,
-    };
+    });
     const changed = !before || !isEqual(before, after);
-    if (changed) plan.add("beneficiaries", { before, after: { ...after, updatedAt: at } });
+    if (changed) plan.add("beneficiaries", { before, after: Object.assign(after, { updatedAt: at }) });
     for (const group of groups) {
       places.use(group);
       const place = { groupId: group.id, projectId: group.projectId, centerId: group.centerId };

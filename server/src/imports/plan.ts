@@ -1,4 +1,3 @@
-import { deserialize } from "node:v8";
 import type { Actor } from "@rollbook/core/access/actor";
 import type { Change } from "@rollbook/core/commands/tables";
 import type { ImportCounts } from "@rollbook/core/imports/api";
@@ -7,6 +6,7 @@ import type { EntityName, Row } from "@rollbook/core/records/entities";
 import { all, EVERYTHING, type Filter, type Where } from "@rollbook/core/records/filter";
 import type { RosterField } from "@rollbook/core/rosters/fields";
 import type { SqlRows } from "../database/sql-rows";
+import { unpackPeople } from "../rosters/packed-people";
 import type { PackedRoster } from "../rosters/packed-roster";
 import { breathe } from "./in-pages";
 
@@ -43,7 +43,7 @@ export class Plan {
     prepare: (part: Person[]) => Promise<PlanRow<Person>>,
   ): Promise<void> {
     for (const [index, packed] of parts.entries()) {
-      const part: Person[] = deserialize(packed);
+      const part: Person[] = unpackPeople(packed);
       const planRow = await prepare(part);
       for (const person of part) {
         try {

@@ -1,4 +1,3 @@
-import { deserialize } from "node:v8";
 import { fullName } from "@rollbook/core/beneficiaries/person";
 import type { ImportPreview, NamedPerson } from "@rollbook/core/imports/api";
 import { isIn } from "@rollbook/core/records/filter";
@@ -6,6 +5,7 @@ import type { RosterKind } from "@rollbook/core/rosters/fields";
 import type { KnownPerson, RosterPerson } from "@rollbook/core/rosters/roster";
 import { compact, keyBy, pick } from "es-toolkit";
 import type { ScopedReader } from "../access/scoped-reader";
+import { unpackPeople } from "../rosters/packed-people";
 import type { PackedRoster } from "../rosters/packed-roster";
 import { breathe } from "./in-pages";
 import type { Plan } from "./plan";
@@ -36,7 +36,7 @@ async function peopleInRows({ parts }: PackedRoster, rows: number[]): Promise<Ro
   const found: RosterPerson<RosterKind>[] = [];
   for (const part of parts) {
     if (found.length === wanted.size) break;
-    found.push(...(deserialize(part) as typeof found).filter(({ row }) => wanted.has(row)));
+    found.push(...unpackPeople<RosterPerson<RosterKind>>(part).filter(({ row }) => wanted.has(row)));
     await breathe();
   }
   return found;
@@ -51,7 +51,7 @@ export async function previewOf(reader: ScopedReader, reading: Reading, plan: Pl
   const byRow = keyBy(await peopleInRows(roster, rows), ({ row }) => row);
   const otherIds = duplicates.flatMap((pair) => ("otherId" in pair ? pair.otherId : []));
   const known = keyBy(await reader.find(options.kind, isIn("id", otherIds)), ({ id }) => id);
-  const firstPeople: RosterPerson<RosterKind>[] = roster.parts[0] ? deserialize(roster.parts[0]) : [];
+  const firstPeople: RosterPerson<RosterKind>[] = roster.parts[0] ? unpackPeople(roster.parts[0]) : [];
   return {
     ...pick(roster, ["refusal", "sheets", "sheet", "columns", "questions"]),
     counts: plan.counts,

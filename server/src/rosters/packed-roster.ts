@@ -1,13 +1,13 @@
-import { serialize } from "node:v8";
 import type { Roster, RosterOptions } from "@rollbook/core/rosters/roster";
 import { chunk, uniqBy } from "es-toolkit";
+import { packPeople } from "./packed-people";
 import { readRoster } from "./read-roster";
 
 const PEOPLE_PER_PART = 500;
 
 /** A roster of which the server's own thread holds and unpacks only a little at a time. */
 export interface PackedRoster extends Omit<Roster, "people"> {
-  /** Each is a serialized list of people. */
+  /** For `unpackPeople`. */
   parts: Uint8Array[];
   /** `problems` has only the first few. */
   refusedRows: number;
@@ -21,7 +21,7 @@ export async function readPackedRoster(
   const { people, problems, duplicates, ...outline } = await readRoster(file, options);
   return {
     ...outline,
-    parts: chunk(people, PEOPLE_PER_PART).map((part) => serialize(part)),
+    parts: chunk(people, PEOPLE_PER_PART).map(packPeople),
     refusedRows: new Set(problems.map(({ row }) => row)).size,
     problems: problems.slice(0, mostProblems),
     duplicates: uniqBy(duplicates, ({ row }) => row),

@@ -4,7 +4,7 @@ import { Semaphore } from "es-toolkit";
 import type { JobName } from "./jobs";
 
 /** Enough for a list at the limits, and little enough that the server still fits a machine of 512 MB. */
-const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 200, maxYoungGenerationSizeMb: 12 };
+const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 180, maxYoungGenerationSizeMb: 12 };
 const TIMEOUT_MS = 120_000;
 /** An import is several calls in a row, and a new thread takes longer to start than a short list does to read. */
 const KEPT_MS = 15_000;
@@ -37,12 +37,13 @@ function keepThread(worker: Worker): void {
 }
 
 /** The server keeps answering meanwhile, and holds neither the libraries nor a file's memory while it is idle. */
-export async function onThread<Result>(name: JobName, ...input: unknown[]): Promise<Result> {
+export async function onThread<Result>(name: JobName, file: Uint8Array, ...rest: unknown[]): Promise<Result> {
   await turns.acquire();
   let worker: Worker | undefined;
   try {
     worker = takeThread();
-    worker.postMessage({ name, input });
+    const copy = new Uint8Array(file);
+    worker.postMessage({ name, input: [copy, ...rest] }, [copy.buffer]);
     const [{ result, ms }] = await once(worker, "message", { signal: AbortSignal.timeout(TIMEOUT_MS) });
     if (ms < LIGHT_JOB_MS) keepThread(worker);
     return result;
