@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { inventName } from "../demo/names";
 import { seededRandom } from "../demo/random";
-import { duplicateFinder, duplicatesBetween, duplicatesWithin, MOST_DUPLICATES_EACH } from "./duplicates";
+import { duplicateFinder, duplicatesWithin, MOST_DUPLICATES_EACH } from "./duplicates";
 import type { Comparable, Likeness } from "./likeness";
 
 const BORN = "2015-04-03";
@@ -16,8 +16,8 @@ function likenessOf(one: Comparable, other: Comparable): Likeness | undefined {
   const [first, ...rest] = [
     duplicateFinder([one])(other),
     duplicateFinder([other])(one),
-    duplicatesBetween([one], [other]),
-    duplicatesBetween([other], [one]),
+    duplicatesWithin([other, one], 1),
+    duplicatesWithin([one, other], 1),
     duplicatesWithin([one, other]),
     duplicatesWithin([other, one]),
   ].map((found) => found[0]?.likeness);

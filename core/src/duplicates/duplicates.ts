@@ -44,20 +44,6 @@ export function duplicateFinder<Other extends Comparable>(
   };
 }
 
-/** For each of `people` in turn, those in `known` who look like them. */
-export function duplicatesBetween<Person extends Comparable, Other extends Comparable>(
-  people: readonly Person[],
-  known: readonly Other[],
-): Duplicate<Person, Other>[] {
-  if (people.length === 0 || known.length === 0) return [];
-  const readName = nameReader();
-  const candidatesFor = indexCandidates(known.map((person) => ({ person, name: readName(person) })));
-  return people.flatMap((person) => {
-    const sought = { person, name: readName(person) };
-    return closest(sought, candidatesFor(sought));
-  });
-}
-
 /**
  * The pairs within one list, each once: `other` is the one that comes first in it.
  * Pairs among the first `alreadyChecked` people are left out, so one search serves for newcomers added to a list.

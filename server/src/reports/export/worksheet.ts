@@ -26,8 +26,9 @@ function withNumbersFound(columns: Column[], rows: Cell[][]): Column[] {
   });
 }
 
-function styleOf(cell: Cell, { kind }: Column): Column["kind"] {
+function styleOf(cell: Cell, { kind }: Column): keyof typeof STYLE | undefined {
   if (cell instanceof Date) return "date";
+  if (typeof cell === "string" && /^[\d+]+$/.test(cell)) return "digits";
   return kind === "text" && typeof cell === "number" ? undefined : kind;
 }
 
@@ -62,7 +63,7 @@ export function* worksheetXml(
   yield `${XML}<worksheet ${MAIN}><sheetPr><pageSetUpPr fitToPage="1"/></sheetPr>
 <sheetViews><sheetView rightToLeft="${Number(isRightToLeft)}" workbookViewId="0">
 <pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/></sheetView></sheetViews>
-<cols>${widths.join("")}</cols><sheetData><row r="1">${header.join("")}</row>`;
+<sheetFormatPr defaultRowHeight="19" customHeight="1"/><cols>${widths.join("")}</cols><sheetData><row r="1">${header.join("")}</row>`;
   let lastRow = 1;
   const rowsXml = (rows: Cell[][]): string => rows.map((cells) => rowXml(cells, columns, ++lastRow)).join("");
   yield rowsXml(firstRows);
