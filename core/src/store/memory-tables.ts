@@ -17,9 +17,9 @@ export class MemoryTables implements Tables {
     readonly takeBeneficiaryNumbers: () => Promise<number | null> = async () => null,
   ) {}
 
-  /** Replaces all of an entity's rows. */
-  fill(entity: EntityName, rows: AnyRow[]): void {
-    this.tables.set(entity, new Table(rows));
+  /** Leaves an entity's rows to `load`, which is called when they are first needed. */
+  fillOnDemand(entity: EntityName, load: () => AnyRow[]): void {
+    this.tables.set(entity, new Table(load));
   }
 
   put(entity: EntityName, row: AnyRow): void {

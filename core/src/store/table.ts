@@ -17,19 +17,17 @@ function addTo(index: Index, value: unknown, row: AnyRow): void {
 
 /** One entity's rows. Each index, also that by id, is built once it is needed and kept up from then on. */
 export class Table {
-  private rows: AnyRow[] | Map<string, AnyRow | null>;
+  private rows: AnyRow[] | Map<string, AnyRow | null> | undefined;
   private readonly indexes = new Map<string, Index>();
   private readonly scans = new Map<string, number>();
 
-  constructor(rows: AnyRow[] = []) {
-    this.rows = rows;
-  }
+  constructor(private readonly load: () => AnyRow[] = () => []) {}
 
   /** Null hides the row of that id in the layer below. */
   get byId(): Map<string, AnyRow | null> {
-    if (!Array.isArray(this.rows)) return this.rows;
+    if (this.rows instanceof Map) return this.rows;
     const byId = new Map<string, AnyRow | null>();
-    for (const row of this.rows) byId.set(row.id, row);
+    for (const row of this.all()) byId.set(row.id, row);
     this.rows = byId;
     return byId;
   }
@@ -45,17 +43,22 @@ export class Table {
   }
 
   candidates(term: Term): readonly AnyRow[] {
-    if (!term) return Array.isArray(this.rows) ? this.rows : compact([...this.rows.values()]);
+    if (!term) return this.all();
     const values = uniq(term.values);
     if (term.field === "id") return compact(values.map((id) => this.byId.get(id as string)));
     const index = this.indexBy(term.field);
     if (!index) {
       const wanted = new Set<unknown>(values);
-      return this.candidates(undefined).filter((row) => wanted.has(row[term.field]));
+      return this.all().filter((row) => wanted.has(row[term.field]));
     }
     const found: AnyRow[] = [];
     for (const value of values) for (const row of index.get(value) ?? []) found.push(row);
     return found;
+  }
+
+  private all(): readonly AnyRow[] {
+    this.rows ??= this.load();
+    return this.rows instanceof Map ? compact([...this.rows.values()]) : this.rows;
   }
 
   private indexBy(field: string): Index | undefined {
@@ -64,7 +67,7 @@ export class Table {
     this.scans.set(field, scans + 1);
     if (scans < SCANS_BEFORE_INDEX) return undefined;
     const index: Index = new Map();
-    for (const row of this.candidates(undefined)) addTo(index, row[field], row);
+    for (const row of this.all()) addTo(index, row[field], row);
     this.indexes.set(field, index);
     return index;
   }

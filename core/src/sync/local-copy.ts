@@ -53,7 +53,7 @@ export class LocalCopy {
   ) {
     const state = stored.get(STATE_KEY) as CopyState | undefined;
     const chunks = [...stored].filter(([key]) => key.startsWith(ROWS_PREFIX)) as [string, StoredChunk][];
-    const usable = state?.format === COPY_FORMAT && chunks.every(([, chunk]) => chunk?.columns);
+    const usable = state?.format === COPY_FORMAT && chunks.every(([, chunk]) => typeof chunk?.text === "string");
     // The caller's membership may come to hold proxies, which IndexedDB refuses to store.
     const fresh = { format: COPY_FORMAT, membership: cloneDeep(membership), clockOffset: 0, shown: freshPrefix() };
     this.state = usable ? state : fresh;

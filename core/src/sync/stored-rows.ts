@@ -2,21 +2,25 @@ import { v4 as newId } from "uuid";
 import type { AnyRow, EntityName } from "../records/entities";
 import { isIn } from "../records/filter";
 import { MemoryTables } from "../store/memory-tables";
-import { type PackedRows, packRows, unpackRows } from "./packed-rows";
+import { packRows, unpackRows } from "./packed-rows";
 import type { PullReply, RowsByEntity } from "./protocol";
 import { CARRIED } from "./protocol";
 
 // A write per row is slow in IndexedDB, and one value per entity would rewrite megabytes for each sheet.
 const ROWS_PER_CHUNK = 500;
 
-export interface StoredChunk extends PackedRows {
+export interface StoredChunk {
   entity: EntityName;
+  /** `PackedRows` as JSON, so that a launch parses only the entities that its first screen shows. */
+  text: string;
 }
 
 interface Chunk {
   key: string;
   entity: EntityName;
   ids: string[];
+  /** Set, in place of the ids, until the entity is first read. */
+  text?: string | undefined;
 }
 
 /** One download's rows, with all later changes to them: in memory, and in chunks under one prefix on disk. */
@@ -33,14 +37,8 @@ export class StoredRows {
     readonly prefix: string,
     stored: [string, StoredChunk][] = [],
   ) {
-    const restored: RowsByEntity = {};
-    for (const [key, { entity, ...packed }] of stored.filter(([key]) => key.startsWith(prefix))) {
-      const rows = unpackRows(packed);
-      this.addChunk(entity, key).ids = rows.map(({ id }) => id);
-      restored[entity] ??= [];
-      restored[entity].push(...rows);
-    }
-    for (const [entity, rows] of Object.entries(restored)) this.tables.fill(entity as EntityName, rows);
+    for (const [key, chunk] of stored) if (key.startsWith(prefix)) this.addChunk({ ...chunk, key, ids: [] });
+    for (const entity of this.openChunks.keys()) this.tables.fillOnDemand(entity, () => this.unpack(entity));
   }
 
   take({ removed, rows }: PullReply): void {
@@ -58,9 +56,9 @@ export class StoredRows {
   }
 
   entries(which: "unsaved" | "all"): [string, StoredChunk | undefined][] {
-    return [...(which === "all" ? this.chunks : this.unsaved)].map(({ key, entity, ids }) => {
-      const rows = ids.map((id) => this.tables.get(entity, id) as AnyRow);
-      return [key, rows.length > 0 ? { entity, ...packRows(rows) } : undefined];
+    return [...(which === "all" ? this.chunks : this.unsaved)].map((chunk) => {
+      const { key, entity, text = this.pack(chunk) } = chunk;
+      return [key, text === undefined ? undefined : { entity, text }];
     });
   }
 
@@ -68,10 +66,25 @@ export class StoredRows {
     this.unsaved.clear();
   }
 
-  private addChunk(entity: EntityName, key = this.prefix + newId()): Chunk {
-    const chunk: Chunk = { key, entity, ids: [] };
+  private pack({ entity, ids }: Chunk): string | undefined {
+    const rows = ids.map((id) => this.tables.get(entity, id) as AnyRow);
+    return rows.length > 0 ? JSON.stringify(packRows(rows)) : undefined;
+  }
+
+  private unpack(entity: EntityName): AnyRow[] {
+    const unpacked: AnyRow[] = [];
+    for (const chunk of this.chunks) {
+      if (chunk.entity !== entity || !chunk.text) continue;
+      const rows = unpackRows(JSON.parse(chunk.text));
+      Object.assign(chunk, { ids: rows.map(({ id }) => id), text: undefined });
+      unpacked.push(...rows);
+    }
+    return unpacked;
+  }
+
+  private addChunk(chunk: Chunk): Chunk {
     this.chunks.push(chunk);
-    this.openChunks.set(entity, chunk);
+    this.openChunks.set(chunk.entity, chunk);
     return chunk;
   }
 
@@ -86,21 +99,27 @@ export class StoredRows {
     return byRow;
   }
 
+  private chunkWith(entity: EntityName, id: string): Chunk | undefined {
+    // Reading the row first also unpacks its entity.
+    return this.tables.get(entity, id) && this.chunksOf(entity).get(id);
+  }
+
   private put(entity: EntityName, row: AnyRow): void {
-    this.unsaved.add(this.chunksOf(entity).get(row.id) ?? this.makeRoom(entity, row.id));
+    this.unsaved.add(this.chunkWith(entity, row.id) ?? this.makeRoom(entity, row.id));
     this.tables.put(entity, row);
   }
 
   private makeRoom(entity: EntityName, id: string): Chunk {
     const open = this.openChunks.get(entity);
-    const chunk = open && open.ids.length < ROWS_PER_CHUNK ? open : this.addChunk(entity);
+    const chunk =
+      open && open.ids.length < ROWS_PER_CHUNK ? open : this.addChunk({ key: this.prefix + newId(), entity, ids: [] });
     chunk.ids.push(id);
     this.chunksOf(entity).set(id, chunk);
     return chunk;
   }
 
   private remove(entity: EntityName, id: string): void {
-    const chunk = this.chunksOf(entity).get(id);
+    const chunk = this.chunkWith(entity, id);
     if (!chunk) return;
     chunk.ids.splice(chunk.ids.indexOf(id), 1);
     this.chunksOf(entity).delete(id);
