@@ -3,7 +3,7 @@ import type { AnyRow, EntityName } from "../records/entities";
 import { isIn } from "../records/filter";
 import { MemoryTables } from "../store/memory-tables";
 import { packRows, unpackRows } from "./packed-rows";
-import type { PullReply, RowsByEntity } from "./protocol";
+import type { PullReply } from "./protocol";
 import { CARRIED } from "./protocol";
 
 // A write per row is slow in IndexedDB, and one value per entity would rewrite megabytes for each sheet.
