@@ -16,6 +16,8 @@
       body { overflow: hidden; }
       #root { display: flex; }
       :focus-visible { outline: 2px solid var(--accent); outline-offset: 1px; }
+      /* Chromium lays out a date field from the left in any page. */
+      [dir="rtl"] input::-webkit-calendar-picker-indicator { position: absolute; left: 12px; margin: 0; }
     </style>
   </head>
   <body>

@@ -1,4 +1,5 @@
 import type { InitialState } from "@react-navigation/native";
+import { once } from "es-toolkit/function";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, use, useCallback, useEffect, useRef, useState } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
@@ -78,10 +79,19 @@ function Stage({ languageTag }: { languageTag: string }): ReactNode {
 
 function Shell(): ReactNode {
   const { tag } = use(LanguageContext);
+  const { user } = useAccountState();
+  const [updates, setUpdates] = useState(use(UpdatesContext));
+  const [watchOnce] = useState(() => once(watchForUpdates));
+  // A browser then fetches every screen and language for use offline, which a visitor has no need of.
+  useEffect(() => {
+    if (user) setUpdates(watchOnce());
+  }, [user, watchOnce]);
   return (
     <Directed>
       <Column grow style={{ backgroundColor: useColors().ground, justifyContent: "center" }}>
-        <Stage languageTag={tag} />
+        <UpdatesContext value={updates}>
+          <Stage languageTag={tag} />
+        </UpdatesContext>
         <SlowCallToast />
       </Column>
       <ToastHost />
@@ -91,15 +101,12 @@ function Shell(): ReactNode {
 
 export function App({ account }: { account: Account }): ReactNode {
   useEffect(() => void account.start(), [account]);
-  const [updates] = useState(watchForUpdates);
   return (
     <SafeAreaProvider style={{ backgroundColor: useColors().ground }}>
       <AccountContext value={account}>
-        <UpdatesContext value={updates}>
-          <LanguageProvider>
-            <Shell />
-          </LanguageProvider>
-        </UpdatesContext>
+        <LanguageProvider>
+          <Shell />
+        </LanguageProvider>
       </AccountContext>
       <StatusBar style="auto" />
     </SafeAreaProvider>

@@ -20,7 +20,7 @@ export function Badge({ icon, label, tone }: Status): ReactNode {
       style={{
         flexShrink: 1,
         backgroundColor,
-        borderRadius: RADIUS.round,
+        borderRadius: RADIUS.pill,
         paddingHorizontal: space(2),
         paddingVertical: space(1),
       }}

@@ -16,9 +16,11 @@ interface Props extends Action {
   kind?: "primary" | "secondary" | "quiet";
   destructive?: boolean;
   disabled?: boolean;
+  /** Shares out the free room of its row, which can then wrap by the length of the labels. */
+  grow?: boolean;
 }
 
-export function Button({ label, icon, kind = "secondary", destructive, ...props }: Props): ReactNode {
+export function Button({ label, icon, kind = "secondary", destructive, grow, ...props }: Props): ReactNode {
   const colors = useColors();
   const tone = destructive ? "danger" : "accent";
   const ink = kind === "primary" ? "onStrong" : tone;
@@ -28,7 +30,12 @@ export function Button({ label, icon, kind = "secondary", destructive, ...props 
     paddingVertical: space(kind === "quiet" ? 2 : 3),
   };
   return (
-    <Touchable label={label} fill={fill} style={{ borderRadius: RADIUS.control, flexShrink: 1, ...padding }} {...props}>
+    <Touchable
+      label={label}
+      fill={fill}
+      style={{ borderRadius: RADIUS.control, flexGrow: grow ? 1 : 0, flexShrink: 1, ...padding }}
+      {...props}
+    >
       <Row gap={2} style={{ justifyContent: "center" }}>
         {icon && <Icon name={icon} ink={ink} size={18} />}
         <Text variant={kind === "quiet" ? "label" : "strong"} ink={ink} centered>

@@ -63,24 +63,22 @@ interface SectionProps {
 }
 
 // As tall with an action as without, so that sections side by side begin on one line.
-const HEADING = { minHeight: TOUCH_TARGET, marginTop: -space(1) };
+const HEADING = { minHeight: TOUCH_TARGET, marginVertical: -space(1), justifyContent: "space-between" } as const;
 
 export function Section({ title, note, action, children }: SectionProps): ReactNode {
   return (
-    <Column gap={1}>
-      <Row gap={2} style={HEADING}>
-        <Column grow>
-          <Text variant="heading" role="heading" aria-level={2}>
-            {title}
-          </Text>
-          {note && (
-            <Text variant="small" ink="muted">
-              {note}
-            </Text>
-          )}
-        </Column>
+    <Column gap={2}>
+      <Row wrap style={HEADING}>
+        <Text variant="heading" role="heading" aria-level={2}>
+          {title}
+        </Text>
         {action && <Button kind="quiet" {...action} />}
       </Row>
+      {note && (
+        <Text variant="small" ink="muted" style={{ marginTop: -space(2) }}>
+          {note}
+        </Text>
+      )}
       {children}
     </Column>
   );

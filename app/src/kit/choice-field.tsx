@@ -49,7 +49,8 @@ export function ChoiceField<Choice extends string, Value extends string | string
                 flexShrink: 1,
                 borderWidth: 1,
                 borderColor: chosen ? accent : outline,
-                borderRadius: RADIUS.round,
+                borderRadius: RADIUS.pill,
+                paddingVertical: space(1),
                 paddingHorizontal: space(3),
               }}
             >

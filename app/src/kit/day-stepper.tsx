@@ -21,17 +21,19 @@ export function DayStepper({ typed, today, onChange }: Props): ReactNode {
   const step = (days: number) => (): void => onChange(addDays(dayOf(typed, today), days));
   return (
     <Row wrap>
-      <IconButton icon="previous" label={t("sessions.previousDay")} onPress={step(-1)} />
-      <Column style={{ minWidth: space(41), flexShrink: 1 }}>
-        <CalendarField
-          hideLabel
-          mode="date"
-          label={t("fields.date")}
-          value={typed}
-          onChange={(day) => onChange(day ?? "")}
-        />
-      </Column>
-      <IconButton icon="next" label={t("sessions.nextDay")} onPress={step(1)} />
+      <Row style={{ flexShrink: 1 }}>
+        <IconButton icon="previous" label={t("sessions.previousDay")} onPress={step(-1)} />
+        <Column style={{ minWidth: space(41), flexShrink: 1 }}>
+          <CalendarField
+            hideLabel
+            mode="date"
+            label={t("fields.date")}
+            value={typed}
+            onChange={(day) => onChange(day ?? "")}
+          />
+        </Column>
+        <IconButton icon="next" label={t("sessions.nextDay")} onPress={step(1)} />
+      </Row>
       {typed !== today && <Button kind="quiet" label={t("home.today")} onPress={() => onChange(today)} />}
     </Row>
   );

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "../messages/i18n";
 import { type Action, Button, IconButton } from "./button";
 import { Directed } from "./directed";
+import { useFocusReturn } from "./keyboard";
 import { Column, Row } from "./stack";
 import { Text } from "./text";
 import { useColors, useIsWide } from "./theme";
@@ -27,6 +28,7 @@ export function Dialog({ title, onClose, fixed, footer, children }: Props): Reac
   const { scrim, surface } = useColors();
   const wide = useIsWide();
   const insets = useSafeAreaInsets();
+  useFocusReturn();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <Directed>

@@ -1,3 +1,4 @@
+import { clamp } from "es-toolkit/math";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import ArrowRight from "lucide-react-native/icons/arrow-right";
 import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";
@@ -47,8 +48,9 @@ import UsersRound from "lucide-react-native/icons/users-round";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { isRightToLeft } from "../messages/direction";
+import { useFontScale } from "./text-flow";
 import { useColors } from "./theme";
-import type { Ink } from "./tokens";
+import { CAPPED_SCALE, type Ink } from "./tokens";
 
 const ICONS = {
   absent: X,
@@ -109,5 +111,6 @@ const MIRRORED: Partial<typeof ICONS> = { back: ArrowRight, next: ChevronLeft, p
 /** Always beside a word or inside a labelled control, so screen readers skip it. */
 export function Icon({ name, ink = "muted", size = 20 }: { name: IconName; ink?: Ink; size?: number }): ReactNode {
   const Drawing = (isRightToLeft() && MIRRORED[name]) || ICONS[name];
-  return <Drawing aria-hidden color={useColors()[ink]} size={size} style={{ flexShrink: 0 }} />;
+  const scaled = size * clamp(useFontScale(), 1, CAPPED_SCALE);
+  return <Drawing aria-hidden color={useColors()[ink]} size={scaled} style={{ flexShrink: 0 }} />;
 }

@@ -21,3 +21,9 @@ export const LIST_KEYS: { frame: ViewProps; list: Pick<FlashListProps<never>, "C
 
 /** For what scrolls and may hold no control, so that a keyboard can still scroll it. */
 export const SCROLL_KEYS: ViewProps = {};
+
+/** Gives a new screen's title the focus that was on the screen before it, so that it is read out and Tab goes on from it. */
+export function catchLostFocus(_title: unknown): void {}
+
+/** Gives the focus back, when a dialog closes, to the control that opened it. */
+export function useFocusReturn(): void {}

@@ -1,5 +1,5 @@
 import { sortBy } from "es-toolkit/array";
-import type { KeyboardEvent, ReactNode } from "react";
+import { type KeyboardEvent, type ReactNode, useEffect, useState } from "react";
 import { View, type ViewProps } from "react-native";
 import { isRightToLeft } from "../messages/direction";
 import type * as Phone from "./keyboard";
@@ -71,3 +71,16 @@ export const LIST_KEYS: typeof Phone.LIST_KEYS = {
 };
 
 export const SCROLL_KEYS: ViewProps = { tabIndex: 0 };
+
+export function catchLostFocus(title: HTMLElement | null): void {
+  if (!title || title.closest("main")?.contains(document.activeElement)) return;
+  title.tabIndex = -1;
+  title.style.outline = "none";
+  title.focus();
+}
+
+/** react-native-web does this too, but looks only after a field in the dialog has taken the focus. */
+export function useFocusReturn(): void {
+  const [opener] = useState(document.activeElement as HTMLElement | null);
+  useEffect(() => () => queueMicrotask(() => document.activeElement === document.body && opener?.focus()), [opener]);
+}

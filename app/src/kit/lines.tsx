@@ -2,8 +2,9 @@ import type { ReactNode } from "react";
 import { useState } from "react";
 import { t } from "../messages/i18n";
 import { Button } from "./button";
-import { Column, Row } from "./stack";
+import { Cell, Column, Row } from "./stack";
 import { Text } from "./text";
+import { space } from "./tokens";
 
 const FIRST = 6;
 
@@ -15,13 +16,17 @@ export function Lines({ lines }: { lines: [label: string, value: string][] }): R
     <Column gap={1}>
       {(whole ? lines : lines.slice(0, FIRST)).map(([label, value], position) => (
         // biome-ignore lint/suspicious/noArrayIndexKey: labels may repeat, as namesakes do, and the lines hold no state
-        <Row key={position} gap={3} style={{ alignItems: "flex-start" }}>
-          <Text variant="small" ink="muted" style={{ flex: 1 }}>
-            {label}
-          </Text>
-          <Text variant="small" selectable style={{ flex: 1 }}>
-            {value}
-          </Text>
+        <Row key={position} wrap style={{ columnGap: space(3) }}>
+          <Cell minWidth={120}>
+            <Text variant="small" ink="muted">
+              {label}
+            </Text>
+          </Cell>
+          <Cell minWidth={120}>
+            <Text variant="small" selectable>
+              {value}
+            </Text>
+          </Cell>
         </Row>
       ))}
       {!whole && (

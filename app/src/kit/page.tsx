@@ -1,13 +1,14 @@
-import { useNavigation, useRoute } from "@react-navigation/native";
+import { useFocusEffect, useNavigation, useRoute } from "@react-navigation/native";
 import { type ComponentRef, createContext, type ReactNode, useCallback, useLayoutEffect, useRef } from "react";
 import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "../messages/i18n";
 import { type Action, Button, IconButton } from "./button";
+import { catchLostFocus } from "./keyboard";
 import { Column, Row } from "./stack";
 import { Text } from "./text";
 import { useColors, useIsWide } from "./theme";
-import { space, WIDTH } from "./tokens";
+import { CAPPED_SCALE, space, WIDTH } from "./tokens";
 import type { ViewInstance } from "./touchable";
 
 /** Scrolls a part of the page into view, such as a field with an error. */
@@ -35,6 +36,8 @@ function Header({ title, subtitle, action }: Pick<Props, "title" | "subtitle" | 
   const [first] = navigation.getState()?.routes ?? [];
   // On a laptop the sidebar leads to each section, so only what lies within one needs a way back.
   const isSection = wide && first?.name === "home" && !name.includes(".") && name !== "history";
+  const heading = useRef<ViewInstance>(null);
+  useFocusEffect(useCallback(() => catchLostFocus(heading.current), []));
   const hasBack = first?.key !== key && !isSection;
   return (
     <Row gap={1} style={{ paddingTop: space(wide ? 7 : 2), paddingBottom: space(wide ? 4 : 2), minHeight: space(15) }}>
@@ -43,16 +46,21 @@ function Header({ title, subtitle, action }: Pick<Props, "title" | "subtitle" | 
           <IconButton icon="back" label={t("common.back")} onPress={navigation.goBack} />
         </View>
       )}
-      <Column grow>
-        <Text variant={wide || !hasBack ? "title" : "heading"} role="heading" aria-level={1}>
+      <View ref={heading} style={{ flex: 1 }}>
+        <Text
+          variant={wide || !hasBack ? "title" : "heading"}
+          role="heading"
+          aria-level={1}
+          maxFontSizeMultiplier={CAPPED_SCALE}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="small" ink="muted">
+          <Text variant="small" ink="muted" maxFontSizeMultiplier={CAPPED_SCALE}>
             {subtitle}
           </Text>
         ) : null}
-      </Column>
+      </View>
       {action && (wide ? <Button {...action} /> : <IconButton {...action} />)}
     </Row>
   );

@@ -53,12 +53,13 @@ export function useTableLayout(columns: string[], rows: TableRow<unknown>[], roo
   const figuresWidth = sum(widths) + 2 * gutter;
   const nameWidth = NAME_WIDTH * fontScale;
   const stacked = !wide && figuresWidth + nameWidth > room;
+  // With a point to spare, so that rounding never wraps the last figure.
+  const width = Math.max(room, figuresWidth + (stacked ? 1 : nameWidth));
   const name: ViewStyle = stacked
-    ? { flexBasis: "100%", minHeight: 0, paddingTop: space(1) }
+    ? { flexBasis: "100%", minHeight: 0, paddingTop: space(1), paddingEnd: room && width - room }
     : { flexBasis: nameWidth, flexGrow: 4 };
   return {
-    // With a point to spare, so that rounding never wraps the last figure.
-    width: Math.max(room, figuresWidth + (stacked ? 1 : nameWidth)),
+    width,
     gutter,
     stacked,
     name: { ...name, alignItems: "flex-start" },

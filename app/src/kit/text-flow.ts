@@ -17,7 +17,7 @@ export function aligned(alignment: Alignment): TextStyle {
 }
 
 /** A phone applies its text size setting by itself. */
-export const sized = (points: number): number => points;
+export const sized = (points: number, _mostTimes?: number | null): number => points;
 
 /** How much the user has enlarged text. */
 export function useFontScale(): number {

@@ -19,7 +19,9 @@ export function aligned(alignment: Alignment): TextStyle {
 }
 
 /** react-native-web ignores the browser's font size setting. */
-export const sized = (points: number): number => points * fontScale();
+export function sized(points: number, mostTimes?: number | null): number {
+  return points * Math.min(fontScale(), mostTimes ?? Infinity);
+}
 
 export function useFontScale(): number {
   return fontScale();

@@ -8,9 +8,9 @@ import { type Ink, TYPE } from "./tokens";
 /** Arabic reaches further above and below its line, and spacing would part its joined letters. */
 const ARABIC = { leading: 1.5, letterSpacing: 0 };
 
-export function typeStyle(variant: keyof typeof TYPE): TextStyle {
+export function typeStyle(variant: keyof typeof TYPE, mostTimes?: number | null): TextStyle {
   const { fontSize, lineHeight } = TYPE[variant];
-  const type = { ...TYPE[variant], fontSize: sized(fontSize), lineHeight: sized(lineHeight) };
+  const type = { ...TYPE[variant], fontSize: sized(fontSize, mostTimes), lineHeight: sized(lineHeight, mostTimes) };
   return isRightToLeft()
     ? { ...type, lineHeight: type.fontSize * ARABIC.leading, letterSpacing: ARABIC.letterSpacing }
     : type;
@@ -26,7 +26,12 @@ export function Text({ variant = "body", ink = "text", centered, style, children
   const color = useColors()[ink];
   return (
     <NativeText
-      style={[typeStyle(variant), { color, flexShrink: 1, minWidth: 0 }, aligned(centered ? "center" : "start"), style]}
+      style={[
+        typeStyle(variant, props.maxFontSizeMultiplier),
+        { color, flexShrink: 1, minWidth: 0 },
+        aligned(centered ? "center" : "start"),
+        style,
+      ]}
       {...flowing(children, typeof children === "string" ? directionOf(children) : layoutDirection())}
       {...props}
     />

@@ -58,6 +58,9 @@ export const TYPE = {
   tiny: { fontSize: 12, lineHeight: 16, fontWeight: "500" },
 } as const;
 
+/** How far large text enlarges what cannot wrap or scroll away, such as a page's header. */
+export const CAPPED_SCALE = 1.5;
+
 /** What react-native-web gives its text, for the few elements that it does not draw. */
 export const WEB_FONT = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
 
@@ -66,6 +69,6 @@ export function space(steps: number): number {
   return steps * 4;
 }
 
-export const RADIUS = { control: 10, card: 14, round: 999 };
+export const RADIUS = { control: 10, card: 14, pill: 22, round: 999 };
 export const TOUCH_TARGET = 44;
 export const WIDTH = { wideFrom: 900, sidebar: 248, page: 1040, form: 600, dialog: 460 };

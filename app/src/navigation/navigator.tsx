@@ -19,13 +19,18 @@ import { t } from "../messages/i18n";
 import { UndoOffers } from "../records/undo-offers";
 import { FirstDownload } from "../sync/first-download";
 import type { Routes } from "./routes";
+import { ScreenGuard } from "./screen-guard";
 import type { Screens } from "./screens";
 import { Sidebar } from "./sidebar";
 
 const Stack = createNativeStackNavigator<Routes>();
 
+function guarded({ children }: { children: ReactElement }): ReactElement {
+  return <ScreenGuard>{children}</ScreenGuard>;
+}
+
 function afterFirstDownload({ children }: { children: ReactElement }): ReactElement {
-  return <FirstDownload>{children}</FirstDownload>;
+  return guarded({ children: <FirstDownload>{children}</FirstDownload> });
 }
 
 function pageTitle(options: { title?: string } | undefined): string {
@@ -96,7 +101,7 @@ export function Navigator({ stageScreens, role, startAt, waitingLink, onLinkToWa
                   key={name}
                   name={name}
                   component={component}
-                  layout={role && !needsNoRows ? afterFirstDownload : undefined}
+                  layout={role && !needsNoRows ? afterFirstDownload : guarded}
                 />
               ))}
             </Stack.Navigator>

@@ -1,7 +1,8 @@
 import { Toaster } from "burnt/web";
 import type { ReactNode } from "react";
+import { sized } from "../kit/text-flow";
 import { useColors, useIsWide } from "../kit/theme";
-import { space, WEB_FONT } from "../kit/tokens";
+import { space, TYPE, WEB_FONT } from "../kit/tokens";
 import { layoutDirection } from "../messages/direction";
 import { t } from "../messages/i18n";
 
@@ -22,7 +23,14 @@ export function ToastHost(): ReactNode {
       offset={{ bottom: ABOVE_FOOTER }}
       mobileOffset={{ bottom: ABOVE_FOOTER, left: space(12), right: space(12) }}
       toastOptions={{
-        style: { pointerEvents: "none", fontFamily: WEB_FONT, background: surface, color: text, borderColor: line },
+        style: {
+          pointerEvents: "none",
+          fontFamily: WEB_FONT,
+          fontSize: sized(TYPE.small.fontSize),
+          background: surface,
+          color: text,
+          borderColor: line,
+        },
       }}
     />
   );

@@ -32,6 +32,7 @@ const STYLE = `
   thead th { font-size: 7pt; line-height: 1.15; padding: 0.6mm 0 } thead b { font-size: 9pt }
   .name { text-align: start; padding: 0 1.5mm; overflow-wrap: anywhere } .small { font-size: 7.5pt }
   .landscape td { height: 5.4mm } .landscape thead th { font-size: 6pt }
+  .heading { border: 0; padding: 0; text-align: start }
   .out { background: #ddd } .absent { font-weight: 700 }
   footer { display: flex; justify-content: space-between; gap: 8mm; margin-top: 3mm; font-size: 8pt }`;
 
@@ -44,7 +45,7 @@ function sessionHeader({ date, startTime, status }: Session): string {
   return `<th class="${status === "cancelled" ? "out" : ""}">${day}</th>`;
 }
 
-function table({ sessions, lines }: Register, columns: number[], filled: boolean): string {
+function table({ sessions, lines }: Register, columns: number[], filled: boolean, heading: string): string {
   const attended = (cells: Register["lines"][number]["cells"]) =>
     countMarks(cells.map((each) => MARK_STATUSES.find((status) => status === each)));
   const rows = lines.map(({ person, cells }, index) => {
@@ -66,7 +67,8 @@ function table({ sessions, lines }: Register, columns: number[], filled: boolean
     sessions[column] ? sessionHeader(sessions[column]) : "<th><br><br><br></th>",
   );
   return `<table><colgroup><col style="width:7mm"><col style="width:50mm"><col style="width:15mm"><col span="${columns.length}"><col style="width:11mm"></colgroup>
-    <thead><tr><th></th>${cell(t("fields.name"), "name", "th")}${cell(t("fields.code"), "", "th")}${header.join("")}<th>%</th></tr></thead>
+    <thead><tr><td class="heading" colspan="${columns.length + 4}">${heading}</td></tr>
+    <tr><th></th>${cell(t("fields.name"), "name", "th")}${cell(t("fields.code"), "", "th")}${header.join("")}<th>%</th></tr></thead>
     <tbody>${[...rows, ...spare, last].map((cells) => `<tr>${cells.join("")}</tr>`).join("")}</tbody></table>`;
 }
 
@@ -81,10 +83,10 @@ export function registerPage(
     ...MARK_STATUSES.map((status) => `${t(`register.letters.${status}`)} ${t(`attendance.statuses.${status}`)}`),
     t("register.shaded"),
   );
+  // In the table's head, which is printed on every page, so that a loose second page still names its group.
+  const heading = `<h1>${escapeHtml(title)}</h1><p>${escapeHtml(subtitle)}</p>`;
   const pages = chunk(range(count), COLUMNS_PER_PAGE).map(
-    (
-      columns,
-    ) => `<section class="${landscape ? "landscape" : ""}"><h1>${escapeHtml(title)}</h1><p>${escapeHtml(subtitle)}</p>${table(register, columns, filled)}
+    (columns) => `<section class="${landscape ? "landscape" : ""}">${table(register, columns, filled, heading)}
       <footer><span>${escapeHtml(legend)}<br>${escapeHtml(footnote)}</span><span>${escapeHtml(t("register.signature"))} ____________________</span></footer></section>`,
   );
   const html = `<!doctype html><html lang="${i18n.language}" dir="${i18n.dir()}"><meta charset="utf-8"><title>${escapeHtml(title)}</title>

@@ -43,6 +43,7 @@ export const common = {
     undeletable: "لا يمكن حذف {{name}}",
     archive: "أرشفة",
     archivedHint: "لا يظهر في النماذج، ويبقى في التقارير",
+    screenFailed: "تعذّر عرض هذه الشاشة. عملك المحفوظ في أمان.",
     openFailed: "تعذّر على Rollbook فتح بياناته على هذا الجهاز.",
   },
   fields: {

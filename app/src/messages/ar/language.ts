@@ -6,7 +6,7 @@ export const language = {
   },
   formats: {
     listSeparator: "، ",
-    times: "{{from}} إلى {{to}}",
+    times: "{{from}} إلى {{to}}",
   },
   notifications: "الإشعارات",
 };

@@ -106,6 +106,12 @@ export const protection = {
       signedOut: "سجّل المسؤول الخروج من الأجهزة",
       declinedWrite: "رفض تغيير",
     },
+    membership: {
+      invited: "دعوة",
+      active: "انضمام",
+      revoked: "سحب الصلاحية",
+      role: "تغيير الدور",
+    },
     exports: {
       everything: "تصدير كل البيانات",
       audit: "تصدير سجل التدقيق",

@@ -43,6 +43,7 @@ export const common = {
     undeletable: "No se puede eliminar «{{name}}»",
     archive: "Archivar",
     archivedHint: "No aparece en los formularios, pero sigue en los informes",
+    screenFailed: "No se pudo mostrar esta pantalla. Tu trabajo guardado está a salvo.",
     openFailed: "Rollbook no pudo abrir sus datos en este dispositivo.",
   },
   fields: {

@@ -108,6 +108,12 @@ export const protection = {
       signedOut: "Dispositivos desconectados por un administrador",
       declinedWrite: "No se aprobó un cambio",
     },
+    membership: {
+      invited: "Invitación",
+      active: "Se unió",
+      revoked: "Acceso revocado",
+      role: "Cambio de rol",
+    },
     exports: {
       everything: "Exportó todo",
       audit: "Exportó el registro de auditoría",

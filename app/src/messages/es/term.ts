@@ -23,6 +23,10 @@ export const term = {
     cancel: "Cancelar esta y las siguientes",
     cancelTitle: "¿Cancelar esta sesión y las siguientes?",
     cancelBody: "Las sesiones realizadas se conservan. Puedes deshacerlo aquí.",
+    delete: "Eliminar esta y las siguientes",
+    deleteTitle: "¿Eliminar esta sesión y las siguientes?",
+    deleteBody:
+      "Las sesiones realizadas se conservan. Las demás no contarán, ni siquiera como canceladas. Esto no se puede deshacer.",
     restore: "Restaurar esta y las siguientes",
   },
   timetable: {

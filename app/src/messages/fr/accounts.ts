@@ -114,6 +114,7 @@ export const accounts = {
           "Transmettez ce code maintenant : il ne sera plus affiché. Il est à usage unique et valable 14 jours.",
         instructions:
           "Scannez ce code, ou ouvrez Rollbook et choisissez « Rejoindre avec un code ». Choisissez ensuite un mot de passe.",
+        validity: "Ce code est personnel, à usage unique et valable 14 jours.",
       },
       reset: {
         title: "Code de réinitialisation prêt",
@@ -121,6 +122,7 @@ export const accounts = {
         explanation: "Ne le donnez qu’à cette personne. Il est à usage unique et valable 48 heures.",
         instructions:
           "Scannez ce code, ou ouvrez Rollbook et choisissez « Mot de passe oublié ? ». Choisissez ensuite un nouveau mot de passe.",
+        validity: "Ce code est personnel, à usage unique et valable 48 heures.",
       },
     },
   },

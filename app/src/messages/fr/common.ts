@@ -43,6 +43,7 @@ export const common = {
     undeletable: "Impossible de supprimer {{name}}",
     archive: "Archiver",
     archivedHint: "Absent des formulaires, mais gardé dans les rapports",
+    screenFailed: "Cet écran n’a pas pu s’afficher. Votre travail enregistré est intact.",
     openFailed: "Rollbook n’a pas pu ouvrir ses données sur cet appareil.",
   },
   fields: {

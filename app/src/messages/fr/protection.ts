@@ -108,6 +108,12 @@ export const protection = {
       signedOut: "Appareils déconnectés par un administrateur",
       declinedWrite: "Modification refusée",
     },
+    membership: {
+      invited: "Invitation",
+      active: "Invitation acceptée",
+      revoked: "Accès révoqué",
+      role: "Rôle modifié",
+    },
     exports: {
       everything: "Export complet",
       audit: "Export du journal d’audit",

@@ -23,6 +23,10 @@ export const term = {
     cancel: "Annuler celle-ci et les suivantes",
     cancelTitle: "Annuler cette séance et les suivantes ?",
     cancelBody: "Les séances tenues restent. Vous pourrez revenir en arrière ici.",
+    delete: "Supprimer celle-ci et les suivantes",
+    deleteTitle: "Supprimer cette séance et les suivantes ?",
+    deleteBody:
+      "Les séances tenues restent. Les autres ne compteront nulle part, pas même comme annulées. C’est irréversible.",
     restore: "Rétablir celle-ci et les suivantes",
   },
   timetable: {
