@@ -1,4 +1,5 @@
-import { PassThrough, Readable } from "node:stream";
+import { Readable } from "node:stream";
+import { finished } from "node:stream/promises";
 
 export interface ArchiveEntry {
   name: string;
@@ -7,20 +8,23 @@ export interface ArchiveEntry {
 
 /** A zip that is made as it is read, and turns to Zip64 past 4 GB or 65,535 files. A fault cuts it off, so it never looks whole. */
 export async function archiveOf(entries: AsyncIterable<ArchiveEntry>): Promise<Readable> {
-  const { default: ZipStream } = await import("zip-stream");
-  const zip = new ZipStream({ level: 3 });
-  const archive = new PassThrough();
-  const add = ({ name, content }: ArchiveEntry): Promise<void> =>
-    new Promise((resolve, reject) => {
-      // Photos are compressed already.
-      zip.entry(Readable.from(content, { objectMode: false }), { name, store: Buffer.isBuffer(content) }, (error) =>
-        error ? reject(error) : resolve(),
-      );
-    });
+  const { ZipFile } = (await import("yazl")).default;
+  const zip = new ZipFile();
+  const archive = zip.outputStream as Readable;
+  const cutOff = (error: Error): void => void archive.destroy(error);
   const fill = async (): Promise<void> => {
-    for await (const entry of entries) await add(entry);
-    zip.finalize();
+    // The library keeps every callback to the end. Sharing one variable keeps them from holding every photo.
+    let source: Readable;
+    const open = (take: (error: null, stream: Readable) => void): void => take(null, source);
+    for await (const { name, content } of entries) {
+      source = Readable.from(content, { objectMode: false });
+      // Photos are compressed already.
+      zip.addReadStreamLazy(name, { compressionLevel: Buffer.isBuffer(content) ? 0 : 3 }, open);
+      await finished(source);
+    }
+    zip.end();
   };
-  fill().catch((error: Error) => archive.destroy(error));
-  return zip.on("error", (error) => archive.destroy(error)).pipe(archive);
+  zip.on("error", cutOff);
+  fill().catch(cutOff);
+  return archive;
 }
