@@ -9,7 +9,7 @@ import { StoreContext, useStoreValue } from "./data/use-store";
 import { Directed } from "./kit/directed";
 import { EmptyState, Loading } from "./kit/empty-state";
 import { Column } from "./kit/stack";
-import { useColors } from "./kit/theme";
+import { Themed } from "./kit/theme";
 import { t } from "./messages/i18n";
 import { LanguageContext, LanguageProvider } from "./messages/language-provider";
 import { Navigator } from "./navigation/navigator";
@@ -88,7 +88,7 @@ function Shell(): ReactNode {
   }, [user, watchOnce]);
   return (
     <Directed>
-      <Column grow style={{ backgroundColor: useColors().ground, justifyContent: "center" }}>
+      <Column grow style={{ justifyContent: "center" }}>
         <UpdatesContext value={updates}>
           <Stage languageTag={tag} />
         </UpdatesContext>
@@ -102,13 +102,15 @@ function Shell(): ReactNode {
 export function App({ account }: { account: Account }): ReactNode {
   useEffect(() => void account.start(), [account]);
   return (
-    <SafeAreaProvider style={{ backgroundColor: useColors().ground }}>
-      <AccountContext value={account}>
-        <LanguageProvider>
-          <Shell />
-        </LanguageProvider>
-      </AccountContext>
-      <StatusBar style="auto" />
-    </SafeAreaProvider>
+    <Themed>
+      <SafeAreaProvider>
+        <AccountContext value={account}>
+          <LanguageProvider>
+            <Shell />
+          </LanguageProvider>
+        </AccountContext>
+        <StatusBar style="auto" />
+      </SafeAreaProvider>
+    </Themed>
   );
 }

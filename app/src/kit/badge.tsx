@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { Icon, type IconName } from "./icon";
 import { Row } from "./stack";
 import { Text } from "./text";
@@ -12,7 +12,7 @@ export interface Status {
   tone: Tone;
 }
 
-export function Badge({ icon, label, tone }: Status): ReactNode {
+export const Badge = memo(function Badge({ icon, label, tone }: Status): ReactNode {
   const backgroundColor = useColors()[`${tone}Soft`];
   return (
     <Row
@@ -31,4 +31,4 @@ export function Badge({ icon, label, tone }: Status): ReactNode {
       </Text>
     </Row>
   );
-}
+});

@@ -46,7 +46,7 @@ import Upload from "lucide-react-native/icons/upload";
 import UserRound from "lucide-react-native/icons/user-round";
 import UsersRound from "lucide-react-native/icons/users-round";
 import X from "lucide-react-native/icons/x";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { isRightToLeft } from "../messages/direction";
 import { useFontScale } from "./text-flow";
 import { useColors } from "./theme";
@@ -108,9 +108,15 @@ export type IconName = keyof typeof ICONS;
 /** Where text runs from the right, so do back and forward. */
 const MIRRORED: Partial<typeof ICONS> = { back: ArrowRight, next: ChevronLeft, previous: ChevronRight };
 
+interface Props {
+  name: IconName;
+  ink?: Ink;
+  size?: number;
+}
+
 /** Always beside a word or inside a labelled control, so screen readers skip it. */
-export function Icon({ name, ink = "muted", size = 20 }: { name: IconName; ink?: Ink; size?: number }): ReactNode {
+export const Icon = memo(function Icon({ name, ink = "muted", size = 20 }: Props): ReactNode {
   const Drawing = (isRightToLeft() && MIRRORED[name]) || ICONS[name];
   const scaled = size * clamp(useFontScale(), 1, CAPPED_SCALE);
   return <Drawing aria-hidden color={useColors()[ink]} size={scaled} style={{ flexShrink: 0 }} />;
-}
+});

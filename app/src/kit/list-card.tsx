@@ -8,8 +8,10 @@ import { useColors, useIsWide } from "./theme";
 import { RADIUS, space } from "./tokens";
 import { WhileShown } from "./while-shown";
 
-/** Points of rows drawn beyond the screen, so that a quick scroll meets no blank ones. */
-const DRAW_AHEAD = 600;
+/** Points of rows drawn beyond the screen, so that a quick scroll meets no blank ones. Until one begins, they only slow an opening or a search. */
+const DRAW_AHEAD = { atTop: 60, scrolled: 600 };
+/** A screenful at once, where the list would lay itself out again for every two rows. */
+const FIRST_DRAW = { initialDrawBatchSize: 12 };
 
 type Props<Item> = Pick<FlashListProps<Item>, "data" | "renderItem" | "keyExtractor"> & {
   /** Stays above the rows while they scroll. */
@@ -34,6 +36,7 @@ export function ListCard<Item>({ header, footer, bleed, subject, ...list }: Prop
   const { height } = useWindowDimensions();
   // Undefined for a long list, whose height would change as it is scrolled and measured.
   const [shortHeight, setShortHeight] = useState<number>();
+  const [scrolled, setScrolled] = useState(false);
   const fills = bleed && !wide;
   const edges = fills
     ? { flexGrow: 1, marginHorizontal: -space(4), borderWidth: 0, borderTopWidth: 1, borderRadius: 0 }
@@ -48,7 +51,9 @@ export function ListCard<Item>({ header, footer, bleed, subject, ...list }: Prop
             {...list}
             {...LIST_KEYS.list}
             ref={scroller}
-            drawDistance={DRAW_AHEAD}
+            drawDistance={scrolled ? DRAW_AHEAD.scrolled : DRAW_AHEAD.atTop}
+            onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+            overrideProps={FIRST_DRAW}
             ItemSeparatorComponent={Divider}
             ListFooterComponent={
               footer ? (

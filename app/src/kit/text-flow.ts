@@ -1,6 +1,7 @@
-import type { ReactNode } from "react";
-import { type TextProps, type TextStyle, useWindowDimensions } from "react-native";
+import { type ReactNode, use } from "react";
+import type { TextProps, TextStyle } from "react-native";
 import { type Direction, isRightToLeft } from "../messages/direction";
+import { ThemeContext } from "./theme";
 
 export type Alignment = "start" | "center" | "end";
 
@@ -21,5 +22,5 @@ export const sized = (points: number, _mostTimes?: number | null): number => poi
 
 /** How much the user has enlarged text. */
 export function useFontScale(): number {
-  return useWindowDimensions().fontScale;
+  return use(ThemeContext).fontScale;
 }

@@ -1,6 +1,8 @@
+import { memoize } from "es-toolkit/function";
+import { mapValues } from "es-toolkit/object";
 import type { ReactNode } from "react";
-import { Text as NativeText, type TextProps, type TextStyle } from "react-native";
-import { directionOf, isRightToLeft, layoutDirection } from "../messages/direction";
+import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from "react-native";
+import { type Direction, directionOf, isRightToLeft, layoutDirection } from "../messages/direction";
 import { aligned, flowing, sized } from "./text-flow";
 import { useColors } from "./theme";
 import { type Ink, TYPE } from "./tokens";
@@ -16,6 +18,13 @@ export function typeStyle(variant: keyof typeof TYPE, mostTimes?: number | null)
     : type;
 }
 
+/** Made once for each direction, because a browser works out any other style again at each render. */
+const sheetFor = memoize((_: Direction) =>
+  StyleSheet.create(
+    mapValues(TYPE, (_, variant) => ({ ...typeStyle(variant), ...aligned("start"), flexShrink: 1, minWidth: 0 })),
+  ),
+);
+
 interface Props extends TextProps {
   variant?: keyof typeof TYPE;
   ink?: Ink;
@@ -24,12 +33,14 @@ interface Props extends TextProps {
 
 export function Text({ variant = "body", ink = "text", centered, style, children, ...props }: Props): ReactNode {
   const color = useColors()[ink];
+  const mostTimes = props.maxFontSizeMultiplier;
   return (
     <NativeText
       style={[
-        typeStyle(variant, props.maxFontSizeMultiplier),
-        { color, flexShrink: 1, minWidth: 0 },
-        aligned(centered ? "center" : "start"),
+        sheetFor(layoutDirection())[variant],
+        { color },
+        mostTimes ? typeStyle(variant, mostTimes) : undefined,
+        centered && aligned("center"),
         style,
       ]}
       {...flowing(children, typeof children === "string" ? directionOf(children) : layoutDirection())}

@@ -1,5 +1,5 @@
 import type { ComponentRef, ReactNode, Ref } from "react";
-import { Pressable, type PressableProps, type View, type ViewProps } from "react-native";
+import { Pressable, type PressableProps, StyleSheet, type View, type ViewProps } from "react-native";
 import { controlKeys } from "./keyboard";
 import { useColors } from "./theme";
 import { TOUCH_TARGET } from "./tokens";
@@ -18,6 +18,10 @@ interface Props extends Omit<PressableProps, "style" | "children" | "onPress"> {
   children: ReactNode;
   ref?: Ref<ViewInstance> | undefined;
 }
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: "center" },
+});
 
 /** Everything that can be tapped: large enough for a thumb, labelled, and visibly pressed. */
 export function Touchable({
@@ -38,7 +42,7 @@ export function Touchable({
       aria-label={label}
       disabled={disabled}
       style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
-        { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: "center" },
+        styles.target,
         { backgroundColor: fill ?? (pressed || hovered ? sunken : undefined) },
         { opacity: disabled ? 0.55 : fill && pressed ? 0.75 : fill && hovered ? 0.9 : 1 },
         style,
