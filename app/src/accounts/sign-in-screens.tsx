@@ -4,7 +4,7 @@ import { Banner } from "../kit/banner";
 import { Button } from "../kit/button";
 import { Divider } from "../kit/card";
 import { Logo } from "../kit/logo";
-import { Cell, Column, Row } from "../kit/stack";
+import { Column, Row } from "../kit/stack";
 import { Text } from "../kit/text";
 import { SubmitContext, TextField } from "../kit/text-field";
 import { WelcomePage } from "../kit/welcome-page";
@@ -45,17 +45,15 @@ export function LoginScreen(): ReactNode {
           <Text variant="label">{t("accounts.demo")}</Text>
           <Row wrap gap={2}>
             {demoRoles.map((role) => (
-              <Cell key={role} minWidth={role === "project_manager" ? 180 : 110}>
-                <Button
-                  label={t(`roles.${role}`)}
-                  disabled={form.busy}
-                  onPress={() =>
-                    form.submit(() =>
-                      account.signIn({ way: "demo", values: { role } }, toServerUrl(form.values.server)),
-                    )
-                  }
-                />
-              </Cell>
+              <Button
+                key={role}
+                grow
+                label={t(`roles.${role}`)}
+                disabled={form.busy}
+                onPress={() =>
+                  form.submit(() => account.signIn({ way: "demo", values: { role } }, toServerUrl(form.values.server)))
+                }
+              />
             ))}
           </Row>
           <Divider />
