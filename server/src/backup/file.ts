@@ -1,12 +1,13 @@
-import { createReadStream, createWriteStream, rmSync } from "node:fs";
+import { createReadStream, createWriteStream } from "node:fs";
 import { rename } from "node:fs/promises";
 import { pipeline as connect, Readable } from "node:stream";
 import { text } from "node:stream/consumers";
 import { pipeline } from "node:stream/promises";
 import { createGunzip, createGzip } from "node:zlib";
 import split from "split2";
-import { causeOf, OperatorError } from "../cli/operator-error";
+import { cannot, OperatorError } from "../cli/operator-error";
 import { AGE_SIGNATURE, decrypt, encrypt } from "./encryption";
+import { withUnfinishedFile } from "./unfinished";
 
 /** A backup is gzipped lines of JSON: the header, pages of rows, and the trailer. */
 export const FORMAT = "rollbook-backup-1";
@@ -43,21 +44,15 @@ export interface BackupFile {
 function leaveToReader(): void {}
 
 /** The file gets its name only once it is whole and on the disk. */
-export async function writeLines({ path, passphrase }: BackupFile, lines: AsyncIterable<string>): Promise<void> {
+export function writeLines({ path, passphrase }: BackupFile, lines: AsyncIterable<string>): Promise<void> {
   const partial = `${path}.${process.pid}.partial`;
-  const source = Readable.from(lines, { objectMode: false });
-  const discard = (): void => rmSync(partial, { force: true });
-  process.once("exit", discard);
-  try {
-    const packed = connect(source, createGzip({ level: 3, chunkSize: CHUNK_BYTES }), leaveToReader);
+  return withUnfinishedFile(partial, async () => {
+    const gzip = createGzip({ level: 3, chunkSize: CHUNK_BYTES });
+    const packed = connect(Readable.from(lines, { objectMode: false }), gzip, leaveToReader);
     const content = passphrase ? await encrypt(packed, passphrase) : packed;
     await pipeline(content, createWriteStream(partial, { mode: 0o600, flush: true }));
     await rename(partial, path);
-  } finally {
-    source.destroy();
-    process.off("exit", discard);
-    discard();
-  }
+  });
 }
 
 export function damaged({ path }: BackupFile): OperatorError {
@@ -65,9 +60,7 @@ export function damaged({ path }: BackupFile): OperatorError {
 }
 
 async function openContent({ path, passphrase }: BackupFile): Promise<Readable> {
-  const start = await text(createReadStream(path, { end: AGE_SIGNATURE.length - 1 })).catch((error: Error) => {
-    throw new OperatorError(`Cannot read ${path}: ${causeOf(error)}.`);
-  });
+  const start = await text(createReadStream(path, { end: AGE_SIGNATURE.length - 1 })).catch(cannot(`read ${path}`));
   if (start !== AGE_SIGNATURE) return createReadStream(path);
   if (!passphrase) throw new OperatorError(`${path} is encrypted. Set ROLLBOOK_BACKUP_PASSPHRASE to its passphrase.`);
   return decrypt(createReadStream(path), passphrase).catch(() => {

@@ -1,10 +1,11 @@
-import { existsSync, mkdirSync, renameSync, rmSync } from "node:fs";
+import { existsSync, mkdirSync, renameSync, rmSync, statSync } from "node:fs";
 import { join } from "node:path";
 import Sqlite from "better-sqlite3";
 import { SQLITE_FILE } from "../database/open";
 import { soleConnection } from "../database/sqlite";
 import { newBackupPath } from "./folder";
 import { type Counter, findExisting, holdsData, inUse, type Rebuild } from "./target";
+import { withUnfinishedFile } from "./unfinished";
 
 /** Keeps servers out until the file is closed. One that cannot be read counts as data, since some of it may be saved. */
 async function claim(file: Sqlite.Database, where: string): Promise<Counter[] | undefined> {
@@ -13,6 +14,7 @@ async function claim(file: Sqlite.Database, where: string): Promise<Counter[] | 
     return await findExisting(soleConnection(file.exec("begin exclusive")));
   } catch (error) {
     if ((error as { code?: string }).code === "SQLITE_BUSY") throw inUse(where);
+    if (statSync(file.name).size === 0) throw error;
     return [];
   }
 }
@@ -33,6 +35,14 @@ async function build(path: string, rebuild: Rebuild, replaced: Counter[]): Promi
   }
 }
 
+/** Moves or else deletes a database with its log, which would otherwise be replayed into the next file of that name. */
+function clearAway(path: string, destination: string | undefined): void {
+  for (const suffix of ["", "-wal", "-shm"].filter((suffix) => existsSync(path + suffix))) {
+    if (destination) renameSync(path + suffix, destination + suffix);
+    else rmSync(path + suffix);
+  }
+}
+
 /** Builds a new file beside the old one, and swaps them at the end. Resolves to where the old one went, if it held data. */
 export async function rebuildSqlite({ folder }: { folder: string }, rebuild: Rebuild): Promise<string | undefined> {
   const where = `The data folder ${folder}`;
@@ -40,24 +50,18 @@ export async function rebuildSqlite({ folder }: { folder: string }, rebuild: Reb
   const staged = `${path}.partial`;
   mkdirSync(folder, { recursive: true, mode: 0o700 });
   const old = new Sqlite(path, { timeout: 0 });
-  let existing: Counter[] | undefined;
   try {
-    existing = await claim(old, where);
+    const existing = await claim(old, where);
     if (existing && !rebuild.replace) throw holdsData(where);
-    rmSync(staged, { force: true });
-    await build(staged, rebuild, existing ?? []).catch((error: unknown) => {
-      rmSync(staged, { force: true });
-      throw error;
+    return await withUnfinishedFile(staged, async () => {
+      await build(staged, rebuild, existing ?? []);
+      const setAside = existing && newBackupPath(folder, "before-restore.sqlite");
+      old.close();
+      clearAway(path, setAside);
+      renameSync(staged, path);
+      return setAside;
     });
   } finally {
     old.close();
   }
-  const setAside = existing && newBackupPath(folder, "before-restore.sqlite");
-  // A log that stayed behind would be replayed into the new file.
-  for (const suffix of ["", "-wal", "-shm"].filter((suffix) => existsSync(path + suffix))) {
-    if (setAside) renameSync(path + suffix, setAside + suffix);
-    else rmSync(path + suffix);
-  }
-  renameSync(staged, path);
-  return setAside;
 }

@@ -1,6 +1,8 @@
+import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
+import { gunzipSync, gzipSync } from "node:zlib";
 import { inventOrganization } from "@rollbook/core/demo/generate";
-import { mapValues, omit, range, sumBy } from "es-toolkit";
+import { mapValues, omit, once, range, sumBy } from "es-toolkit";
 import { expect, onTestFinished, test } from "vitest";
 import { openOrExplain } from "../cli/open-database";
 import { defineTable } from "../database/migrations/define-table";
@@ -25,8 +27,9 @@ async function newLocation() {
 
 async function opened(location, open = openDatabase) {
   const database = await open(location);
-  onTestFinished(database.close);
-  return database;
+  const close = once(database.close);
+  onTestFinished(close);
+  return { ...database, close };
 }
 
 async function inventedSource() {
@@ -96,4 +99,19 @@ test("a backup shows one moment, whatever is written meanwhile", async () => {
   expect(await sql.selectFrom("attendance").select("status").where("status", "=", "present").execute()).toHaveLength(
     counted,
   );
+});
+
+test("a restore that fails at its very end leaves the data that it was to replace", async () => {
+  const { location, database, file } = await inventedSource();
+  await backUp(location, file);
+  const before = await everyTable(database);
+  await database.close();
+  const text = String(gunzipSync(readFileSync(file.path)));
+  writeFileSync(file.path, gzipSync(text.replace(/(?<="table":"centers","rows":\[\[")[^"]+/, crypto.randomUUID())));
+
+  await expect(restore(location, await checkBackup(file), { replace: true })).rejects.toThrow(
+    /refers to a missing|foreign key/,
+  );
+  if (location.folder) expect(readdirSync(location.folder)).toEqual(["rollbook.sqlite"]);
+  expect(await everyTable(await opened(location))).toEqual(before);
 });

@@ -1,5 +1,6 @@
 import { existsSync, statSync } from "node:fs";
 import { backUp } from "../backup/back-up";
+import { exitOnSignals } from "../backup/unfinished";
 import { backupPassphrase, locateExistingDatabase } from "./environment";
 import { cannot, nameOf, OperatorError } from "./operator-error";
 
@@ -7,8 +8,7 @@ export async function backup(path: string, { data }: { data: string }): Promise<
   const location = locateExistingDatabase(data);
   const passphrase = backupPassphrase();
   if (existsSync(path)) throw new OperatorError(`${path} already exists. Give the backup a new file name.`);
-  // Exiting removes the unfinished file, which dying of the signal would not.
-  for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => process.exit(1));
+  exitOnSignals();
   await backUp(location, { path, passphrase }).catch(cannot(`back up ${nameOf(location)} to ${path}`));
   const megabytes = Math.max(0.1, statSync(path).size / 1e6).toFixed(1);
   const protection = passphrase

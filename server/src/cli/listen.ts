@@ -29,6 +29,11 @@ function stopCleanly(app: FastifyInstance): void {
     process.exit();
   });
   process.on("SIGINT", stop).on("SIGTERM", stop);
+}
+
+function guardLog(app: FastifyInstance): void {
+  // A log file on a full disk loses lines, which is no reason to stop serving.
+  process.stderr.on("error", () => {});
   // Node itself would print the error's message, which may quote a person's data.
   process.on("uncaughtException", (error) => {
     app.log.fatal({ fault: describeFault(error) }, "crashed");
@@ -45,6 +50,7 @@ export async function listen({ host, port }: Address, options: ServerOptions): P
     throw explainListenError(host, port, error);
   });
   stopCleanly(app);
+  guardLog(app);
   const local = `http://${host.includes(":") ? `[${host}]` : host}:${(app.server.address() as AddressInfo).port}`;
   console.log(`Rollbook is ready at ${options.publicUrl ? `${options.publicUrl} (listening on ${local})` : local}`);
   return app;

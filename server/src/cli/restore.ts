@@ -1,5 +1,6 @@
 import { type CheckedBackup, checkBackup } from "../backup/check";
 import { type RestoreOptions, restore as restoreInto } from "../backup/restore";
+import { exitOnSignals } from "../backup/unfinished";
 import { backupPassphrase, locateDatabase } from "./environment";
 import { cannot, nameOf } from "./operator-error";
 
@@ -19,6 +20,7 @@ export async function restore(path: string, { data, check, ...options }: Flags):
   const location = locateDatabase(data);
   const backup = await checkBackup({ path, passphrase: backupPassphrase() });
   if (check) return console.log(`${path} is whole. It is ${summarize(backup)}.`);
+  exitOnSignals();
   const where = nameOf(location);
   const { setAside, mostCodesSkipped } = await restoreInto(location, backup, options).catch(
     cannot(`restore into ${where}`),

@@ -76,7 +76,11 @@ describe.runIf(process.env.TEST_ENGINE === "sqlite")("a server", () => {
       expect([reply, ...(await Promise.all([write(), write()]))].map(refusal)).toEqual(Array(3).fill("507 disk-full"));
       await device.store.run("attendance.save", { sessionId: session.id, records: marks(people, "late") });
       await device.store.sync();
-      expect(device.store.status).toMatchObject({ waiting: [{ name: "attendance.save" }], needsAttention: [] });
+      expect(device.store.status).toMatchObject({
+        waiting: [{ name: "attendance.save" }],
+        needsAttention: [],
+        serverDiskFull: true,
+      });
       expect(await admin.get("reports/reach?from=2026-06-01&to=2026-06-30")).toMatchObject({ total: 0 });
       expect(JSON.parse(server.log[0]).msg).toBe("the database's disk is full");
 

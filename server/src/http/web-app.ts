@@ -14,6 +14,8 @@ export async function registerWebApp(app: FastifyInstance, folder: string | unde
     reply.header("cache-control", url.startsWith("/_expo/") ? "public, max-age=31536000, immutable" : "no-store");
   });
   app.setNotFoundHandler((request, reply) => {
+    // During an upgrade, another server may already have the file.
+    reply.header("cache-control", "no-store");
     const wantsPage = request.method === "GET" && request.headers.accept?.includes("text/html");
     if (folder && wantsPage && !API_PATH.test(request.url)) return reply.sendFile("index.html");
     throw new Problem("no-such-route");
