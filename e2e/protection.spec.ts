@@ -69,7 +69,7 @@ test("two-step sign-in is required of Admins, set up and used, and a device is s
   await page.goto("/settings");
   await page.getByRole("checkbox", { name: "Require two-step sign-in of Admins" }).click();
   await button(page, "Save").click();
-  const [recoveryCode] = await setUpTwoStep(page);
+  const [recoveryCode, nextCode] = await setUpTwoStep(page);
 
   await button(secondPage, /Requires two-step sign-in/).click();
   await setUpTwoStep(secondPage);
@@ -90,4 +90,12 @@ test("two-step sign-in is required of Admins, set up and used, and a device is s
   await button(page, "Sign out").click();
   await inDialog(page, "Sign out").click();
   await expect(shown(secondPage, "Your sign-in has ended. Sign in again.")).toBeVisible();
+
+  await button(page, "Get new recovery codes").click();
+  await field(page, "Current password").fill(PASSWORD);
+  await inDialog(page, "Use a recovery code").click();
+  await field(page, "Recovery code").fill(nextCode);
+  await inDialog(page, "Get new recovery codes").click();
+  await inDialog(page, "I have saved them").click();
+  await expect(shown(page, "On, with 8 recovery codes left")).toBeVisible();
 });
