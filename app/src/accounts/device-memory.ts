@@ -4,6 +4,7 @@ import type { Place } from "@rollbook/core/store/backend";
 import type { DeviceStorage } from "@rollbook/core/sync/device-storage";
 import { Mutex } from "async-mutex";
 import { compact } from "es-toolkit/array";
+import { isEqual } from "es-toolkit/predicate";
 import { deepClone } from "valtio/utils";
 
 const STORAGE_NAME = "rollbook-device";
@@ -62,7 +63,10 @@ export class DeviceMemory {
   }
 
   private set(key: string, value: unknown): Promise<void> {
-    return this.use((storage) => storage.write(new Map([[key, value]])));
+    return this.use(async (storage) => {
+      // A launch sets what is there already, and a write would make it wait for the disk.
+      if (!isEqual(await storage.get(key), value)) await storage.write(new Map([[key, value]]));
+    });
   }
 
   private use<Result>(work: (storage: DeviceStorage) => Promise<Result>): Promise<Result> {

@@ -76,7 +76,9 @@ export class HttpBackend implements Backend {
 
   async openStore(membership: Membership): Promise<DataStore> {
     // The store brings every command with it, and signing in needs none.
-    const { HttpStore } = await import("./http-store");
+    const { HttpStore } = await import("./http-store").catch(() => {
+      throw new Problem("unreachable");
+    });
     const storage = await this.storageOf(placeOf(membership));
     return HttpStore.open({ api: this.api, storage, membership, openSocket: this.device.openSocket });
   }
