@@ -28,6 +28,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   wideToggle: { flexDirection: "row", gap: space(1), minHeight: space(11), paddingHorizontal: space(3) },
+  halfLine: { minWidth: "45%" },
   person: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space(2), borderRadius: RADIUS.control },
 });
 
@@ -36,10 +37,18 @@ interface ToggleProps {
   status: MarkStatus;
   chosen: boolean;
   tabStop: boolean;
+  twoToALine: boolean;
   onMark: Mark;
 }
 
-const StatusToggle = memo(function StatusToggle({ personId, status, chosen, tabStop, onMark }: ToggleProps): ReactNode {
+const StatusToggle = memo(function StatusToggle({
+  personId,
+  status,
+  chosen,
+  tabStop,
+  twoToALine,
+  onMark,
+}: ToggleProps): ReactNode {
   const colors = useColors();
   const wide = useIsWide();
   const label = t(`attendance.statuses.${status}`);
@@ -52,7 +61,7 @@ const StatusToggle = memo(function StatusToggle({ personId, status, chosen, tabS
       label={label}
       onPress={() => onMark(personId, { status })}
       fill={colors[chosen ? STATUS_TONES[status] : "ground"]}
-      style={[styles.toggle, wide && styles.wideToggle]}
+      style={[styles.toggle, wide && styles.wideToggle, twoToALine && styles.halfLine]}
     >
       <Icon name={status} ink={ink} size={wide ? 16 : 20} />
       <Text variant={wide ? "label" : "tiny"} ink={ink}>
@@ -76,7 +85,7 @@ export const MarkRow = memo(function MarkRow({ sessionId, line, onOpenNote }: Pr
   const wide = useIsWide();
   const { width } = useWindowDimensions();
   const fontScale = useFontScale();
-  // With large text, the statuses get a line of their own.
+  // With large text, the statuses get a line of their own, and with the largest two.
   const Layout = width / fontScale < 330 ? Column : Row;
   return (
     <Layout
@@ -105,6 +114,7 @@ export const MarkRow = memo(function MarkRow({ sessionId, line, onOpenNote }: Pr
             personId={person.id}
             status={option}
             chosen={option === status}
+            twoToALine={width / fontScale < 240}
             tabStop={option === (status ?? "present")}
             onMark={mark}
           />

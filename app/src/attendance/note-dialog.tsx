@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { Button } from "../kit/button";
 import { ChoiceField } from "../kit/choice-field";
 import { Dialog } from "../kit/dialog";
-import { TextField } from "../kit/text-field";
+import { SubmitContext, TextField } from "../kit/text-field";
 import { t } from "../messages/i18n";
 import { Portrait, usePhoto } from "../photos/portrait";
 import { useEntry, useMark } from "./use-roll-call";
@@ -37,13 +37,15 @@ export function NoteDialog({ sessionId, line, onClose }: Props): ReactNode {
         onChange={(chosen) => mark(person.id, { status: chosen ?? null })}
       />
       {status && (
-        <TextField
-          label={t("fields.note")}
-          optional
-          maxLength={500}
-          value={note}
-          onChange={(typed) => mark(person.id, { status, note: typed || null })}
-        />
+        <SubmitContext value={onClose}>
+          <TextField
+            label={t("fields.note")}
+            optional
+            maxLength={500}
+            value={note}
+            onChange={(typed) => mark(person.id, { status, note: typed || null })}
+          />
+        </SubmitContext>
       )}
       <Button kind="primary" label={t("common.done")} onPress={onClose} />
       {status && <Button kind="quiet" destructive label={t("attendance.removeMark")} onPress={removeMark} />}
