@@ -17,7 +17,7 @@ import { Cell, Column, Row } from "../kit/stack";
 import { Stepper } from "../kit/stepper";
 import { Text } from "../kit/text";
 import { useColors } from "../kit/theme";
-import { RADIUS, space, TOUCH_TARGET } from "../kit/tokens";
+import { CAPPED_SCALE, RADIUS, space, TOUCH_TARGET } from "../kit/tokens";
 import { Touchable } from "../kit/touchable";
 import { formatDay, formatPercent } from "../messages/format";
 import { t } from "../messages/i18n";
@@ -32,8 +32,8 @@ function DayCell({ day, marks }: { day: Day; marks: PersonMark[] }): ReactNode {
   const colors = useColors();
   const [first] = marks;
   const number = (
-    <Text variant="tiny" ink={first ? "text" : "muted"} centered>
-      {day.endsWith("-01") ? formatDay(day, "short") : parseDay(day).day}
+    <Text variant="tiny" maxFontSizeMultiplier={CAPPED_SCALE} ink={first ? "text" : "muted"} centered>
+      {parseDay(day).day}
     </Text>
   );
   if (!first) return <Column style={{ minHeight: TOUCH_TARGET, paddingTop: space(1) }}>{number}</Column>;
@@ -60,8 +60,8 @@ function Weeks({ weeks, marks }: { weeks: Day[][]; marks: PersonMark[] }): React
     <Column gap={1}>
       <Row aria-hidden>
         {weeks[0]?.map((each) => (
-          <Text key={each} variant="tiny" ink="muted" centered style={{ flex: 1 }}>
-            {formatDay(each, "weekdayAlone")}
+          <Text key={each} variant="tiny" maxFontSizeMultiplier={CAPPED_SCALE} ink="muted" centered style={{ flex: 1 }}>
+            {formatDay(each, { weekday: "narrow" })}
           </Text>
         ))}
       </Row>
