@@ -3,6 +3,7 @@ import { findPeopleAtRisk, type PersonAtRisk } from "@rollbook/core/follow-ups/a
 import type { DataStore } from "@rollbook/core/store/data-store";
 import type { ReactNode } from "react";
 import { useMembership, useQuery, useToday } from "../data/use-store";
+import { useWarmUp } from "../data/use-warm-up";
 import { AtRiskSection } from "../follow-ups/at-risk-section";
 import { Page } from "../kit/page";
 import { Column } from "../kit/stack";
@@ -21,8 +22,8 @@ import { ScopeCounts } from "./scope-counts";
 import { SectionMenu } from "./section-menu";
 import { TodaySection } from "./today-section";
 
-function peopleToFollowUp(store: DataStore): PersonAtRisk[] {
-  return can(store.membership.member, "followUps.create") ? findPeopleAtRisk(store) : [];
+function peopleToFollowUp(store: DataStore, warmedUp: boolean): PersonAtRisk[] {
+  return warmedUp && can(store.membership.member, "followUps.create") ? findPeopleAtRisk(store) : [];
 }
 
 export function HomeScreen(): ReactNode {
@@ -31,7 +32,7 @@ export function HomeScreen(): ReactNode {
   const today = useToday();
   const { organization, member } = useMembership();
   const sessions = useQuery(sessionsOn, today);
-  const atRisk = useQuery(peopleToFollowUp);
+  const atRisk = useQuery(peopleToFollowUp, useWarmUp());
   const missing = useQuery(findNotRecorded, today);
   const left = useQuery(stepsLeft);
   const settingUp = can(member, "centers.create") && left.length > 0;
