@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { is } from "@rollbook/core/records/filter";
-import { sortBy } from "es-toolkit";
+import { pick, sortBy } from "es-toolkit";
 import { expect, test } from "vitest";
 import { offlineClassrooms } from "../testing/classroom";
 import { fieldCodes, refusal } from "../testing/client";
@@ -196,6 +196,16 @@ test("a timetable, a closure, a move and a sheet made in one offline stretch arr
   expect([store.status.waiting, store.status.needsAttention, shown()]).toEqual([[], [], predicted]);
   expect(await summary(admin)).toEqual(["03-01", "03-05", "03-08", "03-12", "03-19"]);
   expect(await statusesOn(admin, monday.id)).toEqual(["late", null, null]);
+});
+
+test("a session whose deletion is undone stays on a device that was away, and takes its queued sheet", async () => {
+  const { admin, session, people, phone, mark } = await classroom();
+  const device = await phone();
+  await mark(device, marks(people, "late"));
+  await admin.ok("DELETE", `sessions/${session.id}`);
+  await admin.ok("PUT", `sessions/${session.id}`, pick(session, ["activityId", "date", "startTime", "endTime"]));
+  await device.goOnline();
+  expect(device.store.get("sessions", session.id)).toMatchObject({ status: "held", late: 1 });
 });
 
 test("a substitute has that one sheet with its day's roll, and loses it with the assignment", async () => {
