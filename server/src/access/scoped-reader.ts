@@ -1,10 +1,11 @@
 import type { Actor } from "@rollbook/core/access/actor";
-import { masker, NAMES } from "@rollbook/core/access/mask";
+import { masker, NAMES, shownFields } from "@rollbook/core/access/mask";
 import { Problem } from "@rollbook/core/problems/problem";
 import type { EntityName, Visible } from "@rollbook/core/records/entities";
 import { all, type Filter, is, isEverything, isNothing, type Where } from "@rollbook/core/records/filter";
+import { union } from "es-toolkit";
 import type { Sql } from "../database/database";
-import { decodeRows } from "../database/rows";
+import { decodeRows, keyColumns } from "../database/rows";
 import { type Query, type Relations, relationsFor, SqlRows } from "../database/sql-rows";
 
 interface FindOptions {
@@ -50,7 +51,8 @@ export class ScopedReader {
     const { relations = relationsFor(filter), refine = (query) => query } = options;
     const scope = this.actor.scope[entity];
     if (isNothing(filter) || isNothing(scope.rows)) return [];
-    const query = refine(this.from(entity, filter, relations)).selectAll();
+    const columns = union([...keyColumns(entity), "version"], shownFields(entity, scope.mask));
+    const query = refine(this.from(entity, filter, relations)).select(columns);
     const alwaysMasked = isEverything(scope.masked);
     const stored = await (alwaysMasked
       ? query

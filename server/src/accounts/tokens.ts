@@ -1,6 +1,7 @@
 import { createHmac, randomBytes, subtle } from "node:crypto";
 import { Problem } from "@rollbook/core/problems/problem";
 import { errors, type JWTPayload, jwtVerify, SignJWT } from "jose";
+import { LRUCache } from "lru-cache";
 import type { Sql } from "../database/database";
 
 export interface AccessClaims {
@@ -49,6 +50,8 @@ async function loadSigningKey(sql: Sql): Promise<Uint8Array<ArrayBuffer>> {
 export async function createTokens(sql: Sql, now: () => number): Promise<Tokens> {
   const secret = await loadSigningKey(sql);
   const key = await subtle.importKey("raw", secret, { name: "HMAC", hash: "SHA-256" }, false, ["sign", "verify"]);
+  // A device sends the same token for an hour, and WebCrypto takes a trip to another thread for each check.
+  const verified = new LRUCache<string, JWTPayload>({ max: 5000 });
   return {
     seal: (parts) => createHmac("sha256", secret).update(JSON.stringify(parts)).digest("base64url").slice(0, 22),
     sign(kind, claims) {
@@ -59,10 +62,14 @@ export async function createTokens(sql: Sql, now: () => number): Promise<Tokens>
         key,
       );
     },
-    async verify(kind, token) {
+    async verify<Kind extends keyof Claims>(kind: Kind, token = "") {
+      const known = verified.get(token);
+      if (known?.aud === kind && now() < Number(known.exp) * 1000) return known as JWTPayload & Claims[Kind];
       try {
         const options = { algorithms: ["HS256"], audience: kind, currentDate: new Date(now()) };
-        return (await jwtVerify<Claims[typeof kind]>(token ?? "", key, options)).payload;
+        const { payload } = await jwtVerify<Claims[Kind]>(token, key, options);
+        if (kind === "access") verified.set(token, payload);
+        return payload;
       } catch (error) {
         throw error instanceof errors.JOSEError ? new Problem("signed-out") : error;
       }

@@ -24,7 +24,9 @@ export function encodeFields(entity: EntityName, row: AnyRow): StoredRow {
 
 /** Decodes in place, since the driver's rows belong to nobody else. */
 export function decodeRows(entity: EntityName, rows: StoredRow[]): AnyRow[] {
-  const encoded = Object.entries(fieldsOf(entity)).filter(([, field]) => field.encoding);
+  const encoded = Object.entries(fieldsOf(entity)).filter(
+    ([name, { encoding }]) => encoding && name in (rows[0] ?? {}),
+  );
   for (const row of rows) {
     row.id ??= joinedId(...keyColumns(entity).map((column) => String(row[column])));
     for (const [name, { encoding }] of encoded) {
