@@ -6,7 +6,7 @@ import { addSite, marks, school } from "../testing/school";
 import { TODAY, testServer } from "../testing/test-server";
 
 const server = testServer();
-const BOOKKEEPING = ["id", "orgId", "version", "deleted", "withdrawn", "formerCodes", "groupIds"];
+const BOOKKEEPING = ["id", "orgId", "version", "deleted", "erased", "withdrawn", "formerCodes", "groupIds"];
 const fieldsShown = (record) =>
   Object.keys(record)
     .filter((field) => !BOOKKEEPING.includes(field))
