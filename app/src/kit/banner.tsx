@@ -6,9 +6,11 @@ import { Cell, Row } from "./stack";
 import { Text } from "./text";
 import { useColors } from "./theme";
 import { RADIUS, space, TOUCH_TARGET } from "./tokens";
+import { useAnnouncement } from "./use-announcement";
 
 export function Banner({ icon, label, tone, action }: Status & { action?: Action | undefined }): ReactNode {
   const backgroundColor = useColors()[`${tone}Soft`];
+  useAnnouncement(tone === "danger" ? label : undefined);
   return (
     <Row
       wrap

@@ -8,12 +8,13 @@ import { space } from "./tokens";
 import { Touchable } from "./touchable";
 
 /** Roughly, so that a long value gets a line of its own instead of wrapping in a narrow cell. */
-const CHARACTER_WIDTH = 8;
+const CHARACTER_WIDTH = { words: 8, unbroken: 9.5 };
 
 /** `open` leads to the record that the value names. */
 export type Fact = [label: string, value: string | number | null | undefined, open?: (() => void) | undefined];
 
 function FactCell({ fact: [label, value, open] }: { fact: Fact }): ReactNode {
+  const text = String(value);
   const content = (
     <>
       <Text variant="small" ink="muted">
@@ -25,7 +26,7 @@ function FactCell({ fact: [label, value, open] }: { fact: Fact }): ReactNode {
     </>
   );
   return (
-    <Cell minWidth={clamp(String(value).length * CHARACTER_WIDTH, 136, 600)}>
+    <Cell minWidth={clamp(text.length * CHARACTER_WIDTH[text.includes(" ") ? "words" : "unbroken"], 136, 600)}>
       {open ? (
         <Touchable label={`${label}: ${value}`} onPress={open} style={{ justifyContent: "flex-start" }}>
           {content}

@@ -1,5 +1,5 @@
 import { type ReactNode, type RefObject, use, useEffect, useId, useRef } from "react";
-import { View, type ViewStyle } from "react-native";
+import { Platform, View, type ViewStyle } from "react-native";
 import { t } from "../messages/i18n";
 import { Icon } from "./icon";
 import { RevealContext } from "./page";
@@ -8,6 +8,7 @@ import { Text } from "./text";
 import { useColors } from "./theme";
 import { RADIUS, space } from "./tokens";
 import type { ViewInstance } from "./touchable";
+import { useAnnouncement } from "./use-announcement";
 
 export interface FieldProps<Value> {
   label: string;
@@ -36,6 +37,7 @@ export function useField<Control extends { focus(): void }>({
   const view = useRef<ViewInstance>(null);
   const ref = useRef<Control>(null);
   const noteId = useId();
+  useAnnouncement(focusRequest && error);
   const reveal = use(RevealContext);
   useEffect(() => {
     if (!focusRequest) return;
@@ -44,7 +46,13 @@ export function useField<Control extends { focus(): void }>({
   }, [focusRequest, reveal]);
   return {
     frame: { view, noteId },
-    control: { ref, "aria-invalid": !!error, "aria-describedby": error || hint ? noteId : undefined },
+    control: {
+      ref,
+      "aria-invalid": !!error,
+      "aria-describedby": error || hint ? noteId : undefined,
+      // A phone has no aria-describedby.
+      ...(Platform.OS !== "web" && { accessibilityHint: error ?? hint }),
+    },
   };
 }
 
@@ -80,7 +88,7 @@ export function FieldFrame({ label, optional, hint, error, view, noteId, childre
       )}
       {children}
       {error ? (
-        <Row gap={1} id={noteId} role="alert" accessible aria-live="polite">
+        <Row gap={1} id={noteId} role="alert" accessible>
           <Icon name="alert" ink="danger" size={16} />
           <Text variant="small" ink="danger">
             {error}

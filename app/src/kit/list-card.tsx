@@ -8,8 +8,9 @@ import { useColors, useIsWide } from "./theme";
 import { RADIUS, space } from "./tokens";
 import { WhileShown } from "./while-shown";
 
-/** Points of rows drawn beyond the screen, so that a quick scroll meets no blank ones. Until one begins, they only slow an opening or a search. */
-const DRAW_AHEAD = { atTop: 60, scrolled: 600 };
+/** Points of rows drawn beyond the screen, so that a quick scroll meets no blank ones. */
+const DRAW_AHEAD = { first: 10, step: 60, most: 600 };
+const PAUSE_MS = { first: 350, step: 40 };
 /** A screenful at once, where the list would lay itself out again for every two rows. */
 const FIRST_DRAW = { initialDrawBatchSize: 12 };
 
@@ -24,6 +25,19 @@ type Props<Item> = Pick<FlashListProps<Item>, "data" | "renderItem" | "keyExtrac
   subject?: string | undefined;
 };
 
+/** Grows in small steps once the rows in view are there, so that neither an opening nor a keystroke waits for the rest. */
+function useDrawAhead(subject: string | undefined): number {
+  const [drawn, setDrawn] = useState({ subject, points: DRAW_AHEAD.first });
+  const points = drawn.subject === subject ? drawn.points : DRAW_AHEAD.first;
+  useEffect(() => {
+    if (points >= DRAW_AHEAD.most) return undefined;
+    const pause = points === DRAW_AHEAD.first ? PAUSE_MS.first : PAUSE_MS.step;
+    const timer = setTimeout(() => setDrawn({ subject, points: points + DRAW_AHEAD.step }), pause);
+    return () => clearTimeout(timer);
+  }, [subject, points]);
+  return points;
+}
+
 /** A card as tall as its rows, up to the rest of a fixed page. It draws only the rows in view. */
 export function ListCard<Item>({ header, footer, bleed, subject, ...list }: Props<Item>): ReactNode {
   const { surface, line } = useColors();
@@ -36,7 +50,7 @@ export function ListCard<Item>({ header, footer, bleed, subject, ...list }: Prop
   const { height } = useWindowDimensions();
   // Undefined for a long list, whose height would change as it is scrolled and measured.
   const [shortHeight, setShortHeight] = useState<number>();
-  const [scrolled, setScrolled] = useState(false);
+  const drawAhead = useDrawAhead(subject);
   const fills = bleed && !wide;
   const edges = fills
     ? { flexGrow: 1, marginHorizontal: -space(4), borderWidth: 0, borderTopWidth: 1, borderRadius: 0 }
@@ -51,8 +65,7 @@ export function ListCard<Item>({ header, footer, bleed, subject, ...list }: Prop
             {...list}
             {...LIST_KEYS.list}
             ref={scroller}
-            drawDistance={scrolled ? DRAW_AHEAD.scrolled : DRAW_AHEAD.atTop}
-            onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+            drawDistance={drawAhead}
             overrideProps={FIRST_DRAW}
             ItemSeparatorComponent={Divider}
             ListFooterComponent={

@@ -87,6 +87,9 @@ export function Page({ title, tabTitle = title, subtitle, action, footer, narrow
     alignSelf: "center",
     paddingHorizontal: gutter,
   };
+  // On a laptop, a short form's button follows its last field instead of lying far below it.
+  const footerFollows = wide && narrow && !fixed && !!footer;
+  const bar = { backgroundColor: surface, borderTopColor: line, borderTopWidth: 1 };
   const bottom = footer ? 0 : insets.bottom;
   return (
     <KeyboardAvoidingView
@@ -102,16 +105,20 @@ export function Page({ title, tabTitle = title, subtitle, action, footer, narrow
           {children}
         </Column>
       ) : (
-        <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
-          <View ref={content} style={[lane, { gap: space(5), paddingTop: space(1), paddingBottom: bottom + space(8) }]}>
+        <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" style={footerFollows && { flexGrow: 0 }}>
+          <View
+            ref={content}
+            style={[
+              lane,
+              { gap: space(5), paddingTop: space(1), paddingBottom: bottom + space(footerFollows ? 3 : 8) },
+            ]}
+          >
             <RevealContext value={reveal}>{children}</RevealContext>
           </View>
         </ScrollView>
       )}
       {footer ? (
-        <View
-          style={{ backgroundColor: surface, borderTopColor: line, borderTopWidth: 1, paddingBottom: insets.bottom }}
-        >
+        <View style={[!footerFollows && bar, { paddingBottom: insets.bottom }]}>
           <Column gap={2} style={[lane, { paddingVertical: space(3) }]}>
             {footer}
           </Column>

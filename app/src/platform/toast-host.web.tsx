@@ -1,21 +1,20 @@
 import { Toaster } from "burnt/web";
 import type { ReactNode } from "react";
 import { sized } from "../kit/text-flow";
-import { useColors, useIsWide } from "../kit/theme";
+import { useColors } from "../kit/theme";
 import { space, TYPE, WEB_FONT } from "../kit/tokens";
 import { layoutDirection } from "../messages/direction";
 import { t } from "../messages/i18n";
 
-/** Clear of the tallest footer, a sheet's. At the top of a phone, a toast would cover the title of the page that it leads to. */
+/** Clear of the tallest footer, a sheet's. At the top, a toast would cover the title of the page that it leads to. */
 const ABOVE_FOOTER = space(36);
 
 export function ToastHost(): ReactNode {
   const { surface, text, line } = useColors();
-  const wide = useIsWide();
   // A toast must never swallow a tap that is meant for the screen under it.
   return (
     <Toaster
-      position={wide ? "top-center" : "bottom-center"}
+      position="bottom-center"
       theme="system"
       dir={layoutDirection()}
       containerAriaLabel={t("notifications")}

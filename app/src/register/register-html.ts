@@ -24,7 +24,7 @@ export interface RegisterHeading {
 }
 
 const STYLE = `
-  body { font: 9pt system-ui, sans-serif; margin: 0; color: black; -webkit-print-color-adjust: exact; print-color-adjust: exact }
+  body { font: 9pt system-ui, sans-serif; margin: 0 1pt; color: black; -webkit-print-color-adjust: exact; print-color-adjust: exact }
   h1 { font-size: 14pt; margin: 0 } p { margin: 1mm 0 2mm }
   table { width: 100%; border-collapse: collapse; table-layout: fixed }
   section + section { break-before: page } tr, footer { break-inside: avoid }

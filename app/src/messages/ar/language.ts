@@ -5,6 +5,7 @@ export const language = {
     failed: "تعذّر تغيير اللغة. تحقّق من الاتصال.",
   },
   formats: {
+    labelled: "{{label}}: {{value}}",
     listSeparator: "، ",
     times: "{{from}} إلى {{to}}",
   },

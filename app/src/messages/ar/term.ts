@@ -141,7 +141,7 @@ export const term = {
     shaded: "المظلل: جلسة ملغاة، أو غير ملتحق",
     signature: "التوقيع",
     letters: {
-      present: "ح",
+      present: "✓",
       absent: "غ",
       late: "ت",
       excused: "ع",

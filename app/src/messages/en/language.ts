@@ -4,6 +4,6 @@ export const language = {
     device: "Same as this device",
     failed: "The language could not be changed. Check the connection.",
   },
-  formats: { listSeparator: ", ", times: "{{from}}–{{to}}" },
+  formats: { labelled: "{{label}}: {{value}}", listSeparator: ", ", times: "{{from}}–{{to}}" },
   notifications: "Notifications",
 } as const;

@@ -5,6 +5,7 @@ export const language = {
     failed: "No se pudo cambiar el idioma. Revisa la conexión.",
   },
   formats: {
+    labelled: "{{label}}: {{value}}",
     listSeparator: ", ",
     times: "{{from}}–{{to}}",
   },

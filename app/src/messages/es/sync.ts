@@ -10,6 +10,8 @@ export const sync = {
     slowShort: "Conexión lenta",
     outdated: "Actualiza para sincronizar",
     update: "Actualizar",
+    serverDiskFull:
+      "El disco del servidor está lleno. Tu trabajo espera a salvo en este dispositivo. Avisa a quien administra Rollbook.",
     updateReady: "Hay una nueva versión de Rollbook.",
     lost: "Algunos cambios pendientes en este dispositivo no se pudieron leer y se perdieron. Revisa tus últimas listas.",
     photos_one: "{{count, number}} foto por descargar",

@@ -5,6 +5,7 @@ export const language = {
     failed: "Impossible de changer de langue. Vérifiez la connexion.",
   },
   formats: {
+    labelled: "{{label}} : {{value}}",
     listSeparator: ", ",
     times: "{{from}}–{{to}}",
   },

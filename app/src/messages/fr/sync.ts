@@ -10,6 +10,8 @@ export const sync = {
     slowShort: "Connexion lente",
     outdated: "Mise à jour requise pour synchroniser",
     update: "Mettre à jour",
+    serverDiskFull:
+      "Le disque du serveur est plein. Votre travail attend en sûreté sur cet appareil. Prévenez la personne qui héberge Rollbook.",
     updateReady: "Une nouvelle version de Rollbook est prête.",
     lost: "Des modifications en attente sur cet appareil sont illisibles et perdues. Vérifiez vos dernières feuilles.",
     photos_one: "{{count, number}} photo à télécharger",
