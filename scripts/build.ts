@@ -17,6 +17,9 @@ async function bundleServer(): Promise<void> {
     platform: "node",
     format: "esm",
     target: "node20.19",
+    // Less to parse at start and to hold in memory. Names stay, for the log's stack frames.
+    minifyWhitespace: true,
+    lineLimit: 200,
     external: Object.keys(dependencies),
   } as const;
   // The CommonJS libraries in the bundle load Node's own modules through `require`.

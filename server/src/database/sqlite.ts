@@ -34,9 +34,11 @@ export function openSqlite(path: string): Database {
   // A statement that changes over 16 pages, as a sheet's does, would keep its undo log in a temporary file.
   file.pragma("temp_store = MEMORY");
   optimize(file);
+  // Each commit empties a reader's cache, so the default of 16 MB would be of little use to it.
+  const spare = new Sqlite(path, { readonly: true }).exec("pragma cache_size = -2000");
 
   const sql: Sql = new Kysely({
-    dialect: sqliteDialect(withStatementCache(file), withStatementCache(new Sqlite(path, { readonly: true }))),
+    dialect: sqliteDialect(withStatementCache(file), withStatementCache(spare)),
   });
   // For whoever has the writer's turn. Kysely's own transaction is slow to line up statements that come together.
   const direct = soleConnection(file).sql;
