@@ -65,7 +65,7 @@ function recordScreens(collection: Screened, show: ComponentType, form: Componen
   ];
 }
 
-/** The screens of each stage after sign-in. Only `useScreens` may import them, or a first visit would wait for them. */
+/** The screens of each stage after sign-in. Get them from `useScreens`, or a first visit would wait for them. */
 export const SCREENS = {
   choosing: [
     { name: "organizations", path: "", component: OrganizationsScreen },

@@ -6,6 +6,8 @@ import { ApiClient } from "@rollbook/core/sync/api-client";
 import { HttpBackend } from "@rollbook/core/sync/http-backend";
 import { sortBy } from "es-toolkit";
 
+const loadStore = () => import("@rollbook/core/sync/http-store");
+
 /** Keeps only what JSON would, as a phone's storage does. */
 export function memoryStorage() {
   const disk = new Map();
@@ -52,7 +54,7 @@ export async function openDevice(client, { openSocket = undefined, disks = {}, n
     async restart() {
       await device.store?.close();
       const api = new ApiClient(client.url, vault, (...request) => device.network(...request));
-      device.backend = new HttpBackend(api, { openStorage, openSocket });
+      device.backend = new HttpBackend(api, { openStorage, openSocket, loadStore });
       device.store = await device.backend.openStore(membership);
     },
   };
