@@ -126,7 +126,8 @@ export function useRollCall(sessionId: string, lines: SheetLine[]): RollCall {
       const sent = restPresent ? withPresent(entries.filter(({ status }) => status === null)) : edits;
       const records = Object.entries(sent).map(([beneficiaryId, edit]) => ({ beneficiaryId, ...edit }));
       setSaving(true);
-      if (await attempt(store.run("attendance.save", { sessionId, records }), t("attendance.saved"))) {
+      const stored = store.run("attendance.save", { sessionId, records }, sheetDraftKey(sessionId));
+      if (await attempt(stored, t("attendance.saved"))) {
         // A tap that came while saving is still unsaved.
         const later = omitBy(editsOn(store, sessionId), (edit, personId) => isEqual(edit, edits[personId]));
         keep(store, sessionId, later as Edits);

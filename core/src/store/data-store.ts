@@ -62,7 +62,8 @@ export abstract class DataStore {
 
   /** Epoch milliseconds, by the server's clock as far as it is known. */
   abstract now(): number;
-  abstract run<Name extends CommandName>(name: Name, input: CommandInput<Name>): Promise<void>;
+  /** The draft that the input came from leaves the disk as the write reaches it, so that no start finds both. */
+  abstract run<Name extends CommandName>(name: Name, input: CommandInput<Name>, draftKey?: string): Promise<void>;
   /** Rejects as `run` would, and changes nothing. */
   abstract rehearse<Name extends CommandName>(name: Name, input: CommandInput<Name>): Promise<void>;
   /** Sends what is waiting and fetches what is new. Never rejects: `status` tells how it went. */

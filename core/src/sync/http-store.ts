@@ -109,7 +109,7 @@ export class HttpStore extends DataStore {
     return Date.now() + this.copy.state.clockOffset;
   }
 
-  async run<Name extends CommandName>(name: Name, input: CommandInput<Name>): Promise<void> {
+  async run<Name extends CommandName>(name: Name, input: CommandInput<Name>, draftKey?: string): Promise<void> {
     if (!isQueueable(name)) throw new Problem("forbidden");
     await this.stateLock.runExclusive(async () => {
       const write = { id: newId(), name, input, ...this.madeNow() };
@@ -121,7 +121,7 @@ export class HttpStore extends DataStore {
         creates: effect?.addedIds() ?? savedAsNew(write),
         attempt: 0,
       };
-      await this.queue.change([queued]);
+      await this.queue.add(queued, draftKey && DRAFT_PREFIX + draftKey);
       if (effect) this.view.commit(effect);
     });
     this.changed();

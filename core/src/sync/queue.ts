@@ -49,6 +49,13 @@ export class Queue {
       .map((write) => write.id);
   }
 
+  /** Deletes `replacedKey` in the same step. */
+  async add(write: QueuedWrite, replacedKey: string | undefined): Promise<void> {
+    const entry: StorageChanges = new Map([[QUEUE_PREFIX + write.id, write]]);
+    await this.storage.write(replacedKey ? new Map(entry).set(replacedKey, undefined) : entry);
+    this.absorb(entry);
+  }
+
   change(put: QueuedWrite[], removed: QueuedWrite[] = []): Promise<void> {
     const changes: StorageChanges = new Map();
     for (const write of removed) changes.set(QUEUE_PREFIX + write.id, undefined);
