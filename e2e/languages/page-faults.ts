@@ -11,17 +11,18 @@ export function rawMessages(namespaces) {
 /** Words that leave the screen or a box around them, or that break in the middle. Tabs and tables may scroll. */
 export function misfits() {
   const faults = [];
-  const scrollsSideways = (box) => /auto|scroll/.test(getComputedStyle(box).overflowX);
-  const roomOf = (element) => {
-    const room = { left: -Infinity, right: Infinity };
-    for (let box = element; box && !scrollsSideways(box); box = box.parentElement) {
-      const { left, right, width } = box.getBoundingClientRect();
-      // What is one point wide is meant for screen readers alone.
-      if (width === 1) return undefined;
-      if (getComputedStyle(box).display === "contents") continue;
-      Object.assign(room, { left: Math.max(room.left, left - 2), right: Math.min(room.right, right + 2) });
-    }
-    return room;
+  const rooms = new Map();
+  const roomOf = (box) => {
+    if (!rooms.has(box)) rooms.set(box, measure(box));
+    return rooms.get(box);
+  };
+  const measure = (box) => {
+    if (!box || /auto|scroll/.test(getComputedStyle(box).overflowX)) return { left: -Infinity, right: Infinity };
+    const outer = roomOf(box.parentElement);
+    if (!outer || getComputedStyle(box).display === "contents") return outer;
+    const { left, right, width } = box.getBoundingClientRect();
+    // What is one point wide is meant for screen readers alone.
+    return width !== 1 && { left: Math.max(outer.left, left - 2), right: Math.min(outer.right, right + 2) };
   };
   const leaves = (room, { left, right }) => left < room.left || right > room.right;
 

@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from "react";
+import { Children, createContext, type ReactNode, use } from "react";
 import { View } from "react-native";
 import { type Action, Button } from "./button";
 import { Column, Row } from "./stack";
@@ -44,11 +44,13 @@ export function RowsCard({ empty, children }: { empty?: string; children: ReactN
   );
 }
 
+const InSection = createContext(false);
+
 /** Names the rows that follow it in a card. */
 export function RowsHeading({ children }: { children: string }): ReactNode {
   return (
     <Column style={{ backgroundColor: useColors().sunken, paddingHorizontal: space(4), paddingVertical: space(2) }}>
-      <Text variant="label" role="heading" aria-level={3}>
+      <Text variant="label" role="heading" aria-level={use(InSection) ? 3 : 2}>
         {children}
       </Text>
     </Column>
@@ -79,7 +81,7 @@ export function Section({ title, note, action, children }: SectionProps): ReactN
           {note}
         </Text>
       )}
-      {children}
+      <InSection value>{children}</InSection>
     </Column>
   );
 }
