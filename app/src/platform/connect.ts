@@ -10,7 +10,13 @@ import { createTokenVault } from "./token-vault";
 const fetchInLanguage: typeof fetch = (url, request) =>
   fetch(url, { ...request, headers: { ...request?.headers, "accept-language": i18n.language ?? "*" } });
 
+const DEVICE = {
+  openStorage,
+  openSocket: (url: string) => new WebSocket(url),
+  loadStore: () => import("../after-sign-in"),
+};
+
 export function connectToServer(serverUrl: string, slowCalls: SlowCalls): Backend {
   const api = new ApiClient(serverUrl, createTokenVault(serverUrl), fetchInLanguage, slowCalls);
-  return new HttpBackend(api, { openStorage, openSocket: (url) => new WebSocket(url) });
+  return new HttpBackend(api, DEVICE);
 }
