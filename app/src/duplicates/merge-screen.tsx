@@ -14,7 +14,8 @@ import { useForm } from "../forms/use-form";
 import { Card, Divider } from "../kit/card";
 import { CheckMark } from "../kit/check-field";
 import { ConfirmDialog } from "../kit/dialog";
-import { Column, Row } from "../kit/stack";
+import { arrowKeys } from "../kit/keyboard";
+import { Cell, Column, Row } from "../kit/stack";
 import { Text } from "../kit/text";
 import { useColors } from "../kit/theme";
 import { RADIUS, space } from "../kit/tokens";
@@ -28,6 +29,8 @@ import { describeValue, fieldLabel } from "../records/describe-values";
 import { MissingRecord } from "../records/missing-record";
 
 type Person = Visible<"beneficiaries">;
+
+const CHARACTER_WIDTH = 10;
 
 interface Comparison {
   /** A field's name, or a custom field's id. */
@@ -86,18 +89,27 @@ function ComparisonRow({
 }): ReactNode {
   const { accent, accentSoft, outline, surface } = useColors();
   const differ = texts.every(Boolean) && texts[0] !== texts[1];
+  // Where a phone number or a long word would not fit in half the width, the two stand one above the other.
+  const longestWord = Math.max(
+    ...texts
+      .join(" ")
+      .split(" ")
+      .map((word) => word.length),
+  );
+  const minWidth = longestWord * CHARACTER_WIDTH + (differ ? space(13) : 0);
   return (
     <Column gap={1} role={differ ? "radiogroup" : "group"} aria-label={label}>
       <Text variant="small" ink="muted">
         {label}
       </Text>
-      <Row gap={2} style={{ alignItems: "stretch" }}>
+      <Row wrap gap={2} {...arrowKeys({ picks: true })}>
         {([0, 1] as const).map((each) => (
-          <Column key={each} grow>
+          <Cell key={each} minWidth={minWidth}>
             {differ ? (
               <Touchable
                 role="radio"
                 aria-checked={side === each}
+                tabStop={side === each}
                 label={String(texts[each])}
                 onPress={() => onChoose(each)}
                 fill={side === each ? accentSoft : surface}
@@ -117,7 +129,7 @@ function ComparisonRow({
             ) : (
               <Text>{texts[each] ?? t("common.notSet")}</Text>
             )}
-          </Column>
+          </Cell>
         ))}
       </Row>
     </Column>

@@ -3,7 +3,7 @@ import { Button } from "../kit/button";
 import { CheckField } from "../kit/check-field";
 import { Dialog } from "../kit/dialog";
 import { ProgressBar } from "../kit/progress-bar";
-import { Column, Row } from "../kit/stack";
+import { Row } from "../kit/stack";
 import { useIsWide } from "../kit/theme";
 import { t } from "../messages/i18n";
 import { useSetParams } from "./parts";
@@ -33,6 +33,7 @@ export function ExportBar({
       icon={format === "pdf" ? "print" : "export"}
       label={label}
       disabled={!asked}
+      grow={!wide}
       onPress={() => {
         setChoosing(false);
         if (asked) void start(format, asked);
@@ -57,11 +58,9 @@ export function ExportBar({
       </Row>
     );
   return (
-    <Row gap={2}>
+    <Row wrap gap={2} style={{ justifyContent: "center" }}>
       <Button kind="quiet" label={t("reports.export.more")} onPress={() => setChoosing(true)} />
-      <Column grow>
-        {button("zip", params.names === "without" ? t("reports.export.zipWithoutNames") : undefined)}
-      </Column>
+      {button("zip", params.names === "without" ? t("reports.export.zipWithoutNames") : undefined)}
       {choosing && (
         <Dialog title={t("reports.export.zip")} onClose={() => setChoosing(false)}>
           {withoutNames}
