@@ -11,7 +11,7 @@ function person(name: string, birthDate: string | null = BORN, more = {}): Compa
   return { firstName, lastName, birthDate, ...more };
 }
 
-/** Also checks that all three searches agree, in both directions. */
+/** Also checks that both searches agree, in both directions. */
 function likenessOf(one: Comparable, other: Comparable): Likeness | undefined {
   const [first, ...rest] = [
     duplicateFinder([one])(other),

@@ -181,3 +181,13 @@ test.each(LANGUAGES)("the bad rows in %s say their cause, and need no remapping 
     { row: 2, firstName: "Lina", birthDate: "2018", age: 9 },
   ]);
 });
+
+test("the bad rows keep the meaning that the rest of the file gave to a letter and a date", async () => {
+  const rows = await badRowsOf(
+    Buffer.from("Nombre,Sexo,Nacimiento,Teléfono\nLuis,H,25/04/2015,\nAna,M,03/04/2015,casa"),
+  );
+  rows[1][3] = null;
+  expect((await read(await workbook({ Rows: rows }))).people).toEqual([
+    { row: 2, firstName: "Ana", gender: "f", birthDate: "2015-04-03" },
+  ]);
+});
