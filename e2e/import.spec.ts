@@ -58,6 +58,7 @@ test("a spreadsheet is checked, imported with its groups, exported and undone", 
   await button(page, "Undo").click();
   await button(page, "Undo the import").click();
   await expect(shown(page, /attested consent · Undone$/)).toBeVisible();
+  await expect(shown(page, /^Imported:/)).toBeHidden();
   await button(page, "Back").click();
   await expect(shown(page, "1 in all")).toBeVisible();
 });

@@ -80,7 +80,7 @@ function Spreadsheets({ kind }: { kind: RosterKind }): ReactNode {
         />
       </RowsCard>
       {fetching && <Banner tone="info" icon="syncing" label={t("imports.preparing")} />}
-      <RecentImports kind={kind} />
+      <RecentImports kind={kind} onUndone={() => setDone(undefined)} />
     </Page>
   );
 }

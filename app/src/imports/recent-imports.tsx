@@ -18,7 +18,7 @@ import { t } from "../messages/i18n";
 import { attempt } from "../messages/problems";
 import { describeCounts } from "./wording";
 
-export function RecentImports({ kind }: { kind: RosterKind }): ReactNode {
+export function RecentImports({ kind, onUndone }: { kind: RosterKind; onUndone(): void }): ReactNode {
   const online = useOnline();
   const store = useStore();
   const answer = useAnswer(fetchImports, null);
@@ -27,7 +27,7 @@ export function RecentImports({ kind }: { kind: RosterKind }): ReactNode {
   if (!answer.result) return <NoAnswer answer={answer} offline={t("imports.needsConnection")} />;
   const undo = async ({ id }: ImportRecord): Promise<void> => {
     setBusy(true);
-    await attempt(undoImport(online, id), t("imports.undone", { count: 0 }));
+    if (await attempt(undoImport(online, id), t("imports.undone", { count: 0 }))) onUndone();
     answer.retry();
     void store.sync();
     setBusy(false);

@@ -1,10 +1,10 @@
 import { fullName } from "@rollbook/core/beneficiaries/person";
-import { all, isIn } from "@rollbook/core/records/filter";
+import { all, is, isIn } from "@rollbook/core/records/filter";
 import { AT_RISK, type AttendanceReport } from "@rollbook/core/reports/attendance";
 import { groupBy } from "es-toolkit";
 import { markOf, type Page, type Sheet } from "./ledger/page";
-import { naming } from "./names";
-import { atPlace, pagesIn, type Selection } from "./selection";
+import { lookUpPeople } from "./names";
+import { atPlace, type Selection } from "./selection";
 
 interface Mark {
   sheet: Sheet;
@@ -45,19 +45,21 @@ function recentAbsences(pages: Page[]): Map<string, number> {
   return atRisk;
 }
 
-export async function findAtRisk(selection: Selection): Promise<AttendanceReport["atRisk"]> {
-  const { reader, place } = selection;
-  const absences = recentAbsences(await pagesIn(selection));
+export async function findAtRisk({ reader, place }: Selection, pages: Page[]): Promise<AttendanceReport["atRisk"]> {
+  const absences = recentAbsences(pages);
   const ids = [...absences.keys()];
-  const people = await reader.find("beneficiaries", isIn("id", ids));
+  const people = await lookUpPeople(reader, ids, is("deleted", false));
   const enrollments = groupBy(
-    await reader.find("enrollments", all(isIn("beneficiaryId", ids), atPlace(place))),
+    await reader
+      .from("enrollments", all(isIn("beneficiaryId", ids), atPlace(place)))
+      .select(["beneficiaryId", "endDate"])
+      .$castTo<{ beneficiaryId: string; endDate: string | null }>()
+      .execute(),
     (row) => row.beneficiaryId,
   );
   const hasLeft = (id: string): boolean =>
     enrollments[id]?.every(({ endDate }) => endDate !== null && endDate < reader.actor.today) ?? false;
-  return people
-    .filter(({ deleted }) => !deleted)
-    .map((person) => ({ ...naming(person), absences: absences.get(person.id) ?? 0, left: hasLeft(person.id) }))
+  return [...people]
+    .map(([id, person]) => ({ ...person, absences: absences.get(id) ?? 0, left: hasLeft(id) }))
     .sort((a, b) => b.absences - a.absences || fullName(a).localeCompare(fullName(b)));
 }

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { addDays } from "@rollbook/core/calendar/days";
 import { currentOn } from "@rollbook/core/enrollments/periods";
 import type { Gender } from "@rollbook/core/records/choices";
@@ -68,13 +69,21 @@ export async function takeCensus(selection: Selection, bands: BandSet | null): P
   const banding = bandingOn(to, bands, reader.actor.organization.ageBands);
   const history = await ledger(atPlace(place), { to });
   const dayBefore = addDays(from, -1);
-  const within = tallyPeople(history.map((page) => cutTo(page, { from, to })));
-  const earlier = whoAttended(history.map((page) => cutTo(page, { to: dayBefore })));
-  const settingOf = await settingLookup(selection, history);
+  const pages = history.map((page) => cutTo(page, { from, to })).filter(({ sheets }) => sheets.length > 0);
+  // This thread goes through the marks once the database has begun on the profiles.
+  const [profiles, within, earlier] = await Promise.all([
+    readProfiles(
+      selection,
+      pages.flatMap((page) => page.people),
+    ),
+    nextTurn().then(() => tallyPeople(pages)),
+    nextTurn().then(() => whoAttended(history.map((page) => cutTo(page, { to: dayBefore })))),
+  ]);
+  const settingOf = await settingLookup(selection, pages);
   const leavers = await findLeavers(selection);
   const bandOf = memoize(banding.bandOf);
   const people: Participant[] = [];
-  for (const [id, code, gender, birthDate] of await readProfiles(selection, [...within.keys()])) {
+  for (const [id, code, gender, birthDate] of profiles) {
     const tally = within.get(id);
     if (!tally) continue;
     const { present, late, absent, excused } = tally;

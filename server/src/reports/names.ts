@@ -1,5 +1,5 @@
 import type { EntityName, Visible } from "@rollbook/core/records/entities";
-import { isIn } from "@rollbook/core/records/filter";
+import { all, EVERYTHING, isIn, type Where } from "@rollbook/core/records/filter";
 import type { SessionList } from "@rollbook/core/reports/lists";
 import { type DimensionName, NO_GROUP } from "@rollbook/core/reports/participants";
 import { chunk, compact, uniq, without } from "es-toolkit";
@@ -49,10 +49,14 @@ export function naming(row: Visible<"beneficiaries">): Named {
 }
 
 /** Reads only what every mask shows. */
-export async function lookUpPeople(reader: ScopedReader, ids: string[]): Promise<Names> {
+export async function lookUpPeople(
+  reader: ScopedReader,
+  ids: string[],
+  filter: Where<"beneficiaries"> = EVERYTHING,
+): Promise<Names> {
   const found: Names = new Map();
   for (const some of chunk(ids, ROWS_PER_READ)) {
-    const people = reader.from("beneficiaries", isIn("id", some));
+    const people = reader.from("beneficiaries", all(isIn("id", some), filter));
     const rows = await people
       .select(["id as beneficiaryId", "code", "firstName", "lastName"])
       .$castTo<Named>()

@@ -1,10 +1,12 @@
 import { parseQuery, type QueryName, type ReportFilter, type ReportQuery } from "@rollbook/core/reports/queries";
+import { once } from "es-toolkit";
 import type { FastifyRequest } from "fastify";
 import type { Caller } from "../access/caller";
 import { SqlRows } from "../database/sql-rows";
 import { queryOf, readPermitted } from "../http/route";
 import type { Services } from "../services";
 import { openLedger } from "./ledger/ledger";
+import { packLedger } from "./ledger/packer";
 import { type Selection, select } from "./selection";
 
 export interface ReportRequest<Name extends QueryName> {
@@ -21,13 +23,20 @@ export async function openReport<Name extends QueryName>(
 ): Promise<ReportRequest<Name>> {
   const { caller, reader } = await readPermitted(services, request, "reports.browse");
   const query = parseQuery(name, queryOf(request));
+  // As after a burst of writes, or a stop that came before the packer's turn.
+  const catchUp = once(
+    () =>
+      void packLedger(services.database, caller.orgId).catch((error: Error) =>
+        services.logFault("packing the ledger failed", error),
+      ),
+  );
   return {
     caller,
     query,
     read: (work) =>
       services.database.report(async (sql) => {
         const snapshot = new SqlRows({ engine: services.database.engine, sql }, caller.orgId);
-        const ledger = openLedger(snapshot, reader.actor.scope.sessions.rows);
+        const ledger = openLedger(snapshot, reader.actor.scope.sessions.rows, catchUp);
         return work(await select(reader.on(sql), ledger, query as ReportFilter));
       }),
   };

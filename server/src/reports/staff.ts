@@ -10,7 +10,7 @@ import type { Selection } from "./selection";
 
 type StaffRow = StaffReport["rows"][number];
 
-const DAYS_BY_STATUS = STAFF_STATUSES.map((status) => sql`count(case when status = ${status} then 1 end)`.as(status));
+const DAYS_BY_STATUS = STAFF_STATUSES.map((status) => sql`count(*) filter (where status = ${status})`.as(status));
 
 /** Staff attendance is kept by center. A project stands for its centers, and a group for its teachers at its center. */
 export function staffDaysIn({

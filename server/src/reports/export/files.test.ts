@@ -34,7 +34,7 @@ test("characters that XML cannot hold are written as a spreadsheet's own escapes
 
 test("an export is made only as fast as it is read, tells its progress to its caller alone, and is then forgotten", async () => {
   const [progress, caller] = [new ExportProgress(), { orgId: "org", userId: "user" }];
-  const file = await progress.follow(caller, "ticket", [numbers(50_000)], async (tables) =>
+  const file = await progress.follow(caller, "ticket", [numbers(300_000)], async (tables) =>
     zipOf(await csvFiles(tables)),
   );
   expect(progress.shareOf(caller, "ticket")).toBe(0);

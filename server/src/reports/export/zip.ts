@@ -1,16 +1,12 @@
 import { Readable } from "node:stream";
-import { promisify } from "node:util";
-import { constants, crc32, deflateRaw, deflateRawSync } from "node:zlib";
+import { finished } from "node:stream/promises";
+import { crc32, createDeflateRaw } from "node:zlib";
 import type { ZipInputFile } from "fflate";
 import type { ArchivedFile } from "./table";
 
 const DEFLATE = 8;
 /** Of UTF-8, for each unit of a string. */
 const MAX_BYTES_PER_UNIT = 3;
-/** Each part ends on a whole byte without ending the stream, so that the parts join into one. */
-const PART = { level: 3, finishFlush: constants.Z_SYNC_FLUSH };
-const END_OF_STREAM = deflateRawSync("");
-const deflate = promisify(deflateRaw);
 
 /** Compresses on Node's thread pool, which also gives other requests their turn between parts. */
 async function* zipBytes(files: ArchivedFile[]): AsyncGenerator<Uint8Array> {
@@ -25,15 +21,17 @@ async function* zipBytes(files: ArchivedFile[]): AsyncGenerator<Uint8Array> {
   for (const { name, parts } of files) {
     const entry: ZipInputFile = { filename: name, compression: DEFLATE, size: 0, crc: 0 };
     zip.add(entry);
+    const deflater = createDeflateRaw({ level: 3 }).on("data", (bytes) => entry.ondata?.(null, bytes, false));
     for (const part of parts) {
       if (room.length < part.length * MAX_BYTES_PER_UNIT) room = Buffer.alloc(part.length * MAX_BYTES_PER_UNIT * 2);
       const bytes = room.subarray(0, room.write(part));
       entry.size += bytes.length;
       entry.crc = crc32(bytes, entry.crc);
-      entry.ondata?.(null, await deflate(bytes, PART), false);
+      await new Promise((resolve) => deflater.write(bytes, resolve));
       yield* ready.splice(0);
     }
-    entry.ondata?.(null, END_OF_STREAM, true);
+    await finished(deflater.end());
+    entry.ondata?.(null, new Uint8Array(), true);
   }
   zip.end();
   yield* ready;

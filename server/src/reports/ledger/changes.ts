@@ -67,6 +67,7 @@ export function amend(pages: Page[], { written, outdated }: Changes): Page[] {
   for (const page of concerned) {
     const current = page.sheets.filter((sheet) => !outdatedIds.has(sessionIdOf(sheet)));
     if (current.length < page.sheets.length) amended.add(page);
+    // Always a new list, which may be added to below.
     page.sheets = current;
   }
 

@@ -154,7 +154,7 @@ test("the bad rows keep their cells, give their cause, and import once fixed", a
     "Ana",
     "Ruiz",
     "31/02/2015",
-    "f",
+    "Female",
     null,
     "yes",
     "Row 3. Date of birth: Enter a real date or a year",
