@@ -44,13 +44,13 @@ export function SheetFooter({ session, lines, addPerson }: Props): ReactNode {
   return (
     <Layout gap={2} style={{ justifyContent: "space-between" }}>
       <RunningCount statuses={rollCall.entries.map(({ status }) => status)} />
-      <Row gap={2}>
+      <Row gap={2} wrap={Layout === Column}>
         {!session.groupId && (
           <Cell minWidth={160}>
             <Button {...addPerson} />
           </Cell>
         )}
-        <Cell minWidth={session.groupId ? 300 : 100}>
+        <Cell minWidth={session.groupId ? 300 : 130}>
           <FinishButton {...rollCall} />
         </Cell>
       </Row>
