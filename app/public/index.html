@@ -21,7 +21,12 @@
     </style>
   </head>
   <body>
-    <noscript>Rollbook needs JavaScript.</noscript>
+    <noscript>
+      <p>Rollbook needs JavaScript.</p>
+      <p lang="ar" dir="rtl">يحتاج Rollbook إلى JavaScript.</p>
+      <p lang="fr">Rollbook a besoin de JavaScript.</p>
+      <p lang="es">Rollbook necesita JavaScript.</p>
+    </noscript>
     <div id="root"></div>
   </body>
 </html>

@@ -11,6 +11,8 @@ import { WhileShown } from "./while-shown";
 /** Points of rows drawn beyond the screen, so that a quick scroll meets no blank ones. */
 const DRAW_AHEAD = { first: 10, step: 60, most: 600 };
 const PAUSE_MS = { first: 350, step: 40 };
+/** Rows that wait to be reused are drawn again at each keystroke of a search. */
+const SPARE_ROWS = 2;
 /** A screenful at once, where the list would lay itself out again for every two rows. */
 const FIRST_DRAW = { initialDrawBatchSize: 12 };
 
@@ -66,6 +68,7 @@ export function ListCard<Item>({ header, footer, bleed, subject, ...list }: Prop
             {...LIST_KEYS.list}
             ref={scroller}
             drawDistance={drawAhead}
+            maxItemsInRecyclePool={SPARE_ROWS}
             overrideProps={FIRST_DRAW}
             ItemSeparatorComponent={Divider}
             ListFooterComponent={

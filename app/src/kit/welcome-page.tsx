@@ -3,7 +3,7 @@ import { type ReactNode, useLayoutEffect } from "react";
 import { KeyboardAvoidingView, ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { LanguageButton } from "../messages/language-choice";
-import { Column } from "./stack";
+import { Column, Row } from "./stack";
 import { space } from "./tokens";
 
 /** A screen without a header, whose content stands in the middle. */
@@ -13,18 +13,20 @@ export function WelcomePage({ tabTitle, children }: { tabTitle: string; children
   useLayoutEffect(() => navigation.setOptions({ title: tabTitle }), [navigation, tabTitle]);
   return (
     <KeyboardAvoidingView behavior="padding" role="main" style={{ flex: 1, paddingTop: insets.top }}>
+      <Row style={{ justifyContent: "flex-end", padding: space(2), paddingBottom: 0 }}>
+        <LanguageButton />
+      </Row>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{
           flexGrow: 1,
           justifyContent: "center",
-          padding: space(6),
+          paddingHorizontal: space(6),
           paddingBottom: space(6) + insets.bottom,
         }}
       >
         <Column gap={4} style={{ width: "100%", maxWidth: 380, alignSelf: "center" }}>
           {children}
-          <LanguageButton />
         </Column>
       </ScrollView>
     </KeyboardAvoidingView>
