@@ -10,7 +10,7 @@ import { proxy, ref } from "valtio";
 import { deepClone } from "valtio/utils";
 import type { Drafts } from "../forms/kept-drafts";
 import { keepDraftsIn } from "../forms/kept-drafts";
-import { discardExports } from "../platform/hand-over";
+import { discardExports } from "../platform/export-folder";
 import { SERVER } from "../platform/server-address";
 import type { Remembered } from "./device-memory";
 import { DeviceMemory } from "./device-memory";

@@ -8,6 +8,7 @@ import { placeOf } from "../store/backend";
 import type { DataStore } from "../store/data-store";
 import type { ApiClient } from "./api-client";
 import { COPY_PREFIX, type DeviceStorage, DRAFT_PREFIX, PHOTO_PREFIX } from "./device-storage";
+import type { HttpStore } from "./http-store";
 import type { OnlineApi } from "./online-api";
 import { onlineAt } from "./online-api";
 import { Queue } from "./queue";
@@ -19,6 +20,8 @@ export interface Device {
   /** Opens the storage of that name, creating it if need be. */
   openStorage(name: string): Promise<DeviceStorage>;
   openSocket?: OpenSocket | undefined;
+  /** The store brings every command with it, and signing in needs none. */
+  loadStore(): Promise<{ HttpStore: typeof HttpStore }>;
 }
 
 const infoFrame = type({ signUpOpen: "boolean", demoRoles: "string[]" });
@@ -75,8 +78,7 @@ export class HttpBackend implements Backend {
   }
 
   async openStore(membership: Membership): Promise<DataStore> {
-    // The store brings every command with it, and signing in needs none.
-    const { HttpStore } = await import("./http-store").catch(() => {
+    const { HttpStore } = await this.device.loadStore().catch(() => {
       throw new Problem("unreachable");
     });
     const storage = await this.storageOf(placeOf(membership));
