@@ -28,6 +28,10 @@ export interface AccountState extends Remembered {
   store: DataStore | undefined;
 }
 
+function signedOut(): Partial<AccountState> {
+  return { user: undefined, organizationId: undefined, memberships: [], revocation: undefined };
+}
+
 /** Who is signed in, and which organization is open. */
 export class Account {
   readonly state = proxy<AccountState>({
@@ -59,10 +63,11 @@ export class Account {
 
   async start(): Promise<void> {
     try {
-      Object.assign(this.state, await this.memory.account());
-      this.backend = this.connect(this.state.serverUrl, this.slowCalls);
       // The app may have been ended in the middle of a sign-out.
-      if (!this.state.user) await this.forgetCopies({ deliberately: await this.memory.owesSignOut() });
+      const deliberately = await this.memory.owesSignOut();
+      Object.assign(this.state, await this.memory.account(), deliberately && signedOut());
+      this.backend = this.connect(this.state.serverUrl, this.slowCalls);
+      if (!this.state.user) await this.forgetCopies({ deliberately });
     } catch {
       this.state.phase = "failed";
       return;
@@ -181,11 +186,11 @@ export class Account {
   }
 
   private async endSignIn(how: { deliberately: boolean }): Promise<void> {
-    const signedOut = { user: undefined, organizationId: undefined, memberships: [], revocation: undefined };
     await this.closeStore();
     // On disk before it shows, so that closing the app at once cannot undo it.
-    await this.memory.rememberAccount({ ...this.state, ...signedOut });
-    await this.forgetCopies(how).finally(() => Object.assign(this.state, signedOut, { expired: !how.deliberately }));
+    await this.memory.rememberAccount({ ...this.state, ...signedOut() });
+    // Stored once more, because an answer that arrived meanwhile may have remembered the user again.
+    await this.forgetCopies(how).finally(() => this.remember({ ...signedOut(), expired: !how.deliberately }));
     discardExports();
   }
 
