@@ -5,8 +5,8 @@ import type { Organization } from "@rollbook/core/organizations/organization";
 import { invalid } from "@rollbook/core/problems/problem";
 import { isIn } from "@rollbook/core/records/filter";
 import { compact, keyBy, pick, pickBy, uniq } from "es-toolkit";
-import { v7 } from "uuid";
 import type { Connection, Sql } from "../database/database";
+import { firstIdAt } from "../database/ordered-ids";
 import { SqlRows } from "../database/sql-rows";
 
 export type AuditQuery = AuditFilters & { recordId?: string; cursor?: string | null };
@@ -17,8 +17,7 @@ export function requireOrderedDays({ from, to }: AuditFilters): void {
 
 /** Ids begin with their time, so a range of days is a range of ids and needs no index of its own. */
 function firstIdOn(day: Day, timeZone: string): string {
-  const msecs = parseDay(day).setZone(timeZone, { keepLocalTime: true }).toMillis();
-  return v7({ msecs: Math.max(0, msecs), seq: 0, random: new Uint8Array(16) });
+  return firstIdAt(parseDay(day).setZone(timeZone, { keepLocalTime: true }).toMillis());
 }
 
 /** Reads one short run of an index for each entity, and merges them. No filter ever walks the log. */

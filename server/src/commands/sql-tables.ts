@@ -44,13 +44,14 @@ export class SqlTables extends SqlRows implements Tables {
   constructor(
     connection: Connection,
     private readonly stamp: Stamp,
+    private readonly nextAuditId = orderedIds(Date.parse(stamp.at)),
   ) {
     super(connection, stamp.orgId);
   }
 
   /** The same transaction's tables, for a write that another user made, or made earlier. */
   as(authorship: Authorship): SqlTables {
-    return new SqlTables(this.connection, { ...this.stamp, ...authorship });
+    return new SqlTables(this.connection, { ...this.stamp, ...authorship }, this.nextAuditId);
   }
 
   findRemoved(entity: EntityName, filter: Filter): Promise<RemovedRow[]> {
@@ -111,9 +112,8 @@ export class SqlTables extends SqlRows implements Tables {
 
   async audit(entries: AuditEntry[]): Promise<void> {
     const { orgId, version, userId, at, madeAt = at, approvedBy = null } = this.stamp;
-    const orderedId = orderedIds();
     const rows = entries.map(({ entity, entityId, recordId = entityId, action, changes }) => [
-      ...[orgId, orderedId(), version, userId, approvedBy, at, madeAt],
+      ...[orgId, this.nextAuditId(), version, userId, approvedBy, at, madeAt],
       ...[entity, entityId, recordId, action, JSON.stringify(changes)],
     ]);
     await insertRows(this.connection, "audit", AUDIT_COLUMNS, rows);

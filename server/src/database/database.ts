@@ -46,8 +46,6 @@ export interface ImportRow {
   kind: RosterKind;
   version: number;
   at: string;
-  /** Their ids are above this one, which spares a search through all older entries. */
-  auditFrom: string;
   summary: string;
 }
 

@@ -16,7 +16,7 @@ const COLUMNS = {
   users: { members: "email name passwordHash", other: "id createdAt" },
   signIns: { members: "device", other: "id userId generation startedAt lastUsedAt" },
   twoStep: { members: "secret", other: "userId lastStep" },
-  imports: { members: "author", other: "orgId id userId kind version at auditFrom summary" },
+  imports: { members: "author", other: "orgId id userId kind version at summary" },
   attendees: { other: "orgId activityId beneficiaryId" },
   downloads: { other: "ticketHash orgId userId request expiresAt" },
   invitations: { other: "orgId memberId codeHash expiresAt" },

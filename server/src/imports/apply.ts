@@ -7,7 +7,6 @@ import { invalid, Problem } from "@rollbook/core/problems/problem";
 import type { EntityName } from "@rollbook/core/records/entities";
 import { ENTITY_NAMES } from "@rollbook/core/records/entities";
 import { compact } from "es-toolkit";
-import { v7 as orderedId } from "uuid";
 import type { Caller } from "../access/caller";
 import { actorIn } from "../access/caller";
 import { withOrganizationLocked } from "../commands/write";
@@ -50,7 +49,6 @@ export function applyImport(
     if (earlier?.userId === caller.userId) return toImportRecord(earlier);
     if (earlier) throw new Problem("forbidden");
 
-    const auditFrom = orderedId();
     const plan = await planImport(tables, actor, reading, async (part, fraction) => {
       if (part.withoutConsent > 0 && !options.attestsConsent) throw invalid("attestsConsent", "attestation-required");
       await giveCodes(tables, part);
@@ -66,7 +64,6 @@ export function applyImport(
       id,
       kind: options.kind,
       author,
-      auditFrom,
       version: organization.version,
       at: new Date(now).toISOString(),
       summary: JSON.stringify(summary),

@@ -15,6 +15,7 @@ import { actorIn } from "../access/caller";
 import type { LockedOrganization } from "../commands/write";
 import { withOrganizationLocked } from "../commands/write";
 import type { ImportRow, Sql } from "../database/database";
+import { firstIdAt } from "../database/ordered-ids";
 import type { Query } from "../database/sql-rows";
 import type { Services } from "../services";
 import { toImportRecord } from "./apply";
@@ -114,7 +115,7 @@ class Undoing {
 
   private pagesOf(entity: EntityName, action: Entry["action"]): AsyncGenerator<Entry[]> {
     const entries = this.entries(entity, action, EVERYTHING);
-    return inPages((toPage) => toPage(entries).$castTo<Entry>().execute(), this.stored.auditFrom);
+    return inPages((toPage) => toPage(entries).$castTo<Entry>().execute(), firstIdAt(Date.parse(this.stored.at)));
   }
 
   /** Those that still exist, and that the actor may change. */

@@ -253,7 +253,6 @@ const TABLES: Record<string, TableDefinition> = {
       kind: "text",
       version: "bigint",
       at: "text",
-      auditFrom: "uuid",
       summary: "text",
     },
     ["id"],
