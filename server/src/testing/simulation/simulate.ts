@@ -92,7 +92,6 @@ export async function simulate(server, seed, count = () => {}) {
     [24, write],
     [14, (device) => sync(device, network.send)],
     [3, writeWhileSyncing],
-    [1, syncInterrupted],
     [
       3,
       (device) =>
@@ -125,11 +124,12 @@ export async function simulate(server, seed, count = () => {}) {
     ],
   ].flatMap(([weight, step]) => Array(weight).fill(step));
 
+  const interruptedStep = random.between(0, STEPS - 1);
   for (let step = 0; step < STEPS; step++) {
     server.now += random.between(1, 20) * 1000;
     const device = random.pick(devices.filter(({ wiped }) => !wiped));
     vi.setSystemTime(server.now + device.skew);
-    await random.pick(steps)(device);
+    await (step === interruptedStep ? syncInterrupted : random.pick(steps))(device);
   }
 
   for (let pass = 0; pass < 3; pass++) {
