@@ -1,7 +1,7 @@
 import type { SheetLine } from "@rollbook/core/attendance/sheet";
 import { fullName } from "@rollbook/core/beneficiaries/person";
 import { MARK_STATUSES, type MarkStatus } from "@rollbook/core/records/choices";
-import { memo, type ReactNode } from "react";
+import { memo, type ReactNode, useState } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { Badge } from "../kit/badge";
 import { Icon } from "../kit/icon";
@@ -20,6 +20,8 @@ import { type Mark, useEntry, useMark } from "./use-roll-call";
 
 const styles = StyleSheet.create({
   toggle: {
+    // A press shows as a tint. Dimming would make a browser sort all of the sheet into layers again.
+    opacity: 1,
     flexGrow: 1,
     alignItems: "center",
     minWidth: space(12),
@@ -52,6 +54,8 @@ const StatusToggle = memo(function StatusToggle({
   const colors = useColors();
   const wide = useIsWide();
   const label = t(`attendance.statuses.${status}`);
+  const [pressed, setPressed] = useState(false);
+  const tone = STATUS_TONES[status];
   const ink = chosen ? "onStrong" : "muted";
   return (
     <Touchable
@@ -60,7 +64,9 @@ const StatusToggle = memo(function StatusToggle({
       tabStop={tabStop}
       label={label}
       onPress={() => onMark(personId, { status })}
-      fill={colors[chosen ? STATUS_TONES[status] : "ground"]}
+      onPressIn={() => setPressed(true)}
+      onPressOut={() => setPressed(false)}
+      fill={chosen ? colors[tone] : pressed ? colors[`${tone}Soft`] : colors.ground}
       style={[styles.toggle, wide && styles.wideToggle, twoToALine && styles.halfLine]}
     >
       <Icon name={status} ink={ink} size={wide ? 16 : 20} />
