@@ -25,7 +25,7 @@ import { onlineAt } from "./online-api";
 import { hasOutstayed } from "./outstayed";
 import { unpackAll } from "./packed-rows";
 import { predictIfAble, replay } from "./predict";
-import type { OlderQuery, PackedPull, PullReply } from "./protocol";
+import type { OlderQuery, PackedPull } from "./protocol";
 import { ENVELOPE_FORMAT, replyFrames } from "./protocol";
 import { Queue } from "./queue";
 import type { QueuedWrite } from "./queued-write";
@@ -256,16 +256,15 @@ export class HttpStore extends DataStore {
     this.tendedAt = page.cursor;
   }
 
-  private async fetchPage(cursor: string | undefined): Promise<PullReply> {
-    const page = await this.online.call<PackedPull>({ path: "/sync/pull", query: { cursor }, frame: replyFrames.pull });
-    return { ...page, rows: unpackAll(page.rows) };
+  private fetchPage(cursor: string | undefined): Promise<PackedPull> {
+    return this.online.call({ path: "/sync/pull", query: { cursor }, frame: replyFrames.pull });
   }
 
-  private takePage(page: PullReply): Promise<void> {
+  private takePage(page: PackedPull): Promise<void> {
     const what = page.cursor === this.copy.state.cursor ? "status" : "rows";
-    this.rowsReceived += sumBy(Object.values(page.rows), (rows) => rows.length);
+    this.rowsReceived += sumBy(Object.values(page.rows), ({ count }) => count);
     return this.update(async () => {
-      this.copy.take(page);
+      this.copy.take({ ...page, rows: unpackAll(page.rows) });
       await this.copy.save();
       await this.queue.enterEpoch(page.epoch);
       await this.queue.dropExpired(page.serverTime);
