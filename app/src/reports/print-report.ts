@@ -18,8 +18,8 @@ const tableSection = (table: Table<unknown>, remark = ""): string =>
   section(table.title, remark + tableHtml(table), table.rows.length > SHORT_TABLE);
 
 function header({ about, attendance }: PrintableReport): string {
-  const places = (["project", "center", "group"] as const).map(
-    (place) => `${t(`reports.dimensions.${place}`)}: ${about[place] ?? t("common.all")}`,
+  const places = (["project", "center", "group"] as const).map((place) =>
+    t("formats.labelled", { label: t(`reports.dimensions.${place}`), value: about[place] ?? t("common.all") }),
   );
   const made = t("reports.print.made", { day: formatDay(about.madeOn), time: about.madeAt, timeZone: about.timeZone });
   const limits = [

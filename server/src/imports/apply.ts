@@ -1,3 +1,4 @@
+import type { Actor } from "@rollbook/core/access/actor";
 import { can } from "@rollbook/core/access/permissions";
 import { beneficiaryCode } from "@rollbook/core/beneficiaries/person";
 import type { Change, Tables } from "@rollbook/core/commands/tables";
@@ -6,9 +7,10 @@ import type { ImportRecord } from "@rollbook/core/imports/api";
 import { invalid, Problem } from "@rollbook/core/problems/problem";
 import type { EntityName } from "@rollbook/core/records/entities";
 import { ENTITY_NAMES } from "@rollbook/core/records/entities";
-import { compact } from "es-toolkit";
+import { compact, without } from "es-toolkit";
 import type { Caller } from "../access/caller";
 import { actorIn } from "../access/caller";
+import type { SqlTables } from "../commands/sql-tables";
 import { withOrganizationLocked } from "../commands/write";
 import type { ImportRow } from "../database/database";
 import type { Services } from "../services";
@@ -24,6 +26,38 @@ async function giveCodes(tables: Tables, { changes }: Plan): Promise<void> {
   const added = compact((changes.beneficiaries ?? []).map(({ before, after }) => !before && after));
   const first = Number(await tables.takeBeneficiaryNumbers(added.length));
   for (const [index, person] of added.entries()) person.code = beneficiaryCode(first + index);
+}
+
+/** Two parts are under way at a time, so that one is prepared while PostgreSQL stores the other. */
+async function writeParts(
+  tables: SqlTables,
+  actor: Actor,
+  reading: Reading,
+  onProgress: (fraction: number) => void,
+): Promise<Plan> {
+  const write = async (entities: EntityName[], { changes }: Plan): Promise<void> => {
+    for (const entity of entities) await writeAudited(tables, entity, (changes[entity] ?? []) as Change<EntityName>[]);
+  };
+  const writes: Promise<void>[] = [];
+  let stopped: Promise<unknown> | undefined;
+  try {
+    const plan = await planImport(tables, actor, reading, async (part, fraction) => {
+      if (part.withoutConsent > 0 && !reading.options.attestsConsent)
+        throw invalid("attestsConsent", "attestation-required");
+      await giveCodes(tables, part);
+      // New groups are all that a later part can depend on.
+      await write(["groups"], part);
+      writes.push(write(without(ENTITY_NAMES, "groups"), part));
+      stopped = Promise.allSettled(writes.slice(-2));
+      await writes.at(-2);
+      onProgress(fraction);
+    });
+    await writes.at(-1);
+    return plan;
+  } finally {
+    // None may still be running when a failure ends the transaction.
+    await stopped;
+  }
 }
 
 /** All accepted rows in one transaction, planned afresh under the lock. */
@@ -49,13 +83,7 @@ export function applyImport(
     if (earlier?.userId === caller.userId) return toImportRecord(earlier);
     if (earlier) throw new Problem("forbidden");
 
-    const plan = await planImport(tables, actor, reading, async (part, fraction) => {
-      if (part.withoutConsent > 0 && !options.attestsConsent) throw invalid("attestsConsent", "attestation-required");
-      await giveCodes(tables, part);
-      for (const entity of ENTITY_NAMES)
-        await writeAudited(tables, entity, (part.changes[entity] ?? []) as Change<EntityName>[]);
-      onProgress(fraction);
-    });
+    const plan = await writeParts(tables, actor, reading, onProgress);
 
     const summary = { counts: plan.counts, attestedConsent: plan.withoutConsent > 0, undone: null };
     const author = actor.member.displayName || actor.member.email;

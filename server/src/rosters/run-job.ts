@@ -3,6 +3,5 @@ import { JOBS, type JobName } from "./jobs";
 
 parentPort?.on("message", async ({ name, input }: { name: JobName; input: unknown[] }) => {
   const job = (await JOBS[name]()) as (...input: unknown[]) => Promise<unknown>;
-  const start = performance.now();
-  parentPort?.postMessage({ result: await job(...input), ms: performance.now() - start });
+  parentPort?.postMessage(await job(...input));
 });

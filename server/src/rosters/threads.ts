@@ -8,8 +8,8 @@ const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 180, maxYoungGenerationSizeMb:
 const TIMEOUT_MS = 120_000;
 /** An import is several calls in a row, and a new thread takes longer to start than a short list does to read. */
 const KEPT_MS = 15_000;
-/** After a longer job the thread holds much memory, which only its end gives back. */
-const LIGHT_JOB_MS = 250;
+/** After a larger file the thread holds much memory, which only its end gives back. */
+const SMALL_FILE_BYTES = 200_000;
 
 // Memory is the whole process's, so the limit on threads is too.
 const turns = new Semaphore(1);
@@ -44,8 +44,8 @@ export async function onThread<Result>(name: JobName, file: Uint8Array, ...rest:
     worker = takeThread();
     const copy = new Uint8Array(file);
     worker.postMessage({ name, input: [copy, ...rest] }, [copy.buffer]);
-    const [{ result, ms }] = await once(worker, "message", { signal: AbortSignal.timeout(TIMEOUT_MS) });
-    if (ms < LIGHT_JOB_MS) keepThread(worker);
+    const [result] = await once(worker, "message", { signal: AbortSignal.timeout(TIMEOUT_MS) });
+    if (file.length < SMALL_FILE_BYTES) keepThread(worker);
     return result;
   } finally {
     if (worker && !idle.has(worker)) await worker.terminate();

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { partOf } from "../rosters/testing/files";
 
 const REGISTRARS = ["admin", "coordinator"];
-const textsOf = ({ body }) => partOf(body, "xl/sharedStrings.xml");
+const textsOf = ({ body }) => partOf(body, "xl/worksheets/sheet1.xml");
 
 export function upload(text, options = {}) {
   const query = `?${new URLSearchParams({ options: JSON.stringify({ kind: "beneficiaries", ...options }) })}`;
