@@ -38,7 +38,7 @@ export const IMPORT_ATTEMPTS = [
   { route: "GET /imports/{id}/progress", roles: REGISTRARS, unplaced: true, prepare: imported },
   { route: "POST /imports/{id}/undo", roles: ["admin"], othersOwn: true, prepare: imported },
   ...[
-    ["beneficiaries", ({ center }) => center.name],
+    ["beneficiaries", ({ center }) => `<t>${center.name}</t>`],
     ["staff", ({ staff }) => staff.id],
   ].flatMap(([kind, traceOf]) => [
     {
