@@ -22,7 +22,7 @@ async function axeViolations(page) {
   return violations.map(({ id, nodes }) => `${id} at ${nodes[0].html.replace(/ (class|style)=".*?"/g, "")}`);
 }
 
-/** Up to three screens' worth of a page that scrolls. */
+/** Up to three screens' worth of a page that scrolls, and one of a long list. */
 async function takePicture(page, path) {
   const size = page.viewportSize();
   const unseen = await page
@@ -30,7 +30,8 @@ async function takePicture(page, path) {
     .evaluateAll((boxes) =>
       Math.max(...boxes.map((box) => box.clientHeight > 1 && box.scrollHeight - box.clientHeight)),
     );
-  const more = (await page.getByRole("dialog").isVisible()) ? 0 : Math.min(unseen, 2 * size.height);
+  const asItIs = await page.locator(":is([role=dialog], [data-row]):visible").count();
+  const more = asItIs ? 0 : Math.min(unseen, 2 * size.height);
   await page.setViewportSize({ ...size, height: size.height + more });
   await page.screenshot({ path });
   await page.setViewportSize(size);

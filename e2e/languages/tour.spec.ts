@@ -60,6 +60,24 @@ async function visit(tour, stops) {
   }
 }
 
+async function foundOrganization(tour) {
+  const { page, t } = tour;
+  await press(tour, "organizations.new");
+  await field(page, t("fields.name")).fill("جمعية الأمل");
+  await page.keyboard.press("Enter");
+  await heading(page, t("home.setUp")).waitFor();
+  await tour.inspect("checklist");
+}
+
+async function beginRollCall(tour) {
+  const { activityId, date } = await tour.admin.get(`sessions/${tour.ids.sessions}`);
+  const { id } = await tour.admin.create("sessions", { activityId, date, startTime: "18:00", endTime: "19:00" });
+  await moveTo(tour, `sessions/${id}`);
+  await button(tour.page, tour.t("attendance.restAndSave")).waitFor();
+  await press(tour, "attendance.statuses.absent");
+  await tour.inspect("roll call");
+}
+
 async function reviewImport(tour) {
   const list = "Full name,Date of birth,Group\nLina Odeh,25/04/2015,\nليلى عودة,31,\nOmar Nasser,,Robins 9";
   await moveTo(tour, "beneficiaries/import");
@@ -86,7 +104,13 @@ for (const { language, width, theme, axe, textScale = 1 } of process.env.TOUR ==
   const variant = `${language} ${width} ${theme} ${textScale * 100}%`;
   test.describe(() => {
     test.skip(({ hasTouch }) => hasTouch !== (width === "phone"));
-    test.use({ locale: language, colorScheme: theme, serviceWorkers: "block" });
+    // Without motion, axe never meets a toast that is half faded.
+    test.use({
+      locale: language,
+      colorScheme: theme,
+      contextOptions: { reducedMotion: "reduce" },
+      serviceWorkers: "block",
+    });
 
     test(`every screen is worded, fits${axe ? " and passes axe" : ""}: ${variant}`, async ({ page, baseURL }) => {
       test.setTimeout(600_000);
@@ -103,10 +127,13 @@ for (const { language, width, theme, axe, textScale = 1 } of process.env.TOUR ==
       await press(tour, "accounts.login");
       await heading(page, t("organizations.title")).waitFor();
       await visit(tour, TOUR_STOPS.choosing);
+      await foundOrganization(tour);
+      await moveTo(tour, "profile");
       await press(tour, "accounts.signOut");
       await button(page, t("roles.admin")).click();
       await heading(page, t("home.today")).waitFor({ timeout: 60_000 });
       await visit(tour, TOUR_STOPS.working);
+      await beginRollCall(tour);
       await reviewImport(tour);
       await haveSheetRefused(tour);
       expect(tour.faults).toEqual([]);

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { Banner } from "../kit/banner";
 import { type Action, Button } from "../kit/button";
 import { Page } from "../kit/page";
-import { Cell, Column, Row } from "../kit/stack";
+import { Column, Row } from "../kit/stack";
 import { SubmitContext } from "../kit/text-field";
 import { WIDTH } from "../kit/tokens";
 import { t } from "../messages/i18n";
@@ -40,14 +40,8 @@ export function FormPage<Values>({
       {failure && <Banner tone="danger" icon="alert" label={failure} />}
       {aboveButtons}
       <Row gap={2} wrap style={broad && { alignSelf: "flex-end", width: "100%", maxWidth: WIDTH.dialog }}>
-        {alternative && (
-          <Cell minWidth={200}>
-            <Button {...alternative} disabled={form.busy} />
-          </Cell>
-        )}
-        <Cell minWidth={90}>
-          <Button kind="primary" {...submit} disabled={form.busy || idle} />
-        </Cell>
+        {alternative && <Button grow {...alternative} disabled={form.busy} />}
+        <Button grow kind="primary" {...submit} disabled={form.busy || idle} />
       </Row>
     </>
   );

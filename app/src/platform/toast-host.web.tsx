@@ -10,7 +10,7 @@ import { t } from "../messages/i18n";
 const ABOVE_FOOTER = space(36);
 
 export function ToastHost(): ReactNode {
-  const { surface, text, line } = useColors();
+  const { ground, text } = useColors();
   // A toast must never swallow a tap that is meant for the screen under it.
   return (
     <Toaster
@@ -26,9 +26,9 @@ export function ToastHost(): ReactNode {
           pointerEvents: "none",
           fontFamily: WEB_FONT,
           fontSize: sized(TYPE.small.fontSize),
-          background: surface,
-          color: text,
-          borderColor: line,
+          background: text,
+          color: ground,
+          borderColor: text,
         },
       }}
     />
