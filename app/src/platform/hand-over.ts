@@ -1,21 +1,14 @@
 import { type ExportFormat, MEDIA_TYPES } from "@rollbook/core/reports/api";
-import { Directory, File, Paths } from "expo-file-system";
+import { File } from "expo-file-system";
 import { printAsync, printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
+import { discardExports, freshExport } from "./export-folder";
 
 const APPLE_TYPES = { zip: "public.zip-archive", xlsx: "org.openxmlformats.spreadsheetml.sheet" };
 
 /** In points. */
 const A4 = { short: 595, long: 842 };
-
-/** The other app may read the file later, so it stays until the next export or sign-out. */
-function freshExport(name: string): File {
-  discardExports();
-  const folder = new Directory(Paths.cache, "exports");
-  folder.create();
-  return new File(folder, name);
-}
 
 export async function handOverFile(name: string, bytes: Uint8Array<ArrayBuffer>, format: ExportFormat): Promise<void> {
   const file = freshExport(name);
@@ -31,11 +24,6 @@ export async function handOverDownload(name: string, url: string): Promise<void>
     throw error;
   });
   await shareAsync(file.uri);
-}
-
-export function discardExports(): void {
-  const folder = new Directory(Paths.cache, "exports");
-  if (folder.exists) folder.delete();
 }
 
 export async function handOverText(message: string): Promise<"shared" | "copied"> {

@@ -13,9 +13,6 @@ export async function handOverFile(name: string, bytes: Uint8Array<ArrayBuffer>,
   setTimeout(() => URL.revokeObjectURL(href), RELEASE_MS);
 }
 
-/** A download belongs to the user, not to the app. */
-export function discardExports(): void {}
-
 export async function handOverText(message: string): Promise<"shared" | "copied"> {
   await navigator.clipboard.writeText(message);
   return "copied";

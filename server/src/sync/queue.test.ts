@@ -24,6 +24,20 @@ test("a sheet saved offline survives a restart and arrives later", async () => {
   expect(await statusesOn(admin, session.id)).toEqual(["absent", "present", null, null]);
 });
 
+test("a sheet's draft leaves the disk with the save itself, and stays if the save is refused", async () => {
+  const { session, people, phone } = await classroom();
+  const device = await phone();
+  const saveAs = (status) =>
+    device.store.run("attendance.save", { sessionId: session.id, records: marks(people, status) }, "sheet");
+  await device.store.keepDraft("sheet", { tapped: true });
+  await expect(saveAs("asleep")).rejects.toThrow();
+  await device.restart();
+  expect(device.store.draft("sheet")).toEqual({ tapped: true });
+  await saveAs("late");
+  await device.restart();
+  expect([device.store.draft("sheet"), device.store.status.waiting.length]).toEqual([undefined, 1]);
+});
+
 test("a write that could not be stored is neither shown nor queued", async () => {
   const { session, people, phone, mark } = await classroom();
   const device = await phone();
