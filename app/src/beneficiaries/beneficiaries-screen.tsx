@@ -29,7 +29,7 @@ export function BeneficiariesScreen(): ReactNode {
   ]);
   const views = [
     { label: t("beneficiaries.current"), filter: EVERYTHING },
-    { label: t("common.deleted"), filter: DELETED },
+    { label: t("beneficiaries.deleted"), filter: DELETED },
     { label: t("beneficiaries.withdrawn"), filter: WITHDRAWN },
   ];
   return (

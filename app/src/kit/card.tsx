@@ -77,7 +77,7 @@ export function Section({ title, note, action, children }: SectionProps): ReactN
         {action && <Button kind="quiet" {...action} />}
       </Row>
       {note && (
-        <Text variant="small" ink="muted" style={{ marginTop: -space(2) }}>
+        <Text variant="small" ink="muted" style={{ marginTop: -space(3) }}>
           {note}
         </Text>
       )}

@@ -33,7 +33,7 @@ export function SearchBox({
           useControlStyle(undefined),
           typeStyle("body"),
           aligned("start"),
-          { color: text, paddingStart: space(10) },
+          { color: text, paddingStart: space(11) },
         ]}
       />
       <View style={{ position: "absolute", start: space(3), pointerEvents: "none" }}>

@@ -24,7 +24,7 @@ export interface Table<Link> {
 }
 
 const CHARACTER_WIDTH = { heading: 6.4, figure: 8 };
-const NAME_WIDTH = 96;
+const NAME_WIDTH = { alone: 96, withDetail: 144 };
 
 interface TableLayout {
   width: number;
@@ -51,7 +51,7 @@ export function useTableLayout(columns: string[], rows: TableRow<unknown>[], roo
     return Math.max(TOUCH_TARGET, Math.ceil(Math.max(...words, ...figures) * fontScale) + space(2));
   });
   const figuresWidth = sum(widths) + 2 * gutter;
-  const nameWidth = NAME_WIDTH * fontScale;
+  const nameWidth = NAME_WIDTH[rows.some(({ detail }) => detail) ? "withDetail" : "alone"] * fontScale;
   const stacked = !wide && figuresWidth + nameWidth > room;
   // With a point to spare, so that rounding never wraps the last figure.
   const width = Math.max(room, figuresWidth + (stacked ? 1 : nameWidth));

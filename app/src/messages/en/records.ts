@@ -60,6 +60,7 @@ export const records = {
     consent: "This person, or their guardian, agrees to our organization keeping these details",
     consentGiven: "Given {{date}}",
     current: "Current",
+    deleted: "Deleted",
     homeCenter: "Home center",
     noGroups: "Not enrolled in any group",
     deleteBody: "They leave lists and new sheets. Past attendance still counts.",

@@ -65,6 +65,7 @@ export const records = {
     consent: "Esta persona, o su tutor, acepta que nuestra organización guarde estos datos",
     consentGiven: "Otorgado el {{date}}",
     current: "Actuales",
+    deleted: "Eliminados",
     homeCenter: "Centro principal",
     noGroups: "Sin inscripción en ningún grupo",
     deleteBody: "Sale de los listados y de las listas nuevas. Su asistencia pasada sigue contando.",
@@ -137,7 +138,7 @@ export const records = {
   staffAttendance: {
     title: "Asistencia del personal",
     nobody: "Aún no hay personal en este centro",
-    restPresent: "Marcar al resto presente",
+    restPresent: "El resto presente",
     future: "Este día aún no ha llegado",
   },
   programs: {

@@ -57,7 +57,7 @@ export const attendance = {
     unmarked: "Non pointé",
     allPresent: "Tous présents",
     undoAllPresent: "Annuler « Tous présents »",
-    restAndSave: "Les autres présents, enregistrer",
+    restAndSave: "Noter le reste présent et enregistrer",
     savePartial: "Enregistrer en l’état",
     saved: "Présences enregistrées",
     unsaved: "Non enregistré",

@@ -66,6 +66,7 @@ export const records = {
     consent: "Cette personne, ou son tuteur, accepte que notre organisation conserve ces données",
     consentGiven: "Donné le {{date}}",
     current: "Actuels",
+    deleted: "Supprimés",
     homeCenter: "Centre de rattachement",
     noGroups: "Aucune inscription à un groupe",
     deleteBody: "Cette personne quitte les listes et les nouvelles feuilles. Ses présences passées comptent toujours.",
@@ -139,7 +140,7 @@ export const records = {
   staffAttendance: {
     title: "Présences du personnel",
     nobody: "Pas encore de personnel dans ce centre",
-    restPresent: "Les autres présents",
+    restPresent: "Le reste présent",
     future: "Ce jour n’est pas encore arrivé",
   },
   programs: {
