@@ -8,7 +8,7 @@ import type { Collection } from "@rollbook/core/records/collections";
 import { referencesTo } from "@rollbook/core/records/delete-record";
 import type { AnyRow, EntityName } from "@rollbook/core/records/entities";
 import { fieldsOf } from "@rollbook/core/records/entities";
-import { all, EVERYTHING, type Filter, is, isIn } from "@rollbook/core/records/filter";
+import { all, atMost, type Filter, is, isIn } from "@rollbook/core/records/filter";
 import { isEqual, keyBy } from "es-toolkit";
 import type { Caller } from "../access/caller";
 import { actorIn } from "../access/caller";
@@ -114,8 +114,10 @@ class Undoing {
   }
 
   private pagesOf(entity: EntityName, action: Entry["action"]): AsyncGenerator<Entry[]> {
-    const entries = this.entries(entity, action, EVERYTHING);
-    return inPages((toPage) => toPage(entries).$castTo<Entry>().execute(), firstIdAt(Date.parse(this.stored.at)));
+    // An entry's id begins with the time of its write.
+    const at = Date.parse(this.stored.at);
+    const entries = this.entries(entity, action, atMost("id", firstIdAt(at + 1)));
+    return inPages((toPage) => toPage(entries).$castTo<Entry>().execute(), firstIdAt(at));
   }
 
   /** Those that still exist, and that the actor may change. */
