@@ -1,4 +1,5 @@
 import { once } from "node:events";
+import { readFileSync } from "node:fs";
 import { request } from "node:http";
 import { json } from "node:stream/consumers";
 import { range } from "es-toolkit";
@@ -11,8 +12,11 @@ import { upload } from "../testing/import-attempts";
 import { school } from "../testing/school";
 
 const MEGABYTE = 1024 * 1024;
-/** Past this much writable memory, the system refuses the process more, and it dies. */
-const WITH_512_MB = ["sh", "-c", 'ulimit -d 524288 && exec "$@"', "sh"];
+
+/** Counts buffers and threads too, which a cap on the heap does not. Only Linux tells. */
+function peakMegabytes({ pid }) {
+  return /VmHWM:\s+(\d+)/.exec(readFileSync(`/proc/${pid}/status`, "utf8"))[1] / 1024;
+}
 
 /** Never ends the request, so an answer shows that the server did not wait for the whole of it. */
 async function answerToUnfinished(admin, route, headers, start = "") {
@@ -29,7 +33,7 @@ test.runIf(process.env.TEST_ENGINE === "sqlite")(
   "each limit refuses, and the server goes on, within 512 MB",
   async () => {
     const server = await started(["serve", "--data", newFolder()], {
-      within: process.platform === "linux" ? WITH_512_MB : [],
+      env: { NODE_OPTIONS: "--max-old-space-size=192" },
     });
     const { admin, people, session, activity } = await school(server.url);
     const photo = `beneficiaries/${people[0].id}/photo`;
@@ -84,5 +88,6 @@ test.runIf(process.env.TEST_ENGINE === "sqlite")(
     });
 
     expect((await admin.get(`sessions/${session.id}/attendance`)).records).toHaveLength(4);
+    if (process.platform === "linux") expect(peakMegabytes(server)).toBeLessThan(512);
   },
 );
