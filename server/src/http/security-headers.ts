@@ -1,5 +1,5 @@
-import helmet from "@fastify/helmet";
 import type { FastifyInstance } from "fastify";
+import helmet from "helmet";
 
 const [SELF, NONE] = ["'self'", "'none'"];
 
@@ -22,8 +22,9 @@ const CONTENT_POLICY = {
 
 const PERMISSIONS_POLICY = "camera=(self), microphone=(), geolocation=()";
 
-export async function registerSecurityHeaders(app: FastifyInstance): Promise<void> {
-  await app.register(helmet, {
+export function registerSecurityHeaders(app: FastifyInstance): void {
+  // Fastify's plugin for Helmet would work these out afresh for every request.
+  const setHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
     xFrameOptions: { action: "deny" },
     // For Internet Explorer and Flash. Every reply would carry them over a metered signal.
@@ -31,5 +32,8 @@ export async function registerSecurityHeaders(app: FastifyInstance): Promise<voi
     xPermittedCrossDomainPolicies: false,
     xXssProtection: false,
   });
-  app.addHook("onRequest", async (_, reply) => void reply.header("permissions-policy", PERMISSIONS_POLICY));
+  app.addHook("onRequest", (request, reply, done) => {
+    reply.header("permissions-policy", PERMISSIONS_POLICY);
+    setHeaders(request.raw, reply.raw, () => done());
+  });
 }
