@@ -1,3 +1,4 @@
+import { Problem } from "../problems/problem";
 import { ROLES, type Role } from "../records/choices";
 
 const ADMIN = ["admin"] as const;
@@ -82,4 +83,8 @@ export type Permission = keyof typeof PERMISSIONS;
 
 export function can({ role }: { role: Role }, permission: Permission): boolean {
   return (PERMISSIONS[permission] as readonly Role[]).includes(role);
+}
+
+export function requirePermission(member: { role: Role }, permission: Permission): void {
+  if (!can(member, permission)) throw new Problem("forbidden");
 }

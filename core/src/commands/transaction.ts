@@ -1,6 +1,6 @@
 import { v5 as uuidFromName } from "uuid";
 import type { Actor } from "../access/actor";
-import { can, type Permission } from "../access/permissions";
+import { can, type Permission, requirePermission } from "../access/permissions";
 import type { Day } from "../calendar/days";
 import { dayAt } from "../calendar/days";
 import { Problem } from "../problems/problem";
@@ -58,7 +58,7 @@ export class Transaction {
   }
 
   require(permission: Permission): void {
-    if (!this.can(permission)) throw new Problem("forbidden");
+    requirePermission(this.actor.member, permission);
   }
 
   find<E extends EntityName>(entity: E, filter: Where<E>): Promise<Row<E>[]> {

@@ -1,6 +1,6 @@
 import type { Actor } from "@rollbook/core/access/actor";
 import { resolveActor } from "@rollbook/core/access/actor";
-import { can } from "@rollbook/core/access/permissions";
+import { requirePermission } from "@rollbook/core/access/permissions";
 import type { Decisions } from "@rollbook/core/approvals/api";
 import { isProblem, Problem } from "@rollbook/core/problems/problem";
 import { is } from "@rollbook/core/records/filter";
@@ -78,7 +78,7 @@ export async function decideOne(
     return await withOrganizationLocked(services, caller, async (locked) => {
       const { sql, tables, organization, now } = locked;
       const admin = await actorIn(tables, organization, caller.userId, now);
-      if (!can(admin.member, "approvals.browse")) throw new Problem("forbidden");
+      requirePermission(admin.member, "approvals.browse");
       const held = await sql
         .deleteFrom("heldWrites")
         .where("orgId", "=", caller.orgId)

@@ -1,10 +1,9 @@
 import { Readable } from "node:stream";
 import type { Actor } from "@rollbook/core/access/actor";
-import { can } from "@rollbook/core/access/permissions";
+import { requirePermission } from "@rollbook/core/access/permissions";
 import { AUDIT_FILTERS, type AuditFilters } from "@rollbook/core/audit/topics";
 import { type Download, downloadFrame } from "@rollbook/core/exports/api";
 import type { Organization } from "@rollbook/core/organizations/organization";
-import { Problem } from "@rollbook/core/problems/problem";
 import type { Kinds } from "@rollbook/core/records/field";
 import { parseChanges } from "@rollbook/core/records/parse-fields";
 import type { FastifyInstance } from "fastify";
@@ -49,7 +48,7 @@ const EXPORTS: Record<"everything" | "audit", Export> = {
 type Requested = { kind: keyof typeof EXPORTS; name: string; filters: AuditFilters };
 
 function requireExporter({ member }: Actor): void {
-  if (!can(member, "organization.export")) throw new Problem("forbidden");
+  requirePermission(member, "organization.export");
 }
 
 export function downloadRoutes(app: FastifyInstance, services: Services): void {

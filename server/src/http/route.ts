@@ -1,5 +1,5 @@
 import type { Permission } from "@rollbook/core/access/permissions";
-import { can } from "@rollbook/core/access/permissions";
+import { requirePermission } from "@rollbook/core/access/permissions";
 import { Problem } from "@rollbook/core/problems/problem";
 import { idSchema } from "@rollbook/core/records/field";
 import { parse, type } from "@rollbook/core/records/schema";
@@ -38,7 +38,7 @@ export async function readPermitted(
 ): Promise<{ caller: Caller; reader: ScopedReader }> {
   const caller = await callerOf(services, request);
   const { reader } = await readAs(services, caller);
-  if (!can(reader.actor.member, permission)) throw new Problem("forbidden");
+  requirePermission(reader.actor.member, permission);
   return { caller, reader };
 }
 

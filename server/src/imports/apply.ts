@@ -1,5 +1,5 @@
 import type { Actor } from "@rollbook/core/access/actor";
-import { can } from "@rollbook/core/access/permissions";
+import { requirePermission } from "@rollbook/core/access/permissions";
 import { beneficiaryCode } from "@rollbook/core/beneficiaries/person";
 import type { Change, Tables } from "@rollbook/core/commands/tables";
 import { writeAudited } from "@rollbook/core/commands/write-audited";
@@ -73,7 +73,7 @@ export function applyImport(
   if (roster.questions[0]) throw invalid("answers", "not-valid", { reason: roster.questions[0].message });
   return withOrganizationLocked(services, caller, async ({ sql, tables, organization, now }) => {
     const actor = await actorIn(tables, organization, caller.userId, now);
-    if (!can(actor.member, "imports.browse")) throw new Problem("forbidden");
+    requirePermission(actor.member, "imports.browse");
     const earlier = await sql
       .selectFrom("imports")
       .selectAll()

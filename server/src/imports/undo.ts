@@ -1,5 +1,5 @@
 import type { Actor } from "@rollbook/core/access/actor";
-import { can } from "@rollbook/core/access/permissions";
+import { can, requirePermission } from "@rollbook/core/access/permissions";
 import type { AuditEntry, Change } from "@rollbook/core/commands/tables";
 import { writeAudited } from "@rollbook/core/commands/write-audited";
 import type { ImportRecord } from "@rollbook/core/imports/api";
@@ -162,7 +162,7 @@ export function undoImport(services: Services, caller: Caller, id: string): Prom
   return withOrganizationLocked(services, caller, async (locked) => {
     const { sql, tables, organization, now } = locked;
     const actor = await actorIn(tables, organization, caller.userId, now);
-    if (!can(actor.member, "imports.browse")) throw new Problem("forbidden");
+    requirePermission(actor.member, "imports.browse");
     const stored = await importsOf(sql, actor).where("id", "=", id).executeTakeFirst();
     if (!stored) throw new Problem("not-found");
     if (toImportRecord(stored).undone) return toImportRecord(stored);

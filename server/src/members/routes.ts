@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { can } from "@rollbook/core/access/permissions";
+import { requirePermission } from "@rollbook/core/access/permissions";
 import { PROFILE_FORM, TEACHING_FORM } from "@rollbook/core/members/commands";
 import { Problem } from "@rollbook/core/problems/problem";
 import { writableKinds } from "@rollbook/core/records/collections";
@@ -32,7 +32,7 @@ async function invite(
 }
 
 async function accountOf({ reader }: Writer, id: string): Promise<string> {
-  if (!can(reader.actor.member, "members.update")) throw new Problem("forbidden");
+  requirePermission(reader.actor.member, "members.update");
   const { userId, status } = await reader.get("members", id);
   if (!userId || status !== "active") throw new Problem("not-joined");
   return userId;

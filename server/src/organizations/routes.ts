@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { can } from "@rollbook/core/access/permissions";
+import { requirePermission } from "@rollbook/core/access/permissions";
 import { writeAudited } from "@rollbook/core/commands/write-audited";
 import { foundingMember } from "@rollbook/core/members/founder";
 import {
@@ -35,7 +35,7 @@ const organizationSchema = (): object =>
   });
 
 async function changeSettings({ reader: { actor }, sql, audit }: Writer, body: unknown): Promise<Organization> {
-  if (!can(actor.member, "organization.update")) throw new Problem("forbidden");
+  requirePermission(actor.member, "organization.update");
   const { id, ...before } = actor.organization;
   const changed = parseChanges(SETTINGS_FORM, body);
   if (changed.requiresTwoStep && !(await hasTwoStep(sql, String(actor.member.userId))))

@@ -1,5 +1,5 @@
-import { can } from "@rollbook/core/access/permissions";
-import { invalid, Problem } from "@rollbook/core/problems/problem";
+import { requirePermission } from "@rollbook/core/access/permissions";
+import { invalid } from "@rollbook/core/problems/problem";
 import { replyFrames } from "@rollbook/core/sync/protocol";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import { readAs } from "../access/caller";
@@ -54,7 +54,7 @@ export function photoRoutes(app: FastifyInstance, services: Services): void {
     // Before the body is read, so that only someone who may set photos can make the server take one in.
     uploads.addHook("onRequest", async (request) => {
       const { reader } = await readAs(services, await callerOf(services, request));
-      if (!can(reader.actor.member, "beneficiaries.update")) throw new Problem("forbidden");
+      requirePermission(reader.actor.member, "beneficiaries.update");
     });
     uploads.put(
       path,

@@ -1,5 +1,4 @@
-import { can } from "@rollbook/core/access/permissions";
-import { Problem } from "@rollbook/core/problems/problem";
+import { requirePermission } from "@rollbook/core/access/permissions";
 import { day } from "@rollbook/core/records/field";
 import { all, is } from "@rollbook/core/records/filter";
 import { asObject, parseFields } from "@rollbook/core/records/parse-fields";
@@ -20,7 +19,7 @@ function placeOf(request: FastifyRequest): Place {
 }
 
 async function readStaffSheet(reader: ScopedReader, { centerId, date }: Place): Promise<object> {
-  if (!can(reader.actor.member, "staffAttendance.browse")) throw new Problem("forbidden");
+  requirePermission(reader.actor.member, "staffAttendance.browse");
   await reader.get("centers", centerId);
   const rows = await reader.find("staffAttendance", all(is("centerId", centerId), is("date", date)));
   return { centerId, date, records: rows.map((row) => pick(row, ["staffId", "status", "checkIn", "checkOut"])) };
