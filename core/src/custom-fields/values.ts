@@ -10,11 +10,12 @@ export type CustomValues = Record<string, string | number | boolean>;
 type Definition = Row<"customFields">;
 type Holder = { custom?: CustomValues | undefined; privateCustom?: CustomValues | undefined };
 
+export const customText = text(500);
 const number: Kind<number> = { schema: type.number.narrow(Number.isFinite), error: "not-number" };
 
 function kindOf({ type: kind, choices }: Definition): Kind<unknown> {
   const kinds: Record<Definition["type"], () => Kind<unknown>> = {
-    text: () => text(500),
+    text: () => customText,
     number: () => number,
     date: () => day,
     yesNo: () => flag,

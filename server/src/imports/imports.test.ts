@@ -244,3 +244,35 @@ test.each([1, 2])(
     expect(await everyone(admin)).toEqual(before);
   },
 );
+
+test("a file without codes does not bring back someone who withdrew consent, was deleted or was merged away", async () => {
+  const { admin } = await school(server.url);
+  const file = CLASS_LIST.replace(/,(External ID|A\d)$/gm, "").replace(/robins/gi, "North");
+  await run(admin, file);
+  const [aya, , , , lina, omar, sara] = await everyone(admin);
+  await admin.ok("POST", `beneficiaries/${lina.id}/withdraw-consent`);
+  await admin.ok("DELETE", `beneficiaries/${omar.id}`);
+  await admin.ok("POST", `beneficiaries/${aya.id}/merge`, { otherId: sara.id });
+
+  const { duplicates } = await preview(admin, file);
+  expect(duplicates.map(({ other }) => other.code)).toEqual([lina.code, omar.code, sara.code]);
+  expect((await run(admin, file)).counts).toMatchObject({ added: 0, duplicates: 3 });
+  const coordinator = await admin.invite({ role: "coordinator", centerIds: [lina.centerId] });
+  expect((await preview(coordinator, file)).duplicates.map(({ other }) => other)).toEqual([
+    { name: "Lina Odeh", code: lina.code },
+    { name: "Omar Nasser", code: omar.code },
+  ]);
+});
+
+test("a full name that is imported again keeps the way in which someone has split it", async () => {
+  const { admin, people } = await school(server.url);
+  await admin.ok("PATCH", `beneficiaries/${people[0].id}`, { firstName: "Marie Hélène", lastName: "Diallo" });
+  expect((await preview(admin, "Code,Name\nB-00001,Marie Hélène Diallo")).counts.unchanged).toBe(1);
+  expect((await preview(admin, "Code,First name,Last name\nB-00001,Marie,Hélène Diallo")).counts.updated).toBe(1);
+});
+
+test("a name that is broken over two lines of its cell is stored on one", async () => {
+  const { admin } = await school(server.url);
+  await run(admin, 'First name,Last name,Consent\nLina,"Abu \nZaid",yes');
+  expect((await everyone(admin)).at(-1).lastName).toBe("Abu Zaid");
+});

@@ -7,46 +7,26 @@ import { ENTITIES } from "@rollbook/core/records/entities";
 import { EVERYTHING, isIn } from "@rollbook/core/records/filter";
 import { fillOmitted } from "@rollbook/core/records/parse-fields";
 import type { RosterBeneficiary } from "@rollbook/core/rosters/roster";
-import { groupBy, isEqual, keyBy, pick, uniqBy } from "es-toolkit";
+import { groupBy, isEqual, keyBy, uniqBy } from "es-toolkit";
 import { orderedIds } from "../database/ordered-ids";
 import { KnownPeople } from "./known-people";
+import { valuesOf } from "./person-values";
 import { Places } from "./places";
 import type { Planning, PlanRow } from "./plan";
 import { findWritable, Plan, RowFault } from "./plan";
 
 type Person = Row<"beneficiaries">;
 
-const TAKEN_AS_READ = [
-  "firstName",
-  "lastName",
-  "birthDate",
-  "gender",
-  "externalId",
-  "phone",
-  "guardianName",
-  "guardianPhone",
-  "notes",
-] as const;
-
-/** An empty cell changes nothing, and neither does a birth date that says less than the stored one. */
-function valuesOf(read: RosterBeneficiary, before: Person | undefined): Partial<Person> {
-  const values: Partial<Person> = pick(read, TAKEN_AS_READ);
-  const stored = before?.birthDate;
-  if (stored && (read.age !== undefined || stored.startsWith(read.birthDate ?? ""))) values.birthDate = stored;
-  // A merged person is found by either of two numbers, and keeps the one that was chosen.
-  if (before && !read.code) values.externalId = before.externalId;
-  return values;
-}
-
 /** New people have no code yet. An import adds enrollments, and never ends one. */
 export async function planBeneficiaries(planning: Planning): Promise<Plan> {
-  const { source, actor, options, duplicateRows } = planning;
+  const { source, actor, roster, options, duplicateRows } = planning;
   const plan = new Plan();
   const newId = orderedIds();
   const [places, known] = [await Places.load(planning, plan), await KnownPeople.load(planning)];
   const definitions = await source.find("customFields", EVERYTHING);
   const groupsById = keyBy(places.groups, ({ id }) => id);
   let enrollments: Record<string, Row<"enrollments">[]> = {};
+  const hasNameParts = roster.columns.some(({ field }) => field === "firstName" || field === "lastName");
   const at = new Date(actor.now).toISOString();
   const defaults = fillOmitted(
     ENTITIES.beneficiaries,
@@ -86,7 +66,7 @@ export async function planBeneficiaries(planning: Planning): Promise<Plan> {
     const custom =
       read.custom && storeCustomValues({ ...(before && customValuesOf(before)), ...read.custom }, definitions);
     // Spreading several objects into one would take most of a long list's time.
-    const after = Object.assign({ ...(before ?? blank) }, valuesOf(read, before), custom, {
+    const after = Object.assign({ ...(before ?? blank) }, valuesOf(read, before, hasNameParts), custom, {
       id: before?.id ?? newId(),
       centerId,
     });

@@ -8,7 +8,7 @@ import { compact, groupBy, isEqual, keyBy, pick, uniq } from "es-toolkit";
 import { orderedIds } from "../database/ordered-ids";
 import { Places } from "./places";
 import type { Planning, PlanRow } from "./plan";
-import { findWritable, Plan, RowFault } from "./plan";
+import { findWritable, onOneLine, Plan, RowFault } from "./plan";
 
 /** Staff are found by their Rollbook id. An import adds centers to them, and never takes one away. */
 export async function planStaff(planning: Planning): Promise<Plan> {
@@ -37,7 +37,8 @@ export async function planStaff(planning: Planning): Promise<Plan> {
     const fresh = { id: newId(), version: 0, phone: null, email: null, memberId: null, active: true };
     const after = {
       ...(before ?? fresh),
-      ...pick(read, ["fullName", "phone", "email", "active"]),
+      ...pick(read, ["phone", "email", "active"]),
+      fullName: onOneLine(read.fullName, before?.fullName),
       jobRole,
     } as Row<"staff">;
     const changed = !isEqual(before, after);

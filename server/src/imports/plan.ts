@@ -72,6 +72,11 @@ export interface Planning {
   store?: ((plan: Plan, fraction: number) => Promise<void>) | undefined;
 }
 
+/** People break a long name over two lines of its cell. One that is stored just so stays as it is. */
+export function onOneLine(name: string, stored: string | null | undefined): string {
+  return name === stored ? name : name.replace(/\s*[\n\r\t]\s*/g, " ");
+}
+
 export function findWritable<E extends EntityName>(
   { source, actor }: Pick<Planning, "source" | "actor">,
   entity: E,

@@ -29,13 +29,14 @@ export async function customColumns(reader: ScopedReader, kind: RosterKind): Pro
   return sortBy(fields, ["createdAt", "label"]).map((field) => pick(field, ["id", "label", "type", "choices"]));
 }
 
+/** Hidden people too, or an old list would register anew someone who has withdrawn their consent. */
 async function knownPeople(reader: ScopedReader, kind: RosterKind): Promise<KnownPerson[]> {
   if (kind === "staff")
     return (await reader.find("staff", EVERYTHING)).map(({ id, fullName: firstName }) => ({ id, firstName }));
-  // Those who may import see all of a person, or only the name of one who has left their scope.
+  // Those who may import see all of a person, or only the name of one who is hidden or has left their scope.
   const { masked } = reader.actor.scope.beneficiaries;
   const people = (filter: Filter): Query =>
-    reader.from("beneficiaries", all(is("deleted", false), filter) as Where<"beneficiaries">);
+    reader.from("beneficiaries", all(is("erased", false), filter) as Where<"beneficiaries">);
   const names = ["id", "code", "firstName", "lastName"] as const;
   return [
     ...(await readColumns<KnownPerson>(people(masked), [...names, "externalId", "birthDate", "gender"])),

@@ -1,4 +1,5 @@
 import { addDays, type Day } from "@rollbook/core/calendar/days";
+import { customText } from "@rollbook/core/custom-fields/values";
 import { ENTITIES } from "@rollbook/core/records/entities";
 import { choice, day, id, type Kind } from "@rollbook/core/records/field";
 import { type CustomField, customColumn, type RosterField, type StandardField } from "@rollbook/core/rosters/fields";
@@ -113,7 +114,7 @@ const STANDARD_READERS: Record<StandardField, (context: ColumnContext) => CellRe
   gender: asGender,
   phone: ({ kind }) => asPhone(ENTITIES[kind].phone),
   email: () => orNothing(asText(staff.email)),
-  guardianName: () => asName(beneficiaries.guardianName),
+  guardianName: () => orNothing(asName(beneficiaries.guardianName)),
   guardianPhone: () => asPhone(beneficiaries.guardianPhone),
   jobRole: () => asText(staff.jobRole),
   centerName: () => orNothing(asName(centers.name)),
@@ -126,7 +127,7 @@ const STANDARD_READERS: Record<StandardField, (context: ColumnContext) => CellRe
 };
 
 const CUSTOM_READERS: Record<CustomField["type"], (context: ColumnContext, field: CustomField) => CellReader> = {
-  text: () => asText(beneficiaries.notes),
+  text: () => asText(customText),
   number: () => orNothing(readNumber),
   date: asDay,
   yesNo: () => asYesOrNo,

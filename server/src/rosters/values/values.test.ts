@@ -47,6 +47,7 @@ test.each([
   ["Phone", "phone", { "791234567.0": "791234567", "9.62791E+11": "rounded-number", "#REF!": "formula-error" }],
   ["ID", "externalId", { "007": "007", "1,23457E+15": "rounded-number" }],
   ["Code", "code", { "b-00042": "B-00042", "42": "not-code" }],
+  ["Guardian", "guardianName", { "Huda Saleh": "Huda Saleh", "N/A": undefined }],
   ["Surname", "lastName", { "?????": "lost-letters", ["x".repeat(81)]: "too-long" }],
 ])("the column %s gives %s", async (title, field, outcomes) => {
   expect(await column(title, Object.keys(outcomes), field)).toEqual(Object.values(outcomes));
@@ -74,6 +75,7 @@ test.each([
 test.each([
   ["number", { "1,5": 1.5, "-٢": -2, "1 234": 1234, "1.234,5": 1234.5, "0.125": 0.125, "1,234": "ambiguous-number" }],
   ["number", { "3 kg": "not-number" }],
+  ["text", { Wheelchair: "Wheelchair", ["x".repeat(501)]: "too-long" }],
   ["date", { "25/04/2015": "2015-04-25", "03/04/2015": "2015-04-03", soon: "not-date" }],
   ["yesNo", { Oui: true, لا: false, maybe: "not-yes-no" }],
   ["choice", { refugie: "Réfugié", NONE: "None", tourist: "not-choice" }],

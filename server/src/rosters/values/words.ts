@@ -1,3 +1,4 @@
+import { toAsciiDigits } from "@rollbook/core/languages/digits";
 import type { Gender } from "@rollbook/core/records/choices";
 import { foldForSearch } from "@rollbook/core/records/search";
 import { phrases } from "../columns/known-titles";
@@ -9,8 +10,7 @@ export const ROLLBOOK_CODE = /^B-\d{5,}$/i;
 
 /** As search folds it, with ASCII digits and dashes, single spaces and no invisible direction marks. */
 export function foldValue(text: string): string {
-  return foldForSearch(text)
-    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
+  return toAsciiDigits(foldForSearch(text))
     .replace(/\p{Cf}/gu, "")
     .replace(/\p{Pd}/gu, "-")
     .replace(/\s+/g, " ")
