@@ -1,19 +1,22 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
 import { addDays } from "@rollbook/core/calendar/days";
 import { currentOn } from "@rollbook/core/enrollments/periods";
 import type { Gender } from "@rollbook/core/records/choices";
-import { all, atLeast, atMost, EVERYTHING, isEverything, isIn, type Where } from "@rollbook/core/records/filter";
+import { all, atLeast, atMost, isEverything, isIn, type Where } from "@rollbook/core/records/filter";
 import { type Banding, type BandSet, bandingOn } from "@rollbook/core/reports/age-bands";
 import { type Minimum, meetsMinimum, type Participant, type Setting } from "@rollbook/core/reports/participants";
 import { difference, memoize } from "es-toolkit";
 import { sql } from "kysely";
+import { NIL } from "uuid";
 import type { ScopedReader } from "../access/scoped-reader";
 import { cutTo, type Page } from "./ledger/page";
+import { meanwhile } from "./meanwhile";
 import { atPlace, type Selection } from "./selection";
 import { tallyPeople, whoAttended } from "./tally";
 
 /** Above this many people, reading the whole organization is quicker than looking each one up. */
 const FEW_PEOPLE = 5000;
+/** Without a bound on the key, SQLite walks the table through its smallest index, which takes three times as long. */
+const WHOLE_TABLE = atLeast("id", NIL);
 
 export interface Census {
   people: Participant[];
@@ -26,7 +29,7 @@ type Profile = [id: string, code: string, gender: Gender, birthDate: string];
 async function findLeavers({ reader, place, from, to }: Selection): Promise<Set<string>> {
   const dayAfter = to < reader.actor.today ? addDays(to, 1) : reader.actor.today;
   const enrolled = async (filter: Where<"enrollments">): Promise<string[]> => {
-    // In the table's own order, or SQLite walks it through the index by person, which takes several times as long.
+    // In the table's own order, for the same reason as `WHOLE_TABLE`.
     const rows = await reader
       .from("enrollments", all(filter, atPlace(place)))
       .select("beneficiaryId")
@@ -41,7 +44,7 @@ async function findLeavers({ reader, place, from, to }: Selection): Promise<Set<
 
 /** At least these people. */
 export function amongPeople({ actor }: ScopedReader, ids: string[]): Where<"beneficiaries"> {
-  return ids.length > FEW_PEOPLE && isEverything(actor.scope.beneficiaries.rows) ? EVERYTHING : isIn("id", ids);
+  return ids.length > FEW_PEOPLE && isEverything(actor.scope.beneficiaries.rows) ? WHOLE_TABLE : isIn("id", ids);
 }
 
 /** As one JSON text, which takes a third of the time that a row for each person does. No field needs escaping. */
@@ -70,15 +73,11 @@ export async function takeCensus(selection: Selection, bands: BandSet | null): P
   const history = await ledger(atPlace(place), { to });
   const dayBefore = addDays(from, -1);
   const pages = history.map((page) => cutTo(page, { from, to })).filter(({ sheets }) => sheets.length > 0);
-  // This thread goes through the marks once the database has begun on the profiles.
-  const [profiles, within, earlier] = await Promise.all([
-    readProfiles(
-      selection,
-      pages.flatMap((page) => page.people),
-    ),
-    nextTurn().then(() => tallyPeople(pages)),
-    nextTurn().then(() => whoAttended(history.map((page) => cutTo(page, { to: dayBefore })))),
-  ]);
+  const seated = pages.flatMap((page) => page.people);
+  const [profiles, { within, earlier }] = await meanwhile(readProfiles(selection, seated), () => ({
+    within: tallyPeople(pages),
+    earlier: whoAttended(history.map((page) => cutTo(page, { to: dayBefore }))),
+  }));
   const settingOf = await settingLookup(selection, pages);
   const leavers = await findLeavers(selection);
   const bandOf = memoize(banding.bandOf);

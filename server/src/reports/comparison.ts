@@ -1,27 +1,42 @@
-import { type ComparisonReport, type Figures, figuresOf, pooled } from "@rollbook/core/reports/attendance";
+import {
+  type ComparisonReport,
+  type Figures,
+  figuresOf,
+  pooled,
+  type SessionTotal,
+} from "@rollbook/core/reports/attendance";
 import { DIMENSIONS, NO_GROUP, splitBy } from "@rollbook/core/reports/participants";
 import { groupBy, mapValues } from "es-toolkit";
 import { type Census, takeCensus } from "./census";
 import { nameKeys } from "./names";
-import type { Selection } from "./selection";
-import { totalsBy } from "./totals";
+import { type Place, pagesIn, type Selection } from "./selection";
+import { marksOn } from "./tally";
+import { missedTotalsBy, totalsByDay } from "./totals";
 
-async function figuresBy(
-  by: ComparisonReport["by"],
-  selection: Selection,
-  census?: Census,
-): Promise<Record<string, Figures>> {
-  if (by !== "gender") {
-    const totals = await totalsBy(`${by}Id`, selection);
-    return mapValues(
-      groupBy(totals, ({ key }) => key ?? NO_GROUP),
-      figuresOf,
+/** The ledger has the held sessions by place already, which leaves the database only the few others to sort. */
+async function figuresByPlace(field: keyof Place, selection: Selection): Promise<Record<string, Figures>> {
+  const held = (await pagesIn(selection))
+    .filter(({ sheets }) => sheets.length > 0)
+    .map(
+      (page): SessionTotal => ({
+        key: page[field] ?? NO_GROUP,
+        state: "held",
+        sessions: page.sheets.length,
+        ...marksOn(page),
+      }),
     );
-  }
-  // Sessions have no gender, so each row has those of the whole report.
-  const whole = figuresOf(await totalsBy("date", selection));
+  const missed = await missedTotalsBy(field, selection);
+  return mapValues(
+    groupBy([...held, ...missed], ({ key }) => key ?? NO_GROUP),
+    figuresOf,
+  );
+}
+
+/** Sessions have no gender, so each row has those of the whole report. */
+async function figuresByGender(selection: Selection, census: Census | undefined): Promise<Record<string, Figures>> {
+  const whole = figuresOf(await totalsByDay(selection));
   const { people } = census ?? (await takeCensus(selection, null));
-  return mapValues(Object.fromEntries(splitBy(people, DIMENSIONS[by])), (some) => ({ ...whole, ...pooled(some) }));
+  return mapValues(Object.fromEntries(splitBy(people, DIMENSIONS.gender)), (some) => ({ ...whole, ...pooled(some) }));
 }
 
 /** A caller that has taken the census already passes it on. */
@@ -31,7 +46,7 @@ export async function reportComparison(
   census?: Census,
 ): Promise<ComparisonReport> {
   const { reader, from, to } = selection;
-  const figures = await figuresBy(by, selection, census);
+  const figures = await (by === "gender" ? figuresByGender(selection, census) : figuresByPlace(`${by}Id`, selection));
   const keys = await nameKeys(reader, by, Object.keys(figures));
   return { from, to, by, rows: keys.map((named) => ({ ...named, ...(figures[named.key] as Figures) })) };
 }

@@ -1,5 +1,5 @@
 import { attended } from "@rollbook/core/reports/participants";
-import { hasMarks, type MarkCounts } from "@rollbook/core/sessions/session";
+import { countMarks, hasAttended, hasMarks, type MarkCounts } from "@rollbook/core/sessions/session";
 import { markOf, type Page } from "./ledger/page";
 
 /** Someone's marks on some pages. */
@@ -23,6 +23,12 @@ export function tallyPeople(pages: Page[]): Map<string, Tally> {
   return tallies;
 }
 
+export function marksOn(page: Page): MarkCounts {
+  const counts = countMarks([]);
+  for (const seat of page.people.keys()) addMarks(counts, page, seat);
+  return counts;
+}
+
 function addMarks(counts: MarkCounts, { sheets }: Page, seat: number): void {
   for (const sheet of sheets) {
     // Over a million marks, this takes a fraction of the time of `counts[status]++`.
@@ -36,10 +42,9 @@ function addMarks(counts: MarkCounts, { sheets }: Page, seat: number): void {
 
 /** Those who were present or late. It stops at each one's first such mark, so a long past costs little. */
 export function whoAttended(pages: Page[]): Set<string> {
-  const isAttended = (status: string | undefined): boolean => status === "present" || status === "late";
   return new Set(
     pages.flatMap(({ people, sheets }) =>
-      people.filter((_, seat) => sheets.some((sheet) => isAttended(markOf(sheet, seat)))),
+      people.filter((_, seat) => sheets.some((sheet) => hasAttended(markOf(sheet, seat) ?? "absent"))),
     ),
   );
 }
