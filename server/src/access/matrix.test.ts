@@ -84,7 +84,10 @@ async function textOf({ body }) {
     : JSON.stringify(body);
 }
 
-const countChanges = async () => (await server.database.sql.selectFrom("audit").select("id").execute()).length;
+async function countChanges() {
+  const entries = server.database.sql.selectFrom("audit").select(({ fn }) => fn.countAll().as("count"));
+  return (await entries.executeTakeFirst()).count;
+}
 
 /** Tries something as each role at each site, and holds the outcome to the attempt's roles. */
 async function tryEverywhere(attempt, send) {
