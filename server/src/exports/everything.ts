@@ -1,9 +1,10 @@
 import type { Organization } from "@rollbook/core/organizations/organization";
 import { ENTITY_NAMES } from "@rollbook/core/records/entities";
 import type { Connection } from "../database/database";
-import type { ArchiveEntry } from "./archive";
+import type { ArchiveEntry } from "./files/archive";
 import { asCsv, asJsonLines } from "./formats";
-import { auditTable, entityTable, inKeyOrder, type PagedTable, rowsOf } from "./tables";
+import { inKeyOrder } from "./pages";
+import { auditTable, entityTable, type PagedTable, rowsOf } from "./tables";
 
 const PHOTOS_PER_PAGE = 20;
 
@@ -29,11 +30,9 @@ export async function* everythingOf(connection: Connection, organization: Organi
   yield { name: "README.txt", content: README };
   yield { name: "organization.json", content: JSON.stringify(organization, null, 2) };
   // Children go before their parents, so that a row which is added meanwhile never names one that is missing.
-  for await (const photos of inKeyOrder(
-    rowsOf(connection, organization.id, "photos"),
-    ["beneficiaryId"],
-    PHOTOS_PER_PAGE,
-  ))
+  for await (const photos of inKeyOrder(rowsOf(connection, organization.id, "photos"), ["beneficiaryId"], {
+    size: PHOTOS_PER_PAGE,
+  }))
     yield* photos.map(({ beneficiaryId, jpeg }) => ({ name: `photos/${beneficiaryId}.jpg`, content: jpeg as Buffer }));
   for (const entity of ENTITY_NAMES.toReversed())
     yield* inBothFormats(entity, entityTable(connection, organization.id, entity));

@@ -6,7 +6,7 @@ import { refusal } from "../testing/client";
 import { cameraPhoto } from "../testing/photo";
 import { marks, school } from "../testing/school";
 import { MINUTE, testServer } from "../testing/test-server";
-import { archiveOf } from "./archive";
+import { archiveOf } from "./files/archive";
 
 const server = testServer();
 

@@ -1,7 +1,7 @@
 import { pick } from "es-toolkit";
 import type { StoredRow } from "../database/database";
-import { BYTE_ORDER_MARK, csvLines } from "../reports/export/csv";
-import type { Cell } from "../reports/export/table";
+import { BYTE_ORDER_MARK, csvLines } from "./files/csv";
+import type { Cell } from "./files/table";
 import type { PagedTable } from "./tables";
 
 function toCell(value: unknown): Cell {

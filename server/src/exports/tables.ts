@@ -7,25 +7,12 @@ import { readEntries } from "../audit/entries";
 import type { Connection, StoredRow } from "../database/database";
 import { decodeRows, keyColumns } from "../database/rows";
 import type { Query } from "../database/sql-rows";
-
-const PAGE_ROWS = 500;
+import { inKeyOrder, ROWS_PER_PAGE } from "./pages";
 
 /** Rows that are read only as fast as they are downloaded. No transaction stays open meanwhile. */
 export interface PagedTable {
   columns: string[];
   pages(): AsyncIterable<object[]>;
-}
-
-export async function* inKeyOrder(query: Query, key: string[], size = PAGE_ROWS): AsyncGenerator<StoredRow[]> {
-  const columns = sql.join(key.map((column) => sql.ref(column)));
-  const first = query.orderBy(columns).limit(size);
-  let page = (await first.execute()) as StoredRow[];
-  while (page.length > 0) {
-    const last = sql.join(key.map((column) => page.at(-1)?.[column]));
-    yield page;
-    await nextTurn();
-    page = (await first.where(sql<boolean>`(${columns}) > (${last})`).execute()) as StoredRow[];
-  }
 }
 
 export function rowsOf(connection: Connection, orgId: string, table: EntityName | "photos"): Query {
@@ -60,7 +47,7 @@ export function auditTable(connection: Connection, organization: Organization, f
     async *pages() {
       let cursor: string | null = null;
       do {
-        const { items, next } = await readEntries(connection, organization, { ...filters, cursor }, PAGE_ROWS);
+        const { items, next } = await readEntries(connection, organization, { ...filters, cursor }, ROWS_PER_PAGE);
         if (items.length > 0) yield items;
         await nextTurn();
         cursor = next;

@@ -2,7 +2,7 @@ import type { Row } from "@rollbook/core/records/entities";
 import { EVERYTHING, isIn } from "@rollbook/core/records/filter";
 import type { RosterBeneficiary } from "@rollbook/core/rosters/roster";
 import { union } from "es-toolkit";
-import { readColumns } from "./in-pages";
+import { readColumns } from "../exports/pages";
 import type { Planning } from "./plan";
 import { findWritable, RowFault } from "./plan";
 

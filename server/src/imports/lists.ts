@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { seesWholeOrganization } from "@rollbook/core/access/reach";
 import { customValuesOf } from "@rollbook/core/custom-fields/values";
 import { currentOn } from "@rollbook/core/enrollments/periods";
@@ -7,7 +8,7 @@ import type { RosterKind } from "@rollbook/core/rosters/fields";
 import type { ListRow } from "@rollbook/core/rosters/roster";
 import { chunk, compact, groupBy, sortBy } from "es-toolkit";
 import type { ScopedReader } from "../access/scoped-reader";
-import { breathe, ROWS_PER_PAGE, readColumns } from "./in-pages";
+import { ROWS_PER_PAGE, readColumns } from "../exports/pages";
 
 type Rows<Kind extends RosterKind> = AsyncGenerator<ListRow<Kind>>;
 
@@ -48,7 +49,7 @@ async function* beneficiaryRows(reader: ScopedReader): Rows<"beneficiaries"> {
         custom: customValuesOf(person),
       } as ListRow<"beneficiaries">;
     }
-    await breathe();
+    await nextTurn();
   }
 }
 

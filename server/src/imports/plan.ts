@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import type { Actor } from "@rollbook/core/access/actor";
 import type { Change } from "@rollbook/core/commands/tables";
 import type { ImportCounts } from "@rollbook/core/imports/api";
@@ -8,7 +9,6 @@ import type { RosterField } from "@rollbook/core/rosters/fields";
 import type { SqlRows } from "../database/sql-rows";
 import { unpackPeople } from "../rosters/packed-people";
 import type { PackedRoster } from "../rosters/packed-roster";
-import { breathe } from "./in-pages";
 
 /** Ends the planning of one row. */
 export class RowFault {
@@ -56,7 +56,7 @@ export class Plan {
       }
       await store?.(this, (index + 1) / parts.length);
       this.changes = {};
-      await breathe();
+      await nextTurn();
     }
   }
 }

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { fullName } from "@rollbook/core/beneficiaries/person";
 import type { ImportPreview, NamedPerson } from "@rollbook/core/imports/api";
 import { isIn } from "@rollbook/core/records/filter";
@@ -7,7 +8,6 @@ import { compact, keyBy, pick } from "es-toolkit";
 import type { ScopedReader } from "../access/scoped-reader";
 import { unpackPeople } from "../rosters/packed-people";
 import type { PackedRoster } from "../rosters/packed-roster";
-import { breathe } from "./in-pages";
 import type { Plan } from "./plan";
 import type { Reading } from "./reading";
 import { PROBLEMS_SHOWN, problemsOf } from "./reading";
@@ -37,7 +37,7 @@ async function peopleInRows({ parts }: PackedRoster, rows: number[]): Promise<Ro
   for (const part of parts) {
     if (found.length === wanted.size) break;
     found.push(...unpackPeople<RosterPerson<RosterKind>>(part).filter(({ row }) => wanted.has(row)));
-    await breathe();
+    await nextTurn();
   }
   return found;
 }

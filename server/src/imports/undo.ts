@@ -17,9 +17,9 @@ import { withOrganizationLocked } from "../commands/write";
 import type { ImportRow, Sql } from "../database/database";
 import { firstIdAt } from "../database/ordered-ids";
 import type { Query } from "../database/sql-rows";
+import { inKeyOrder } from "../exports/pages";
 import type { Services } from "../services";
 import { toImportRecord } from "./apply";
-import { inPages } from "./in-pages";
 import { findWritable } from "./plan";
 
 type Entry = {
@@ -117,7 +117,7 @@ class Undoing {
     // An entry's id begins with the time of its write.
     const at = Date.parse(this.stored.at);
     const entries = this.entries(entity, action, atMost("id", firstIdAt(at + 1)));
-    return inPages((toPage) => toPage(entries).$castTo<Entry>().execute(), firstIdAt(at));
+    return inKeyOrder<Entry>(entries, ["id"], { after: [firstIdAt(at)] });
   }
 
   /** Those that still exist, and that the actor may change. */

@@ -1,10 +1,11 @@
 import { attendanceRate } from "@rollbook/core/reports/attendance";
 import { type Minimum, meetsMinimum, type Participant, SUBSETS } from "@rollbook/core/reports/participants";
 import type { ScopedReader } from "../../access/scoped-reader";
+import type { Cell } from "../../exports/files/table";
 import type { Names } from "../names";
 import { byCode, findWithheld } from "../people";
+import { columnsNamed } from "./columns";
 import { MARK_COLUMNS, spellBand, yesOrNo } from "./summary-tables";
-import { type Cell, columnsNamed } from "./table";
 import type { ReportTable, Title } from "./wording";
 
 const COLUMNS: Title[] = [

@@ -1,7 +1,7 @@
 import type { Readable } from "node:stream";
 import { sumBy } from "es-toolkit";
 import type { Caller } from "../../access/caller";
-import type { Cell, Table } from "./table";
+import type { Cell, Table } from "../../exports/files/table";
 
 /** How far this process has got with each export that it is sending. */
 export class ExportProgress {

@@ -8,19 +8,19 @@ import { pickBy } from "es-toolkit";
 import type { FastifyInstance } from "fastify";
 import type { Caller } from "../../access/caller";
 import { writeAs } from "../../commands/write";
+import { archiveOf } from "../../exports/files/archive";
+import { csvFiles } from "../../exports/files/csv";
+import { workbookFiles } from "../../exports/files/workbook";
 import { documented, formSchema, jsonSchema } from "../../http/openapi";
 import { queryOf, readPermitted } from "../../http/route";
 import { languageOf } from "../../languages/language-of";
 import type { Services } from "../../services";
 import { takeCensus } from "../census";
 import { openReport } from "../request";
-import { csvFiles } from "./csv";
 import { gatherFigures } from "./figures";
 import { ExportProgress } from "./progress";
 import { gatherTables } from "./tables";
 import { asCsvFile, asSheet, inLanguage } from "./wording";
-import { workbookFiles } from "./workbook";
-import { zipOf } from "./zip";
 
 const TICKET = { ticket: id };
 const BINARY = { schema: { type: "string", format: "binary" } };
@@ -53,7 +53,7 @@ export function exportRoutes(app: FastifyInstance, services: Services): void {
     await auditExport(caller, query, range);
     const worded = tables.map((table) => (query.format === "zip" ? asCsvFile : asSheet)(table, t));
     const archive = await progress.follow(caller, query.ticket, worded, async (followed) =>
-      zipOf(query.format === "zip" ? await csvFiles(followed) : workbookFiles(followed, language)),
+      archiveOf(query.format === "zip" ? await csvFiles(followed) : workbookFiles(followed, language)),
     );
     reply.header("content-disposition", `attachment; filename="${exportName(range, query.format)}"`);
     return reply.type(MEDIA_TYPES[query.format]).send(archive);

@@ -1,11 +1,12 @@
 import { all, EVERYTHING } from "@rollbook/core/records/filter";
 import { memoize, sortBy } from "es-toolkit";
 import type { ScopedReader } from "../../access/scoped-reader";
+import type { Cell } from "../../exports/files/table";
 import { type Heading, headingOf, markOf, ORIGIN, type Origin } from "../ledger/page";
 import type { Names } from "../names";
 import { inState, pagesIn, type Selection, sessionsIn } from "../selection";
+import { columnsNamed } from "./columns";
 import { readByDate } from "./read-by-date";
-import { type Cell, columnsNamed } from "./table";
 import type { ReportTable, Title } from "./wording";
 
 const SESSION: Title[] = [

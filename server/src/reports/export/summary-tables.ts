@@ -2,7 +2,8 @@ import { hoursOf } from "@rollbook/core/reports/lists";
 import type { PrintableReport } from "@rollbook/core/reports/printable";
 import { countIn, type Reach, type ReachReport } from "@rollbook/core/reports/reach";
 import { pick } from "es-toolkit";
-import { type Cell, tableOf } from "./table";
+import type { Cell } from "../../exports/files/table";
+import { tableOf } from "./columns";
 import { type ReportTable, type Title, type Wording, wordFor } from "./wording";
 
 export const MARK_COLUMNS = ["present", "late", "absent", "excused"] as const;

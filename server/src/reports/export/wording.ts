@@ -1,10 +1,10 @@
 import { memoize } from "es-toolkit";
+import type { Cell, Table } from "../../exports/files/table";
 import { type Translate, translator } from "../../languages/translator";
 import { ar } from "./messages/ar";
 import { en } from "./messages/en";
 import { es } from "./messages/es";
 import { fr } from "./messages/fr";
-import type { Cell, Table } from "./table";
 
 type Messages = typeof en;
 export type Wording = Translate<Messages>;

@@ -1,8 +1,8 @@
 import { buffer } from "node:stream/consumers";
 import type { Language } from "@rollbook/core/languages/languages";
 import { clamp } from "es-toolkit";
-import { workbookFiles } from "../../reports/export/workbook";
-import { zipOf } from "../../reports/export/zip";
+import { archiveOf } from "../../exports/files/archive";
+import { workbookFiles } from "../../exports/files/workbook";
 import { type Cell, cellText } from "../files/sheet";
 
 const [NARROWEST, WIDEST] = [14, 70];
@@ -11,11 +11,11 @@ const PADDING = 4;
 const ROWS_TO_MEASURE = 200;
 
 /** Columns are formatted as text, so that `=1+1` and `0791234567` stay as they are, also when typed in later. */
-export function writeSheet(name: string, titles: string[], rows: Cell[][], language: Language): Promise<Buffer> {
+export async function writeSheet(name: string, titles: string[], rows: Cell[][], language: Language): Promise<Buffer> {
   const measured = [titles, ...rows.slice(0, ROWS_TO_MEASURE)];
   const columns = titles.map((title, index) => {
     const longest = Math.max(...measured.map((cells) => cellText(cells[index]).length));
     return { name: title, width: clamp(longest + PADDING, NARROWEST, WIDEST), kind: "text" as const };
   });
-  return buffer(zipOf(workbookFiles([{ name, columns, rows, rowCount: rows.length }], language)));
+  return buffer(await archiveOf(workbookFiles([{ name, columns, rows, rowCount: rows.length }], language)));
 }

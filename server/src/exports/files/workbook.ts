@@ -1,8 +1,9 @@
 import type { Language } from "@rollbook/core/languages/languages";
 import { range } from "es-toolkit";
 import { dir } from "i18next";
+import type { ArchiveEntry } from "./archive";
 import { MAIN, stylesXml, XML } from "./styles";
-import { type ArchivedFile, inParts, type Table } from "./table";
+import { inParts, type Table } from "./table";
 import { worksheetXml } from "./worksheet";
 
 /** A spreadsheet's limit, less the header. A longer table goes on in the next sheet. */
@@ -28,14 +29,14 @@ function contentTypes(parts: [kind: string, path: string][]): string {
 }
 
 /** The files inside an .xlsx. They are written here so that no more than a few rows are in memory at once. */
-export function workbookFiles(tables: Table[], language: Language, maxRows = MAX_ROWS): ArchivedFile[] {
+export function workbookFiles(tables: Table[], language: Language, maxRows = MAX_ROWS): ArchiveEntry[] {
   const isRightToLeft = dir(language) === "rtl";
   const sheets = tables
     .flatMap(({ name, columns, rows, rowCount }) => {
       const remaining = rows[Symbol.iterator]();
       return range(0, Math.max(rowCount, 1), maxRows).map((start, index) => ({
         title: index === 0 ? name : `${name} ${index + 1}`,
-        parts: worksheetXml(columns, inParts(remaining, Math.min(maxRows, rowCount - start)), isRightToLeft),
+        content: worksheetXml(columns, inParts(remaining, Math.min(maxRows, rowCount - start)), isRightToLeft),
       }));
     })
     .map((sheet, index) => ({ ...sheet, number: index + 1, path: `worksheets/sheet${index + 1}.xml` }));
@@ -50,7 +51,7 @@ export function workbookFiles(tables: Table[], language: Language, maxRows = MAX
     "xl/styles.xml": stylesXml(isRightToLeft),
   };
   return [
-    ...Object.entries(small).map(([name, text]) => ({ name, parts: [text] })),
-    ...sheets.map(({ path, parts }) => ({ name: `xl/${path}`, parts })),
+    ...Object.entries(small).map(([name, content]) => ({ name, content })),
+    ...sheets.map(({ path, content }) => ({ name: `xl/${path}`, content })),
   ];
 }

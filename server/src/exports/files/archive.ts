@@ -1,13 +1,15 @@
 import { Readable } from "node:stream";
 import { finished } from "node:stream/promises";
 
+type Series<Item> = Iterable<Item> | AsyncIterable<Item>;
+
 export interface ArchiveEntry {
   name: string;
-  content: AsyncIterable<string> | string | Buffer;
+  content: Series<string> | string | Buffer;
 }
 
 /** A zip that is made as it is read, and turns to Zip64 past 4 GB or 65,535 files. A fault cuts it off, so it never looks whole. */
-export async function archiveOf(entries: AsyncIterable<ArchiveEntry>): Promise<Readable> {
+export async function archiveOf(entries: Series<ArchiveEntry>): Promise<Readable> {
   const { ZipFile } = (await import("yazl")).default;
   const zip = new ZipFile();
   const archive = zip.outputStream as Readable;
