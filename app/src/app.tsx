@@ -10,6 +10,7 @@ import { Directed } from "./kit/directed";
 import { EmptyState, Loading } from "./kit/empty-state";
 import { Column } from "./kit/stack";
 import { Themed } from "./kit/theme";
+import { useSideInset } from "./kit/use-side-inset";
 import { t } from "./messages/i18n";
 import { LanguageContext, LanguageProvider } from "./messages/language-provider";
 import { Navigator } from "./navigation/navigator";
@@ -88,7 +89,7 @@ function Shell(): ReactNode {
   }, [user, watchOnce]);
   return (
     <Directed>
-      <Column grow style={{ justifyContent: "center" }}>
+      <Column grow style={{ justifyContent: "center", paddingHorizontal: useSideInset() }}>
         <UpdatesContext value={updates}>
           <Stage languageTag={tag} />
         </UpdatesContext>

@@ -5,7 +5,7 @@ import { FormDialog } from "../forms/form-dialog";
 import { useForm } from "../forms/use-form";
 import { TextField } from "../kit/text-field";
 import { t } from "../messages/i18n";
-import { toastDone } from "../messages/problems";
+import { showDone } from "../messages/outcomes";
 import { useAccount } from "./use-account";
 
 type Typed<Name extends string> = Partial<Record<Name, string | null>>;
@@ -34,7 +34,7 @@ export function PasswordDialog({ onClose }: { onClose(): void }): ReactNode {
   const { backend } = useAccount();
   const form = useForm<Typed<"currentPassword" | "newPassword">>({ defaults: () => ({}) });
   const save = (): Promise<void> =>
-    backend.changePassword(form.values).then(() => toastDone(t("accounts.passwordChanged")));
+    backend.changePassword(form.values).then(() => showDone(t("accounts.passwordChanged")));
   return (
     <FormDialog
       title={t("accounts.changePassword")}

@@ -4,15 +4,15 @@ import { Card } from "../kit/card";
 import { Dialog } from "../kit/dialog";
 import { Text } from "../kit/text";
 import { t } from "../messages/i18n";
-import { toastDone, toastFailure } from "../messages/problems";
+import { showDone, showFailure } from "../messages/outcomes";
 import { handOverText } from "../platform/hand-over";
 
 export function RecoveryCodesDialog({ codes, onClose }: { codes: string[]; onClose(): void }): ReactNode {
   const text = codes.join("\n");
   const keep = (): Promise<void> =>
     handOverText(text).then(
-      (how) => (how === "copied" ? toastDone(t("twoStep.copied")) : undefined),
-      () => toastFailure(t("members.handOverFailed")),
+      (how) => (how === "copied" ? showDone(t("twoStep.copied")) : undefined),
+      () => showFailure(t("members.handOverFailed")),
     );
   return (
     <Dialog

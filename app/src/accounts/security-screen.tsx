@@ -14,7 +14,7 @@ import { Text } from "../kit/text";
 import { space } from "../kit/tokens";
 import { formatInstant } from "../messages/format";
 import { t } from "../messages/i18n";
-import { attempt } from "../messages/problems";
+import { attempt } from "../messages/outcomes";
 import { TwoStepSection } from "./two-step-section";
 import { useAccount } from "./use-account";
 

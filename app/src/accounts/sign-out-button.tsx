@@ -3,7 +3,7 @@ import { useState } from "react";
 import { Button } from "../kit/button";
 import { ConfirmDialog } from "../kit/dialog";
 import { t } from "../messages/i18n";
-import { attempt } from "../messages/problems";
+import { attempt } from "../messages/outcomes";
 import { useAccount } from "./use-account";
 
 /** Asks first if the device holds work that the server does not. */

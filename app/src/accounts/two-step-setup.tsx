@@ -10,7 +10,7 @@ import { Column } from "../kit/stack";
 import { Text } from "../kit/text";
 import { TextField } from "../kit/text-field";
 import { t } from "../messages/i18n";
-import { toastFailure } from "../messages/problems";
+import { showFailure } from "../messages/outcomes";
 import { RecoveryCodesDialog } from "./recovery-codes";
 import { useAccount } from "./use-account";
 import { useServerInfo } from "./use-sign-in";
@@ -42,7 +42,7 @@ function ScanStep({ secret, uri, onResult, onClose }: TwoStepKey & Step<string[]
   const form = useForm<{ twoStepCode?: string | null }>({ defaults: () => ({}) });
   const save = async (): Promise<void> => onResult((await security.confirmTwoStep(form.values)).recoveryCodes);
   // A phone cannot scan its own screen.
-  const openApp = (): Promise<unknown> => Linking.openURL(uri).catch(() => toastFailure(t("twoStep.noApp")));
+  const openApp = (): Promise<unknown> => Linking.openURL(uri).catch(() => showFailure(t("twoStep.noApp")));
   return (
     <FormDialog title={t("twoStep.setUp")} form={form} submitLabel={t("twoStep.turnOn")} save={save} onClose={onClose}>
       <Text>{t("twoStep.scan")}</Text>

@@ -8,7 +8,7 @@ import type { Action } from "../kit/button";
 import { Button } from "../kit/button";
 import { EmptyState } from "../kit/empty-state";
 import { t } from "../messages/i18n";
-import { attempt } from "../messages/problems";
+import { attempt } from "../messages/outcomes";
 import { useRecordActions } from "../records/use-record-actions";
 import type { Session } from "../sessions/queries";
 

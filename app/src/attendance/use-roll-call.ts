@@ -8,7 +8,7 @@ import { isEqual } from "es-toolkit/predicate";
 import { useCallback, useState } from "react";
 import { useQuery, useStore, useStoreValue } from "../data/use-store";
 import { t } from "../messages/i18n";
-import { attempt } from "../messages/problems";
+import { attempt } from "../messages/outcomes";
 import type { Session } from "../sessions/queries";
 import { linesOf } from "../sessions/queries";
 

@@ -19,7 +19,7 @@ import { ChoiceField } from "../kit/choice-field";
 import { Row } from "../kit/stack";
 import { TextField } from "../kit/text-field";
 import { t } from "../messages/i18n";
-import { toastFailure } from "../messages/problems";
+import { showFailure } from "../messages/outcomes";
 import { useNavigator } from "../navigation/routes";
 import { PhotoField } from "../photos/photo-field";
 import { usePhoto } from "../photos/portrait";
@@ -33,7 +33,7 @@ export function BeneficiaryForm(): ReactNode {
   const savePhoto = async (id: string): Promise<void> => {
     const { jpeg } = photo.edits;
     if (jpeg !== undefined)
-      await store.run("beneficiaries.setPhoto", { id, jpeg }).catch(() => toastFailure(t("photos.notKept")));
+      await store.run("beneficiaries.setPhoto", { id, jpeg }).catch(() => showFailure(t("photos.notKept")));
     photo.reset();
   };
   const form = useRecordForm<"beneficiaries", CustomEdits>(

@@ -25,7 +25,7 @@ export function BirthDateField(field: FieldProps<string | null | undefined>): Re
       {yearOnly ? (
         <PickerField {...field} optional label={t("fields.birthYear")} options={years} />
       ) : (
-        <CalendarField {...field} optional mode="date" />
+        <CalendarField {...field} optional yearsAway mode="date" />
       )}
       <CheckField label={t("beneficiaries.yearOnly")} value={yearOnly} onChange={switchTo} />
     </Column>

@@ -9,7 +9,7 @@ import { Button } from "../kit/button";
 import { ConfirmDialog, ConfirmedButton } from "../kit/dialog";
 import { Row } from "../kit/stack";
 import { t } from "../messages/i18n";
-import { attempt } from "../messages/problems";
+import { attempt } from "../messages/outcomes";
 
 type Person = Visible<"beneficiaries">;
 

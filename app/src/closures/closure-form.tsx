@@ -13,7 +13,7 @@ import { Banner } from "../kit/banner";
 import { PickerField } from "../kit/picker-field";
 import { TextField } from "../kit/text-field";
 import { t } from "../messages/i18n";
-import { toastDone } from "../messages/problems";
+import { showDone } from "../messages/outcomes";
 import { useNavigator, useParams } from "../navigation/routes";
 
 interface Values {
@@ -50,7 +50,7 @@ export function ClosureForm(): ReactNode {
       "closures",
       closed.map((centerId) => ({ id: newId(), values: { ...values, centerId } })),
     );
-    toastDone(t("closures.done", { count: affected.length }));
+    showDone(t("closures.done", { count: affected.length }));
     navigator.goBack();
   };
   return (

@@ -16,7 +16,7 @@ import { LongRows } from "../kit/long-rows";
 import { Column, Row } from "../kit/stack";
 import { formatPeriod, joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
-import { attempt } from "../messages/problems";
+import { attempt } from "../messages/outcomes";
 import { PendingBadge } from "../sync/pending-badge";
 
 type Closure = Visible<"closures">;

@@ -18,7 +18,7 @@ import { Text } from "../kit/text";
 import { TextField } from "../kit/text-field";
 import { joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
-import { attempt } from "../messages/problems";
+import { attempt } from "../messages/outcomes";
 import { PendingBadge } from "../sync/pending-badge";
 import type { FieldDefinition } from "./definitions";
 import { customFieldsIn, readyMadeFields } from "./definitions";

@@ -21,7 +21,7 @@ import { useColors } from "../kit/theme";
 import { RADIUS, space } from "../kit/tokens";
 import { Touchable } from "../kit/touchable";
 import { t } from "../messages/i18n";
-import { toastDone } from "../messages/problems";
+import { showDone } from "../messages/outcomes";
 import type { Routes } from "../navigation/routes";
 import { useNavigator, useParams } from "../navigation/routes";
 import { Portrait, usePhoto } from "../photos/portrait";
@@ -154,7 +154,7 @@ export function MergeScreen(): ReactNode {
     await store.sync();
     await online.mergePeople(id, { otherId, take });
     await store.sync();
-    toastDone(t("duplicates.merged"));
+    showDone(t("duplicates.merged"));
   };
   const distinct = {
     label: t("duplicates.distinct"),

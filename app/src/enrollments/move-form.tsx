@@ -14,7 +14,7 @@ import { ChoiceField } from "../kit/choice-field";
 import { Column, Row } from "../kit/stack";
 import { TextField } from "../kit/text-field";
 import { t } from "../messages/i18n";
-import { toastDone } from "../messages/problems";
+import { showDone } from "../messages/outcomes";
 import type { Routes } from "../navigation/routes";
 import { useNavigator, useParams } from "../navigation/routes";
 import { MissingRecord } from "../records/missing-record";
@@ -54,7 +54,7 @@ export function MoveForm(): ReactNode {
         : form.run("groups.releasePeople", values)))
     )
       return;
-    toastDone(t("common.saved"));
+    showDone(t("common.saved"));
     navigator.goBack();
   };
   return (

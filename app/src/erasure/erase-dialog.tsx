@@ -11,7 +11,7 @@ import { Banner } from "../kit/banner";
 import { Text } from "../kit/text";
 import { TextField } from "../kit/text-field";
 import { t } from "../messages/i18n";
-import { toastDone } from "../messages/problems";
+import { showDone } from "../messages/outcomes";
 
 export function EraseDialog({ person, onClose }: { person: Visible<"beneficiaries">; onClose(): void }): ReactNode {
   const online = useOnline();
@@ -25,7 +25,7 @@ export function EraseDialog({ person, onClose }: { person: Visible<"beneficiarie
     if (foldForSearch(form.values.code?.trim() ?? "") !== foldForSearch(code)) throw invalid("code", "other-code");
     await online.erasePerson(person.id);
     await store.sync();
-    toastDone(t("erasure.done"));
+    showDone(t("erasure.done"));
   };
   return (
     <FormDialog

@@ -2,7 +2,7 @@ import type { Visible } from "@rollbook/core/records/entities";
 import { Linking } from "react-native";
 import type { Action } from "../kit/button";
 import { t } from "../messages/i18n";
-import { toastFailure } from "../messages/problems";
+import { showFailure } from "../messages/outcomes";
 
 /** Undefined for someone without any number. */
 export function callAction({ guardianPhone, phone }: Visible<"beneficiaries">): Required<Action> | undefined {
@@ -11,6 +11,6 @@ export function callAction({ guardianPhone, phone }: Visible<"beneficiaries">): 
   return {
     icon: "call",
     label: t(guardianPhone ? "followUps.callGuardian" : "followUps.call"),
-    onPress: () => Linking.openURL(`tel:${number}`).catch(() => toastFailure(t("followUps.cannotCall", { number }))),
+    onPress: () => Linking.openURL(`tel:${number}`).catch(() => showFailure(t("followUps.cannotCall", { number }))),
   };
 }

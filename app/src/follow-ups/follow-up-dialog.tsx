@@ -9,7 +9,7 @@ import { CalendarField } from "../kit/calendar-field";
 import { ConfirmedButton } from "../kit/dialog";
 import { TextField } from "../kit/text-field";
 import { t } from "../messages/i18n";
-import { attempt } from "../messages/problems";
+import { attempt } from "../messages/outcomes";
 
 interface Props {
   person: Visible<"beneficiaries">;

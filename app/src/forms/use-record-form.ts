@@ -9,7 +9,7 @@ import { useRecord, useStore } from "../data/use-store";
 import type { FieldProps } from "../kit/field-frame";
 import type { en } from "../messages/en";
 import { t } from "../messages/i18n";
-import { toastDone } from "../messages/problems";
+import { showDone } from "../messages/outcomes";
 import { type FormParams, type Screened, useParams } from "../navigation/routes";
 import { runOrResend, useRefused } from "../sync/use-refused";
 import { type Form, useForm } from "./use-form";
@@ -78,7 +78,7 @@ export function useRecordForm<C extends Screened, Extra = unknown>(
     else if (refusedSave) await store.resend(refusedSave.id, { ...refusedSave.input, ...write });
     else await store.save(collection, savedId, write.values as RecordInput<C>, JSON.parse(JSON.stringify(seen)));
     handToParent(savedId);
-    toastDone(t("common.saved"));
+    showDone(t("common.saved"));
     await afterSave?.(savedId);
   };
   return {

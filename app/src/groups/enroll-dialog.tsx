@@ -11,7 +11,7 @@ import { OptionDialog } from "../kit/option-dialog";
 import { Text } from "../kit/text";
 import { TextField } from "../kit/text-field";
 import { t } from "../messages/i18n";
-import { attempt } from "../messages/problems";
+import { attempt } from "../messages/outcomes";
 import { useRecordActions } from "../records/use-record-actions";
 
 interface Props {

@@ -17,7 +17,7 @@ import { Banner } from "../kit/banner";
 import { CheckField } from "../kit/check-field";
 import { ProgressBar } from "../kit/progress-bar";
 import { t } from "../messages/i18n";
-import { attempt } from "../messages/problems";
+import { attempt } from "../messages/outcomes";
 import { handOverFile } from "../platform/hand-over";
 import type { PickedFile } from "../platform/pick-file";
 import { ColumnsSection, Questions } from "./columns-section";

@@ -14,7 +14,7 @@ import { ListRow } from "../kit/list-row";
 import { Page } from "../kit/page";
 import { Text } from "../kit/text";
 import { t } from "../messages/i18n";
-import { attempt } from "../messages/problems";
+import { attempt } from "../messages/outcomes";
 import { handOverFile } from "../platform/hand-over";
 import type { PickedFile } from "../platform/pick-file";
 import { pickFile } from "../platform/pick-file";

@@ -15,7 +15,7 @@ import { LongRows } from "../kit/long-rows";
 import { Column, Row } from "../kit/stack";
 import { formatInstant, joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
-import { attempt } from "../messages/problems";
+import { attempt } from "../messages/outcomes";
 import { describeCounts } from "./wording";
 
 export function RecentImports({ kind, onUndone }: { kind: RosterKind; onUndone(): void }): ReactNode {

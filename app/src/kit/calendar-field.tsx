@@ -15,6 +15,8 @@ export interface CalendarFieldProps extends FieldProps<string | null | undefined
   mode: "date" | "time";
   /** For a control whose meaning is plain from its place. Screen readers still get the label. */
   hideLabel?: boolean;
+  /** Android then asks for the year first, where its calendar would turn one month at a time. */
+  yearsAway?: boolean;
 }
 
 // The pickers work in instants. Holding them to UTC keeps the phone's zone from shifting a day or an hour.
@@ -29,7 +31,7 @@ function fromInstant(instant: Date, mode: CalendarFieldProps["mode"]): string {
   return mode === "date" ? instant.toISOString().slice(0, 10) : instant.toISOString().slice(11, 16);
 }
 
-export function CalendarField({ mode, hideLabel, ...field }: CalendarFieldProps): ReactNode {
+export function CalendarField({ mode, hideLabel, yearsAway, ...field }: CalendarFieldProps): ReactNode {
   const { label, value, error, optional, onChange } = field;
   const { frame, control } = useField<ViewInstance>(field);
   const [turning, setTurning] = useState<Date>();
@@ -40,6 +42,7 @@ export function CalendarField({ mode, hideLabel, ...field }: CalendarFieldProps)
       DateTimePickerAndroid.open({
         ...picker,
         value: toInstant(value),
+        startOnYearSelection: yearsAway && !value,
         onValueChange: (_, picked) => onChange(fromInstant(picked, mode)),
       });
   };

@@ -1,14 +1,16 @@
 import { type ReactNode, useState } from "react";
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from "react-native";
+import { KeyboardAvoidingView, Modal, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "../messages/i18n";
 import { type Action, Button, IconButton } from "./button";
 import { Directed } from "./directed";
 import { useFocusReturn } from "./keyboard";
+import { Scroller } from "./scroller";
 import { Column, Row } from "./stack";
 import { Text } from "./text";
 import { useColors, useIsWide } from "./theme";
 import { RADIUS, space, WIDTH } from "./tokens";
+import { useSideInset } from "./use-side-inset";
 
 /** Room for the focus ring, which scrolling content would cut off. */
 const RING = space(1);
@@ -30,15 +32,25 @@ export function Dialog({ title, onClose, fixed, footer, children }: Props): Reac
   const insets = useSafeAreaInsets();
   useFocusReturn();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      // Otherwise an iPhone turns upright for every dialog.
+      supportedOrientations={["portrait", "landscape"]}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <Directed>
         <KeyboardAvoidingView
           behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
           style={{
             flex: 1,
             backgroundColor: scrim,
             justifyContent: wide ? "center" : "flex-end",
             paddingTop: insets.top + space(4),
+            paddingHorizontal: useSideInset(),
           }}
         >
           <Column
@@ -65,13 +77,9 @@ export function Dialog({ title, onClose, fixed, footer, children }: Props): Reac
             {fixed ? (
               children
             ) : (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                style={{ margin: -RING }}
-                contentContainerStyle={{ gap: space(3), padding: RING }}
-              >
+              <Scroller style={{ margin: -RING }} contentStyle={{ gap: space(3), padding: RING }}>
                 {children}
-              </ScrollView>
+              </Scroller>
             )}
             {footer}
           </Column>

@@ -2,7 +2,7 @@ import { type ReactNode, type RefObject, use, useEffect, useId, useRef } from "r
 import { Platform, View, type ViewStyle } from "react-native";
 import { t } from "../messages/i18n";
 import { Icon } from "./icon";
-import { RevealContext } from "./page";
+import { RevealContext } from "./scroller";
 import { Row } from "./stack";
 import { Text } from "./text";
 import { useColors } from "./theme";

@@ -24,6 +24,8 @@ import CloudCheck from "lucide-react-native/icons/cloud-check";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import Copy from "lucide-react-native/icons/copy";
 import Download from "lucide-react-native/icons/download";
+import Eye from "lucide-react-native/icons/eye";
+import EyeOff from "lucide-react-native/icons/eye-off";
 import FolderKanban from "lucide-react-native/icons/folder-kanban";
 import HistoryIcon from "lucide-react-native/icons/history";
 import House from "lucide-react-native/icons/house";
@@ -77,6 +79,7 @@ const ICONS = {
   expand: ChevronDown,
   export: Download,
   groups: UsersRound,
+  hide: EyeOff,
   history: HistoryIcon,
   home: House,
   language: Languages,
@@ -97,6 +100,7 @@ const ICONS = {
   reports: ChartColumn,
   search: Search,
   sessions: CalendarDays,
+  show: Eye,
   staff: IdCard,
   staffAttendance: ClipboardCheck,
   synced: CloudCheck,

@@ -1,18 +1,16 @@
 import { useFocusEffect, useNavigation, useRoute } from "@react-navigation/native";
-import { type ComponentRef, createContext, type ReactNode, useCallback, useLayoutEffect, useRef } from "react";
-import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from "react-native";
+import { type ReactNode, useCallback, useLayoutEffect, useRef } from "react";
+import { KeyboardAvoidingView, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "../messages/i18n";
 import { type Action, Button, IconButton } from "./button";
 import { catchLostFocus } from "./keyboard";
+import { Scroller } from "./scroller";
 import { Column, Row } from "./stack";
 import { Text } from "./text";
 import { useColors, useIsWide } from "./theme";
 import { CAPPED_SCALE, space, WIDTH } from "./tokens";
 import type { ViewInstance } from "./touchable";
-
-/** Scrolls a part of the page into view, such as a field with an error. */
-export const RevealContext = createContext<(view: ViewInstance) => void>(() => {});
 
 interface Props {
   title: string;
@@ -74,12 +72,6 @@ export function Page({ title, tabTitle = title, subtitle, action, footer, narrow
   const insets = useSafeAreaInsets();
   useLayoutEffect(() => navigation.setOptions({ title: tabTitle }), [navigation, tabTitle]);
 
-  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
-  const content = useRef<ViewInstance>(null);
-  const reveal = useCallback((view: ViewInstance) => {
-    if (content.current) view.measureLayout(content.current, (_, y) => scroller.current?.scrollTo({ y: y - space(4) }));
-  }, []);
-
   const gutter = space(wide ? 8 : 4);
   const lane: ViewStyle = {
     width: "100%",
@@ -94,6 +86,8 @@ export function Page({ title, tabTitle = title, subtitle, action, footer, narrow
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the room that is kept for the home bar.
+      keyboardVerticalOffset={-insets.bottom}
       role="main"
       style={{ flex: 1, backgroundColor: ground, paddingTop: insets.top }}
     >
@@ -105,17 +99,15 @@ export function Page({ title, tabTitle = title, subtitle, action, footer, narrow
           {children}
         </Column>
       ) : (
-        <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" style={footerFollows && { flexGrow: 0 }}>
-          <View
-            ref={content}
-            style={[
-              lane,
-              { gap: space(5), paddingTop: space(1), paddingBottom: bottom + space(footerFollows ? 3 : 8) },
-            ]}
-          >
-            <RevealContext value={reveal}>{children}</RevealContext>
-          </View>
-        </ScrollView>
+        <Scroller
+          style={footerFollows && { flexGrow: 0 }}
+          contentStyle={[
+            lane,
+            { gap: space(5), paddingTop: space(1), paddingBottom: bottom + space(footerFollows ? 5 : 8) },
+          ]}
+        >
+          {children}
+        </Scroller>
       )}
       {footer ? (
         <View style={[!footerFollows && bar, { paddingBottom: insets.bottom }]}>

@@ -1,7 +1,9 @@
 import { toAsciiDigits } from "@rollbook/core/languages/digits";
-import { type ComponentRef, createContext, type ReactNode, use } from "react";
-import { TextInput, type TextInputProps } from "react-native";
+import { type ComponentRef, createContext, type ReactNode, use, useState } from "react";
+import { Platform, TextInput, type TextInputProps } from "react-native";
+import { IconButton } from "./button";
 import { FieldFrame, type FieldProps, useControlStyle, useField } from "./field-frame";
+import { Column } from "./stack";
 import { typeStyle } from "./text";
 import { aligned } from "./text-flow";
 import { useColors } from "./theme";
@@ -25,8 +27,8 @@ const KINDS = {
   email: { ...VERBATIM, inputMode: "email", autoComplete: "off" },
   url: { ...VERBATIM, inputMode: "url" },
   signInName: { ...VERBATIM, inputMode: "email", autoComplete: "username" },
-  password: { ...VERBATIM, secureTextEntry: true, autoComplete: "current-password" },
-  newPassword: { ...VERBATIM, secureTextEntry: true, autoComplete: "new-password" },
+  password: { ...VERBATIM, enterKeyHint: "go", autoComplete: "current-password" },
+  newPassword: { ...VERBATIM, enterKeyHint: "go", autoComplete: "new-password" },
 } satisfies Record<string, TextInputProps>;
 
 /** An Arabic keyboard types digits of its own. */
@@ -38,25 +40,42 @@ type Props = FieldProps<string | null | undefined> &
 export function TextField({ kind = "text", maxLength, autoFocus, ...field }: Props): ReactNode {
   const { frame, control } = useField<ComponentRef<typeof TextInput>>(field);
   const submit = use(SubmitContext);
+  const [revealed, setRevealed] = useState(false);
+  const isPassword = kind === "password" || kind === "newPassword";
+  // On a phone the return key is how the keyboard is put away, which must not save half a form.
+  const submits = Platform.OS === "web" ? kind !== "long" : isPassword;
   return (
     <FieldFrame {...field} {...frame}>
-      <TextInput
-        {...control}
-        {...KINDS[kind]}
-        aria-label={field.label}
-        value={field.value ?? ""}
-        onChangeText={(typed) => field.onChange(OF_DIGITS.includes(kind) ? toAsciiDigits(typed) : typed)}
-        maxLength={maxLength}
-        autoFocus={autoFocus}
-        onSubmitEditing={kind === "long" ? undefined : submit}
-        style={[
-          useControlStyle(field.error),
-          typeStyle("body"),
-          aligned("start"),
-          { color: useColors().text },
-          kind === "long" && { minHeight: space(22) },
-        ]}
-      />
+      <Column style={{ justifyContent: "center" }}>
+        <TextInput
+          {...control}
+          {...KINDS[kind]}
+          aria-label={field.label}
+          value={field.value ?? ""}
+          onChangeText={(typed) => field.onChange(OF_DIGITS.includes(kind) ? toAsciiDigits(typed) : typed)}
+          maxLength={maxLength}
+          autoFocus={autoFocus}
+          secureTextEntry={isPassword && !revealed}
+          onSubmitEditing={submits ? submit : undefined}
+          style={[
+            useControlStyle(field.error),
+            typeStyle("body"),
+            aligned("start"),
+            { color: useColors().text },
+            kind === "long" && { minHeight: space(22) },
+            isPassword && { paddingEnd: space(12) },
+          ]}
+        />
+        {isPassword && (
+          <Column style={{ position: "absolute", end: space(0.5) }}>
+            <IconButton
+              icon={revealed ? "hide" : "show"}
+              label={t(revealed ? "accounts.hidePassword" : "accounts.showPassword")}
+              onPress={() => setRevealed(!revealed)}
+            />
+          </Column>
+        )}
+      </Column>
     </FieldFrame>
   );
 }

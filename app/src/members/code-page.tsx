@@ -11,7 +11,7 @@ import { QrCode } from "../kit/qr-code";
 import { Cell, Column, Row } from "../kit/stack";
 import { Text } from "../kit/text";
 import { t } from "../messages/i18n";
-import { toastDone, toastFailure } from "../messages/problems";
+import { showDone, showFailure } from "../messages/outcomes";
 import { handOverText, printPage } from "../platform/hand-over";
 import { type Slip, slipHtml } from "./slip";
 
@@ -45,9 +45,9 @@ export function CodePage({ purpose, member, code, mailed, onDone }: Props): Reac
       [t("accounts.server"), server],
     ],
   };
-  const failed = (): void => toastFailure(t("members.handOverFailed"));
+  const failed = (): void => showFailure(t("members.handOverFailed"));
   const share = (): Promise<void> =>
-    handOverText(link).then((how) => (how === "copied" ? toastDone(t("members.copied")) : undefined), failed);
+    handOverText(link).then((how) => (how === "copied" ? showDone(t("members.copied")) : undefined), failed);
   const mailFailed = purpose === "join" && sendsMail && !mailed && member.email.includes("@");
   return (
     <Page

@@ -13,7 +13,7 @@ import { Facts } from "../kit/facts";
 import { ListRow } from "../kit/list-row";
 import { Page } from "../kit/page";
 import { t } from "../messages/i18n";
-import { attempt, toastDone } from "../messages/problems";
+import { attempt, showDone } from "../messages/outcomes";
 import { useNavigator, useParams } from "../navigation/routes";
 import { MissingRecord } from "../records/missing-record";
 import { type Access, accessFields } from "./access-fields";
@@ -40,7 +40,7 @@ function MemberForm({ member }: { member: Member }): ReactNode {
   const isActiveColleague = status === "active" && id !== store.membership.member.id;
   const save = async (): Promise<void> => {
     if (!(await form.submit(() => store.sync().then(() => online.updateMember(id, form.edits))))) return;
-    toastDone(t("common.saved"));
+    showDone(t("common.saved"));
     navigator.goBack();
   };
   const inviteAgain = async (): Promise<void> => {

@@ -9,7 +9,7 @@ import { Column, Row } from "../kit/stack";
 import { Text } from "../kit/text";
 import { i18n, t } from "./i18n";
 import { LanguageContext } from "./language-provider";
-import { toastFailure } from "./problems";
+import { showFailure } from "./outcomes";
 
 /** Each in its own words, so that it can be found from any other. */
 const NAMES: Record<Language, string> = { en: "English", ar: "العربية", fr: "Français", es: "Español" };
@@ -22,7 +22,7 @@ function useLanguageDialog(): { open(): void; dialog: ReactNode } {
   const option = (language: Language | undefined, label: string): ReactNode => {
     const pick = (): void => {
       setOpen(false);
-      choose(language).catch(() => toastFailure(t("language.failed")));
+      choose(language).catch(() => showFailure(t("language.failed")));
     };
     return <OptionRow key={label} label={label} chosen={language === chosen} onPress={pick} />;
   };

@@ -14,7 +14,7 @@ import { Page } from "../kit/page";
 import { Column } from "../kit/stack";
 import { t } from "../messages/i18n";
 import { LanguageButton } from "../messages/language-choice";
-import { attempt } from "../messages/problems";
+import { attempt } from "../messages/outcomes";
 import { useNavigator } from "../navigation/routes";
 
 export function OrganizationsScreen(): ReactNode {

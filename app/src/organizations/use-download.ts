@@ -2,7 +2,7 @@ import type { Download } from "@rollbook/core/exports/api";
 import { Problem } from "@rollbook/core/problems/problem";
 import { useState } from "react";
 import { useAccountState } from "../accounts/use-account";
-import { attempt } from "../messages/problems";
+import { attempt } from "../messages/outcomes";
 import { handOverDownload } from "../platform/hand-over";
 
 export function useDownload(): { busy: boolean; start(prepared: Promise<Download>): Promise<boolean> } {

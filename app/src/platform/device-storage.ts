@@ -3,8 +3,9 @@ import { DRAFT_PREFIX, LOSS_KEY, QUEUE_PREFIX } from "@rollbook/core/sync/device
 import { Mutex } from "async-mutex";
 import { attempt } from "es-toolkit/util";
 import { getRandomBytes } from "expo-crypto";
-import { getItemAsync, setItemAsync } from "expo-secure-store";
+import { getItemAsync } from "expo-secure-store";
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
+import { keepSecret } from "./keep-secret";
 
 /** SQLite's words for a wrong key, as after a restore to another phone, and for a damaged file. */
 const UNREADABLE = /file is not a database|malformed/;
@@ -19,7 +20,7 @@ async function keyFor(name: string): Promise<string> {
   const stored = await getItemAsync(`${name}.key`);
   if (stored) return stored;
   const key = Array.from(getRandomBytes(32), (byte) => byte.toString(16).padStart(2, "0")).join("");
-  await setItemAsync(`${name}.key`, key);
+  await keepSecret(`${name}.key`, key);
   return key;
 }
 

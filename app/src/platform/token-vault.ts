@@ -1,6 +1,7 @@
 import type { SignInReply } from "@rollbook/core/accounts/forms";
 import type { TokenVault } from "@rollbook/core/sync/api-client";
-import { deleteItemAsync, getItemAsync, setItemAsync } from "expo-secure-store";
+import { deleteItemAsync, getItemAsync } from "expo-secure-store";
+import { keepSecret } from "./keep-secret";
 
 const KEY = "rollbook.tokens";
 
@@ -15,6 +16,6 @@ export function createTokenVault(serverUrl: string): TokenVault {
       } | null;
       return stored?.serverUrl === serverUrl ? stored.tokens : undefined;
     },
-    save: (tokens) => (tokens ? setItemAsync(KEY, JSON.stringify({ serverUrl, tokens })) : deleteItemAsync(KEY)),
+    save: (tokens) => (tokens ? keepSecret(KEY, JSON.stringify({ serverUrl, tokens })) : deleteItemAsync(KEY)),
   };
 }

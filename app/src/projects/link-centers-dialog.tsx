@@ -4,7 +4,7 @@ import { useStore } from "../data/use-store";
 import { optionsFrom } from "../forms/reference-field";
 import { OptionDialog } from "../kit/option-dialog";
 import { t } from "../messages/i18n";
-import { attempt } from "../messages/problems";
+import { attempt } from "../messages/outcomes";
 import { useRecordActions } from "../records/use-record-actions";
 
 export function LinkCentersDialog({ projectId, onClose }: { projectId: string; onClose(): void }): ReactNode {

@@ -8,7 +8,7 @@ import { Facts } from "../kit/facts";
 import { Column } from "../kit/stack";
 import { formatPeriod } from "../messages/format";
 import { t } from "../messages/i18n";
-import { attempt } from "../messages/problems";
+import { attempt } from "../messages/outcomes";
 import { useParams } from "../navigation/routes";
 import { CollectionPage } from "../records/collection-page";
 import { MissingRecord } from "../records/missing-record";

@@ -5,7 +5,7 @@ import { Banner } from "../kit/banner";
 import { Column } from "../kit/stack";
 import { space, WIDTH } from "../kit/tokens";
 import { t } from "../messages/i18n";
-import { attempt } from "../messages/problems";
+import { attempt } from "../messages/outcomes";
 
 interface Offer {
   /** What was just done. */

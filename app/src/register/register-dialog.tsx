@@ -13,7 +13,7 @@ import { Dialog } from "../kit/dialog";
 import { Stepper } from "../kit/stepper";
 import { formatDay, joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
-import { toastFailure } from "../messages/problems";
+import { showFailure } from "../messages/outcomes";
 import { handOverPdf } from "../platform/hand-over";
 import { addMonths, monthAround } from "../timetable/weeks";
 import { registerOf } from "./register";
@@ -38,7 +38,7 @@ export function RegisterDialog({ group, onClose }: { group: Visible<"groups">; o
     const filled = kind === "filled";
     const { html, landscape } = registerPage(registerOf(store, group.id, month, filled), heading, filled);
     await handOverPdf(`register-${month.from.slice(0, 7)}.pdf`, html, { landscape, margin: 28 }).then(onClose, () =>
-      toastFailure(t("register.failed")),
+      showFailure(t("register.failed")),
     );
   };
   return (

@@ -10,7 +10,7 @@ import type { OnlineApi } from "@rollbook/core/sync/online-api";
 import { useState } from "react";
 import { v4 as newId } from "uuid";
 import { useOnline } from "../data/use-online";
-import { attempt } from "../messages/problems";
+import { attempt } from "../messages/outcomes";
 import { handOverFile, handOverPdf } from "../platform/hand-over";
 import { PAGE_MARGIN } from "./print-parts";
 import { reportHtml } from "./print-report";

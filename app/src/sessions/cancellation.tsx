@@ -5,7 +5,7 @@ import { Banner } from "../kit/banner";
 import { Button } from "../kit/button";
 import { ConfirmedButton } from "../kit/dialog";
 import { t } from "../messages/i18n";
-import { attempt } from "../messages/problems";
+import { attempt } from "../messages/outcomes";
 import type { Session } from "./queries";
 
 function useMayCancel(session: Session): boolean {

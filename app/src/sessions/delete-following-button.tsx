@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useCan, useStore } from "../data/use-store";
 import { ConfirmedButton } from "../kit/dialog";
 import { t } from "../messages/i18n";
-import { attempt } from "../messages/problems";
+import { attempt } from "../messages/outcomes";
 import { useNavigator } from "../navigation/routes";
 import { useCloseRecord } from "../records/use-record-actions";
 

@@ -14,7 +14,7 @@ import { Text } from "../kit/text";
 import { TextField } from "../kit/text-field";
 import { useMembers } from "../members/use-members";
 import { t } from "../messages/i18n";
-import { attempt } from "../messages/problems";
+import { attempt } from "../messages/outcomes";
 import { useNavigator } from "../navigation/routes";
 
 function MemberPicker(field: FieldProps<string | null | undefined>): ReactNode {

@@ -17,7 +17,7 @@ import type { FieldProps } from "../kit/field-frame";
 import { Cell, Row } from "../kit/stack";
 import { space } from "../kit/tokens";
 import { t } from "../messages/i18n";
-import { toastDone } from "../messages/problems";
+import { showDone } from "../messages/outcomes";
 import { useRecordActions } from "../records/use-record-actions";
 import { AttentionBanner } from "../sync/attention-banner";
 import { PendingBadge } from "../sync/pending-badge";
@@ -94,7 +94,7 @@ export function StaffSheet({ centerId, date, obstacle, children }: Props): React
   const save = async (): Promise<void> => {
     const send = (): Promise<void> =>
       runOrResend(store, { name: "staffAttendance.save", input: { centerId, date, records } }, refused);
-    if (records.length > 0 && (await form.submit(send))) toastDone(t("attendance.saved"));
+    if (records.length > 0 && (await form.submit(send))) showDone(t("attendance.saved"));
   };
   const field = (person: Line["person"], name: MarkField, label: string): FieldProps<string | null | undefined> =>
     form.field(`${person.id}.${name}`, label);

@@ -4,7 +4,7 @@ import { proxy, useSnapshot } from "valtio";
 import { useStore, useSyncStatus } from "../data/use-store";
 import { Banner } from "../kit/banner";
 import { t } from "../messages/i18n";
-import { attempt } from "../messages/problems";
+import { attempt } from "../messages/outcomes";
 import { useNavigator } from "../navigation/routes";
 import type { AppUpdates } from "../platform/app-updates";
 import { AttentionBanner } from "./attention-banner";

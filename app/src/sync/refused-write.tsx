@@ -22,7 +22,7 @@ import { OptionDialog } from "../kit/option-dialog";
 import { Row } from "../kit/stack";
 import { Text } from "../kit/text";
 import { t } from "../messages/i18n";
-import { attempt } from "../messages/problems";
+import { attempt } from "../messages/outcomes";
 import { SCREENED, useNavigator } from "../navigation/routes";
 import { sessionTime } from "../sessions/session-row";
 import { describeProblem, describeWrite } from "./describe-write";

@@ -18,6 +18,8 @@ export const accounts = {
     codeMailed: "إن كان لهذا العنوان حساب، فالرمز في طريقه إليه.",
     newPassword: "كلمة المرور الجديدة",
     currentPassword: "كلمة المرور الحالية",
+    showPassword: "إظهار كلمة المرور",
+    hidePassword: "إخفاء كلمة المرور",
     setPassword: "تعيين كلمة المرور والدخول",
     changePassword: "تغيير كلمة المرور",
     changeHint: "10 أحرف على الأقل. سيُسجَّل خروجك من أجهزتك الأخرى.",

@@ -18,6 +18,8 @@ export const accounts = {
     codeMailed: "If that address has an account, a code is on its way.",
     newPassword: "New password",
     currentPassword: "Current password",
+    showPassword: "Show password",
+    hidePassword: "Hide password",
     setPassword: "Set password and sign in",
     changePassword: "Change password",
     changeHint: "At least 10 characters. Your other devices are signed out.",

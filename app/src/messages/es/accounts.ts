@@ -19,6 +19,8 @@ export const accounts = {
     codeMailed: "Si ese correo tiene una cuenta, el código va en camino.",
     newPassword: "Contraseña nueva",
     currentPassword: "Contraseña actual",
+    showPassword: "Mostrar la contraseña",
+    hidePassword: "Ocultar la contraseña",
     setPassword: "Guardar e iniciar sesión",
     changePassword: "Cambiar la contraseña",
     changeHint: "Al menos 10 caracteres. Se cerrará la sesión en tus otros dispositivos.",

@@ -19,6 +19,8 @@ export const accounts = {
     codeMailed: "Si cette adresse a un compte, un code est en route.",
     newPassword: "Nouveau mot de passe",
     currentPassword: "Mot de passe actuel",
+    showPassword: "Afficher le mot de passe",
+    hidePassword: "Masquer le mot de passe",
     setPassword: "Valider et se connecter",
     changePassword: "Changer de mot de passe",
     changeHint: "Au moins 10 caractères. Vos autres appareils seront déconnectés.",
