@@ -1,7 +1,7 @@
 import { ACTIVITY_TYPES } from "@rollbook/core/records/choices";
 import { EVERYTHING, type Filter, is } from "@rollbook/core/records/filter";
 import type { ReactNode } from "react";
-import { centersOf } from "../centers/linked-to";
+import { centersOf } from "../centers/filters";
 import { useStore } from "../data/use-store";
 import { RecordFormPage } from "../forms/record-form-page";
 import { onlyId, ReferenceField } from "../forms/reference-field";

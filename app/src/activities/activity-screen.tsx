@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
-import { nameOf } from "../data/labels";
-import { useRecord, useStore } from "../data/use-store";
+import { useRecord } from "../data/use-store";
 import { Facts } from "../kit/facts";
 import { t } from "../messages/i18n";
 import { useParams } from "../navigation/routes";
@@ -11,7 +10,6 @@ import { UpcomingSessions } from "../sessions/upcoming-sessions";
 
 export function ActivityScreen(): ReactNode {
   const { id } = useParams();
-  const store = useStore();
   const actions = useRecordActions();
   const activity = useRecord("activities", id);
   if (!activity) return <MissingRecord />;
@@ -26,22 +24,10 @@ export function ActivityScreen(): ReactNode {
       <Facts
         facts={[
           [t("fields.type"), t(`activities.types.${activity.type}`)],
-          [
-            t("fields.programId"),
-            nameOf(store, "programs", activity.programId),
-            actions.open("programs", activity.programId),
-          ],
-          [t("fields.groupId"), nameOf(store, "groups", activity.groupId), actions.open("groups", activity.groupId)],
-          [
-            t("fields.centerId"),
-            nameOf(store, "centers", activity.centerId),
-            actions.open("centers", activity.centerId),
-          ],
-          [
-            t("fields.facilitatorStaffId"),
-            nameOf(store, "staff", activity.facilitatorStaffId),
-            actions.open("staff", activity.facilitatorStaffId),
-          ],
+          actions.fact(t("fields.programId"), "programs", activity.programId),
+          actions.fact(t("fields.groupId"), "groups", activity.groupId),
+          actions.fact(t("fields.centerId"), "centers", activity.centerId),
+          actions.fact(t("fields.facilitatorStaffId"), "staff", activity.facilitatorStaffId),
         ]}
       />
       <UpcomingSessions by="activityId" id={id} action={actions.create("sessions", { activityId: id })} />

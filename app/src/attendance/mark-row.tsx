@@ -3,6 +3,7 @@ import { fullName } from "@rollbook/core/beneficiaries/person";
 import { MARK_STATUSES, type MarkStatus } from "@rollbook/core/records/choices";
 import { memo, type ReactNode, useState } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
+import { codeOf } from "../data/labels";
 import { Badge } from "../kit/badge";
 import { Icon } from "../kit/icon";
 import { arrowKeys } from "../kit/keyboard";
@@ -108,7 +109,7 @@ export const MarkRow = memo(function MarkRow({ sessionId, line, onOpenNote }: Pr
         <Text>{name}</Text>
         <Row gap={1}>
           <Text variant="tiny" ink={note ? "info" : "muted"} numberOfLines={1}>
-            {note ?? person.code ?? t("beneficiaries.codePending")}
+            {note ?? codeOf(person)}
           </Text>
           <Icon name="note" size={12} ink={note ? "info" : "muted"} />
         </Row>

@@ -11,6 +11,7 @@ import { BirthDateField } from "../beneficiaries/birth-date-field";
 import { useCan, useStore } from "../data/use-store";
 import { DuplicateWarning } from "../duplicates/duplicate-warning";
 import { FormDialog } from "../forms/form-dialog";
+import { draftKeyOf } from "../forms/kept-drafts";
 import { optionsFrom } from "../forms/reference-field";
 import { useForm } from "../forms/use-form";
 import { CheckField } from "../kit/check-field";
@@ -32,7 +33,7 @@ interface Props {
 function RegisterDialog({ session, onAdded, onClose }: Props): ReactNode {
   const store = useStore();
   const form = useForm<RecordInput<"beneficiaries">>({
-    draftKey: [store.membership.member.id, "walkIn", session.id].join("/"),
+    draftKey: draftKeyOf(store, "walkIn", session.id),
     defaults: () => ({ gender: "unstated" }),
   });
   const save = async (): Promise<void> => {

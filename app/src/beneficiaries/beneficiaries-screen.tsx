@@ -1,18 +1,17 @@
 import { EVERYTHING } from "@rollbook/core/records/filter";
 import { compact } from "es-toolkit/array";
 import type { ReactNode } from "react";
-import { DELETED, namesOf, WITHDRAWN } from "../data/labels";
+import { codeOf, DELETED, WITHDRAWN } from "../data/labels";
 import { useCan, useStore } from "../data/use-store";
 import type { Action } from "../kit/button";
 import { formatBirthDate } from "../messages/format";
 import { t } from "../messages/i18n";
 import { useNavigator } from "../navigation/routes";
 import { CollectionPage } from "../records/collection-page";
+import { groupsOf } from "./describe-person";
 
 export function BeneficiariesScreen(): ReactNode {
   const store = useStore();
-  const groupsOf = ({ id }: { id: string }): string =>
-    namesOf(store, "groups", store.linkedIds("beneficiaries", id, "groupIds"));
   const navigator = useNavigator();
   const can = useCan();
   const tools = compact<Action | false>([
@@ -39,14 +38,14 @@ export function BeneficiariesScreen(): ReactNode {
       tools={tools}
       views={can("beneficiaries.delete") ? views : undefined}
       columns={[
-        { title: t("fields.code"), text: ({ code }) => code ?? t("beneficiaries.codePending") },
+        { title: t("fields.code"), text: codeOf },
         { title: t("fields.birthDate"), text: ({ birthDate }) => formatBirthDate(birthDate), wideOnly: true },
         {
           title: t("fields.gender"),
           text: ({ gender }) => gender && t(`beneficiaries.genders.${gender}`),
           wideOnly: true,
         },
-        { title: t("fields.groupIds"), text: groupsOf, share: 1.4 },
+        { title: t("fields.groupIds"), text: ({ id }) => groupsOf(store, id), share: 1.4 },
       ]}
     />
   );

@@ -4,7 +4,7 @@ import { customValuesOf } from "@rollbook/core/custom-fields/values";
 import type { Visible } from "@rollbook/core/records/entities";
 import type { ReactNode } from "react";
 import { customFacts } from "../custom-fields/definitions";
-import { nameOf } from "../data/labels";
+import { codeOf } from "../data/labels";
 import { useRecord, useStore } from "../data/use-store";
 import { MergeButton } from "../duplicates/merge-button";
 import { EnrollmentsSection } from "../enrollments/enrollments-section";
@@ -48,7 +48,7 @@ export function BeneficiaryScreen(): ReactNode {
       id={id}
       title={fullName(person)}
       tabTitle={t("fields.beneficiaryId")}
-      subtitle={person.code ?? t("beneficiaries.codePending")}
+      subtitle={codeOf(person)}
       action={editable ? actions.edit("beneficiaries", id) : undefined}
       tools={
         editable && (
@@ -68,11 +68,7 @@ export function BeneficiaryScreen(): ReactNode {
           [t("fields.guardianName"), person.guardianName],
           [t("fields.guardianPhone"), person.guardianPhone],
           [t("fields.phone"), person.phone],
-          [
-            t("beneficiaries.homeCenter"),
-            nameOf(store, "centers", person.centerId),
-            actions.open("centers", person.centerId),
-          ],
+          actions.fact(t("beneficiaries.homeCenter"), "centers", person.centerId),
           [t("fields.consent"), describeConsent(person, store.membership.organization.timeZone)],
           [t("fields.externalId"), person.externalId],
           [t("fields.formerCodes"), formatList(person.formerCodes)],

@@ -1,11 +1,13 @@
 import { seesWholeOrganization } from "@rollbook/core/access/reach";
 import { sessionsDuring } from "@rollbook/core/closures/closures";
 import { invalid } from "@rollbook/core/problems/problem";
-import { all, EVERYTHING, is, isIn } from "@rollbook/core/records/filter";
+import { all, is } from "@rollbook/core/records/filter";
 import type { ReactNode } from "react";
 import { v4 as newId } from "uuid";
+import { centersRunBy } from "../centers/filters";
 import { useMembership, useStore, useToday } from "../data/use-store";
 import { FormPage } from "../forms/form-page";
+import { draftKeyOf } from "../forms/kept-drafts";
 import { PeriodFields } from "../forms/period-fields";
 import { optionsFrom } from "../forms/reference-field";
 import { useForm } from "../forms/use-form";
@@ -30,7 +32,7 @@ export function ClosureForm(): ReactNode {
   const { member } = useMembership();
   const { date = today } = useParams<{ date?: string }>();
   const form = useForm<Values>({
-    draftKey: `${member.id}/closures`,
+    draftKey: draftKeyOf(store, "closures"),
     defaults: ({ startDate = date }) => ({ startDate, endDate: startDate, centerIds: [] }),
     fieldOf: (path) => (path === "centerId" ? "centerIds" : path),
   });
@@ -67,7 +69,7 @@ export function ClosureForm(): ReactNode {
       />
       <PickerField
         {...form.field("centerIds", t("fields.centerIds"))}
-        options={optionsFrom(store, "centers", everywhere ? EVERYTHING : isIn("id", member.centerIds))}
+        options={optionsFrom(store, "centers", centersRunBy(member))}
         noneLabel={t(everywhere ? "closures.everywhere" : "closures.allMine")}
       />
       <Banner tone="info" icon="cancelled" label={t("closures.preview", { count: affected.length })} />

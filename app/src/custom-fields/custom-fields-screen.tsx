@@ -5,6 +5,7 @@ import { useState } from "react";
 import { v4 as newId } from "uuid";
 import { useQuery, useStore } from "../data/use-store";
 import { FormDialog } from "../forms/form-dialog";
+import { draftKeyOf } from "../forms/kept-drafts";
 import { useForm } from "../forms/use-form";
 import { Button } from "../kit/button";
 import { RowsCard, Section } from "../kit/card";
@@ -26,7 +27,7 @@ import { customFieldsIn, readyMadeFields } from "./definitions";
 function FieldDialog({ definition, onClose }: { definition: FieldDefinition | undefined; onClose(): void }): ReactNode {
   const store = useStore();
   const form = useForm<RecordInput<"customFields">>({
-    draftKey: [store.membership.member.id, "customFields", definition?.id].join("/"),
+    draftKey: draftKeyOf(store, "customFields", definition?.id),
     defaults: () => definition ?? { type: "text", isPrivate: true },
   });
   const save = (): Promise<void> =>

@@ -37,6 +37,11 @@ const NAMES: { [C in SyncedCollection]: Describe<C> } = {
     ),
 };
 
+/** Only the server gives out codes, so someone who was registered offline has none yet. */
+export function codeOf({ code }: Visible<"beneficiaries">): string {
+  return code ?? t("beneficiaries.codePending");
+}
+
 /** What tells two records of the same name apart. */
 const DETAILS: { [C in SyncedCollection]?: Describe<C> } = {
   projects: (row) => row.code,
@@ -44,7 +49,7 @@ const DETAILS: { [C in SyncedCollection]?: Describe<C> } = {
   programs: (row, store) => nameOf(store, "projects", row.projectId),
   activities: (row, store) => joinParts(nameOf(store, "groups", row.groupId), nameOf(store, "centers", row.centerId)),
   staff: (row) => row.jobRole,
-  beneficiaries: (row) => [row.code ?? t("beneficiaries.codePending"), ...row.formerCodes].join(", "),
+  beneficiaries: (row) => [codeOf(row), ...row.formerCodes].join(", "),
 };
 
 export function labelOf<C extends SyncedCollection>(store: DataStore, collection: C, row: Visible<C>): string {

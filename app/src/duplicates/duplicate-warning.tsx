@@ -8,11 +8,11 @@ import type { DataStore } from "@rollbook/core/store/data-store";
 import { pick, pickBy } from "es-toolkit/object";
 import type { ReactNode } from "react";
 import { useDeferredValue, useMemo } from "react";
-import { namesOf } from "../data/labels";
+import { tellApart } from "../beneficiaries/describe-person";
 import { useQuery, useStore } from "../data/use-store";
 import { Banner } from "../kit/banner";
 import type { Action } from "../kit/button";
-import { formatBirthDate, joinParts } from "../messages/format";
+import { joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
 
 const SHOWN = 2;
@@ -46,13 +46,8 @@ export function DuplicateWarning({ values, actionFor }: Props): ReactNode {
         key={other.id}
         tone="warning"
         icon="copy"
-        label={t("duplicates.warning", { person: joinParts(fullName(other), describeRecord(store, other)) })}
+        label={t("duplicates.warning", { person: joinParts(fullName(other), tellApart(store, other)) })}
         action={actionFor(other.id)}
       />
     ));
-}
-
-export function describeRecord(store: DataStore, person: Visible<"beneficiaries">): string {
-  const groups = namesOf(store, "groups", store.linkedIds("beneficiaries", person.id, "groupIds"));
-  return joinParts(person.code, formatBirthDate(person.birthDate), groups);
 }

@@ -7,6 +7,7 @@ import type { DataStore } from "@rollbook/core/store/data-store";
 import { sortBy, uniq } from "es-toolkit/array";
 import type { ReactNode } from "react";
 import { useEffect, useState } from "react";
+import { tellApart } from "../beneficiaries/describe-person";
 import { useQuery, useStore } from "../data/use-store";
 import { EmptyState, Loading } from "../kit/empty-state";
 import { ListRow } from "../kit/list-row";
@@ -14,7 +15,6 @@ import { LongRows } from "../kit/long-rows";
 import { Page } from "../kit/page";
 import { t } from "../messages/i18n";
 import { useNavigator } from "../navigation/routes";
-import { describeRecord } from "./duplicate-warning";
 
 type Person = Visible<"beneficiaries">;
 
@@ -60,7 +60,7 @@ export function DuplicatesScreen(): ReactNode {
             <ListRow
               key={one.id + other.id}
               title={uniq([one, other].map(fullName)).join(" / ")}
-              subtitle={[one, other].map((person) => describeRecord(store, person)).join("\n")}
+              subtitle={[one, other].map((person) => tellApart(store, person)).join("\n")}
               onPress={() => navigator.push("beneficiaries.merge", { id: one.id, otherId: other.id })}
             />
           )}

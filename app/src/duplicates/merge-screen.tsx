@@ -5,8 +5,9 @@ import type { DataStore } from "@rollbook/core/store/data-store";
 import { union, without } from "es-toolkit/array";
 import type { ReactNode } from "react";
 import { useState } from "react";
+import { groupsOf } from "../beneficiaries/describe-person";
 import { customFieldsIn, describeCustomValue } from "../custom-fields/definitions";
-import { namesOf } from "../data/labels";
+import { codeOf } from "../data/labels";
 import { useOnline } from "../data/use-online";
 import { useRecord, useStore } from "../data/use-store";
 import { FormPage } from "../forms/form-page";
@@ -69,10 +70,9 @@ function Heading({ person }: { person: Person }): ReactNode {
   return (
     <Column grow gap={1}>
       <Portrait jpeg={usePhoto(person)} />
-      <Text variant="strong">{person.code ?? t("beneficiaries.codePending")}</Text>
+      <Text variant="strong">{codeOf(person)}</Text>
       <Text variant="small" ink="muted">
-        {namesOf(store, "groups", store.linkedIds("beneficiaries", person.id, "groupIds")) ||
-          t("beneficiaries.noGroups")}
+        {groupsOf(store, person.id) || t("beneficiaries.noGroups")}
       </Text>
     </Column>
   );

@@ -3,7 +3,7 @@ import type { PersonAtRisk } from "@rollbook/core/follow-ups/at-risk";
 import { HISTORY_DAYS } from "@rollbook/core/sync/protocol";
 import type { ReactNode } from "react";
 import { useState } from "react";
-import { namesOf } from "../data/labels";
+import { groupsOf } from "../beneficiaries/describe-person";
 import { useStore } from "../data/use-store";
 import { Badge } from "../kit/badge";
 import { Button } from "../kit/button";
@@ -38,10 +38,7 @@ export function AtRiskSection({ atRisk }: { atRisk: PersonAtRisk[] }): ReactNode
             <Column key={person.id} role="group" aria-label={fullName(person)}>
               <ListRow
                 title={fullName(person)}
-                subtitle={joinParts(
-                  t("followUps.absences", { absences, among }),
-                  namesOf(store, "groups", store.linkedIds("beneficiaries", person.id, "groupIds")),
-                )}
+                subtitle={joinParts(t("followUps.absences", { absences, among }), groupsOf(store, person.id))}
                 trailing={done && <Badge icon="done" tone="accent" label={done} />}
                 trailingLabel={done}
                 onPress={actions.open("beneficiaries", person.id)}

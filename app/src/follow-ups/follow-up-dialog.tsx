@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { v4 as newId } from "uuid";
 import { useStore, useToday } from "../data/use-store";
 import { FormDialog } from "../forms/form-dialog";
+import { draftKeyOf } from "../forms/kept-drafts";
 import { useForm } from "../forms/use-form";
 import { CalendarField } from "../kit/calendar-field";
 import { ConfirmedButton } from "../kit/dialog";
@@ -22,7 +23,7 @@ export function FollowUpDialog({ person, followUp, onClose }: Props): ReactNode 
   const store = useStore();
   const today = useToday();
   const form = useForm<{ note: string | null | undefined; notedOn: string | null }>({
-    draftKey: [store.membership.member.id, "followUps", followUp?.id ?? person.id].join("/"),
+    draftKey: draftKeyOf(store, "followUps", followUp?.id ?? person.id),
     defaults: () => ({ note: followUp?.note, notedOn: followUp?.notedOn ?? today }),
   });
   const save = (): Promise<void> =>

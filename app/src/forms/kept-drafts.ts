@@ -7,6 +7,11 @@ export type Drafts = Record<string, Record<string, unknown>>;
 
 const PREFIX = "form/";
 
+/** `about` is the kind of form and then its record's id, by which a draft goes when its person does. */
+export function draftKeyOf({ membership }: DataStore, ...about: (string | undefined)[]): string {
+  return [membership.member.id, ...about].join("/");
+}
+
 /** No screen could open such a draft again, and what it says about a child must not stay behind. */
 function isAboutSomeoneGone(store: DataStore, key: string): boolean {
   const [, collection, id] = key.split("/");

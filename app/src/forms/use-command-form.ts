@@ -4,6 +4,7 @@ import type { FormInput } from "@rollbook/core/records/record-commands";
 import { useStore } from "../data/use-store";
 import { useParams } from "../navigation/routes";
 import { runOrResend, useRefused } from "../sync/use-refused";
+import { draftKeyOf } from "./kept-drafts";
 import type { Form } from "./use-form";
 import { useForm } from "./use-form";
 
@@ -23,7 +24,7 @@ export function useCommandForm<Values extends object>(
   const params = useParams();
   const refused = useRefused<FormInput>();
   const form = useForm<Values>({
-    draftKey: [store.membership.member.id, route.name, ...Object.values(params)].join("/"),
+    draftKey: draftKeyOf(store, route.name, ...Object.values(params)),
     startingEdits: refused?.input.values,
     startingProblem: refused?.problem,
     defaults,

@@ -12,6 +12,7 @@ import { t } from "../messages/i18n";
 import { showDone } from "../messages/outcomes";
 import { type FormParams, type Screened, useParams } from "../navigation/routes";
 import { runOrResend, useRefused } from "../sync/use-refused";
+import { draftKeyOf } from "./kept-drafts";
 import { type Form, useForm } from "./use-form";
 
 /** What a form sends: the values of an ordinary save, or another command in its place. */
@@ -48,7 +49,7 @@ export function useRecordForm<C extends Screened, Extra = unknown>(
   const refused = useRefused<SaveInput>();
   const record = useRecord(collection, id);
   const lists = mapValues(linksOf(collection), (_, list) => (id ? store.linkedIds(collection, id, list) : []));
-  const draftKey = [store.membership.member.id, collection, id, ...Object.values(under)].join("/");
+  const draftKey = draftKeyOf(store, collection, id, ...Object.values(under));
   const form = useForm<Values>({
     draftKey,
     startingEdits: refused?.input.values as Values | undefined,

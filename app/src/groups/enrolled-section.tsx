@@ -6,7 +6,7 @@ import type { DataStore } from "@rollbook/core/store/data-store";
 import { keyBy } from "es-toolkit/array";
 import type { ReactNode } from "react";
 import { useState } from "react";
-import { listByName } from "../data/labels";
+import { codeOf, listByName } from "../data/labels";
 import { useCan, useQuery, useToday } from "../data/use-store";
 import { Banner } from "../kit/banner";
 import type { Action } from "../kit/button";
@@ -77,10 +77,7 @@ export function EnrolledSection({ group }: { group: Visible<"groups"> }): ReactN
             <ListRow
               key={person.id}
               title={fullName(person)}
-              subtitle={joinParts(
-                person.code ?? t("beneficiaries.codePending"),
-                describeComing(enrollment, today) ?? describeBirth(person),
-              )}
+              subtitle={joinParts(codeOf(person), describeComing(enrollment, today) ?? describeBirth(person))}
               trailing={<PendingBadge id={person.id} />}
               onPress={actions.open("beneficiaries", person.id)}
               action={mayEnroll ? moveAction(person) : undefined}

@@ -54,17 +54,9 @@ export function GroupScreen(): ReactNode {
     >
       <Facts
         facts={[
-          [
-            t("fields.projectId"),
-            nameOf(store, "projects", group.projectId),
-            actions.open("projects", group.projectId),
-          ],
-          [t("fields.centerId"), nameOf(store, "centers", group.centerId), actions.open("centers", group.centerId)],
-          [
-            t("fields.departmentId"),
-            nameOf(store, "departments", group.departmentId),
-            actions.open("departments", group.departmentId),
-          ],
+          actions.fact(t("fields.projectId"), "projects", group.projectId),
+          actions.fact(t("fields.centerId"), "centers", group.centerId),
+          actions.fact(t("fields.departmentId"), "departments", group.departmentId),
           [t("fields.teacherStaffIds"), teachersOf(store, id)],
           [t("fields.capacity"), group.capacity],
         ]}

@@ -1,10 +1,9 @@
-import { seesWholeOrganization } from "@rollbook/core/access/reach";
 import { isDay } from "@rollbook/core/calendar/days";
 import type { ImportPreview } from "@rollbook/core/imports/api";
 import type { ImportOptions } from "@rollbook/core/imports/options";
-import { EVERYTHING, isIn } from "@rollbook/core/records/filter";
 import type { ReactNode } from "react";
 import { useState } from "react";
+import { centersRunBy } from "../centers/filters";
 import { useMembership, useStore, useToday } from "../data/use-store";
 import { optionsFrom } from "../forms/reference-field";
 import { CalendarField } from "../kit/calendar-field";
@@ -24,11 +23,7 @@ export function ImportSettings({ options, preview, onChange }: Props): ReactNode
   const today = useToday();
   const { member } = useMembership();
   const [typedDate, setTypedDate] = useState<string | null | undefined>(today);
-  const centers = optionsFrom(
-    store,
-    "centers",
-    seesWholeOrganization(member) ? EVERYTHING : isIn("id", member.centerIds),
-  );
+  const centers = optionsFrom(store, "centers", centersRunBy(member));
   const { unknownGroups, columns } = preview;
   const changeDate = (typed: string | null | undefined): void => {
     setTypedDate(typed);

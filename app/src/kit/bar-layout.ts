@@ -29,7 +29,7 @@ export interface Chart {
   legend?: { now: string; before: string } | undefined;
 }
 
-export interface ChartText {
+interface ChartText {
   x: number;
   y: number;
   text: string;

@@ -6,7 +6,7 @@ import { namesOf } from "../data/labels";
 import { joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
 
-export function taughtGroupIds(store: DataStore, memberId: string): string[] {
+function taughtGroupIds(store: DataStore, memberId: string): string[] {
   return store
     .list("groupTeachers", related("staffId", "staff", "id", is("memberId", memberId)))
     .map((link) => link.groupId);

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from "react";
 import { useOnline } from "../data/use-online";
 import { useStore } from "../data/use-store";
 import { FormPage } from "../forms/form-page";
+import { draftKeyOf } from "../forms/kept-drafts";
 import { ReferenceField } from "../forms/reference-field";
 import { useForm } from "../forms/use-form";
 import { TextField } from "../kit/text-field";
@@ -26,7 +27,7 @@ export function InviteForm(): ReactNode {
   const params = useParams<{ staffId?: string }>();
   const [invitation, setInvitation] = useState<Invitation>();
   const form = useForm<Values>({
-    draftKey: [store.membership.member.id, "members", params.staffId].join("/"),
+    draftKey: draftKeyOf(store, "members", params.staffId),
     defaults({ staffId = params.staffId }) {
       const staff = store.get("staff", staffId);
       const access = {

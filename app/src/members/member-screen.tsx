@@ -6,6 +6,7 @@ import { NoAnswer } from "../data/no-answer";
 import { useOnline } from "../data/use-online";
 import { useStore } from "../data/use-store";
 import { FormPage } from "../forms/form-page";
+import { draftKeyOf } from "../forms/kept-drafts";
 import { useForm } from "../forms/use-form";
 import { RowsCard } from "../kit/card";
 import { ConfirmedButton } from "../kit/dialog";
@@ -30,7 +31,7 @@ function MemberForm({ member }: { member: Member }): ReactNode {
   const [code, setCode] = useState<Code>();
   const access = pick(member, ["role", "wholeOrganization", "projectIds", "centerIds", "seesPersonalDetails"]);
   const form = useForm<Access>({
-    draftKey: [store.membership.member.id, "members", member.id].join("/"),
+    draftKey: draftKeyOf(store, "members", member.id),
     defaults: () => access,
   });
   if (code) return <CodePage {...code} member={member} onDone={navigator.goBack} />;

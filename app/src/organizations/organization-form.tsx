@@ -11,6 +11,7 @@ import { useAccount, useAccountState } from "../accounts/use-account";
 import { useOnline } from "../data/use-online";
 import { useMembership, useStore } from "../data/use-store";
 import { FormPage } from "../forms/form-page";
+import { draftKeyOf } from "../forms/kept-drafts";
 import { type Form, useForm } from "../forms/use-form";
 import { CheckField } from "../kit/check-field";
 import type { Option } from "../kit/option-dialog";
@@ -90,8 +91,8 @@ export function SettingsScreen(): ReactNode {
   const navigator = useNavigator();
   const online = useOnline();
   const store = useStore();
-  const { organization, member } = useMembership();
-  const form = useForm<Values>({ draftKey: `${member.id}/settings`, defaults: () => organization });
+  const { organization } = useMembership();
+  const form = useForm<Values>({ draftKey: draftKeyOf(store, "settings"), defaults: () => organization });
   const offerSetup = (error: unknown): never => {
     if (isProblem(error, "two-step-off")) setup.start();
     throw error;

@@ -27,7 +27,6 @@ export function ProgramsScreen(): ReactNode {
 
 export function ProgramScreen(): ReactNode {
   const { id } = useParams();
-  const store = useStore();
   const actions = useRecordActions();
   const program = useRecord("programs", id);
   if (!program) return <MissingRecord />;
@@ -41,11 +40,7 @@ export function ProgramScreen(): ReactNode {
     >
       <Facts
         facts={[
-          [
-            t("fields.projectId"),
-            nameOf(store, "projects", program.projectId),
-            actions.open("projects", program.projectId),
-          ],
+          actions.fact(t("fields.projectId"), "projects", program.projectId),
           [t("fields.dates"), formatPeriod(program)],
         ]}
       />

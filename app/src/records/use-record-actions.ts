@@ -1,6 +1,8 @@
 import { takeRightWhile } from "es-toolkit/array";
-import { useCan } from "../data/use-store";
+import { nameOf } from "../data/labels";
+import { useCan, useStore } from "../data/use-store";
 import type { Action } from "../kit/button";
+import type { Fact } from "../kit/facts";
 import { t } from "../messages/i18n";
 import { type FormParams, type Screened, useNavigator } from "../navigation/routes";
 
@@ -9,11 +11,18 @@ export interface RecordActions {
   create(collection: Screened, under?: FormParams): Required<Action> | undefined;
   edit(collection: Screened, id: string): Required<Action> | undefined;
   open(collection: Screened, id: string | null | undefined): (() => void) | undefined;
+  /** Names a record, and leads to it if the role may open it. */
+  fact(label: string, collection: Screened, id: string | null | undefined): Fact;
 }
 
 export function useRecordActions(): RecordActions {
   const navigator = useNavigator();
+  const store = useStore();
   const can = useCan();
+  const open: RecordActions["open"] = (collection, id) =>
+    id && can(`${collection === "activities" ? "programs" : collection}.browse`)
+      ? () => navigator.push(`${collection}.show`, { id })
+      : undefined;
   return {
     create: (collection, under) =>
       can(`${collection}.create`)
@@ -23,10 +32,8 @@ export function useRecordActions(): RecordActions {
       can(`${collection}.update`)
         ? { icon: "edit", label: t("common.edit"), onPress: () => navigator.push(`${collection}.edit`, { id }) }
         : undefined,
-    open: (collection, id) =>
-      id && can(`${collection === "activities" ? "programs" : collection}.browse`)
-        ? () => navigator.push(`${collection}.show`, { id })
-        : undefined,
+    open,
+    fact: (label, collection, id) => [label, nameOf(store, collection, id), open(collection, id)],
   };
 }
 

@@ -3,9 +3,10 @@ import type { Visible } from "@rollbook/core/records/entities";
 import { HISTORY_DAYS } from "@rollbook/core/sync/protocol";
 import type { ReactNode } from "react";
 import { useState } from "react";
-import { detailOf, namesOf } from "../data/labels";
+import { detailOf } from "../data/labels";
 import { useIsBeyondDevice, useOlderRows } from "../data/use-older-rows";
 import { useStore, useToday } from "../data/use-store";
+import { teachersOf } from "../groups/describe-group";
 import { Banner } from "../kit/banner";
 import { Button } from "../kit/button";
 import { ChoiceField } from "../kit/choice-field";
@@ -29,10 +30,9 @@ export function RegisterDialog({ group, onClose }: { group: Visible<"groups">; o
   const partial = older === "unavailable" && t("register.partial", { date: formatDay(addDays(today, -HISTORY_DAYS)) });
   const make = async (): Promise<void> => {
     const { organization } = store.membership;
-    const teachers = namesOf(store, "staff", store.linkedIds("groups", group.id, "teacherStaffIds"));
     const heading = {
       title: joinParts(group.name, formatDay(day, "monthInFull")),
-      subtitle: joinParts(organization.name, detailOf(store, "groups", group), teachers),
+      subtitle: joinParts(organization.name, detailOf(store, "groups", group), teachersOf(store, group.id)),
       footnote: joinParts(t("register.made", { date: formatDay(today) }), partial),
     };
     const filled = kind === "filled";

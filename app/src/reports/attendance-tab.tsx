@@ -1,8 +1,6 @@
-import { MARK_STATUSES } from "@rollbook/core/records/choices";
 import { type AttendanceReport, COMPARISONS, TREND_UNITS } from "@rollbook/core/reports/attendance";
 import type { ReactNode } from "react";
-import { STATUS_TONES } from "../attendance/statuses";
-import { Badge } from "../kit/badge";
+import { MarkCountBadges } from "../attendance/mark-count-badges";
 import { Section } from "../kit/card";
 import { Cell, Row } from "../kit/stack";
 import { t } from "../messages/i18n";
@@ -33,16 +31,7 @@ function Trend({ report, params }: Props): ReactNode {
         labelOf={(unit) => t(`reports.units.${unit}`)}
       />
       <ChartCard chart={chart} />
-      <Row wrap gap={1}>
-        {MARK_STATUSES.map((status) => (
-          <Badge
-            key={status}
-            icon={status}
-            tone={STATUS_TONES[status]}
-            label={t(`attendance.count.${status}`, { count: report[status] })}
-          />
-        ))}
-      </Row>
+      <MarkCountBadges counts={report} />
       <LinkedTable table={trendTable(report, params)} first={14} />
     </Section>
   );

@@ -2,7 +2,7 @@ import { all, EVERYTHING, is } from "@rollbook/core/records/filter";
 import { type DayRange, PERIODS } from "@rollbook/core/reports/ranges";
 import type { DataStore } from "@rollbook/core/store/data-store";
 import { type ReactNode, useState } from "react";
-import { centersOf } from "../centers/linked-to";
+import { centersOf } from "../centers/filters";
 import type { Answer } from "../data/use-online";
 import { useQuery, useStore } from "../data/use-store";
 import { optionsFrom } from "../forms/reference-field";

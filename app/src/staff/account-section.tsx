@@ -12,7 +12,7 @@ import { PickerField } from "../kit/picker-field";
 import { Row } from "../kit/stack";
 import { Text } from "../kit/text";
 import { TextField } from "../kit/text-field";
-import { useMembers } from "../members/use-members";
+import { memberName, useMembers } from "../members/use-members";
 import { t } from "../messages/i18n";
 import { attempt } from "../messages/outcomes";
 import { useNavigator } from "../navigation/routes";
@@ -23,7 +23,7 @@ function MemberPicker(field: FieldProps<string | null | undefined>): ReactNode {
     <PickerField
       {...field}
       label={t("staff.account")}
-      options={members.map(({ email, displayName }) => ({ id: email, label: displayName || email, detail: email }))}
+      options={members.map((member) => ({ id: member.email, label: memberName(member), detail: member.email }))}
     />
   );
 }

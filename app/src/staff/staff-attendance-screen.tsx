@@ -1,7 +1,6 @@
-import { seesWholeOrganization } from "@rollbook/core/access/reach";
-import { EVERYTHING, isIn } from "@rollbook/core/records/filter";
 import type { DataStore } from "@rollbook/core/store/data-store";
 import type { ReactNode } from "react";
+import { centersRunBy } from "../centers/filters";
 import { useIsBeyondDevice, useOlderRows } from "../data/use-older-rows";
 import { useQuery, useToday } from "../data/use-store";
 import { optionsFrom } from "../forms/reference-field";
@@ -18,11 +17,7 @@ import { StaffSheet } from "./staff-sheet";
 
 function ownCenters(store: DataStore): Option[] {
   const { member } = store.membership;
-  return optionsFrom(
-    store,
-    "centers",
-    seesWholeOrganization(member) ? EVERYTHING : isIn("id", member.centerIds),
-  ).filter(({ archived }) => !archived);
+  return optionsFrom(store, "centers", centersRunBy(member)).filter(({ archived }) => !archived);
 }
 
 export function StaffAttendanceScreen(): ReactNode {

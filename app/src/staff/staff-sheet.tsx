@@ -8,6 +8,7 @@ import type { ReactNode } from "react";
 import { listByName } from "../data/labels";
 import { useQuery, useStore } from "../data/use-store";
 import { FormPage } from "../forms/form-page";
+import { draftKeyOf } from "../forms/kept-drafts";
 import { PeriodFields } from "../forms/period-fields";
 import { useForm } from "../forms/use-form";
 import { RowsCard } from "../kit/card";
@@ -70,7 +71,7 @@ export function StaffSheet({ centerId, date, obstacle, children }: Props): React
   );
   // Values are keyed by person and field, as in "<staff id>.checkIn".
   const form = useForm<Record<string, string | null | undefined>>({
-    draftKey: [store.membership.member.id, "staffAttendance", centerId, date].join("/"),
+    draftKey: draftKeyOf(store, "staffAttendance", centerId, date),
     defaults: () =>
       Object.fromEntries(
         lines.flatMap(({ person, stored }) => FIELDS.map((name) => [`${person.id}.${name}`, stored?.[name]])),

@@ -5,7 +5,7 @@ import { useStore, useStoreValue } from "../data/use-store";
 import type { Status } from "../kit/badge";
 import { t } from "../messages/i18n";
 
-export type WriteState = "waiting" | "held";
+type WriteState = "waiting" | "held";
 
 const statesByStatus = new WeakMap<SyncStatus, Map<string, WriteState>>();
 
