@@ -1,6 +1,7 @@
 import { toAsciiDigits } from "@rollbook/core/languages/digits";
 import { type ComponentRef, createContext, type ReactNode, use, useState } from "react";
 import { Platform, TextInput, type TextInputProps } from "react-native";
+import { t } from "../messages/i18n";
 import { IconButton } from "./button";
 import { FieldFrame, type FieldProps, useControlStyle, useField } from "./field-frame";
 import { Column } from "./stack";

@@ -197,7 +197,7 @@ export const ENTITIES = {
   attendance: {
     sessionId: classify("structure", reference("sessions")),
     beneficiaryId,
-    /** The session's date and start time, by which an index finds a person's last marks. */
+    /** The session's date and start time, which put a person's marks in order without a look at each session. */
     startsAt: classify("structure", derived(text(16))),
     status: classify("structure", choice(MARK_STATUSES)),
     note: classify("detail", optional(text(500))),
