@@ -81,7 +81,7 @@ export function RegisterScreen(): ReactNode {
   return (
     <FormPage title={t("accounts.register")} form={form} submit={{ label: t("accounts.register"), onPress: submit }}>
       {serverField(form)}
-      <TextField {...form.field("name", t("accounts.yourName"))} kind="name" />
+      <TextField {...form.field("name", t("accounts.yourName"))} optional kind="name" />
       <TextField {...form.field("email", t("fields.email"))} kind="signInName" />
       <TextField
         {...form.field("password", t("fields.password"))}

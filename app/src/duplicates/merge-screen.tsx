@@ -169,7 +169,7 @@ export function MergeScreen(): ReactNode {
     >
       <Text ink="muted">{t("duplicates.mergeNote")}</Text>
       <Card padded>
-        <Row gap={2} style={{ alignItems: "flex-end" }}>
+        <Row gap={2} style={{ alignItems: "flex-start" }}>
           <Heading person={kept} />
           <Heading person={other} />
         </Row>

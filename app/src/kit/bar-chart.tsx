@@ -34,7 +34,7 @@ function HiddenTable({ title, categoryAxis, valueAxis, bars, legend }: Chart): R
 
 function LegendEntry({ ink, label }: { ink: keyof Colors; label: string }): ReactNode {
   return (
-    <Row gap={1}>
+    <Row gap={1} style={{ flexShrink: 1 }}>
       <View style={{ width: space(2.5), height: space(2.5), borderRadius: 2, backgroundColor: useColors()[ink] }} />
       <Text variant="tiny" ink="muted">
         {label}

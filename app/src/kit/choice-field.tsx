@@ -12,12 +12,15 @@ import { Touchable, type ViewInstance } from "./touchable";
 interface Props<Choice, Value> extends FieldProps<Value> {
   choices: readonly Choice[];
   labelOf(choice: Choice): string;
+  /** For a row that shows the label itself. */
+  bare?: boolean;
 }
 
 /** A few choices, each one tap away. A value that is a list allows several. */
 export function ChoiceField<Choice extends string, Value extends string | string[] | null | undefined>({
   choices,
   labelOf,
+  bare,
   ...field
 }: Props<Choice, Value>): ReactNode {
   const { frame, control } = useField<ViewInstance>(field);
@@ -25,7 +28,7 @@ export function ChoiceField<Choice extends string, Value extends string | string
   const several = Array.isArray(field.value) ? (field.value as Choice[]) : undefined;
   const stop = Math.max(choices.indexOf(field.value as unknown as Choice), 0);
   return (
-    <FieldFrame {...field} {...frame}>
+    <FieldFrame {...field} {...frame} label={bare ? undefined : field.label}>
       <Row
         wrap
         gap={2}

@@ -24,6 +24,8 @@ export interface Table<Link> {
 }
 
 const CHARACTER_WIDTH = { heading: 6.4, figure: 8 };
+/** In a shorter word, one wide letter outweighs the average. */
+const SHORTEST_WORD = 4;
 const NAME_WIDTH = { alone: 96, withDetail: 144 };
 
 interface TableLayout {
@@ -46,7 +48,7 @@ export function useTableLayout(columns: string[], rows: TableRow<unknown>[], roo
   const wide = useIsWide();
   const gutter = space(wide ? 3 : 2);
   const widths = columns.map((column, index) => {
-    const words = column.split(" ").map((word) => word.length * CHARACTER_WIDTH.heading);
+    const words = column.split(" ").map((word) => Math.max(word.length, SHORTEST_WORD) * CHARACTER_WIDTH.heading);
     const figures = rows.map(({ cells }) => (cells[index]?.text.length ?? 0) * CHARACTER_WIDTH.figure);
     return Math.max(TOUCH_TARGET, Math.ceil(Math.max(...words, ...figures) * fontScale) + space(2));
   });

@@ -1,4 +1,3 @@
-import { STAFF_STATUSES } from "@rollbook/core/records/choices";
 import type { Visible } from "@rollbook/core/records/entities";
 import { all, any, is, isIn, related } from "@rollbook/core/records/filter";
 import type { StaffMark, StaffSheetInput } from "@rollbook/core/staff/attendance";
@@ -9,24 +8,16 @@ import { listByName } from "../data/labels";
 import { useQuery, useStore } from "../data/use-store";
 import { FormPage } from "../forms/form-page";
 import { draftKeyOf } from "../forms/kept-drafts";
-import { PeriodFields } from "../forms/period-fields";
 import { useForm } from "../forms/use-form";
 import { RowsCard } from "../kit/card";
-import { ChoiceField } from "../kit/choice-field";
 import { EmptyState } from "../kit/empty-state";
-import type { FieldProps } from "../kit/field-frame";
-import { Cell, Row } from "../kit/stack";
-import { space } from "../kit/tokens";
 import { t } from "../messages/i18n";
 import { showDone } from "../messages/outcomes";
 import { useRecordActions } from "../records/use-record-actions";
 import { AttentionBanner } from "../sync/attention-banner";
 import { PendingBadge } from "../sync/pending-badge";
 import { runOrResend, useRefused } from "../sync/use-refused";
-
-const FIELDS = ["status", "checkIn", "checkOut"] as const;
-
-type MarkField = (typeof FIELDS)[number];
+import { MARK_FIELDS, StaffLine } from "./staff-line";
 
 interface Line {
   person: Visible<"staff">;
@@ -74,14 +65,14 @@ export function StaffSheet({ centerId, date, obstacle, children }: Props): React
     draftKey: draftKeyOf(store, "staffAttendance", centerId, date),
     defaults: () =>
       Object.fromEntries(
-        lines.flatMap(({ person, stored }) => FIELDS.map((name) => [`${person.id}.${name}`, stored?.[name]])),
+        lines.flatMap(({ person, stored }) => MARK_FIELDS.map((name) => [`${person.id}.${name}`, stored?.[name]])),
       ),
     startingEdits: refusedValues && Object.fromEntries(refusedValues),
     // The command names a row by its place in what was sent.
     fieldOf: (path) => path.replace(/^records\.(\d+)/, (_, row: string) => records[Number(row)]?.staffId ?? ""),
   });
   const records: StaffMark[] = lines.flatMap(({ person }) => {
-    const edited = FIELDS.filter((name) => `${person.id}.${name}` in form.edits);
+    const edited = MARK_FIELDS.filter((name) => `${person.id}.${name}` in form.edits);
     return edited.length === 0
       ? []
       : {
@@ -97,8 +88,6 @@ export function StaffSheet({ centerId, date, obstacle, children }: Props): React
       runOrResend(store, { name: "staffAttendance.save", input: { centerId, date, records } }, refused);
     if (records.length > 0 && (await form.submit(send))) showDone(t("attendance.saved"));
   };
-  const field = (person: Line["person"], name: MarkField, label: string): FieldProps<string | null | undefined> =>
-    form.field(`${person.id}.${name}`, label);
 
   return (
     <FormPage
@@ -119,31 +108,11 @@ export function StaffSheet({ centerId, date, obstacle, children }: Props): React
       {lines.length > 0 && (
         <RowsCard>
           {lines.map(({ person }) => (
-            <Row
+            <StaffLine
               key={person.id}
-              wrap
-              gap={3}
-              role="group"
-              aria-label={person.fullName}
-              style={{ paddingHorizontal: space(4), paddingVertical: space(3) }}
-            >
-              <Cell minWidth={280}>
-                <ChoiceField
-                  {...field(person, "status", person.fullName)}
-                  choices={STAFF_STATUSES}
-                  labelOf={(status) => t(`staff.statuses.${status}`)}
-                />
-              </Cell>
-              {form.values[`${person.id}.status`] === "present" && (
-                <Cell minWidth={280}>
-                  <PeriodFields
-                    mode="time"
-                    start={{ ...field(person, "checkIn", t("fields.checkIn")), optional: true }}
-                    end={{ ...field(person, "checkOut", t("fields.checkOut")), optional: true }}
-                  />
-                </Cell>
-              )}
-            </Row>
+              name={person.fullName}
+              field={(name, label) => form.field(`${person.id}.${name}`, label)}
+            />
           ))}
         </RowsCard>
       )}

@@ -7,7 +7,7 @@ export const language = {
   formats: {
     labelled: "{{label}}: {{value}}",
     listSeparator: "، ",
-    times: "{{from}} إلى {{to}}",
+    times: "{{from}} إلى {{to}}",
   },
   notifications: "الإشعارات",
 };
