@@ -85,7 +85,7 @@ test("4. An invited teacher, linked to a group, sees only that group's sessions"
   await field(secondPage, "E-mail address or username").fill(username);
   await field(secondPage, "Password").fill(PASSWORD);
   await button(secondPage, "Join").click();
-  await expect(button(secondPage, /Take attendance$/)).toHaveText([/Reading · Falcons/]);
+  await expect(button(secondPage, /Take attendance/)).toHaveText([/Reading · Falcons/]);
   await expect(button(page, new RegExp(`^${username}.*Active`))).toBeVisible();
 });
 
@@ -105,7 +105,7 @@ test("6. Two present, one late and one excused make the session held and the rat
   const marks = { Aya: "Present", Bilal: "Present", Dana: "Late", Faris: "Excused" };
   const { session } = await addClass(admin, Object.keys(marks));
   await signIn(page, admin);
-  await button(page, /^Reading · Falcons/).click();
+  await button(page, / Reading · Falcons/).click();
   for (const [person, name] of Object.entries(marks)) await status(page, person, name).click();
   await button(page, "Save").click();
   await expect(shown(page, "Held")).toBeVisible();
@@ -117,7 +117,7 @@ test("6. Two present, one late and one excused make the session held and the rat
 test("7. A cancelled session offers no way to record attendance", async ({ page, admin }) => {
   await addClass(admin, ["Aya"]);
   await signIn(page, admin);
-  await button(page, /^Reading · Falcons/).click();
+  await button(page, / Reading · Falcons/).click();
   await expect(page.getByRole("radio")).toHaveCount(4);
   await button(page, "Edit").click();
   await button(page, "Cancel session").click();
@@ -136,9 +136,9 @@ test("8. A sheet saved in airplane mode shows pending sync, and reaches another 
   const { group } = await addClass(admin, ["Aya", "Bilal"]);
   await signIn(page, await admin.invite({ role: "teacher", groupIds: [group.id] }));
   await signIn(secondPage, admin);
-  await button(secondPage, /^Reading · Falcons/).click();
+  await button(secondPage, / Reading · Falcons/).click();
   await context.setOffline(true);
-  await button(page, /^Reading · Falcons/).click();
+  await button(page, / Reading · Falcons/).click();
   await status(page, "Bilal", "Absent").click();
   await button(page, "Mark the rest present and save").click();
   await expect(shown(page, "pending sync")).toBeVisible();
@@ -211,7 +211,7 @@ test("12. A revoked member can no longer load any data", async ({ page, admin, s
   await addClass(admin, ["Zubaida"]);
   const viewer = await admin.invite({ role: "viewer", wholeOrganization: true, displayName: "Vera" });
   await signIn(secondPage, viewer);
-  await expect(button(secondPage, /^Reading · Falcons/)).toBeVisible();
+  await expect(button(secondPage, / Reading · Falcons/)).toBeVisible();
   await signIn(page, admin);
   await button(page, "Members").click();
   await button(page, /^Vera/).click();

@@ -19,14 +19,14 @@ test("roll call for 60 people is done by keyboard alone, with one Tab stop for e
     await expect(control).toBeFocused();
   };
 
-  await tabTo(button(page, /^Reading · Falcons/));
+  await tabTo(button(page, / Reading · Falcons/));
   await press("Enter");
   await tabTo(status(page, "Pupil 01", "Present"));
   await press("ArrowRight", "Space", "ArrowLeft", "ArrowLeft", "Enter");
   await tabTo(field(page, "Note"));
   await page.keyboard.type("Ill");
   await press("Tab", "Enter");
-  await expect(button(page, "Note for Pupil 01")).toBeFocused();
+  await expect(button(page, /^Note for Pupil 01,/)).toBeFocused();
   await press("ArrowDown");
   // Far more rows than are drawn at once, so the later ones reuse those of the first.
   for (const name of names.slice(1, -1)) {

@@ -31,7 +31,7 @@ test("the rest of the script is asked for again if its download fails", async ({
 test("once Home shows, screens that were never opened open without a network", async ({ page, context, admin }) => {
   await addClass(admin, ["Aya"]);
   await signIn(page, admin);
-  const session = button(page, /^Reading · Falcons/);
+  const session = button(page, / Reading · Falcons/);
   await expect(session).toBeVisible();
   await context.setOffline(true);
   await session.click();

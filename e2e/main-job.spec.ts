@@ -22,7 +22,7 @@ test("a newcomer goes from an empty server to a roll call and its report, by the
   await step("Add an activity", { Name: "Reading" });
   await step("Schedule a session", { Location: "Room 2" });
 
-  await button(page, /^Reading · Falcons/).click();
+  await button(page, / Reading · Falcons/).click();
   await status(page, "Bilal", "Absent").click();
   await status(page, "ليلى", "Excused").click();
   await button(page, "Mark the rest present and save").click();
@@ -50,7 +50,7 @@ test("roll call for 30 people with two absent takes four taps from Home", async 
     window.addEventListener("pointerdown", () => window.taps++, true);
   });
 
-  await button(page, /^Reading · Falcons/).click();
+  await button(page, / Reading · Falcons/).click();
   await status(page, "Pupil 03", "Absent").click();
   await page.mouse.wheel(0, 3000);
   await status(page, "Pupil 29", "Absent").click();

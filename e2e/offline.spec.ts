@@ -24,7 +24,7 @@ async function teacherWithClass(page, admin) {
 }
 
 async function markAyaAbsent(page) {
-  await button(page, /^Reading · Falcons/).click();
+  await button(page, / Reading · Falcons/).click();
   await status(page, "Aya", "Absent").click();
   await button(page, "Mark the rest present and save").click();
   await expect(shown(page, "pending sync")).toBeVisible();
@@ -62,11 +62,11 @@ test("marks saved offline survive closing the page, show on an offline start, an
   await reopened.goto(`/sessions/${session.id}`);
   await expect(status(reopened, "Aya", "Absent")).toBeChecked();
   await expect(shown(reopened, "pending sync")).toBeVisible();
-  await button(reopened, "Note for Aya").click();
+  await button(reopened, /^Note for Aya,/).click();
   await expect(reopened.getByRole("img", { name: "Photo" }).first()).toBeVisible();
 
   await signIn(secondPage, admin);
-  await button(secondPage, /^Reading · Falcons/).click();
+  await button(secondPage, / Reading · Falcons/).click();
   await expect(shown(secondPage, "2 unmarked")).toBeVisible();
   line.mend();
   await expect(status(secondPage, "Aya", "Absent")).toBeChecked();
@@ -94,7 +94,7 @@ test("a person is registered, enrolled, photographed and marked in one offline s
   await button(page, "Capture").click();
   await expect(button(page, "Retake photo")).toBeVisible();
   await button(page, "Save").click();
-  await button(page, /^Reading · Falcons/).click();
+  await button(page, / Reading · Falcons/).click();
   await expect(shown(page, "code pending")).toBeVisible();
   await status(page, "Zaid", "Late").click();
   await button(page, "Save").click();

@@ -1,7 +1,7 @@
 import { addDays } from "@rollbook/core/calendar/days";
 import { addClass, button, expect, field, shown, signIn, status, test } from "./fixtures";
 
-const openToday = (page) => button(page, /^Reading · Falcons/).click();
+const openToday = (page) => button(page, / Reading · Falcons/).click();
 /** Leaves the page loadable and cuts off the API. */
 const cutApi = (page) => page.route(/\/(orgs|auth)\b/, (route) => route.abort());
 
@@ -14,7 +14,7 @@ test("unsaved marks survive leaving and a reload, and marking all present can be
   await expect(shown(page, "2 present")).toBeVisible();
   await button(page, "Undo mark all present").click();
   await button(page, "Back").click();
-  await button(page, /Not saved yet$/).click();
+  await button(page, /Not saved yet/).click();
   await page.reload();
   await expect(status(page, "Aya", "Late")).toBeChecked();
   await expect(shown(page, "1 unmarked")).toBeVisible();
@@ -51,7 +51,7 @@ test("an old sheet loads on demand, and offers to enroll people who joined after
   await signIn(page, admin);
   await button(page, "Attendance").click();
   await field(page, "Date").fill(old.date);
-  await button(page, /Not recorded$/).click();
+  await button(page, / Not recorded/).click();
   await button(page, "Enroll from this date").click();
   await button(page, "Mark the rest present and save").click();
   await expect(shown(page, "Held")).toBeVisible();

@@ -124,7 +124,7 @@ test("offline, a Coordinator is warned of a clash, and changes and cancels the r
   await button(page, "Timetable").click();
   const editNextWeeks = async () => {
     await button(page, "Next week").click();
-    await button(page, /^Reading · Falcons/).click();
+    await button(page, / Reading · Falcons/).click();
     await button(page, "Edit").click();
     await page.getByRole("radio", { name: "This and following" }).click();
   };
@@ -137,7 +137,7 @@ test("offline, a Coordinator is warned of a clash, and changes and cancels the r
   await button(page.getByRole("dialog"), "Cancel this and following").click();
   await button(page, "Back").click();
   await button(page, "Next week").click();
-  await expect(button(page, /^Reading · Falcons.*Cancelled, pending sync$/)).toBeVisible();
+  await expect(button(page, / Reading · Falcons.*Cancelled,? pending sync/)).toBeVisible();
   await context.setOffline(false);
   const series = async () =>
     (await admin.get("sessions")).items.filter(({ seriesId }) => seriesId).sort((a, b) => a.date.localeCompare(b.date));
@@ -167,7 +167,7 @@ test("a distribution takes people by search or quick registration, and warns of 
   ]);
   const session = await addSession(admin.today);
   await signIn(page, teacher);
-  await button(page, /^Kits/).click();
+  await button(page, /\d Kits/).click();
   const add = async (name) => {
     await button(page, "Add person").click();
     await page.getByRole("dialog").getByRole("radio", { name }).click();

@@ -4,7 +4,7 @@ import { MARK_STATUSES, type MarkStatus } from "@rollbook/core/records/choices";
 import { memo, type ReactNode, useState } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { codeOf } from "../data/labels";
-import { Badge } from "../kit/badge";
+import type { Status } from "../kit/badge";
 import { Icon } from "../kit/icon";
 import { arrowKeys } from "../kit/keyboard";
 import { ListRow } from "../kit/list-row";
@@ -89,6 +89,7 @@ export const MarkRow = memo(function MarkRow({ sessionId, line, onOpenNote }: Pr
   const { person, status, note } = useEntry(sessionId, line);
   const mark = useMark(sessionId);
   const name = fullName(person);
+  const underName = note ?? codeOf(person);
   const wide = useIsWide();
   const { width } = useWindowDimensions();
   const fontScale = useFontScale();
@@ -101,7 +102,7 @@ export const MarkRow = memo(function MarkRow({ sessionId, line, onOpenNote }: Pr
       style={{ paddingVertical: space(1.5), paddingHorizontal: space(wide ? 3 : 2) }}
     >
       <Touchable
-        label={t("attendance.noteFor", { name })}
+        label={`${t("attendance.noteFor", { name })}, ${underName}`}
         tabStop={false}
         onPress={() => onOpenNote(person.id)}
         style={styles.person}
@@ -109,7 +110,7 @@ export const MarkRow = memo(function MarkRow({ sessionId, line, onOpenNote }: Pr
         <Text>{name}</Text>
         <Row gap={1}>
           <Text variant="tiny" ink={note ? "info" : "muted"} numberOfLines={1}>
-            {note ?? codeOf(person)}
+            {underName}
           </Text>
           <Icon name="note" size={12} ink={note ? "info" : "muted"} />
         </Row>
@@ -133,10 +134,8 @@ export const MarkRow = memo(function MarkRow({ sessionId, line, onOpenNote }: Pr
 
 export function ReadOnlyMarkRow({ person, mark }: SheetLine): ReactNode {
   const { status, note } = mark ?? {};
-  const badge = status ? (
-    <Badge icon={status} tone={STATUS_TONES[status]} label={t(`attendance.statuses.${status}`)} />
-  ) : (
-    <Badge icon="open" tone="muted" label={t("attendance.unmarked")} />
-  );
-  return <ListRow title={fullName(person)} subtitle={joinParts(person.code, note)} trailing={badge} />;
+  const shown: Status = status
+    ? { icon: status, tone: STATUS_TONES[status], label: t(`attendance.statuses.${status}`) }
+    : { icon: "open", tone: "muted", label: t("attendance.unmarked") };
+  return <ListRow title={fullName(person)} subtitle={joinParts(person.code, note)} status={shown} />;
 }

@@ -9,7 +9,7 @@ const todaysSession = (store) => store.list("sessions", is("date", TODAY))[0];
 test("roll call for 30 people with two absent takes four taps from Home", async () => {
   const { store } = await openAppAs("teacher");
 
-  await press(/Take attendance$/);
+  await press(/Take attendance/);
   await fireEvent.press((await toggles("Absent"))[1]);
   await fireEvent.press((await toggles("Absent"))[4]);
   await press("Mark the rest present and save");
@@ -22,17 +22,17 @@ test("roll call for 30 people with two absent takes four taps from Home", async 
 
 test("leaving a sheet keeps its unsaved marks", async () => {
   const { store } = await openAppAs("teacher");
-  await press(/Take attendance$/);
+  await press(/Take attendance/);
   await fireEvent.press((await toggles("Late"))[0]);
   await press("Back");
-  await press(/Not saved yet$/);
+  await press(/Not saved yet/);
   expect((await toggles("Late"))[0]).toBeChecked();
   expect(todaysSession(store).status).toBe("scheduled");
 });
 
 test("marking all present leaves a saved absence alone", async () => {
   await openAppAs("teacher");
-  await press(/Take attendance$/);
+  await press(/Take attendance/);
   await fireEvent.press((await toggles("Absent"))[0]);
   await press("Save marks so far");
   await screen.findByText("Held");
@@ -42,7 +42,7 @@ test("marking all present leaves a saved absence alone", async () => {
 
 test("a saved sheet that some people are missing from shows as incomplete", async () => {
   await openAppAs("teacher");
-  await press(/Take attendance$/);
+  await press(/Take attendance/);
   await fireEvent.press((await toggles("Present"))[0]);
   await press("Save marks so far");
   await screen.findByText("Held");
@@ -53,7 +53,7 @@ test("a saved sheet that some people are missing from shows as incomplete", asyn
 
 test("a session that is cancelled while it is open loses its controls", async () => {
   const { store } = await openAppAs("admin");
-  await press(/^Reading.*Take attendance$/);
+  await press(/, Reading.*Take attendance/);
   await toggles("Present");
   await act(() => store.run("sessions.cancel", { id: todaysSession(store).id }));
   await screen.findByText("This session is cancelled and takes no attendance");

@@ -11,13 +11,12 @@ import { useCan, useMembership, useQuery, useStore } from "../data/use-store";
 import { type Action, Button } from "../kit/button";
 import { Section } from "../kit/card";
 import { ConfirmDialog } from "../kit/dialog";
-import { ListRow } from "../kit/list-row";
 import { LongRows } from "../kit/long-rows";
 import { Column, Row } from "../kit/stack";
 import { formatPeriod, joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
 import { attempt } from "../messages/outcomes";
-import { PendingBadge } from "../sync/pending-badge";
+import { PendingRow } from "../sync/pending-row";
 
 type Closure = Visible<"closures">;
 
@@ -51,11 +50,7 @@ export function ClosuresSection({ from, action }: { from: Day; action: Action | 
           return (
             <Row key={first.id}>
               <Column grow>
-                <ListRow
-                  title={first.reason}
-                  subtitle={joinParts(formatPeriod(first), where)}
-                  trailing={<PendingBadge id={first.id} />}
-                />
+                <PendingRow id={first.id} title={first.reason} subtitle={joinParts(formatPeriod(first), where)} />
               </Column>
               {set.some(isOwn) && (
                 <Button kind="quiet" label={t("common.undo")} onPress={() => setUndoing(set.filter(isOwn))} />

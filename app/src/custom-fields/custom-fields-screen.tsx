@@ -12,7 +12,6 @@ import { RowsCard, Section } from "../kit/card";
 import { CheckField } from "../kit/check-field";
 import { ChoiceField } from "../kit/choice-field";
 import { ConfirmedButton } from "../kit/dialog";
-import { ListRow } from "../kit/list-row";
 import { Page } from "../kit/page";
 import { Row } from "../kit/stack";
 import { Text } from "../kit/text";
@@ -20,7 +19,7 @@ import { TextField } from "../kit/text-field";
 import { joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
 import { attempt } from "../messages/outcomes";
-import { PendingBadge } from "../sync/pending-badge";
+import { PendingRow } from "../sync/pending-row";
 import type { FieldDefinition } from "./definitions";
 import { customFieldsIn, readyMadeFields } from "./definitions";
 
@@ -95,15 +94,15 @@ export function CustomFieldsScreen(): ReactNode {
       <Text ink="muted">{t("customFields.introduction")}</Text>
       <RowsCard empty={t("customFields.empty")}>
         {definitions.map((definition) => (
-          <ListRow
+          <PendingRow
             key={definition.id}
+            id={definition.id}
             title={definition.label}
             subtitle={joinParts(
               t(`customFields.types.${definition.type}`),
               definition.isPrivate && t("fields.isPrivate"),
               definition.archived && t("common.archived"),
             )}
-            trailing={<PendingBadge id={definition.id} />}
             onPress={() => setOpen({ definition })}
           />
         ))}

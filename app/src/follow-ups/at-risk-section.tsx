@@ -5,7 +5,6 @@ import type { ReactNode } from "react";
 import { useState } from "react";
 import { groupsOf } from "../beneficiaries/describe-person";
 import { useStore } from "../data/use-store";
-import { Badge } from "../kit/badge";
 import { Button } from "../kit/button";
 import { Section } from "../kit/card";
 import { ListRow } from "../kit/list-row";
@@ -39,8 +38,7 @@ export function AtRiskSection({ atRisk }: { atRisk: PersonAtRisk[] }): ReactNode
               <ListRow
                 title={fullName(person)}
                 subtitle={joinParts(t("followUps.absences", { absences, among }), groupsOf(store, person.id))}
-                trailing={done && <Badge icon="done" tone="accent" label={done} />}
-                trailingLabel={done}
+                status={done ? { icon: "done", tone: "accent", label: done } : undefined}
                 onPress={actions.open("beneficiaries", person.id)}
               />
               <Row wrap style={{ paddingHorizontal: space(1), marginTop: -space(2) }}>

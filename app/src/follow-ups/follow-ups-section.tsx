@@ -5,11 +5,10 @@ import type { ReactNode } from "react";
 import { useState } from "react";
 import { useCan, useRowsRevision, useStore } from "../data/use-store";
 import { Section } from "../kit/card";
-import { ListRow } from "../kit/list-row";
 import { LongRows } from "../kit/long-rows";
 import { formatDay, joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
-import { PendingBadge } from "../sync/pending-badge";
+import { PendingRow } from "../sync/pending-row";
 import { FollowUpDialog } from "./follow-up-dialog";
 
 export function FollowUpsSection({ person }: { person: Visible<"beneficiaries"> }): ReactNode {
@@ -25,11 +24,11 @@ export function FollowUpsSection({ person }: { person: Visible<"beneficiaries"> 
     >
       <LongRows items={followUps} empty={t("followUps.empty")}>
         {(followUp) => (
-          <ListRow
+          <PendingRow
             key={followUp.id}
+            id={followUp.id}
             title={followUp.note ?? ""}
             subtitle={joinParts(formatDay(followUp.notedOn), followUp.authorName)}
-            trailing={<PendingBadge id={followUp.id} />}
             onPress={mayWrite ? () => setOpen({ followUp }) : undefined}
           />
         )}

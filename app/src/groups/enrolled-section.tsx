@@ -11,14 +11,13 @@ import { useCan, useQuery, useToday } from "../data/use-store";
 import { Banner } from "../kit/banner";
 import type { Action } from "../kit/button";
 import { Section } from "../kit/card";
-import { ListRow } from "../kit/list-row";
 import { LongRows } from "../kit/long-rows";
 import { Column } from "../kit/stack";
 import { formatBirthDate, formatDay, joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
 import { useNavigator } from "../navigation/routes";
 import { useRecordActions } from "../records/use-record-actions";
-import { PendingBadge } from "../sync/pending-badge";
+import { PendingRow } from "../sync/pending-row";
 import { EnrollDialog } from "./enroll-dialog";
 
 interface Enrolled {
@@ -74,11 +73,11 @@ export function EnrolledSection({ group }: { group: Visible<"groups"> }): ReactN
         ) : null}
         <LongRows items={enrolled} empty={t("groups.nobody")}>
           {({ person, enrollment }) => (
-            <ListRow
+            <PendingRow
               key={person.id}
+              id={person.id}
               title={fullName(person)}
               subtitle={joinParts(codeOf(person), describeComing(enrollment, today) ?? describeBirth(person))}
-              trailing={<PendingBadge id={person.id} />}
               onPress={actions.open("beneficiaries", person.id)}
               action={mayEnroll ? moveAction(person) : undefined}
             />

@@ -10,5 +10,5 @@ test("on a free day, a Teacher's Home shows the next day with a session", async 
   await openAppAs("teacher", { now: Date.parse("2027-03-11T09:00:00Z") });
   expect(screen.getByText("No sessions today")).toBeOnTheScreen();
   expect(screen.getByRole("heading", { name: /Wednesday,? 17 March/ })).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: /^Reading.*Scheduled$/ })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: /, Reading.*Scheduled/ })).toBeOnTheScreen();
 });

@@ -8,7 +8,6 @@ import { useState } from "react";
 import { customFieldsIn } from "../custom-fields/definitions";
 import { useStore } from "../data/use-store";
 import type { Status } from "../kit/badge";
-import { Badge } from "../kit/badge";
 import { Button } from "../kit/button";
 import { Card, Section } from "../kit/card";
 import { ListRow } from "../kit/list-row";
@@ -76,8 +75,7 @@ export function ColumnsSection({ kind, preview: { columns, sheets, sheet }, onAn
               key={column.column}
               title={nameOfColumn(column)}
               subtitle={joinParts(...column.samples.slice(0, 2).map((sample) => sample.slice(0, SAMPLE_LENGTH)))}
-              trailing={<Badge {...status} />}
-              trailingLabel={status.label}
+              status={status}
               onPress={() => setRemapping(column)}
             />
           );

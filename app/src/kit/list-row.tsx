@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { Badge, type Status } from "./badge";
 import { type Action, IconButton } from "./button";
 import { Icon } from "./icon";
 import { Column, Row } from "./stack";
@@ -6,11 +7,13 @@ import { Text } from "./text";
 import { space } from "./tokens";
 import { Touchable } from "./touchable";
 
-interface Props {
+export interface ListRowProps {
   title: string;
   subtitle?: string | undefined;
   leading?: ReactNode;
   /** Sits at the end of the row, or under the text where there is no room. */
+  status?: Status | undefined;
+  /** Sits there too. */
   trailing?: ReactNode;
   /** What a screen reader says for `trailing`. */
   trailingLabel?: string | undefined;
@@ -19,7 +22,16 @@ interface Props {
   action?: Required<Action> | undefined;
 }
 
-export function ListRow({ title, subtitle, leading, trailing, trailingLabel, onPress, action }: Props): ReactNode {
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  status,
+  trailing,
+  trailingLabel,
+  onPress,
+  action,
+}: ListRowProps): ReactNode {
   const content = (
     <Row gap={3} style={{ paddingHorizontal: space(4), paddingVertical: space(3), minHeight: space(13) }}>
       {leading}
@@ -32,6 +44,7 @@ export function ListRow({ title, subtitle, leading, trailing, trailingLabel, onP
             </Text>
           ) : null}
         </Column>
+        {status && <Badge {...status} />}
         {trailing}
       </Row>
       {onPress && !action && <Icon name="next" size={18} />}
@@ -39,7 +52,7 @@ export function ListRow({ title, subtitle, leading, trailing, trailingLabel, onP
   );
   const row = onPress ? (
     <Touchable
-      label={[title, subtitle, trailingLabel].filter(Boolean).join(", ")}
+      label={[title, subtitle, status?.label, trailingLabel].filter(Boolean).join(", ")}
       onPress={onPress}
       style={{ outlineOffset: -2 }}
     >

@@ -1,5 +1,5 @@
 import type { ComponentRef, ReactNode, Ref } from "react";
-import { Pressable, type PressableProps, StyleSheet, type View, type ViewProps } from "react-native";
+import { Platform, Pressable, type PressableProps, StyleSheet, type View, type ViewProps } from "react-native";
 import { controlKeys } from "./keyboard";
 import { useColors } from "./theme";
 import { TOUCH_TARGET } from "./tokens";
@@ -7,8 +7,10 @@ import { TOUCH_TARGET } from "./tokens";
 export type ViewInstance = ComponentRef<typeof View>;
 
 interface Props extends Omit<PressableProps, "style" | "children" | "onPress"> {
-  /** What a screen reader says. */
+  /** What a screen reader says. It holds the words that are shown, in their order, so that voice control finds it. */
   label: string;
+  /** The label says only what is shown. A browser then reads that out itself, each part in its own direction. */
+  asShown?: boolean;
   onPress(): void;
   /** A background of its own, which then dims when pressed instead of being replaced. */
   fill?: string | undefined;
@@ -26,6 +28,7 @@ const styles = StyleSheet.create({
 /** Everything that can be tapped: large enough for a thumb, labelled, and visibly pressed. */
 export function Touchable({
   label,
+  asShown,
   role = "button",
   fill,
   tabStop = true,
@@ -39,7 +42,7 @@ export function Touchable({
       {...props}
       {...controlKeys({ role, tabStop, onPress: disabled ? undefined : props.onPress })}
       role={role}
-      aria-label={label}
+      aria-label={asShown && Platform.OS === "web" ? undefined : label}
       disabled={disabled}
       style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
         styles.target,

@@ -11,6 +11,7 @@ import { SearchBox } from "../kit/search-box";
 import { useIsWide } from "../kit/theme";
 import { t } from "../messages/i18n";
 import { useNavigator } from "../navigation/routes";
+import { usePending } from "../sync/pending";
 import { describeScope } from "./describe-scope";
 import { memberName, useMembers } from "./use-members";
 
@@ -44,6 +45,7 @@ export function MembersScreen(): ReactNode {
       {answer.result && found.length === 0 && <EmptyState icon="search" title={t("common.noMatch")} />}
       {found.length > 0 && (
         <RecordList
+          useStatus={usePending}
           subject={query}
           items={found}
           columns={columns}

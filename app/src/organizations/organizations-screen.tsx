@@ -3,7 +3,6 @@ import { type ReactNode, useEffect } from "react";
 import { SignOutButton } from "../accounts/sign-out-button";
 import { useTwoStepSetup } from "../accounts/two-step-setup";
 import { useAccount, useAccountState } from "../accounts/use-account";
-import { Badge } from "../kit/badge";
 import { Banner } from "../kit/banner";
 import { Button } from "../kit/button";
 import { RowsCard } from "../kit/card";
@@ -53,10 +52,10 @@ export function OrganizationsScreen(): ReactNode {
               leading={<Icon name="organizations" ink="accent" />}
               title={membership.organization.name}
               subtitle={t(membership.needsTwoStep ? "twoStep.required" : `roles.${membership.member.role}`)}
-              trailing={
-                membership.organization.id === organizationId && (
-                  <Badge tone="accent" icon="done" label={t("organizations.current")} />
-                )
+              status={
+                membership.organization.id === organizationId
+                  ? { tone: "accent", icon: "done", label: t("organizations.current") }
+                  : undefined
               }
               onPress={() => open(membership)}
             />

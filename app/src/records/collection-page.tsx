@@ -17,7 +17,7 @@ import { space } from "../kit/tokens";
 import { formatCount } from "../messages/format";
 import { t } from "../messages/i18n";
 import type { Listed } from "../navigation/routes";
-import { PendingBadge } from "../sync/pending-badge";
+import { usePending } from "../sync/pending";
 import { useRecordActions } from "./use-record-actions";
 
 /** A page opens with these, and finds places for the thousands below them afterwards. */
@@ -98,7 +98,7 @@ export function CollectionPage<C extends Listed>(props: Props<C>): ReactNode {
           subject={`${view} ${query}`}
           items={opened ? found : found.slice(0, FIRST_ROWS)}
           columns={[name, ...columns]}
-          badgeOf={({ id }) => <PendingBadge id={id} />}
+          useStatus={usePending}
           onOpen={({ id }) => actions.open(collection, id)?.()}
         />
       )}

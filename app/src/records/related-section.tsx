@@ -4,12 +4,11 @@ import { useRowsRevision, useStore } from "../data/use-store";
 import { optionsFrom } from "../forms/reference-field";
 import type { Action } from "../kit/button";
 import { Section } from "../kit/card";
-import { ListRow } from "../kit/list-row";
 import { LongRows } from "../kit/long-rows";
 import { joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
 import type { Screened } from "../navigation/routes";
-import { PendingBadge } from "../sync/pending-badge";
+import { PendingRow } from "../sync/pending-row";
 import { useRecordActions } from "./use-record-actions";
 
 interface Props<C extends Screened> {
@@ -38,11 +37,11 @@ export function RelatedSection<C extends Exclude<Screened, "sessions">>({
     <Section title={title ?? t(`${section}.title`)} action={action}>
       <LongRows items={optionsFrom(useStore(), collection, filter)} empty={empty ?? t(`${section}.empty`)}>
         {({ id, label, detail, archived }) => (
-          <ListRow
+          <PendingRow
             key={id}
+            id={id}
             title={label}
             subtitle={joinParts(describe ? describe(id) : detail, archived && t("common.archived"))}
-            trailing={<PendingBadge id={id} />}
             onPress={actions.open(collection, id)}
           />
         )}

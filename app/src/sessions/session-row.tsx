@@ -77,16 +77,20 @@ export function SessionRow({ session, withDate, atKnownCenter }: Props): ReactNo
   const badges = statuses.map((status) => <Badge key={status.label} {...status} />);
   const { id, date, startTime, endTime, centerId, location } = session;
   const title = sessionTitle(store, session);
-  const when = joinParts(withDate && formatDay(date, "weekday"), sessionTime(session));
+  const [lead, underLead] = withDate
+    ? [formatDay(date, "short"), formatDay(date, "weekdayAlone")]
+    : [startTime, endTime];
   const center = !atKnownCenter && store.list("centers").length > 1 && nameOf(store, "centers", centerId);
   const namesTeacher = wide && !withDate && store.membership.member.role !== "teacher";
   const details = joinParts(
-    center || location,
+    withDate ? sessionTime(session) : center || location,
     substituteOf(store, session) ?? (namesTeacher && namesOf(store, "staff", teacherIdsOf(store, session))),
   );
+  const states = statuses.map(({ label }) => label);
   return (
     <Touchable
-      label={[title, joinParts(when, details), ...statuses.map(({ label }) => label)].join(", ")}
+      label={compact([lead, underLead, title, ...(wide ? [details, ...states] : [...states, details])]).join(", ")}
+      asShown
       onPress={() => navigator.push("sessions.show", { id })}
       style={{ paddingHorizontal: space(4), paddingVertical: space(3), outlineOffset: -2 }}
     >
@@ -95,9 +99,9 @@ export function SessionRow({ session, withDate, atKnownCenter }: Props): ReactNo
           gap={wide ? 0 : 1}
           style={{ minWidth: space(withDate ? 12 : 10), alignSelf: "flex-start", paddingTop: space(0.5) }}
         >
-          <Text variant="label">{withDate ? formatDay(date, "short") : startTime}</Text>
+          <Text variant="label">{lead}</Text>
           <Text variant="small" ink="muted">
-            {withDate ? formatDay(date, "weekdayAlone") : endTime}
+            {underLead}
           </Text>
         </Column>
         <Column grow gap={wide ? 0 : 1}>
@@ -105,7 +109,7 @@ export function SessionRow({ session, withDate, atKnownCenter }: Props): ReactNo
           <Row wrap style={{ columnGap: space(2), rowGap: space(1) }}>
             {!wide && badges}
             <Text variant="small" ink="muted">
-              {withDate ? joinParts(sessionTime(session), substituteOf(store, session)) : details}
+              {details}
             </Text>
           </Row>
         </Column>

@@ -5,7 +5,6 @@ import { orderBy } from "es-toolkit/array";
 import { type ReactNode, useState } from "react";
 import { nameOf, namesOf } from "../data/labels";
 import { useRecord, useStore } from "../data/use-store";
-import { Badge } from "../kit/badge";
 import { Button } from "../kit/button";
 import { Section } from "../kit/card";
 import { Facts } from "../kit/facts";
@@ -66,8 +65,7 @@ function AttendanceTab({ staffId }: { staffId: string }): ReactNode {
           <ListRow
             key={id}
             title={formatDay(date, "weekday")}
-            trailing={status && <Badge {...staffStatus(status)} />}
-            trailingLabel={status && staffStatus(status).label}
+            status={status ? staffStatus(status) : undefined}
             subtitle={joinParts(
               nameOf(store, "centers", centerId),
               (checkIn || checkOut) && formatTimes(checkIn, checkOut),

@@ -26,12 +26,7 @@ function SessionTile({ session }: { session: Session }): ReactNode {
   const title = sessionTitle(store, session);
   return (
     <Touchable
-      label={[
-        title,
-        formatDay(session.date, "weekday"),
-        sessionTime(session),
-        ...statuses.map(({ label }) => label),
-      ].join(", ")}
+      label={[sessionTime(session), title, ...statuses.map(({ label }) => label)].join(", ")}
       fill={cancelled ? undefined : colors[`${statuses[0].tone}Soft`]}
       onPress={() => navigator.push("sessions.show", { id: session.id })}
       style={{ borderRadius: RADIUS.control, padding: space(2), gap: space(1) }}
