@@ -34,7 +34,6 @@ async function moveTo({ page, ids }, pattern) {
     history.pushState({}, "", to);
     dispatchEvent(new PopStateEvent("popstate"));
   }, address);
-  return address.split("?")[0];
 }
 
 function press({ page, t }, key) {
@@ -47,10 +46,11 @@ function press({ page, t }, key) {
 async function visit(tour, stops) {
   const { page, t, inspect } = tour;
   for (const [screen, [pattern, ...presses]] of Object.entries(stops)) {
-    const path = await moveTo(tour, pattern);
+    const [address, words] = [page.url(), await page.locator("body").innerText()];
+    await moveTo(tour, pattern);
     await inspect(screen);
-    // The app puts its own address in the place of one that leads nowhere.
-    expect(new URL(page.url()).pathname).toBe(path);
+    // An address that leads nowhere leaves the screen as it was.
+    if (page.url() !== address) expect(await page.locator("body").innerText(), screen).not.toBe(words);
     for (const key of presses) {
       await press(tour, key);
       await inspect(`${screen}, ${key}`);

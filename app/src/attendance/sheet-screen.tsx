@@ -2,7 +2,7 @@ import { sheetLock } from "@rollbook/core/attendance/edit-window";
 import { idSchema } from "@rollbook/core/records/field";
 import { type ReactNode, useState } from "react";
 import { useIsBeyondDevice, useOlderRows } from "../data/use-older-rows";
-import { useMembership, useRecord, useStore } from "../data/use-store";
+import { useMembership, useRecord, useStore, useToday } from "../data/use-store";
 import { HistoryButton } from "../history/history-button";
 import { Banner } from "../kit/banner";
 import { Button } from "../kit/button";
@@ -37,6 +37,7 @@ function Sheet({ session }: { session: Session }): ReactNode {
   const walkIns = useWalkIns(session, lines);
   const [noteForId, setNoteForId] = useState<string>();
   const lock = sheetLock(session, member, store.now(), organization.timeZone);
+  const isThisYear = useToday().slice(0, 4) === session.date.slice(0, 4);
   const noteFor = lines.find(({ person }) => person.id === noteForId);
   const footer = lock ? (
     <RunningCount statuses={lines.map(({ mark }) => mark?.status ?? null)} />
@@ -48,7 +49,7 @@ function Sheet({ session }: { session: Session }): ReactNode {
       fixed
       title={sessionTitle(store, session)}
       subtitle={joinParts(
-        formatDay(session.date, "weekday"),
+        formatDay(session.date, isThisYear ? "weekday" : "medium"),
         sessionTime(session),
         session.location,
         substituteOf(store, session),
