@@ -1,7 +1,8 @@
 import { statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
+import { TOTP } from "otpauth";
 import { expect, test } from "vitest";
-import { clientFor, newAdmin } from "../testing/client";
+import { clientFor, newAdmin, PASSWORD } from "../testing/client";
 import { failure, newFolder, printed, started } from "../testing/command";
 
 const start = (...commandLine) => started(commandLine);
@@ -66,6 +67,20 @@ test("reset-password prints a code that sets a new password, while the server ru
   expect(reply.status).toBe(200);
   expect(await failure(["reset-password", "nobody", "--data", data])).toContain("No account");
   expect(await failure(["reset-password", email, "--data", newFolder()])).toContain("There is no Rollbook database");
+});
+
+test("reset-password --two-step lets in someone who has lost both phone and recovery codes", async () => {
+  const data = newFolder();
+  const { ok, send, session } = await newAdmin((await start("serve", "--data", data)).url);
+  const { secret } = await ok("POST", "/auth/two-step/start", { password: PASSWORD });
+  await ok("POST", "/auth/two-step/confirm", { twoStepCode: new TOTP({ secret }).generate() });
+  const { email } = session.user;
+  const resetWith = async (...flags) => {
+    const [, code] = (await printed(["reset-password", email, "--data", data, ...flags])).match(/code: (\S+)/);
+    return (await send("POST", "/auth/reset", { email, code, password: "a brand new password" })).status;
+  };
+  expect(await resetWith()).not.toBe(200);
+  expect(await resetWith("--two-step")).toBe(200);
 });
 
 test("the demo refuses a folder with real data", async () => {

@@ -1,6 +1,8 @@
 import { randomUUID } from "node:crypto";
+import { is } from "@rollbook/core/records/filter";
 import { expect, test } from "vitest";
 import { fieldCodes } from "../testing/client";
+import { openDevice } from "../testing/device";
 import { marks, school } from "../testing/school";
 import { TODAY, testServer } from "../testing/test-server";
 
@@ -113,4 +115,17 @@ test("a group's copy has its teachers, activities and present people, who leave 
     "old 2026-01-01 2027-04-01",
     ...Array(3).fill("old 2026-01-01 2027-08-31"),
   ]);
+});
+
+test("a copy that is made offline shows at once, and the server makes the same enrollments of it", async () => {
+  const { admin, group } = await twoGroups();
+  const device = await openDevice(admin);
+  device.goOffline();
+  const copyId = randomUUID();
+  await device.store.run("groups.copy", { id: group.id, values: { copyId, name: "North 2", startDate: "2027-09-01" } });
+  const predicted = device.store.list("enrollments", is("groupId", copyId)).map(({ id }) => id);
+  await device.goOnline();
+  const stored = (await admin.get("enrollments")).items.filter(({ groupId }) => groupId === copyId);
+  expect(predicted).toHaveLength(4);
+  expect(stored.map(({ id }) => id).sort()).toEqual(predicted.sort());
 });
