@@ -12,6 +12,9 @@ const COALESCE_MS = 100;
 const MOST_SHEETS_NAMED = 200;
 /** Each device that wakes pulls at once, so thousands of them take turns and leave room for saves. */
 const WAKE_EVERY_MS = 3;
+/** While more pulls than this are under way, the next device waits longer, though never for good. */
+const FEW_PULLS = 1;
+const MOST_PAUSES = 10;
 export const CHANGED = JSON.stringify({ type: "changed" });
 /** The WebSocket close code for a policy violation. */
 export const REFUSED = 1008;
@@ -30,6 +33,7 @@ export class ChangeFeed {
   private readonly listeners = new Map<string, Set<Listener>>();
   private readonly due = new Map<string, { timer: NodeJS.Timeout; sheets: (string | undefined)[] }>();
   private readonly waking = new Set<WebSocket>();
+  private pulls = 0;
 
   constructor(
     private readonly database: Database,
@@ -59,6 +63,12 @@ export class ChangeFeed {
       this.database.publish([orgId, ...named].join(" ")).catch(this.onFault);
     };
     this.due.set(orgId, { sheets, timer: setTimeout(publish, COALESCE_MS) });
+  }
+
+  /** Counts a pull while it runs, so that devices are woken no faster than they are served. */
+  serve<Page>(pull: Promise<Page>): Promise<Page> {
+    this.pulls++;
+    return pull.finally(() => this.pulls--);
   }
 
   close(): void {
@@ -109,7 +119,9 @@ export class ChangeFeed {
     if (underWay) return;
     // The loop also reaches those that are added while it runs.
     for (const next of this.waking) {
-      await pause(WAKE_EVERY_MS);
+      let pauses = 0;
+      do await pause(WAKE_EVERY_MS);
+      while (this.pulls > FEW_PULLS && ++pauses < MOST_PAUSES);
       this.waking.delete(next);
       next.send(CHANGED);
     }

@@ -55,6 +55,21 @@ function requireSameProtocol({ headers }: FastifyRequest): void {
   if (protocol !== PROTOCOL) throw new Problem(protocol > PROTOCOL ? "server-too-old" : "app-too-old");
 }
 
+async function answerPull(services: Services, request: FastifyRequest): Promise<PackedPull> {
+  const caller = await callerOf(services, request);
+  const { reader, organization } = await readAs(services, caller);
+  const { member, now } = reader.actor;
+  const page = await pull(services.database, reader, organization, queryOf(request).cursor);
+  const waiting =
+    page.membership && (can(member, "approvals.browse") ? await countHeld(services.database.sql, caller) : 0);
+  return {
+    ...page,
+    rows: packAll(page.rows),
+    approvals: waiting,
+    stamp: issueStamp(services.tokens, caller, { at: now, role: member.role }),
+  };
+}
+
 export function syncRoutes(app: FastifyInstance, services: Services): void {
   const path = "/orgs/:org/sync";
 
@@ -65,18 +80,7 @@ export function syncRoutes(app: FastifyInstance, services: Services): void {
   }));
   app.get(`${path}/pull`, pulling, async (request): Promise<PackedPull> => {
     requireSameProtocol(request);
-    const caller = await callerOf(services, request);
-    const { reader, organization } = await readAs(services, caller);
-    const { member, now } = reader.actor;
-    const page = await pull(services.database, reader, organization, queryOf(request).cursor);
-    const waiting =
-      page.membership && (can(member, "approvals.browse") ? await countHeld(services.database.sql, caller) : 0);
-    return {
-      ...page,
-      rows: packAll(page.rows),
-      approvals: waiting,
-      stamp: issueStamp(services.tokens, caller, { at: now, role: member.role }),
-    };
+    return services.changeFeed.serve(answerPull(services, request));
   });
 
   const pushing = documented(() => ({
