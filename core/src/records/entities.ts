@@ -21,7 +21,6 @@ import {
   flag,
   id,
   instant,
-  line,
   optional,
   percent,
   phone,
@@ -36,7 +35,7 @@ import {
   withInitial,
 } from "./field";
 
-const name = classify("structure", line(80));
+const name = classify("structure", text(80));
 const archived = classify("structure", flag);
 const markCount = classify("structure", derived(withInitial(0, count)));
 const projectId = classify("structure", reference("projects"));
@@ -79,8 +78,8 @@ export const ENTITIES = {
   projectCenters: { projectId, centerId },
   departments: { centerId, name },
   staff: {
-    fullName: classify("name", line(120)),
-    jobRole: classify("internal", line(80)),
+    fullName: classify("name", text(120)),
+    jobRole: classify("internal", text(80)),
     phone: classify("detail", optional(phone)),
     email: classify("detail", optional(email)),
     memberId: classify("structure", optional(reference("members"))),
@@ -107,14 +106,14 @@ export const ENTITIES = {
   beneficiaries: {
     /** Null only on a device, until the server has given one out. */
     code: classify("structure", derived(optional(text(12)))),
-    firstName: classify("name", line(80)),
-    lastName: classify("name", { ...line(80), blank: "", initial: "" }),
+    firstName: classify("name", text(80)),
+    lastName: classify("name", { ...text(80), blank: "", initial: "" }),
     birthDate: classify("profile", optional(dayOrYear)),
     gender: classify("internal", withInitial("unstated", choice(GENDERS))),
     externalId: classify("profile", optional(text(80))),
     centerId: classify("internal", optional(centerId)),
     phone: classify("detail", optional(phone)),
-    guardianName: classify("detail", optional(line(120))),
+    guardianName: classify("detail", optional(text(120))),
     guardianPhone: classify("detail", optional(phone)),
     notes: classify("detail", optional(text(4000))),
     photoPath: classify("detail", derived(optional(text(200)))),

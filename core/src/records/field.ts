@@ -67,12 +67,6 @@ export function text(maxLength: number): Kind<string> {
   return { schema: plainText.atMostLength(maxLength).pipe((value) => value.trim()), error: "not-text" };
 }
 
-/** A name that was wrapped in a spreadsheet's cell, or pasted with a tab, is still one line. */
-export function line(maxLength: number): Kind<string> {
-  const unbroken = (value: string): string => value.trim().replace(/\s+/g, (gap) => (/[\t\n\r]/.test(gap) ? " " : gap));
-  return { ...text(maxLength), schema: plainText.atMostLength(maxLength).pipe(unbroken) };
-}
-
 export function choice<const Choice extends string>(choices: readonly Choice[]): Kind<Choice> {
   const schema = type.enumerated(...choices) as Schema<Choice>;
   return { schema, error: "not-choice", errorParams: { choices: choices.join(", ") } };
