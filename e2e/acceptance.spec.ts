@@ -192,7 +192,7 @@ test("10. A month's export is a zip with attendance.csv and staff_attendance.csv
 });
 
 test("11. With the camera denied, the photo field shows the settings hint and the form still saves", async ({
-  page,
+  pageWithoutCamera: page,
   admin,
 }) => {
   await signIn(page, admin);

@@ -43,6 +43,13 @@ export const test = base.extend({
     await provide(await context.newPage());
     await context.close();
   },
+  /** In a browser whose user refuses the camera. */
+  async pageWithoutCamera({ playwright, launchOptions, baseURL, viewport }, provide) {
+    const args = [...launchOptions.args, "--use-fake-ui-for-media-stream=deny"];
+    const browser = await playwright.chromium.launch({ ...launchOptions, args });
+    await provide(await browser.newPage({ baseURL, viewport }));
+    await browser.close();
+  },
   /** An API client for the Admin of a new, empty organization. */
   async admin({ serverUrl }, provide) {
     const timeZone = zoneAtNoon();

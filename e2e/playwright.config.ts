@@ -2,8 +2,9 @@ import { defineConfig } from "@playwright/test";
 import { obtainBrowser } from "../scripts/browser";
 
 const { args, ...browser } = obtainBrowser();
-// The camera is a test pattern, and is denied unless a test grants it.
-const camera = ["--use-fake-device-for-media-stream", "--deny-permission-prompts"];
+// The camera is a test pattern, and its user allows it.
+const camera = ["--use-fake-device-for-media-stream", "--use-fake-ui-for-media-stream"];
+const SAME_AT_ANY_WIDTH = "{accounts,first-visit,offline,protection}.spec.ts";
 
 export default defineConfig({
   testDir: ".",
@@ -23,7 +24,6 @@ export default defineConfig({
   },
   projects: [
     { name: "phone", use: { viewport: { width: 360, height: 740 }, hasTouch: true } },
-    // What happens offline does not depend on the width.
-    { name: "laptop", testIgnore: "offline.spec.ts", use: { viewport: { width: 1280, height: 800 } } },
+    { name: "laptop", testIgnore: SAME_AT_ANY_WIDTH, use: { viewport: { width: 1280, height: 800 } } },
   ],
 });

@@ -176,6 +176,8 @@ test("a Project manager links a center, and enrolls someone by code and name", a
   await admin.create("beneficiaries", { firstName: "Bilal", lastName: "Awad", consent: true, centerId: center.id });
   await signIn(page, await admin.invite({ role: "project_manager", projectIds: [project.id] }));
   await page.goto(`/projects/${project.id}`);
+  // The figures push the button down when they arrive.
+  await figure(page, "Sessions held: 0").waitFor();
   await button(page, "Link centers").click();
   await page.getByRole("checkbox", { name: "South" }).click();
   await button(page, "Save").click();
