@@ -7,6 +7,7 @@ import { createTokens } from "../accounts/tokens";
 import { WriteQueue } from "../commands/write-queue";
 import type { Database } from "../database/database";
 import { createMailer, type MailSettings } from "../mail/mailer";
+import { LedgerPacker } from "../reports/ledger/packer";
 import type { Services } from "../services";
 import { ChangeFeed } from "../sync/change-feed";
 import { refusalOf, replyWithProblem } from "./errors";
@@ -61,6 +62,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     database,
     writeQueue: new WriteQueue(database),
     changeFeed,
+    ledgerPacker: new LedgerPacker(database, (error) => logFault("packing the ledger failed", error)),
     mailer,
     now,
     logFault,
@@ -73,6 +75,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   logRequests(app);
   app.addHook("onClose", async () => {
     changeFeed.close();
+    await services.ledgerPacker.stop();
     await database.close();
   });
 

@@ -6,7 +6,6 @@ import { SqlRows } from "../database/sql-rows";
 import { queryOf, readPermitted } from "../http/route";
 import type { Services } from "../services";
 import { openLedger } from "./ledger/ledger";
-import { packLedger } from "./ledger/packer";
 import { type Selection, select } from "./selection";
 
 export interface ReportRequest<Name extends QueryName> {
@@ -24,12 +23,7 @@ export async function openReport<Name extends QueryName>(
   const { caller, reader } = await readPermitted(services, request, "reports.browse");
   const query = parseQuery(name, queryOf(request));
   // As after a burst of writes, or a stop that came before the packer's turn.
-  const catchUp = once(
-    () =>
-      void packLedger(services.database, caller.orgId).catch((error: Error) =>
-        services.logFault("packing the ledger failed", error),
-      ),
-  );
+  const catchUp = once(() => services.ledgerPacker.packNow(caller.orgId));
   return {
     caller,
     query,

@@ -7,7 +7,6 @@ import { reportAttendance } from "./attendance";
 import { meeting, takeCensus } from "./census";
 import { reportComparison } from "./comparison";
 import { exportRoutes } from "./export/routes";
-import { startPacker } from "./ledger/packer";
 import { listPeople } from "./people";
 import { reportReach } from "./reach";
 import { openReport } from "./request";
@@ -18,8 +17,6 @@ import { listStaffDays } from "./staff-days";
 import { reportTargets } from "./targets";
 
 export function reportRoutes(app: FastifyInstance, services: Services): void {
-  app.addHook("onClose", startPacker(services));
-
   function serve<Name extends ReportName>(
     name: Name,
     summary: string,

@@ -5,7 +5,7 @@ import { marks, school } from "../../testing/school";
 import { testServer } from "../../testing/test-server";
 import { tallyPeople } from "../tally";
 import { amend } from "./changes";
-import { packLedger, startPacker } from "./packer";
+import { LedgerPacker, packLedger } from "./packer";
 
 const server = testServer();
 const storedPages = ({ orgId }) =>
@@ -38,7 +38,8 @@ test("a report is the same before and after each change is packed", async () => 
 
 test("a saved sheet is packed a while later", async () => {
   const logFault = vi.fn();
-  onTestFinished(startPacker({ database: server.database, logFault }, 10));
+  const packer = new LedgerPacker(server.database, logFault, 10);
+  onTestFinished(() => packer.stop());
   const { admin, people, session } = await school(server.url);
   await admin.mark(session.id, marks(people, "present"));
   await expect
@@ -57,4 +58,15 @@ test("an activity to which other people come each time takes room in proportion 
   const pages = amend([], { written, outdated: written });
   expect(sumBy(pages, ({ sheets }) => sheets.join().length)).toBeLessThan(5000 * 5);
   expect([...tallyPeople(pages).values()].map(({ late }) => late)).toEqual(Array(5000).fill(1));
+});
+
+test("a packer that is stopped before a queued packing begins leaves the database alone", async () => {
+  const logFault = vi.fn();
+  const { admin, people, session } = await school(server.url);
+  await admin.mark(session.id, marks(people, "present"));
+  const packer = new LedgerPacker(server.database, logFault);
+  packer.packNow(admin.orgId);
+  await packer.stop();
+  expect(await storedPages(admin)).toEqual([]);
+  expect(logFault).not.toHaveBeenCalled();
 });

@@ -1,6 +1,5 @@
-import { setImmediate as nextTurn, setTimeout as pause } from "node:timers/promises";
+import { setImmediate as nextTurn } from "node:timers/promises";
 import type { Database } from "../../database/database";
-import type { Services } from "../../services";
 import { packSome } from "./ledger";
 
 /** Until then, each report reads the new sheets' marks itself. */
@@ -8,40 +7,38 @@ const PACK_AFTER_MS = 30_000;
 
 /** In short transactions, between which other requests have their turn. */
 export async function packLedger(database: Database, orgId: string, signal?: AbortSignal): Promise<void> {
-  while (await packSome(database, orgId)) await nextTurn(undefined, { signal });
+  do await nextTurn(undefined, { signal });
+  while (await packSome(database, orgId));
 }
 
-/** Packs an organization's ledger a while after it changes. Returns how to stop. */
-export function startPacker(
-  { database, logFault }: Pick<Services, "database" | "logFault">,
-  afterMs = PACK_AFTER_MS,
-): () => Promise<void> {
-  const stopping = new AbortController();
-  const { signal } = stopping;
-  const waiting = new Set<string>();
-  let packing: Promise<void> | undefined;
+/** Packs each organization's ledger a while after it changes, one organization at a time. */
+export class LedgerPacker {
+  private readonly stopping = new AbortController();
+  private readonly due = new Map<string, NodeJS.Timeout>();
+  private packing = Promise.resolve();
 
-  async function packWaiting(): Promise<void> {
-    while (waiting.size > 0 && !signal.aborted) {
-      try {
-        await pause(afterMs, undefined, { signal, ref: false });
-        for (const orgId of [...waiting]) {
-          waiting.delete(orgId);
-          await packLedger(database, orgId, signal);
-        }
-      } catch (error) {
-        if (!signal.aborted) logFault("packing the ledger failed", error as Error);
-      }
-    }
-    packing = undefined;
+  constructor(
+    private readonly database: Database,
+    private readonly onFault: (error: Error) => void,
+    afterMs = PACK_AFTER_MS,
+  ) {
+    database.subscribe((news) => {
+      const [orgId = ""] = news.split(" ");
+      if (!this.due.has(orgId)) this.due.set(orgId, setTimeout(() => this.packNow(orgId), afterMs).unref());
+    });
   }
 
-  database.subscribe((news) => {
-    waiting.add(String(news.split(" ")[0]));
-    packing ??= packWaiting();
-  });
-  return async () => {
-    stopping.abort();
-    await packing;
-  };
+  packNow(orgId: string): void {
+    const { signal } = this.stopping;
+    clearTimeout(this.due.get(orgId));
+    this.due.delete(orgId);
+    this.packing = this.packing
+      .then(() => packLedger(this.database, orgId, signal))
+      .catch((error: Error) => void (signal.aborted || this.onFault(error)));
+  }
+
+  stop(): Promise<void> {
+    this.stopping.abort();
+    return this.packing;
+  }
 }
