@@ -5,6 +5,14 @@ export function beneficiaryCode(number: number): string {
   return `B-${String(number).padStart(5, "0")}`;
 }
 
+type Coded = { code?: string | null | undefined };
+
+/** Codes grow past B-99999, so the longer one is the later. */
+export function byCode(one: Coded, other: Coded): number {
+  const [a, b] = [one.code ?? "", other.code ?? ""];
+  return a.length - b.length || Number(a > b) - Number(a < b);
+}
+
 /** Someone who was erased goes by their code. */
 export function fullName({
   firstName,

@@ -63,15 +63,16 @@ export async function changePassword(
   await auditAccount(services, sub, { event: "password-changed" });
 }
 
-/** Answers alike whether or not the account exists, and does not wait for the mail, whose delay would tell. */
+/** Answers alike whether or not the account exists, and waits for neither the code nor the mail, whose delay would tell. */
 export async function mailResetCode(services: Services, body: unknown, language: Language): Promise<void> {
   const { database, mailer, now } = services;
   const { email } = parseFields(FORGOT_FORM, body);
   await countAttempt(services, `mail to ${email}`);
   const user = await findUser(database.sql, email);
   if (!user || !mailer) return;
-  const code = await issueResetCode(database.sql, user.id, { by: "mail" }, now());
-  void mailer.send(email, (publicUrl) => resetMail(publicUrl, code, language));
+  issueResetCode(database.sql, user.id, { by: "mail" }, now())
+    .then((code) => mailer.send(email, (publicUrl) => resetMail(publicUrl, code, language)))
+    .catch((error: Error) => services.logFault("reset mail failed", error));
 }
 
 export async function resetPassword(services: Services, body: unknown): Promise<User> {

@@ -3,7 +3,7 @@ import { dirname, join } from "node:path";
 import type { FastifyBaseLogger } from "fastify";
 import { causeOf } from "../cli/operator-error";
 import type { Sql } from "../database/database";
-import { SQLITE_FILE } from "../database/open";
+import { hasUsers, SQLITE_FILE } from "../database/open";
 import { keptFiles, newBackupPath } from "./folder";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -23,7 +23,7 @@ export async function tendBackups({ folder, sql, keepDays, log, write }: DailyBa
   const ageOf = ({ madeAt }: { madeAt: number }): number => Date.now() - madeAt;
   if (!keptFiles(folder).some((file) => file.kind === "daily.backup" && Math.abs(ageOf(file)) < DAY_MS)) {
     // Backups of an empty database must not push out those of the one that was lost.
-    if (!(await sql.selectFrom("users").select("id").limit(1).executeTakeFirst())) return;
+    if (!(await hasUsers(sql))) return;
     const path = newBackupPath(folder, "daily.backup");
     const { bavail, bsize } = statfsSync(dirname(path));
     // A backup must not be what fills the database's disk.

@@ -1,6 +1,6 @@
 import { OperatorError } from "../cli/operator-error";
 import type { Connection, OrganizationRow } from "../database/database";
-import { lastMigration } from "../database/open";
+import { hasUsers, lastMigration } from "../database/open";
 
 export type Counter = Pick<OrganizationRow, "id" | "epoch" | "lastBeneficiaryNumber">;
 
@@ -15,8 +15,7 @@ export interface Rebuild {
 
 /** Undefined for an empty database, which one that a server has only started on still is. */
 export async function findExisting({ sql }: Connection): Promise<Counter[] | undefined> {
-  const isUsed =
-    (await lastMigration({ sql })) && (await sql.selectFrom("users").select("id").limit(1).executeTakeFirst());
+  const isUsed = (await lastMigration({ sql })) && (await hasUsers(sql));
   return isUsed
     ? sql.selectFrom("organizations").select(["id", "epoch", "lastBeneficiaryNumber"]).execute()
     : undefined;

@@ -2,7 +2,7 @@ import { mkdirSync } from "node:fs";
 import { join } from "node:path";
 import type { Kysely } from "kysely";
 import { Migrator } from "kysely/migration";
-import type { Connection, Database, Engine } from "./database";
+import type { Connection, Database, Engine, Sql } from "./database";
 import { createSchema } from "./migrations/001-schema";
 import { openSqlite } from "./sqlite";
 
@@ -60,4 +60,9 @@ export async function openDatabase(location: DatabaseLocation, beforeUpgrade?: (
     await database.close();
     throw error;
   }
+}
+
+/** One that a server has only started on has none. */
+export async function hasUsers(sql: Sql): Promise<boolean> {
+  return !!(await sql.selectFrom("users").select("id").limit(1).executeTakeFirst());
 }

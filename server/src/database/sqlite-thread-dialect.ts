@@ -28,8 +28,9 @@ class ThreadDriver implements Driver, DatabaseConnection {
       this.worker = undefined;
     });
     this.worker.postMessage({ sql, parameters });
-    const [{ rows, failure }] = (await once(this.worker, "message")) as [{ rows: Row[]; failure?: string }];
-    if (failure) throw new Error(failure);
+    const [{ rows, failure }] = (await once(this.worker, "message")) as [{ rows: Row[]; failure?: object }];
+    // The code tells a full disk from a fault.
+    if (failure) throw Object.assign(new Error(), failure);
     return { rows };
   }
 

@@ -12,6 +12,6 @@ parentPort?.on("message", (/** @type {{ sql: string, parameters: unknown[] }} */
     if (!statement.reader) statement.run(parameters);
     parentPort?.postMessage({ rows: statement.reader ? statement.all(parameters) : [] });
   } catch (error) {
-    parentPort?.postMessage({ failure: String(error) });
+    parentPort?.postMessage({ failure: { message: String(error), code: Object(error).code } });
   }
 });

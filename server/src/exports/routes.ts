@@ -9,9 +9,10 @@ import { parseChanges } from "@rollbook/core/records/parse-fields";
 import type { FastifyInstance } from "fastify";
 import { readAs } from "../access/caller";
 import { requireOrderedDays } from "../audit/entries";
+import { exportEntry } from "../audit/export-entry";
 import { writeAs } from "../commands/write";
 import type { Connection } from "../database/database";
-import { documented, formSchema, jsonSchema } from "../http/openapi";
+import { BINARY, documented, formSchema, jsonSchema } from "../http/openapi";
 import { callerOf } from "../http/route";
 import type { Services } from "../services";
 import { everythingOf } from "./everything";
@@ -60,12 +61,7 @@ export function downloadRoutes(app: FastifyInstance, services: Services): void {
         requireExporter(actor);
         const filters = parseChanges(form, request.body ?? {});
         requireOrderedDays(filters);
-        await audit({
-          entity: "exports",
-          entityId: caller.orgId,
-          action: "create",
-          changes: { export: { kind, ...filters } },
-        });
+        await audit(exportEntry(caller.orgId, { kind, ...filters }));
         const name = `rollbook-${kind}-${actor.today}.${extension}`;
         return { name, path: `/auth/downloads/${await issueTicket(sql, caller, { kind, name, filters }, now)}` };
       });
@@ -74,7 +70,7 @@ export function downloadRoutes(app: FastifyInstance, services: Services): void {
 
   const fetching = documented(() => ({
     summary: "A prepared export. The address works once, for a minute.",
-    reply: { content: { "*/*": { schema: { type: "string", format: "binary" } } } },
+    reply: { content: { "*/*": BINARY } },
     public: true,
   }));
   // A HEAD request would spend the ticket.

@@ -4,6 +4,7 @@ import { attendanceRoutes } from "../attendance/routes";
 import { auditRoutes } from "../audit/routes";
 import { erasureRoutes } from "../erasure/routes";
 import { downloadRoutes } from "../exports/routes";
+import { listRoutes } from "../imports/list-routes";
 import { importRoutes } from "../imports/routes";
 import { memberRoutes } from "../members/routes";
 import { organizationRoutes } from "../organizations/routes";
@@ -28,4 +29,5 @@ export const FEATURE_ROUTES = [
   erasureRoutes,
   downloadRoutes,
   importRoutes,
+  listRoutes,
 ];

@@ -48,6 +48,7 @@ export function formSchema(kinds: Kinds, { partial = false } = {}): object {
 }
 
 export const TEXT = { type: "string" };
+export const BINARY = { schema: { type: "string", format: "binary" } };
 
 const fieldError = objectOf({ field: TEXT, message: TEXT, code: TEXT });
 const problem = objectOf(

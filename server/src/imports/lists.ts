@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { seesWholeOrganization } from "@rollbook/core/access/reach";
+import { byCode } from "@rollbook/core/beneficiaries/person";
 import { customValuesOf } from "@rollbook/core/custom-fields/values";
 import { currentOn } from "@rollbook/core/enrollments/periods";
 import type { Where } from "@rollbook/core/records/filter";
@@ -13,9 +14,6 @@ import { ROWS_PER_PAGE, readColumns } from "../exports/pages";
 type Rows<Kind extends RosterKind> = AsyncGenerator<ListRow<Kind>>;
 
 type Coded = { id: string; code: string | null };
-
-const inOrderOfCodes = <Person extends Coded>(people: Person[]): Person[] =>
-  sortBy(people, [({ code }) => code?.length, "code"]);
 
 async function namesById(
   reader: ScopedReader,
@@ -32,13 +30,13 @@ async function* beneficiaryRows(reader: ScopedReader): Rows<"beneficiaries"> {
   const [centers, groups] = [await namesById(reader, "centers"), await namesById(reader, "groups")];
   const isOwn = (centerId: string): boolean => seesWholeOrganization(member) || member.centerIds.includes(centerId);
   for (const ids of chunk(
-    inOrderOfCodes(listed).map(({ id }) => id),
+    listed.sort(byCode).map(({ id }) => id),
     ROWS_PER_PAGE,
   )) {
     const people = await reader.find("beneficiaries", isIn("id", ids));
     const current = await reader.find("enrollments", all(isIn("beneficiaryId", ids), currentOn(today)));
     const enrollments = groupBy(current, (row) => row.beneficiaryId);
-    for (const person of inOrderOfCodes(people)) {
+    for (const person of people.sort(byCode)) {
       const own = sortBy(enrollments[person.id] ?? [], ["startDate"]);
       const centerName = person.centerId && isOwn(person.centerId) ? centers[person.centerId] : undefined;
       yield {

@@ -2,32 +2,23 @@ import { importFrame, previewFrame, progressFrame } from "@rollbook/core/imports
 import { importOptions } from "@rollbook/core/imports/options";
 import { invalid } from "@rollbook/core/problems/problem";
 import { parse, type } from "@rollbook/core/records/schema";
-import { MEDIA_TYPES } from "@rollbook/core/reports/api";
-import { ROSTER_KINDS } from "@rollbook/core/rosters/fields";
 import { ROSTER_LIMITS } from "@rollbook/core/rosters/limits";
-import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
-import { writeAs } from "../commands/write";
+import type { FastifyInstance, FastifyRequest } from "fastify";
 import { SqlRows } from "../database/sql-rows";
-import { documented, jsonSchema, listOf, objectOf, TEXT } from "../http/openapi";
+import { BINARY, documented, jsonSchema, listOf, objectOf, TEXT } from "../http/openapi";
 import { callerOf, queryOf, readPermitted, recordId } from "../http/route";
 import { languageOf } from "../languages/language-of";
 import { writeBadRows } from "../rosters/rosters";
 import type { Services } from "../services";
 import { applyImport, toImportRecord } from "./apply";
-import { listRows } from "./lists";
 import { previewOf } from "./preview";
-import { customColumns, planImport, problemsOf, readUpload } from "./reading";
+import { planImport, problemsOf, readUpload } from "./reading";
 import { importsOf, undoImport } from "./undo";
+import { sendWorkbook, WORKBOOK } from "./workbook-reply";
 
-const FILE = { type: "string", format: "binary" };
-const WORKBOOK = { content: { [MEDIA_TYPES.xlsx]: { schema: FILE } } };
 const MANY_ROWS = 500;
 const RECENT = 20;
 const optionsQuery = type({ options: type("string.json.parse").to(importOptions) });
-
-function sendWorkbook(reply: FastifyReply, name: string, file: Buffer): FastifyReply {
-  return reply.type(MEDIA_TYPES.xlsx).header("content-disposition", `attachment; filename="${name}.xlsx"`).send(file);
-}
 
 /** The file is sent again with each step and never stored, so the server keeps no leftovers and any process can answer. */
 function uploadRoutes(app: FastifyInstance, services: Services, running: Map<string, number>): void {
@@ -43,7 +34,7 @@ function uploadRoutes(app: FastifyInstance, services: Services, running: Map<str
     documented(() => ({
       summary,
       query: objectOf({ options: TEXT }),
-      body: { content: { "application/octet-stream": { schema: FILE } } },
+      body: { content: { "application/octet-stream": BINARY } },
       reply: reply(),
     }));
   const read = async (request: FastifyRequest) => {
@@ -135,37 +126,4 @@ export function importRoutes(app: FastifyInstance, services: Services): void {
     documented(() => ({ summary: "Undo an import", reply: jsonSchema(importFrame) })),
     async (request) => undoImport(services, await callerOf(services, request), recordId(request)),
   );
-
-  for (const kind of ROSTER_KINDS) {
-    const list = `/orgs/:org/spreadsheets/${kind}`;
-    app.get(
-      `${list}/template`,
-      documented(() => ({ summary: `An empty spreadsheet for ${kind}`, reply: WORKBOOK })),
-      async (request, reply) => {
-        const { reader } = await readPermitted(services, request, "imports.browse");
-        const format = { kind, customFields: await customColumns(reader, kind) };
-        const { writeTemplate } = await import("../rosters/writers/write-list");
-        return sendWorkbook(reply, `${kind}-template`, await writeTemplate(format, languageOf(request)));
-      },
-    );
-    app.get(
-      list,
-      documented(() => ({ summary: `The ${kind} in scope, as a spreadsheet that imports back`, reply: WORKBOOK })),
-      async (request, reply) => {
-        const { caller, reader } = await readPermitted(services, request, "imports.browse");
-        const format = { kind, customFields: await customColumns(reader, kind) };
-        const { writeList } = await import("../rosters/writers/write-list");
-        const { file, rowCount } = await writeList(listRows(reader, kind), format, languageOf(request));
-        await writeAs(services, caller, ({ audit }) =>
-          audit({
-            entity: "exports",
-            entityId: caller.orgId,
-            action: "create",
-            changes: { export: { list: kind, rows: rowCount } },
-          }),
-        );
-        return sendWorkbook(reply, kind, file);
-      },
-    );
-  }
 }

@@ -1,17 +1,16 @@
-import { requirePermission } from "@rollbook/core/access/permissions";
 import { invalid } from "@rollbook/core/problems/problem";
 import { replyFrames } from "@rollbook/core/sync/protocol";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import { readAs } from "../access/caller";
 import { writeAs } from "../commands/write";
-import { documented, jsonSchema } from "../http/openapi";
-import { callerOf, recordId } from "../http/route";
+import { BINARY, documented, jsonSchema } from "../http/openapi";
+import { callerOf, readPermitted, recordId } from "../http/route";
 import { readRecord, recordSchema } from "../records/representation";
 import type { Services } from "../services";
 import { cleanPhoto } from "./clean-photo";
 
 const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
-const IMAGE = { content: { "image/jpeg": { schema: { type: "string", format: "binary" } } } };
+const IMAGE = { content: { "image/jpeg": BINARY } };
 
 async function readPhoto(services: Services, request: FastifyRequest): Promise<Buffer> {
   const { reader } = await readAs(services, await callerOf(services, request));
@@ -52,10 +51,10 @@ export function photoRoutes(app: FastifyInstance, services: Services): void {
       done(null, body),
     );
     // Before the body is read, so that only someone who may set photos can make the server take one in.
-    uploads.addHook("onRequest", async (request) => {
-      const { reader } = await readAs(services, await callerOf(services, request));
-      requirePermission(reader.actor.member, "beneficiaries.update");
-    });
+    uploads.addHook(
+      "onRequest",
+      async (request) => void (await readPermitted(services, request, "beneficiaries.update")),
+    );
     uploads.put(
       path,
       documented(() => ({ summary: "Set a person's photo from a JPEG, PNG or WebP", body: IMAGE, reply: reply() })),

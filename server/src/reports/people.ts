@@ -1,4 +1,5 @@
 import { shownFields } from "@rollbook/core/access/mask";
+import { byCode } from "@rollbook/core/beneficiaries/person";
 import { all, isEverything, not, type Where } from "@rollbook/core/records/filter";
 import { attendanceRate } from "@rollbook/core/reports/attendance";
 import { PAGE_SIZE, type PeopleList } from "@rollbook/core/reports/lists";
@@ -14,8 +15,6 @@ import type { Selection } from "./selection";
 type Query = ReportQuery<"people">;
 type Order = (a: Participant, b: Participant) => number;
 
-/** Codes grow past B-99999, so the longer one is the later. */
-export const byCode: Order = (a, b) => a.code.length - b.code.length || (a.code < b.code ? -1 : 1);
 /** Above every rate, so that those who have none come last. */
 const NO_RATE = 101;
 

@@ -1,4 +1,5 @@
 import { seesWholeOrganization } from "@rollbook/core/access/reach";
+import { byCode } from "@rollbook/core/beneficiaries/person";
 import { COMPARISONS } from "@rollbook/core/reports/attendance";
 import type { PrintableReport, Provenance } from "@rollbook/core/reports/printable";
 import type { ReportQuery } from "@rollbook/core/reports/queries";
@@ -38,7 +39,7 @@ async function describe({ reader, place }: Selection, { minRate, minSessions, na
 function withoutNames({ attendance, staff, ...rest }: PrintableReport): PrintableReport {
   const atRisk = attendance.atRisk
     .map((person) => ({ ...person, firstName: "", lastName: "" }))
-    .sort((a, b) => b.absences - a.absences || String(a.code).localeCompare(String(b.code)));
+    .sort((a, b) => b.absences - a.absences || byCode(a, b));
   const rows = staff.rows.map((row) => ({ ...row, fullName: null })).sort((a, b) => a.staffId.localeCompare(b.staffId));
   return { ...rest, attendance: { ...attendance, atRisk }, staff: { ...staff, rows } };
 }

@@ -1,9 +1,10 @@
+import { byCode } from "@rollbook/core/beneficiaries/person";
 import { attendanceRate } from "@rollbook/core/reports/attendance";
 import { type Minimum, meetsMinimum, type Participant, SUBSETS } from "@rollbook/core/reports/participants";
 import type { ScopedReader } from "../../access/scoped-reader";
 import type { Cell } from "../../exports/files/table";
 import type { Names } from "../names";
-import { byCode, findWithheld } from "../people";
+import { findWithheld } from "../people";
 import { columnsNamed } from "./columns";
 import { MARK_COLUMNS, spellBand, yesOrNo } from "./summary-tables";
 import type { ReportTable, Title } from "./wording";

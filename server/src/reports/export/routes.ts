@@ -7,11 +7,12 @@ import type { DayRange } from "@rollbook/core/reports/ranges";
 import { pickBy } from "es-toolkit";
 import type { FastifyInstance } from "fastify";
 import type { Caller } from "../../access/caller";
+import { exportEntry } from "../../audit/export-entry";
 import { writeAs } from "../../commands/write";
 import { archiveOf } from "../../exports/files/archive";
 import { csvFiles } from "../../exports/files/csv";
 import { workbookFiles } from "../../exports/files/workbook";
-import { documented, formSchema, jsonSchema } from "../../http/openapi";
+import { BINARY, documented, formSchema, jsonSchema } from "../../http/openapi";
 import { queryOf, readPermitted } from "../../http/route";
 import { languageOf } from "../../languages/language-of";
 import type { Services } from "../../services";
@@ -23,7 +24,6 @@ import { gatherTables } from "./tables";
 import { asCsvFile, asSheet, inLanguage } from "./wording";
 
 const TICKET = { ticket: id };
-const BINARY = { schema: { type: "string", format: "binary" } };
 
 export function exportRoutes(app: FastifyInstance, services: Services): void {
   const progress = new ExportProgress();
@@ -31,9 +31,7 @@ export function exportRoutes(app: FastifyInstance, services: Services): void {
   /** Comes before the first byte, so nothing leaves unrecorded. */
   function auditExport(caller: Caller, query: object, { from, to }: DayRange): Promise<void> {
     const filters = pickBy({ ...query, from, to, ticket: null }, (value) => value !== null);
-    return writeAs(services, caller, ({ audit }) =>
-      audit({ entity: "exports", entityId: caller.orgId, action: "create", changes: { export: filters } }),
-    );
+    return writeAs(services, caller, ({ audit }) => audit(exportEntry(caller.orgId, filters)));
   }
 
   const exporting = documented(() => ({

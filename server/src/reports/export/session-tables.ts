@@ -1,5 +1,6 @@
+import { byCode } from "@rollbook/core/beneficiaries/person";
 import { all, EVERYTHING } from "@rollbook/core/records/filter";
-import { memoize, sortBy } from "es-toolkit";
+import { memoize } from "es-toolkit";
 import type { ScopedReader } from "../../access/scoped-reader";
 import type { Cell } from "../../exports/files/table";
 import { type Heading, headingOf, markOf, ORIGIN, type Origin } from "../ledger/page";
@@ -55,12 +56,7 @@ export async function sessionTables(selection: Selection, names: Names, markCoun
       for (const session of sessions) yield [...describe(session, session), state];
     }
   }
-  const inOrderOfCodes = memoize((ids: string[]) =>
-    sortBy(
-      ids.map((id, seat) => ({ ...names.get(id), seat })),
-      ["code"],
-    ),
-  );
+  const inOrderOfCodes = memoize((ids: string[]) => ids.map((id, seat) => ({ ...names.get(id), seat })).sort(byCode));
   function* markRows(): Generator<Cell[]> {
     for (const { page, sheet } of held) {
       const session = describe(headingOf(sheet), page);
