@@ -1,4 +1,5 @@
 import { spans } from "../calendar/days";
+import { closuresAt, underClosures } from "../closures/closures";
 import { checkCenterIsLinked } from "../projects/center-links";
 import { is } from "../records/filter";
 import { deleteCommand, saveCommand } from "../records/record-commands";
@@ -29,9 +30,12 @@ export const activityRules: RecordRules<"activities"> = {
   },
   async afterSave(transaction, { id, projectId, centerId, groupId }, edit) {
     if (changedFields(edit, ...PLACEMENT).length === 0) return;
-    for (const session of await transaction.find("sessions", is("activityId", id))) {
-      await transaction.update("sessions", session, { projectId, centerId, groupId });
-    }
+    const closures = await transaction.find("closures", closuresAt(centerId));
+    const changes = (await transaction.find("sessions", is("activityId", id))).map((before) => {
+      const moved = { ...before, projectId, centerId, groupId };
+      return { before, after: before.centerId === centerId ? moved : underClosures(moved, closures) };
+    });
+    await transaction.writeAll("sessions", changes);
   },
 };
 

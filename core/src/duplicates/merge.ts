@@ -88,6 +88,7 @@ const merge = defineCommand<FormInput>({
       ...fields,
       ...custom,
       formerCodes,
+      distinctFrom: union(kept.distinctFrom, other.distinctFrom),
       updatedAt: transaction.timestamp,
     });
 

@@ -40,8 +40,12 @@ export function isProblem(error: unknown, ...codes: ProblemCode[]): error is Pro
   return error instanceof Problem && (codes.length === 0 || codes.includes(error.code));
 }
 
+export function fillIn(template: string, params: MessageParams | undefined): string {
+  return template.replace(/{{(\w+)}}/g, (_, name: string) => String(params?.[name]));
+}
+
 export function fieldError(field: string, code: FieldErrorCode, params?: MessageParams): FieldError {
-  const message = FIELD_ERRORS[code].replace(/{{(\w+)}}/g, (_, name: string) => String(params?.[name]));
+  const message = fillIn(FIELD_ERRORS[code], params);
   return { field, message, code, ...(params && { params }) };
 }
 

@@ -1,11 +1,13 @@
+import { toAsciiDigits } from "../languages/digits";
+
 const PLAIN_LATIN = /^[ -~]*$/;
 const ARABIC_VARIANTS: Record<string, string> = { ٱ: "ا", ة: "ه", ى: "ي" };
 
-/** Text as search compares it: without case, accents, Arabic diacritics, tatweel or letter variants. */
+/** Text as search compares it: without case, accents, Arabic diacritics, tatweel, or variants of letters and digits. */
 export function foldForSearch(text: string): string {
   if (PLAIN_LATIN.test(text)) return text.toLowerCase();
   // Decomposition also splits the hamza and madda from أ, إ and آ.
-  return text
+  return toAsciiDigits(text)
     .normalize("NFKD")
     .toLowerCase()
     .replace(/\p{M}|ـ/gu, "")

@@ -1,4 +1,5 @@
 import type { Day } from "../calendar/days";
+import { toAsciiDigits } from "../languages/digits";
 import { invalid } from "../problems/problem";
 import type { Kind } from "../records/field";
 import { type } from "../records/schema";
@@ -13,7 +14,9 @@ export const UNKNOWN_BAND = "unknown";
 
 /** The first band always starts at 0, so that every age has one. */
 function normalizeBands(typed: string): string | undefined {
-  const parts = typed.split(/[\s,;،]+/).filter(Boolean);
+  const parts = toAsciiDigits(typed)
+    .split(/[\s,;،]+/)
+    .filter(Boolean);
   const ages = parts.map(Number);
   const rises = ages.every((age, index) => age > (ages[index - 1] ?? -1) && age <= OLDEST_AGE);
   const firstAges = ages[0] === 0 ? ages : [0, ...ages];

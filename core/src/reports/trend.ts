@@ -1,5 +1,5 @@
 import { takeWhile } from "es-toolkit/array";
-import { laterOf, parseDay, toDay } from "../calendar/days";
+import { daysBetween, earlierOf, laterOf, parseDay, toDay } from "../calendar/days";
 import { type AttendanceReport, type Figures, figuresOf, type SessionTotal } from "./attendance";
 import type { DayRange } from "./ranges";
 
@@ -12,7 +12,7 @@ export interface DailyTotals extends DayRange {
 
 /** The finest unit that keeps a chart to about a dozen bars. */
 function unitFor({ from, to }: DayRange): Trend["unit"] {
-  const days = parseDay(to).diff(parseDay(from), "days").days;
+  const days = daysBetween(from, to);
   return days < 14 ? "day" : days < 98 ? "week" : "month";
 }
 
@@ -24,7 +24,7 @@ function periodsOf({ from, to, days }: DailyTotals, unit: Trend["unit"]): Map<nu
     const start = parseDay(rest[0].key).startOf(unit);
     const last = toDay(start.endOf(unit));
     const totals = takeWhile(rest, ({ key }) => key <= last);
-    const range = { from: laterOf(toDay(start), from), to: last < to ? last : to };
+    const range = { from: laterOf(toDay(start), from), to: earlierOf(last, to) };
     periods.set(start.diff(origin, unit).get(unit), { ...range, ...figuresOf(totals) });
     rest = rest.slice(totals.length);
   }

@@ -1,5 +1,5 @@
 import { FIELD_ERRORS } from "../problems/catalogue";
-import type { MessageParams } from "../problems/problem";
+import { fillIn, type MessageParams } from "../problems/problem";
 
 /** Why a whole file cannot be read. */
 export const ROSTER_REFUSALS = {
@@ -79,7 +79,7 @@ function messagesFrom<Code extends string>(
   catalogue: Record<Code, string>,
 ): (code: Code, params?: MessageParams) => Message<Code> {
   return (code, params) => {
-    const message = catalogue[code].replace(/{{(\w+)}}/g, (_, name: string) => String(params?.[name]));
+    const message = fillIn(catalogue[code], params);
     return { code, message, ...(params && { params }) };
   };
 }

@@ -83,7 +83,7 @@ const changeFollowing = defineCommand<FormInput>({
   },
 });
 
-/** What a closure has cancelled stays the closure's to undo. */
+/** Cancelling takes a session over from its closure. Restoring leaves closed days cancelled. */
 function setFollowingCancelled(cancelled: boolean): Command<{ id: string }> {
   return defineCommand<{ id: string }>({
     input: byId,

@@ -232,3 +232,25 @@ test("a substitute has that one sheet with its day's roll, and loses it with the
   await device.store.sync();
   expect([idsOn("sessions"), idsOn("beneficiaries"), idsOn("groups")]).toEqual([[], [], []]);
 });
+
+test("an activity that moves to another center leaves its old center's closures for the new one's", async () => {
+  const { admin, project, program, center } = await school(server.url);
+  const south = await admin.create("centers", { name: "South", projectIds: [project.id] });
+  const { id: activityId } = await admin.create("activities", {
+    name: "Visit",
+    programId: program.id,
+    centerId: center.id,
+  });
+  const sessions = [];
+  for (const [date, { id: centerId }] of [
+    ["2027-04-01", center],
+    ["2027-04-02", south],
+  ]) {
+    sessions.push(await admin.create("sessions", { activityId, date, startTime: "09:00", endTime: "10:00" }));
+    await admin.create("closures", { centerId, startDate: date, endDate: date, reason: "Repairs" });
+  }
+  const statuses = () => Promise.all(sessions.map(async ({ id }) => (await admin.get(`sessions/${id}`)).status));
+  expect(await statuses()).toEqual(["cancelled", "scheduled"]);
+  await admin.ok("PATCH", `activities/${activityId}`, { centerId: south.id });
+  expect(await statuses()).toEqual(["scheduled", "cancelled"]);
+});

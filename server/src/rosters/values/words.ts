@@ -1,4 +1,3 @@
-import { toAsciiDigits } from "@rollbook/core/languages/digits";
 import type { Gender } from "@rollbook/core/records/choices";
 import { foldForSearch } from "@rollbook/core/records/search";
 import { phrases } from "../columns/known-titles";
@@ -8,9 +7,9 @@ import { LIST_MESSAGES } from "../messages";
 
 export const ROLLBOOK_CODE = /^B-\d{5,}$/i;
 
-/** As search folds it, with ASCII digits and dashes, single spaces and no invisible direction marks. */
+/** As search folds it, with ASCII dashes, single spaces and no invisible direction marks. */
 export function foldValue(text: string): string {
-  return toAsciiDigits(foldForSearch(text))
+  return foldForSearch(text)
     .replace(/\p{Cf}/gu, "")
     .replace(/\p{Pd}/gu, "-")
     .replace(/\s+/g, " ")
