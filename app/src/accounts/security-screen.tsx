@@ -57,7 +57,7 @@ function DeviceRow({ device, onEnded }: { device: SignedInDevice; onEnded(): voi
 export function SecurityScreen(): ReactNode {
   const account = useAccount();
   const answer = useAnswer(fetchSecurity, null);
-  const { result, retry } = answer;
+  const { kept: result, retry } = answer;
   return (
     <Page narrow title={t("security.title")}>
       {result ? (

@@ -65,11 +65,16 @@ export function useServerInfo(typed?: string): ServerInfo {
   const [info, setInfo] = useState(ORDINARY);
   useEffect(() => {
     const ask = async (): Promise<ServerInfo> => account.backendAt(toServerUrl(server)).describe();
-    const timer = setTimeout(
-      () => ask().then(setInfo, () => setInfo(ORDINARY)),
-      server === serverUrl ? 0 : TYPING_PAUSE_MS,
-    );
-    return () => clearTimeout(timer);
+    let current = true;
+    const load = async (): Promise<void> => {
+      const answer = await ask().catch(() => ORDINARY);
+      if (current) setInfo(answer);
+    };
+    const timer = setTimeout(load, server === serverUrl ? 0 : TYPING_PAUSE_MS);
+    return () => {
+      current = false;
+      clearTimeout(timer);
+    };
   }, [account, server, serverUrl]);
   return info;
 }

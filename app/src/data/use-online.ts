@@ -1,4 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
+import { isProblem } from "@rollbook/core/problems/problem";
 import type { OnlineApi } from "@rollbook/core/sync/online-api";
 import { useEffect, useMemo, useState } from "react";
 import { useAccount } from "../accounts/use-account";
@@ -16,6 +17,8 @@ export function useOnline(): OnlineApi {
 export interface Answer<Result> {
   /** The last one that loaded, which stays on screen while the next is fetched. */
   result?: Result | undefined;
+  /** The same, but it also stays when the server is out of reach: for a screen that may be showing a one-time code. */
+  kept?: Result | undefined;
   error?: unknown;
   loading: boolean;
   retry(): void;
@@ -30,7 +33,7 @@ export function useAnswer<Question, Result>(
   const store = useStore();
   const focused = useIsFocused();
   const connected = useConnection() !== "offline";
-  const [state, setState] = useState<{ result?: Result; error?: unknown; answers?: string }>({});
+  const [state, setState] = useState<Pick<Answer<Result>, "result" | "kept" | "error"> & { answers?: string }>({});
   const [attempts, setAttempts] = useState(0);
   const questionText = JSON.stringify(question);
 
@@ -46,14 +49,15 @@ export function useAnswer<Question, Result>(
         const seen = store.revisions.rows;
         const result = await ask(online, JSON.parse(questionText));
         if (!current) return;
-        setState({ result, answers: questionText });
+        setState({ result, kept: result, answers: questionText });
         const reloadIfChanged = (): void => {
           if (store.revisions.rows === seen) timer = setTimeout(reloadIfChanged, REFRESH_MS);
           else void load();
         };
         timer = setTimeout(reloadIfChanged, REFRESH_MS);
       } catch (error) {
-        if (current) setState({ error, answers: questionText });
+        const keeps = isProblem(error, "unreachable");
+        if (current) setState(({ kept }) => ({ error, kept: keeps ? kept : undefined, answers: questionText }));
       }
     };
     void load();

@@ -23,7 +23,12 @@ function ByCodeDialog({ groupId, onClose }: Props): ReactNode {
   const online = useOnline();
   const store = useStore();
   const form = useForm<{ code?: string | null; name?: string | null }>({ defaults: () => ({}) });
-  const save = (): Promise<void> => online.enrollByCode(groupId, form.values).then(() => store.sync());
+  const save = async (): Promise<void> => {
+    // The group itself may still be waiting to be sent.
+    await store.sync();
+    await online.enrollByCode(groupId, form.values);
+    await store.sync();
+  };
   return (
     <FormDialog
       title={t("groups.byCode")}

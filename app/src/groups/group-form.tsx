@@ -27,6 +27,7 @@ export function GroupForm(): ReactNode {
       <ReferenceField {...form.input("projectId")} collection="projects" create={{ centerId: centerId ?? undefined }} />
       <ReferenceField
         {...form.input("centerId")}
+        onChange={(id) => form.set({ centerId: id, ...(id !== centerId && { departmentId: null }) })}
         collection="centers"
         filter={centersOf(projectId)}
         create={{ projectId: projectId ?? undefined }}

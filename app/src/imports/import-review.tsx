@@ -9,6 +9,7 @@ import type { ReactNode } from "react";
 import { useState } from "react";
 import { v4 as newId } from "uuid";
 import { NoAnswer } from "../data/no-answer";
+import { pollWhile } from "../data/poll-while";
 import { useOnline } from "../data/use-online";
 import { useStore } from "../data/use-store";
 import { FormPage } from "../forms/form-page";
@@ -25,8 +26,6 @@ import { ImportSettings } from "./import-settings";
 import { CountBadges, DuplicatesSection, ProblemsSection, SampleSection } from "./preview-sections";
 import { usePreview } from "./use-preview";
 import { sayMessage } from "./wording";
-
-const PROGRESS_EVERY_MS = 400;
 
 interface Props {
   kind: RosterKind;
@@ -59,24 +58,18 @@ export function ImportReview({ kind, file, onImported, onCancel }: Props): React
   const save = async (): Promise<void> => {
     if (ready?.withoutConsent && !form.values.attestsConsent) throw invalid("attestsConsent", "attestation-required");
     setProgress(0);
-    const ask = (): Promise<unknown> =>
-      fetchImportProgress(online, id).then(
-        ({ fraction }) => setProgress((shown) => (shown === undefined ? shown : (fraction ?? shown))),
-        () => {},
-      );
-    const timer = setInterval(ask, PROGRESS_EVERY_MS);
     try {
       // Fetched first: afterwards, every imported row would look like a duplicate of itself.
       const badRows =
         ready && ready.counts.refused + ready.counts.duplicates > 0 ? await fetchBadRows(online, upload) : undefined;
-      const record = await runImport(online, id, {
-        ...upload,
-        options: { ...options, attestsConsent: !!form.values.attestsConsent },
-      });
+      const record = await pollWhile(
+        runImport(online, id, { ...upload, options: { ...options, attestsConsent: !!form.values.attestsConsent } }),
+        () => fetchImportProgress(online, id),
+        ({ fraction }) => fraction && setProgress(fraction),
+      );
       void store.sync();
       onImported(record, badRows);
     } finally {
-      clearInterval(timer);
       setProgress(undefined);
     }
   };

@@ -15,7 +15,7 @@ import { LongRows } from "../kit/long-rows";
 import { Column, Row } from "../kit/stack";
 import { formatInstant, joinParts } from "../messages/format";
 import { t } from "../messages/i18n";
-import { attempt } from "../messages/outcomes";
+import { attempt, showDone } from "../messages/outcomes";
 import { describeCounts } from "./wording";
 
 export function RecentImports({ kind, onUndone }: { kind: RosterKind; onUndone(): void }): ReactNode {
@@ -27,7 +27,8 @@ export function RecentImports({ kind, onUndone }: { kind: RosterKind; onUndone()
   if (!answer.result) return <NoAnswer answer={answer} offline={t("imports.needsConnection")} />;
   const undo = async ({ id }: ImportRecord): Promise<void> => {
     setBusy(true);
-    if (await attempt(undoImport(online, id), t("imports.undone", { count: 0 }))) onUndone();
+    const tell = ({ undone }: ImportRecord): void => showDone(t("imports.undone", { count: undone?.kept ?? 0 }));
+    if (await attempt(undoImport(online, id).then(tell))) onUndone();
     answer.retry();
     void store.sync();
     setBusy(false);

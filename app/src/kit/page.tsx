@@ -3,6 +3,7 @@ import { type ReactNode, useCallback, useLayoutEffect, useRef } from "react";
 import { KeyboardAvoidingView, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "../messages/i18n";
+import { isSectionRoute } from "../navigation/routes";
 import { type Action, Button, IconButton } from "./button";
 import { catchLostFocus } from "./keyboard";
 import { Scroller } from "./scroller";
@@ -33,7 +34,7 @@ function Header({ title, subtitle, action }: Pick<Props, "title" | "subtitle" | 
   const wide = useIsWide();
   const [first] = navigation.getState()?.routes ?? [];
   // On a laptop the sidebar leads to each section, so only what lies within one needs a way back.
-  const isSection = wide && first?.name === "home" && !name.includes(".") && name !== "history";
+  const isSection = wide && first?.name === "home" && isSectionRoute(name);
   const heading = useRef<ViewInstance>(null);
   useFocusEffect(useCallback(() => catchLostFocus(heading.current), []));
   const hasBack = first?.key !== key && !isSection;

@@ -45,6 +45,7 @@ function MemberForm({ member }: { member: Member }): ReactNode {
     navigator.goBack();
   };
   const inviteAgain = async (): Promise<void> => {
+    await store.sync();
     const { invitationCode, mailed } = await online.invite({ email, ...form.values });
     setCode({ purpose: "join", code: invitationCode, mailed });
   };
@@ -100,7 +101,7 @@ function MemberForm({ member }: { member: Member }): ReactNode {
 export function MemberScreen(): ReactNode {
   const { id } = useParams();
   const answer = useMembers();
-  const member = answer.result?.find((candidate) => candidate.id === id);
+  const member = answer.kept?.find((candidate) => candidate.id === id);
   if (member) return <MemberForm member={member} />;
   if (answer.result) return <MissingRecord />;
   return (

@@ -78,3 +78,8 @@ export function useNavigator(): NativeStackNavigationProp<Routes> {
 export function useParams<Params extends object = { id: string }>(): Params {
   return (useRoute().params ?? {}) as Params;
 }
+
+/** One that the sidebar leads to, as against a screen within it. */
+export function isSectionRoute(name: string): boolean {
+  return !name.includes(".") && name !== "history";
+}

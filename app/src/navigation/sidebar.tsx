@@ -13,6 +13,7 @@ import { Touchable } from "../kit/touchable";
 import { t } from "../messages/i18n";
 import { SyncLine } from "../sync/sync-line";
 import type { RouteName, Routes } from "./routes";
+import { isSectionRoute } from "./routes";
 import { sectionsFor } from "./sections";
 
 const SECTION_OF: Record<string, RouteName> = { activities: "programs", departments: "centers", closures: "timetable" };
@@ -27,7 +28,7 @@ export function Sidebar({ container, routeNames }: Props): ReactNode {
   const { organization, member } = useMembership();
   const { surface, line, accentSoft } = useColors();
   const insets = useSafeAreaInsets();
-  const opened = routeNames.filter((name) => !name.includes(".") && name !== "history").at(-1);
+  const opened = routeNames.filter(isSectionRoute).at(-1);
   const section =
     (opened === "home" ? routeNames[routeNames.lastIndexOf("home") + 1] : opened)?.split(".")[0] ?? "home";
   const current = SECTION_OF[section] ?? section;

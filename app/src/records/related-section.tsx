@@ -14,7 +14,6 @@ import { useRecordActions } from "./use-record-actions";
 interface Props<C extends Screened> {
   collection: C;
   filter: Where<C>;
-  title?: string;
   empty?: string;
   action?: Action | undefined;
   /** For a list whose usual second line would repeat the name of the page. */
@@ -25,7 +24,6 @@ interface Props<C extends Screened> {
 export function RelatedSection<C extends Exclude<Screened, "sessions">>({
   collection,
   filter,
-  title,
   empty,
   action,
   describe,
@@ -34,7 +32,7 @@ export function RelatedSection<C extends Exclude<Screened, "sessions">>({
   const actions = useRecordActions();
   const section: Exclude<Screened, "sessions"> = collection;
   return (
-    <Section title={title ?? t(`${section}.title`)} action={action}>
+    <Section title={t(`${section}.title`)} action={action}>
       <LongRows items={optionsFrom(useStore(), collection, filter)} empty={empty ?? t(`${section}.empty`)}>
         {({ id, label, detail, archived }) => (
           <PendingRow

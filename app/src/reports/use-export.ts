@@ -9,14 +9,13 @@ import type { Asked } from "@rollbook/core/reports/queries";
 import type { OnlineApi } from "@rollbook/core/sync/online-api";
 import { useState } from "react";
 import { v4 as newId } from "uuid";
+import { pollWhile } from "../data/poll-while";
 import { useOnline } from "../data/use-online";
 import { attempt } from "../messages/outcomes";
 import { handOverFile, handOverPdf } from "../platform/hand-over";
 import { PAGE_MARGIN } from "./print-parts";
 import { reportHtml } from "./print-report";
 import { BREAKDOWNS } from "./reach-tables";
-
-const POLL_MS = 500;
 
 export type Format = ExportFormat | "pdf";
 
@@ -38,19 +37,11 @@ async function download(
   onProgress: (share: number) => void,
 ): Promise<void> {
   const ticket = newId();
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const poll = async (): Promise<void> => {
-    // A poll that fails changes nothing: if the connection has gone, the download says so.
-    const progress = await fetchExportProgress(online, ticket).catch(() => undefined);
-    if (!timer) return;
-    if (progress?.share) onProgress(progress.share);
-    timer = setTimeout(poll, POLL_MS);
-  };
-  timer = setTimeout(poll, POLL_MS);
-  const bytes = await fetchExport(online, { ...asked, format, ticket }).finally(() => {
-    clearTimeout(timer);
-    timer = undefined;
-  });
+  const bytes = await pollWhile(
+    fetchExport(online, { ...asked, format, ticket }),
+    () => fetchExportProgress(online, ticket),
+    ({ share }) => share && onProgress(share),
+  );
   onProgress(1);
   await handOverFile(exportName({ from: String(asked.from), to: String(asked.to) }, format), bytes, format);
 }

@@ -25,7 +25,7 @@ export function periodNames({ from }: DayRange, unit: Unit): { name: string; lab
   const month = formatDay(from, { month: "short" });
   return unit === "month"
     ? {
-        name: formatDay(from, { month: "short", year: "numeric" }),
+        name: formatDay(from, "month"),
         label: [month, formatDay(from, { year: "numeric" })],
       }
     : { name: formatDay(from), label: [formatDay(from, { day: "numeric" }), month] };
