@@ -131,3 +131,13 @@ test("custom fields are defined, filled in on the form, and shown on the person'
     .poll(async () => Object.values((await admin.get(`beneficiaries/${id}`)).privateCustom).sort())
     .toEqual([2.5, "Returnee", false]);
 });
+
+test("a merge keeps the full date of birth over the year alone, unless told otherwise", async ({ page, admin }) => {
+  const add = (birthDate) => admin.create("beneficiaries", { firstName: "Idris", birthDate, consent: true });
+  const [kept, other] = [await add("2014"), await add("2014-02-07")];
+  await signIn(page, admin);
+  await page.goto(`/beneficiaries/${kept.id}/merge/${other.id}`);
+  await button(page, "Merge").click();
+  await button(page.getByRole("dialog"), "Merge").click();
+  await expect.poll(async () => (await admin.get(`beneficiaries/${kept.id}`)).birthDate).toBe("2014-02-07");
+});

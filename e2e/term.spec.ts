@@ -54,7 +54,6 @@ test("a 12-week timetable, a closed week and a move mid-term give the right shee
   await choose(page, "Centers", "North");
   await expect(shown(page, /^2 sessions will be cancelled/)).toBeVisible();
   await button(page, "Close these dates").click();
-  for (const _ of [1, 2]) await button(page, "Previous week").click();
   await expect(shown(page, /Closed: Flooding/).first()).toBeVisible();
 
   const sessionOn = async (date) =>
@@ -246,4 +245,6 @@ test("a group is copied to a new term, and its register holds names as text", as
   await button(page, "Make the copy").click();
   await expect(heading(page, "Falcons, spring")).toBeVisible();
   await expect(heading(page, "Enrolled (2)")).toBeVisible();
+  await expect.poll(() => admin.ids("enrollments")).toHaveLength(4);
+  expect((await admin.get(`sessions/${session.id}/attendance`)).records).toHaveLength(2);
 });

@@ -1,3 +1,4 @@
+import { StackActions } from "@react-navigation/native";
 import { seesWholeOrganization } from "@rollbook/core/access/reach";
 import { sessionsDuring } from "@rollbook/core/closures/closures";
 import { invalid } from "@rollbook/core/problems/problem";
@@ -53,7 +54,7 @@ export function ClosureForm(): ReactNode {
       closed.map((centerId) => ({ id: newId(), values: { ...values, centerId } })),
     );
     showDone(t("closures.done", { count: affected.length }));
-    navigator.goBack();
+    navigator.dispatch(StackActions.popTo("timetable", { date: startDate }, { merge: true }));
   };
   return (
     <FormPage

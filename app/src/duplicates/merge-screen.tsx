@@ -142,7 +142,8 @@ export function MergeScreen(): ReactNode {
   const navigator = useNavigator();
   const { id, otherId } = useParams<Routes["beneficiaries.merge"]>();
   const [kept, other] = [useRecord("beneficiaries", id), useRecord("beneficiaries", otherId)];
-  const form = useForm<{ take: string[] }>({ defaults: () => ({ take: [] }) });
+  const otherHasFullDate = other?.birthDate?.startsWith(`${kept?.birthDate}-`);
+  const form = useForm<{ take: string[] }>({ defaults: () => ({ take: otherHasFullDate ? ["birthDate"] : [] }) });
   const [asking, setAsking] = useState(false);
   if (!kept || !other) return <MissingRecord />;
   const { take } = form.values;

@@ -1,6 +1,6 @@
 import { StackActions } from "@react-navigation/native";
-import { laterOf } from "@rollbook/core/calendar/days";
-import { is, related } from "@rollbook/core/records/filter";
+import { addDays, laterOf } from "@rollbook/core/calendar/days";
+import { all, is, not, related } from "@rollbook/core/records/filter";
 import type { ReactNode } from "react";
 import { v4 as newId } from "uuid";
 import { useCan, useRecord, useStore, useToday } from "../data/use-store";
@@ -30,9 +30,12 @@ export function CopyGroupForm(): ReactNode {
   const today = useToday();
   const plans = useCan()("activities.create");
   const group = useRecord("groups", useParams().id);
+  const sessions = store.list("sessions", all(is("groupId", group?.id ?? null), not(is("status", "cancelled"))));
+  // An earlier start would leave the old group's remaining sessions with nobody on their roll.
+  const afterLast = sessions.map(({ date }) => addDays(date, 1)).reduce(laterOf, today);
   const form = useCommandForm<Values>(({ programId }) => ({
     name: t("groups.copyName", { name: group?.name ?? "" }),
-    startDate: laterOf(today, store.get("programs", programId)?.startDate ?? today),
+    startDate: laterOf(afterLast, store.get("programs", programId)?.startDate ?? today),
     withPeople: true,
     endsOld: true,
   }));
