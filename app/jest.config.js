@@ -30,4 +30,5 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: [project("ios"), project("android")], testTimeout: 120_000 };
+// By default one core is kept free, which on a machine of two is half of it.
+module.exports = { projects: [project("ios"), project("android")], testTimeout: 120_000, maxWorkers: "100%" };
