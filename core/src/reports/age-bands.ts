@@ -55,7 +55,8 @@ export function bandingOn(day: Day, chosen: BandSet | null, own: string | null):
     bands: [...bands, UNKNOWN_BAND],
     bandOf(birthDate) {
       const age = birthDate ? ageOn(birthDate, day) : -1;
-      return bands[firstAges.filter((first) => first <= age).length - 1] ?? UNKNOWN_BAND;
+      const older = firstAges.findIndex((first) => first > age);
+      return bands[(older < 0 ? bands.length : older) - 1] ?? UNKNOWN_BAND;
     },
   };
 }

@@ -77,14 +77,19 @@ export function attendanceRate({ present, late, absent }: MarkCounts): number | 
 }
 
 export function pooled(parts: MarkCounts[]): MarkCounts & { rate: number | null } {
-  const sum = (status: keyof MarkCounts): number => sumBy(parts, (part) => part[status]);
-  const counts = { present: sum("present"), late: sum("late"), absent: sum("absent"), excused: sum("excused") };
+  const counts = { present: 0, late: 0, absent: 0, excused: 0 };
+  for (const part of parts) {
+    counts.present += part.present;
+    counts.late += part.late;
+    counts.absent += part.absent;
+    counts.excused += part.excused;
+  }
   return { rate: attendanceRate(counts), ...counts };
 }
 
 /** The marks of a cancelled session count nowhere. */
-export function figuresOf(totals: SessionTotal[]): Figures {
-  const inState = (wanted: SessionState): SessionTotal[] => totals.filter(({ state }) => state === wanted);
+export function figuresOf(totals: Omit<SessionTotal, "key">[]): Figures {
+  const inState = (wanted: SessionState): typeof totals => totals.filter(({ state }) => state === wanted);
   const count = (state: SessionState): number => sumBy(inState(state), ({ sessions }) => sessions);
   return {
     ...pooled(inState("held")),

@@ -1,4 +1,3 @@
-import { countBy } from "es-toolkit/array";
 import { GENDERS } from "../records/choices";
 import { type } from "../records/schema";
 import { BAND_SETS } from "./age-bands";
@@ -44,20 +43,17 @@ export type ReachReport = typeof reachReport.infer;
 export type TargetsReport = typeof targetsReport.infer;
 
 export function reachOf(people: Participant[], bands: string[]): Reach {
-  const reached = people.filter(SUBSETS.reached);
-  const cells = GENDERS.flatMap((gender) => {
-    const counts = countBy(
-      reached.filter((person) => person.gender === gender),
-      ({ band }) => band,
-    );
-    return bands.map((band) => ({ gender, band, count: counts[band] ?? 0 }));
-  });
-  return {
-    total: reached.length,
-    new: reached.filter(SUBSETS.new).length,
-    left: reached.filter(SUBSETS.left).length,
-    cells: cells.filter(({ count }) => count > 0),
-  };
+  const totals = { total: 0, new: 0, left: 0 };
+  const cells = GENDERS.flatMap((gender) => bands.map((band) => ({ gender, band, count: 0 })));
+  for (const person of people) {
+    if (!SUBSETS.reached(person)) continue;
+    totals.total++;
+    if (SUBSETS.new(person)) totals.new++;
+    if (SUBSETS.left(person)) totals.left++;
+    const cell = cells[GENDERS.indexOf(person.gender) * bands.length + bands.indexOf(person.band)];
+    if (cell) cell.count++;
+  }
+  return { ...totals, cells: cells.filter(({ count }) => count > 0) };
 }
 
 /** The people of one gender, one band, both or neither. */

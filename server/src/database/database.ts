@@ -90,7 +90,7 @@ export interface Connection {
 export interface Database extends Connection {
   /** One transaction, in which a statement need not wait for the answers to earlier ones. */
   write<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
-  /** Runs long reads on one snapshot, without holding up the event loop or any write. */
+  /** Runs long reads on one snapshot, without holding up the event loop or any write. Pipelined like `write`. */
   report<Result>(read: (sql: Sql) => Promise<Result>): Promise<Result>;
   /** Tells every server process of a change. */
   publish(news: string): Promise<void>;

@@ -8,6 +8,7 @@ import { withPreparedStatements } from "./postgres-statements";
 
 /** A server that loses power in the middle of a write would otherwise hold its organization's lock for hours. */
 const SESSION_SETTINGS = "set idle_in_transaction_session_timeout = '60s'";
+const ONE_SNAPSHOT = "set transaction isolation level repeatable read, read only";
 const REPORT_SETTINGS = [
   // Compiling a report's plan takes longer than running it.
   "jit = off",
@@ -69,20 +70,18 @@ export function openPostgres(connectionString: string): Database {
     sql,
     write: (work) => inPipeline(preparing, work),
     report: (read) =>
-      sql
-        .transaction()
-        .setIsolationLevel("repeatable read")
-        .setAccessMode("read only")
-        .execute(async (snapshot) => {
-          await raw.raw(REPORT_SETTINGS.map((setting) => `set local ${setting}`).join("; ")).execute(snapshot);
-          return read(snapshot);
-        }),
+      inPipeline(preparing, async (snapshot) => {
+        const settings = REPORT_SETTINGS.map((setting) => `set local ${setting}`);
+        await raw.raw([ONE_SNAPSHOT, ...settings].join("; ")).execute(snapshot);
+        return read(snapshot);
+      }),
     publish: async (news) => void (await raw`select pg_notify(${CHANNEL}, ${news})`.execute(sql)),
     subscribe: (listener) => void changes.on("change", listener),
     analyze: async () => void (await raw`vacuum analyze`.execute(sql)),
     async close() {
       await stopListening();
-      await sql.destroy();
+      // Kysely ends the pool only if it has used it itself.
+      if (!pool.ending) await pool.end();
     },
   };
 }

@@ -4,7 +4,7 @@ import { Kysely, SqliteDialect } from "kysely";
 import type { Connection, Database, Sql } from "./database";
 import { sqliteDialect } from "./sqlite-dialect";
 import { withStatementCache } from "./sqlite-statements";
-import { threadDialect } from "./sqlite-thread-dialect";
+import { readerThread } from "./sqlite-threads";
 
 const OPTIMIZE_EVERY_MS = 10 * 60 * 1000;
 
@@ -42,7 +42,7 @@ export function openSqlite(path: string): Database {
   });
   // For whoever has the writer's turn. Kysely's own transaction is slow to line up statements that come together.
   const direct = soleConnection(file).sql;
-  const reader: Sql = new Kysely({ dialect: threadDialect(path) });
+  const reader = readerThread(path);
   const changes = new EventEmitter();
   const analyze = (): Promise<void> => sql.transaction().execute(async () => optimize(file));
   const optimizer = setInterval(() => {
@@ -53,13 +53,13 @@ export function openSqlite(path: string): Database {
     engine: "sqlite",
     sql,
     write: (work) => sql.transaction().execute(() => work(direct)),
-    report: (read) => reader.transaction().execute(read),
+    report: reader.report,
     publish: async (news) => void changes.emit("change", news),
     subscribe: (listener) => void changes.on("change", listener),
     analyze,
     async close() {
       clearInterval(optimizer);
-      await reader.destroy();
+      await reader.close();
       await sql.destroy();
     },
   };

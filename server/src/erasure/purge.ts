@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { setTimeout as pause } from "node:timers/promises";
-import { Kysely, type RawBuilder, sql } from "kysely";
+import { type RawBuilder, sql } from "kysely";
 import type { Database, Sql } from "../database/database";
-import { threadDialect } from "../database/sqlite-thread-dialect";
+import { writerThread } from "../database/sqlite-threads";
 
 const DUE = "purgeDue";
 const AWAIT_READERS_MS = 2000;
@@ -11,7 +11,7 @@ const AWAIT_READERS_MS = 2000;
 function runExclusively<Row>(database: Database, statement: RawBuilder<Row>): Promise<Row | undefined> {
   return database.sql.connection().execute(async (writer) => {
     const [main] = (await sql<{ file: string }>`pragma database_list`.execute(writer)).rows;
-    const thread = new Kysely({ dialect: threadDialect(String(main?.file), { readonly: false }) });
+    const thread = writerThread(String(main?.file));
     try {
       await sql`pragma busy_timeout = 200`.execute(thread);
       return (await statement.execute(thread)).rows[0];

@@ -5,10 +5,9 @@ import type { ReportFilter } from "@rollbook/core/reports/queries";
 import { calendarRange, type DayRange } from "@rollbook/core/reports/ranges";
 import type { ScopedReader } from "../access/scoped-reader";
 import type { Ledger } from "./ledger/ledger";
-import type { Page } from "./ledger/page";
 
 const DEFAULT_RANGE_DAYS = 30;
-const PLACE_FIELDS = ["projectId", "centerId", "groupId"] as const;
+export const PLACE_FIELDS = ["projectId", "centerId", "groupId"] as const;
 
 export type Place = Pick<ReportFilter, (typeof PLACE_FIELDS)[number]>;
 
@@ -55,6 +54,19 @@ export async function select(reader: ScopedReader, ledger: Ledger, filter: Repor
   return { ...(await rangeOf(reader, filter)), place: { projectId, centerId, groupId }, reader, ledger };
 }
 
-export function pagesIn({ ledger, place, from, to }: Selection): Promise<Page[]> {
-  return ledger(atPlace(place), { from, to });
+/** For what several of a request's reports need. They share the result, so none may change it. */
+export function oncePerSelection<Result>(
+  read: (selection: Selection) => Promise<Result>,
+): (selection: Selection) => Promise<Result> {
+  const results = new WeakMap<Selection, Promise<Result>>();
+  return (selection) => {
+    const result = results.get(selection) ?? read(selection);
+    results.set(selection, result);
+    return result;
+  };
 }
+
+export const pagesIn = oncePerSelection(({ ledger, place, from, to }) => ledger(atPlace(place), { from, to }));
+
+/** The selection's pages since the first session. */
+export const historyOf = oncePerSelection(({ ledger, place, to }) => ledger(atPlace(place), { to }));

@@ -1,11 +1,10 @@
 import { seesWholeOrganization } from "@rollbook/core/access/reach";
 import { EVERYTHING, is, isIn } from "@rollbook/core/records/filter";
 import { pooled } from "@rollbook/core/reports/attendance";
-import { attended } from "@rollbook/core/reports/participants";
 import type { TargetsReport } from "@rollbook/core/reports/reach";
 import { groupBy, sortBy } from "es-toolkit";
 import type { Selection } from "./selection";
-import { tallyPeople } from "./tally";
+import { marksOn, whoAttended } from "./tally";
 
 /** A target is for a whole project, so the start of the range, the center and the group do not narrow it. */
 export async function reportTargets(selection: Selection): Promise<TargetsReport> {
@@ -19,13 +18,13 @@ export async function reportTargets(selection: Selection): Promise<TargetsReport
   const projectIds = targeted.map(({ id }) => id);
   const pages = groupBy(await ledger(isIn("projectId", projectIds), { to }), ({ projectId }) => projectId);
   const projects = sortBy(targeted, ["name"]).map(({ id, name, targetReach = null, targetRate = null }) => {
-    const people = [...tallyPeople(pages[id] ?? []).values()];
+    const own = pages[id] ?? [];
     return {
       projectId: id,
       name,
-      reached: people.filter((person) => attended(person) > 0).length,
+      reached: whoAttended(own).size,
       targetReach,
-      rate: pooled(people).rate,
+      rate: pooled(own.map(marksOn)).rate,
       targetRate,
       partial: !seesWholeOrganization(member) && !member.projectIds.includes(id),
     };

@@ -4,13 +4,14 @@ import { COMPARISONS } from "@rollbook/core/reports/attendance";
 import type { PrintableReport, Provenance } from "@rollbook/core/reports/printable";
 import type { ReportQuery } from "@rollbook/core/reports/queries";
 import { reportAttendance } from "../attendance";
-import { type Census, meeting } from "../census";
+import { type Census, meeting, takeCensus } from "../census";
 import { reportComparison } from "../comparison";
 import { lookUpNames } from "../names";
 import { reportReach } from "../reach";
-import type { Selection } from "../selection";
+import { historyOf, pagesIn, type Selection } from "../selection";
 import { reportStaff } from "../staff";
 import { reportTargets } from "../targets";
+import { meanwhile, together } from "../together";
 
 type Query = ReportQuery<"printable">;
 
@@ -44,17 +45,23 @@ function withoutNames({ attendance, staff, ...rest }: PrintableReport): Printabl
   return { ...rest, attendance: { ...attendance, atRisk }, staff: { ...staff, rows } };
 }
 
-/** The figures that every export holds, from the code that answers the screen. */
-export async function gatherFigures(selection: Selection, census: Census, query: Query): Promise<PrintableReport> {
-  const comparisons = [];
-  for (const by of COMPARISONS) comparisons.push(await reportComparison(selection, { by }, census));
-  const figures = {
-    about: await describe(selection, query),
-    attendance: await reportAttendance(selection, query),
-    comparisons,
-    reach: await reportReach(selection, meeting(query, census), query.by),
-    targets: await reportTargets(selection),
-    staff: await reportStaff(selection),
-  };
-  return figures.about.withNames ? figures : withoutNames(figures);
+/** The figures that every export holds, from the code that answers the screen, and the census behind them. */
+export async function gatherFigures(
+  selection: Selection,
+  query: Query,
+): Promise<{ figures: PrintableReport; census: Census }> {
+  // The database answers in order. The ledger comes first, so that this thread can count it during the longer reads.
+  await historyOf(selection);
+  const [targets, about] = await together([reportTargets(selection), describe(selection, query), pagesIn(selection)]);
+  const counting = takeCensus(selection, query.bands);
+  const staffing = meanwhile(() => reportStaff(selection));
+  const [census, attendance, comparisons, reach, staff] = await together([
+    counting,
+    reportAttendance(selection, query, staffing),
+    together(COMPARISONS.map((by) => reportComparison(selection, { by }, counting))),
+    counting.then((everyone) => reportReach(selection, meeting(query, everyone), query.by)),
+    staffing,
+  ]);
+  const figures = { about, attendance, comparisons, reach, targets, staff };
+  return { figures: about.withNames ? figures : withoutNames(figures), census };
 }

@@ -16,7 +16,6 @@ import { BINARY, documented, formSchema, jsonSchema } from "../../http/openapi";
 import { queryOf, readPermitted } from "../../http/route";
 import { languageOf } from "../../languages/language-of";
 import type { Services } from "../../services";
-import { takeCensus } from "../census";
 import { openReport } from "../request";
 import { gatherFigures } from "./figures";
 import { ExportProgress } from "./progress";
@@ -75,9 +74,7 @@ export function exportRoutes(app: FastifyInstance, services: Services): void {
   }));
   app.get("/orgs/:org/reports/printable", printing, async (request) => {
     const { caller, query, read } = await openReport(services, request, "printable");
-    const figures = await read(async (selection) =>
-      gatherFigures(selection, await takeCensus(selection, query.bands), query),
-    );
+    const { figures } = await read((selection) => gatherFigures(selection, query));
     await auditExport(caller, { ...query, format: "pdf" }, figures.attendance);
     return figures;
   });

@@ -4,7 +4,7 @@ import { totalMarks } from "@rollbook/core/sessions/session";
 import { sumBy } from "es-toolkit";
 import type { Cell } from "../../exports/files/table";
 import { findBreakdownFields } from "../breakdown";
-import { meeting, takeCensus } from "../census";
+import { meeting } from "../census";
 import { lookUpNames, lookUpPeople } from "../names";
 import { reportReach } from "../reach";
 import type { Selection } from "../selection";
@@ -41,9 +41,8 @@ export async function gatherTables(
   t: Wording,
 ): Promise<ReportTable[]> {
   const { reader } = selection;
-  const census = await takeCensus(selection, query.bands);
+  const { figures, census } = await gatherFigures(selection, { ...query, unit: null, by: null });
   const { people } = census;
-  const figures = await gatherFigures(selection, census, { ...query, unit: null, by: null });
   const breakdowns = [];
   const fieldIds = (await findBreakdownFields(reader)).map(({ id }) => id);
   for (const by of [...REACH_BREAKDOWNS, ...fieldIds])

@@ -1,0 +1,40 @@
+import { setTimeout as pause } from "node:timers/promises";
+import { range } from "es-toolkit";
+import { sql } from "kysely";
+import { expect, test } from "vitest";
+import { testServer } from "../testing/test-server";
+import { together } from "./together";
+
+const server = testServer();
+const settings = (from) => from.selectFrom("settings").select("name").where("name", "=", "later").execute();
+
+test("reads that are sent together get their own answers, all from one snapshot", async () => {
+  const { database } = server;
+  const [numbers, seen] = await database.report(async (snapshot) => {
+    await settings(snapshot);
+    await database.sql.insertInto("settings").values({ name: "later", value: "" }).execute();
+    const echo = async (number) => (await sql`select cast(${number} as integer) as n`.execute(snapshot)).rows[0].n;
+    return together([together(range(20).map(echo)), settings(snapshot)]);
+  });
+  expect(numbers).toEqual(range(20));
+  expect(seen).toEqual([]);
+  expect(await database.report(settings)).toHaveLength(1);
+});
+
+test("a report cannot write", async () => {
+  const writing = server.database.report((snapshot) => snapshot.deleteFrom("settings").execute());
+  await expect(writing).rejects.toThrow(/read.?only/);
+});
+
+test("a failed read ends its report only after the others, and the next report is unharmed", async () => {
+  const { database } = server;
+  let ended = false;
+  const slow = async () => {
+    await pause(20);
+    ended = true;
+  };
+  const failing = database.report((snapshot) => together([sql`select * from nowhere`.execute(snapshot), slow()]));
+  await expect(failing).rejects.toThrow(/nowhere/);
+  expect(ended).toBe(true);
+  expect(await database.report((snapshot) => sql`select 1 as n`.execute(snapshot))).toMatchObject({ rows: [{ n: 1 }] });
+});
