@@ -13,14 +13,17 @@ const OWNERS: Partial<Record<EntityName, string>> = {
 };
 
 function entryFor(entity: EntityName, { before, after }: { before?: AnyRow; after?: AnyRow }): AuditEntry | undefined {
-  const changes = Object.keys(fieldsOf(entity))
-    .map((field) => [field, [before?.[field] ?? null, after?.[field] ?? null]] as const)
-    .filter(([, [was, now]]) => !isEqual(was, now));
+  const changes: Record<string, [unknown, unknown]> = {};
+  for (const field in fieldsOf(entity)) {
+    const was = before?.[field] ?? null;
+    const now = after?.[field] ?? null;
+    if (!isEqual(was, now)) changes[field] = [was, now];
+  }
   const row = after ?? before;
-  if (!row || changes.length === 0) return undefined;
+  if (!row || Object.keys(changes).length === 0) return undefined;
   const action = before ? (after ? "update" : "delete") : "create";
   const recordId = String(row[OWNERS[entity] ?? "id"]);
-  return { entity, entityId: row.id, recordId, action, changes: Object.fromEntries(changes) };
+  return { entity, entityId: row.id, recordId, action, changes };
 }
 
 /** Applies changes with an audit entry for each. A change that changes nothing leaves no trace. */

@@ -1,6 +1,6 @@
 import { type AnyRow, type EntityName, fieldsOf, joinedId } from "@rollbook/core/records/entities";
 import type { Field } from "@rollbook/core/records/field";
-import { chunk, difference, flatten, mapValues, union, zipObject } from "es-toolkit";
+import { chunk, difference, flatten, mapValues, partition, union } from "es-toolkit";
 import { CompiledQuery } from "kysely";
 import { addAttendees } from "./attendee-rows";
 import { toParameter } from "./compile-filter";
@@ -40,6 +40,18 @@ function quoted(names: string[]): string {
   return names.map((name) => `"${name}"`).join(", ");
 }
 
+/** As JSON: what all rows have in common, which is most of each, and then the rest of each row. */
+function asRecords(columns: string[], rows: unknown[][]): [common: string, rest: string] {
+  const [first = []] = rows;
+  const [common, differing] = partition([...columns.keys()], (at) => rows.every((row) => row[at] === first[at]));
+  const recordOf = (row: unknown[], positions: number[]): StoredRow => {
+    const record: StoredRow = {};
+    for (const at of positions) record[columns[at] as string] = row[at];
+    return record;
+  };
+  return [JSON.stringify(recordOf(first, common)), JSON.stringify(rows.map((row) => recordOf(row, differing)))];
+}
+
 /** Written as text, because the query builder takes longer over many rows than the database does. */
 export async function insertRows(
   { engine, sql }: Connection,
@@ -51,10 +63,10 @@ export async function insertRows(
   const into = `insert into "${table}" (${quoted(columns)})`;
   for (const part of chunk(rows, ROWS_PER_STATEMENT[engine])) {
     if (engine === "postgres") {
-      // One parameter for any number of rows, so that the statement is planned once.
-      const source = `select ${quoted(columns)} from json_populate_recordset(null::"${table}", $1)`;
-      const records = JSON.stringify(part.map((row) => zipObject(columns, row)));
-      await sql.executeQuery(CompiledQuery.raw(`${into} ${source} ${onConflict}`, [records]));
+      // Two parameters for any number of rows, so that the statement is planned once.
+      const records = `json_populate_recordset(json_populate_record(null::"${table}", $1), $2)`;
+      const statement = `${into} select ${quoted(columns)} from ${records} ${onConflict}`;
+      await sql.executeQuery(CompiledQuery.raw(statement, asRecords(columns, part)));
     } else {
       const places = Array(part.length).fill(`(${columns.map(() => "?")})`);
       await sql.executeQuery(CompiledQuery.raw(`${into} values ${places} ${onConflict}`, flatten(part)));

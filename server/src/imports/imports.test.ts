@@ -2,8 +2,9 @@ import { randomUUID } from "node:crypto";
 import { inventOrganization } from "@rollbook/core/demo/generate";
 import { range } from "es-toolkit";
 import readExcelFile from "read-excel-file/node";
-import { expect, test, vi } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { SqlTables } from "../commands/sql-tables";
+import * as rosters from "../rosters/rosters";
 import { sample } from "../rosters/testing/files";
 import { fieldCodes, refusal } from "../testing/client";
 import { upload } from "../testing/import-attempts";
@@ -79,6 +80,22 @@ test("a file without codes or numbers adds nobody twice either, unless a row is 
   await run(admin, names);
   expect((await run(admin, names)).counts).toMatchObject({ added: 0, duplicates: 3 });
   expect((await run(admin, names, { importAnyway: [4] })).counts).toMatchObject({ added: 1, duplicates: 2 });
+});
+
+test("a file that is sent again is not read again, unless the answers or the people have changed since", async () => {
+  const { admin } = await school(server.url);
+  const reads = vi.spyOn(rosters, "readPackedRoster");
+  onTestFinished(() => reads.mockRestore());
+  const list = "Name,Date of birth,Consent\nRima Saleh,2016-05-04,yes\nZaid Hamdan,2014-01-30,yes";
+  expect((await preview(admin, list)).counts).toMatchObject({ added: 2 });
+  expect((await preview(admin, list, { attestsConsent: true })).counts).toMatchObject({ added: 2 });
+  expect(reads).toHaveBeenCalledTimes(1);
+
+  const withoutDates = await preview(admin, list, { answers: { columns: { B: null } } });
+  expect(withoutDates.sample[0].birthDate).toBeUndefined();
+  await admin.create("beneficiaries", { firstName: "Rima", lastName: "Saleh", birthDate: "2016-05-04", consent: true });
+  expect((await run(admin, list)).counts).toMatchObject({ added: 1, duplicates: 1 });
+  expect(reads).toHaveBeenCalledTimes(3);
 });
 
 test("consent is never assumed, and an attestation is recorded", async () => {

@@ -10,7 +10,8 @@ import { unpackPeople } from "../rosters/packed-people";
 import type { PackedRoster } from "../rosters/packed-roster";
 import type { Plan } from "./plan";
 import type { Reading } from "./reading";
-import { PROBLEMS_SHOWN, problemsOf } from "./reading";
+import { problemsOf } from "./reading";
+import { PROBLEMS_SHOWN } from "./recent-rosters";
 
 const SHOWN = { sample: 5, duplicates: 100, groups: 50 };
 

@@ -10,12 +10,10 @@ import type { ScopedReader } from "../access/scoped-reader";
 import type { Query, SqlRows } from "../database/sql-rows";
 import { readColumns } from "../exports/pages";
 import type { PackedRoster } from "../rosters/packed-roster";
-import { readPackedRoster } from "../rosters/rosters";
 import type { Plan, Planning } from "./plan";
 import { planBeneficiaries } from "./plan-beneficiaries";
 import { planStaff } from "./plan-staff";
-
-export const PROBLEMS_SHOWN = 100;
+import { recallOrRead } from "./recent-rosters";
 
 /** A file as read for one importer. */
 export interface Reading {
@@ -54,7 +52,11 @@ export async function readUpload(reader: ScopedReader, file: Uint8Array, options
     customFields: await customColumns(reader, kind),
   };
   const known = await knownPeople(reader, kind);
-  return { roster: await readPackedRoster(file, { ...rosterOptions, known }, PROBLEMS_SHOWN), rosterOptions, options };
+  return {
+    roster: await recallOrRead(reader.actor.member.id, file, { ...rosterOptions, known }),
+    rosterOptions,
+    options,
+  };
 }
 
 export async function planImport(

@@ -20,7 +20,7 @@ const MANY_ROWS = 500;
 const RECENT = 20;
 const optionsQuery = type({ options: type("string.json.parse").to(importOptions) });
 
-/** The file is sent again with each step and never stored, so the server keeps no leftovers and any process can answer. */
+/** The file is sent again with each step and never stored, so any process can answer. */
 function uploadRoutes(app: FastifyInstance, services: Services, running: Map<string, number>): void {
   const path = "/orgs/:org/imports";
   app.removeAllContentTypeParsers();
