@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { EventEmitter } from "node:events";
-import { Kysely, PostgresDialect, type PostgresPool, sql as raw } from "kysely";
+import { Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient, sql as raw } from "kysely";
 import pg from "pg";
 import type { Database, Sql } from "./database";
 import { CHANNEL, listenForNews } from "./postgres-listener";
@@ -8,6 +8,8 @@ import { withPreparedStatements } from "./postgres-statements";
 
 /** A server that loses power in the middle of a write would otherwise hold its organization's lock for hours. */
 const SESSION_SETTINGS = "set idle_in_transaction_session_timeout = '60s'";
+/** The code with which every statement fails that follows a failed one in its transaction. */
+const AFTER_FAILURE = "25P02";
 const ONE_SNAPSHOT = "set transaction isolation level repeatable read, read only";
 const REPORT_SETTINGS = [
   // Compiling a report's plan takes longer than running it.
@@ -29,11 +31,18 @@ async function inPipeline<Result>(pool: PostgresPool, work: (sql: Sql) => Promis
   const release = (discard = false): void => {
     broken ||= discard;
   };
-  const kept = { ...client, release };
+  let cause: unknown;
+  const query = (text: string, values: unknown[]): Promise<unknown> =>
+    client.query(text, values).catch((error: NodeJS.ErrnoException) => {
+      if (error.code !== AFTER_FAILURE) cause = error;
+      throw error;
+    });
+  const kept = { ...client, query, release } as PostgresPoolClient;
   const sql: Sql = new Kysely({ dialect: new PostgresDialect({ pool: { ...pool, connect: async () => kept } }) });
   return sql
     .transaction()
     .execute(() => work(sql))
+    .catch((error) => Promise.reject(error?.code === AFTER_FAILURE ? cause : error))
     .finally(() => client.release(broken));
 }
 

@@ -20,11 +20,14 @@ type Answer = { rows: unknown[]; failure?: object };
 /** A connection on a thread of its own, which answers statements in the order in which they were sent. */
 class ThreadDriver implements Driver, DatabaseConnection {
   private worker: Worker | undefined;
+  /** Ends the transaction for good, since a new thread would answer from outside it. */
+  private crash: Error | undefined;
   private readonly waiting: ((answer: Answer) => void)[] = [];
 
   constructor(private readonly file: { path: string; readonly: boolean }) {}
 
   async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
+    if (this.crash) throw this.crash;
     this.worker ??= this.start();
     this.worker.postMessage({ sql, parameters });
     const { rows, failure } = await new Promise<Answer>((resolve) => this.waiting.push(resolve));
@@ -37,8 +40,9 @@ class ThreadDriver implements Driver, DatabaseConnection {
     const options = { workerData: this.file, resourceLimits: RESOURCE_LIMITS };
     return new Worker(new URL("./sqlite-thread.mjs", import.meta.url), options)
       .on("message", (answer: Answer) => this.waiting.shift()?.(answer))
-      .on("error", ({ message, code }: NodeJS.ErrnoException) => {
-        this.worker = undefined;
+      .on("error", (error: NodeJS.ErrnoException) => {
+        const { message, code } = error;
+        [this.worker, this.crash] = [undefined, error];
         for (const resolve of this.waiting.splice(0)) resolve({ rows: [], failure: { message, code } });
       });
   }
@@ -54,6 +58,7 @@ class ThreadDriver implements Driver, DatabaseConnection {
   }
 
   async beginTransaction(): Promise<void> {
+    this.crash = undefined;
     await this.executeQuery(CompiledQuery.raw("begin"));
   }
 

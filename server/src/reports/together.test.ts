@@ -1,7 +1,8 @@
 import { setTimeout as pause } from "node:timers/promises";
+import { Worker } from "node:worker_threads";
 import { range } from "es-toolkit";
 import { sql } from "kysely";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { testServer } from "../testing/test-server";
 import { together } from "./together";
 
@@ -26,15 +27,36 @@ test("a report cannot write", async () => {
   await expect(writing).rejects.toThrow(/read.?only/);
 });
 
-test("a failed read ends its report only after the others, and the next report is unharmed", async () => {
+test("a failed read ends its report with its own error once the others have ended, and the next report is unharmed", async () => {
   const { database } = server;
   let ended = false;
-  const slow = async () => {
+  const later = async (snapshot) => {
     await pause(20);
-    ended = true;
+    await settings(snapshot).finally(() => {
+      ended = true;
+    });
   };
-  const failing = database.report((snapshot) => together([sql`select * from nowhere`.execute(snapshot), slow()]));
+  const failing = database.report((snapshot) =>
+    together([later(snapshot), sql`select * from nowhere`.execute(snapshot)]),
+  );
   await expect(failing).rejects.toThrow(/nowhere/);
   expect(ended).toBe(true);
   expect(await database.report((snapshot) => sql`select 1 as n`.execute(snapshot))).toMatchObject({ rows: [{ n: 1 }] });
+});
+
+test("when SQLite's reader thread crashes, its report fails with the cause and the next one works", async ({
+  skip,
+}) => {
+  const { database } = server;
+  skip(database.engine !== "sqlite");
+  const sent = vi.spyOn(Worker.prototype, "postMessage");
+  onTestFinished(() => sent.mockRestore());
+  const crashing = database.report(async (snapshot) => {
+    const thread = sent.mock.contexts.at(-1);
+    thread.emit("error", new Error("out of memory"));
+    await thread.terminate();
+    return settings(snapshot);
+  });
+  await expect(crashing).rejects.toThrow("out of memory");
+  expect((await database.report((snapshot) => sql`select 1 as n`.execute(snapshot))).rows).toEqual([{ n: 1 }]);
 });
