@@ -93,9 +93,15 @@ test("a file that is sent again is not read again, unless the answers or the peo
 
   const withoutDates = await preview(admin, list, { answers: { columns: { B: null } } });
   expect(withoutDates.sample[0].birthDate).toBeUndefined();
+  expect((await preview(admin, list)).sample[0].birthDate).toBe("2016-05-04");
   await admin.create("beneficiaries", { firstName: "Rima", lastName: "Saleh", birthDate: "2016-05-04", consent: true });
   expect((await run(admin, list)).counts).toMatchObject({ added: 1, duplicates: 1 });
-  expect(reads).toHaveBeenCalledTimes(3);
+  expect(reads).toHaveBeenCalledTimes(4);
+
+  // An import that adds nobody leaves the people as they were, and its file is forgotten all the same.
+  expect((await run(admin, list)).counts).toMatchObject({ added: 0, duplicates: 2 });
+  await preview(admin, list);
+  expect(reads).toHaveBeenCalledTimes(6);
 });
 
 test("consent is never assumed, and an attestation is recorded", async () => {

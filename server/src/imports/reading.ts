@@ -53,7 +53,7 @@ export async function readUpload(reader: ScopedReader, file: Uint8Array, options
   };
   const known = await knownPeople(reader, kind);
   return {
-    roster: await recallOrRead(reader.actor.member.id, file, { ...rosterOptions, known }),
+    roster: await recallOrRead(String(reader.actor.member.userId), file, { ...rosterOptions, known }),
     rosterOptions,
     options,
   };

@@ -11,24 +11,29 @@ const KEPT_MS = 10 * 60 * 1000;
 /** A list of 100,000 people takes about 3 million. */
 const KEPT_BYTES = 12_000_000;
 
-const recent = new LRUCache<string, PackedRoster>({
+/** Each user's last file. */
+const recent = new LRUCache<string, { fingerprint: string; roster: PackedRoster }>({
   ttl: KEPT_MS,
   ttlAutopurge: true,
   maxSize: KEPT_BYTES,
-  sizeCalculation: ({ parts, ...rest }) => sumBy(parts, (part) => part.length) + JSON.stringify(rest).length,
+  sizeCalculation: ({ roster: { parts, ...rest } }) =>
+    sumBy(parts, (part) => part.length) + JSON.stringify(rest).length,
 });
 
 /**
- * Each change to a preview sends the same file again, and so does the import. What was read from it is filed under
- * all that went into the reading, so it is never out of date, and only its sender gets it, by sending the same bytes.
+ * Each change to a preview sends the same file again, and so does the import. The fingerprint covers all that goes
+ * into a reading, so one that is recalled is never out of date.
  */
-export async function recallOrRead(senderId: string, file: Uint8Array, options: RosterOptions): Promise<PackedRoster> {
-  const key = createHash("sha256")
-    .update(JSON.stringify([senderId, options]))
-    .update(file)
-    .digest("base64");
-  const roster = recent.get(key) ?? (await readPackedRoster(file, options, PROBLEMS_SHOWN));
+export async function recallOrRead(userId: string, file: Uint8Array, options: RosterOptions): Promise<PackedRoster> {
+  const fingerprint = createHash("sha256").update(JSON.stringify(options)).update(file).digest("base64");
+  const last = recent.get(userId);
+  if (last?.fingerprint === fingerprint) return last.roster;
+  const roster = await readPackedRoster(file, options, PROBLEMS_SHOWN);
   // A file may have been refused because the machine was busy.
-  if (!roster.refusal) recent.set(key, roster);
+  if (!roster.refusal) recent.set(userId, { fingerprint, roster });
   return roster;
+}
+
+export function forgetRoster(userId: string): void {
+  recent.delete(userId);
 }

@@ -13,6 +13,7 @@ import type { Services } from "../services";
 import { applyImport, toImportRecord } from "./apply";
 import { previewOf } from "./preview";
 import { planImport, problemsOf, readUpload } from "./reading";
+import { forgetRoster } from "./recent-rosters";
 import { importsOf, undoImport } from "./undo";
 import { sendWorkbook, WORKBOOK } from "./workbook-reply";
 
@@ -82,6 +83,7 @@ function uploadRoutes(app: FastifyInstance, services: Services, running: Map<str
       const key = `${caller.userId} ${id}`;
       try {
         const record = await applyImport(services, caller, id, reading, (fraction) => running.set(key, fraction));
+        forgetRoster(caller.userId);
         // Queries that were planned for empty tables would now read them whole.
         if (record.counts.added >= MANY_ROWS)
           services.database.analyze().catch((error: Error) => services.logFault("analyze failed", error));
