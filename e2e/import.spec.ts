@@ -88,8 +88,10 @@ test("a near-duplicate is flagged offline, listed for the Admin and merged, and 
   await field(page, "Guardian's name").fill("Hoda Ali");
   await page.getByRole("checkbox", { name: /agrees to/ }).click();
   await button(page, "Save").click();
+  await expect(heading(page, "احمد علي")).toBeVisible();
   await context.setOffline(false);
 
+  await button(page, "Back").click();
   await button(page, "Duplicates").click();
   await button(page, /B-00001.*B-00002/s).click();
   await page.getByRole("radio", { name: "Hoda Ali" }).click();
@@ -130,6 +132,30 @@ test("custom fields are defined, filled in on the form, and shown on the person'
   await expect
     .poll(async () => Object.values((await admin.get(`beneficiaries/${id}`)).privateCustom).sort())
     .toEqual([2.5, "Returnee", false]);
+});
+
+test("a ready-made field is offered once, whatever it is called by then, and again after it is deleted", async ({
+  page,
+  admin,
+}) => {
+  const labels = async () => (await admin.get("customFields")).items.map(({ label }) => label);
+  await signIn(page, admin);
+  await button(page, "Profile").click();
+  await button(page, "Custom fields").click();
+  await button(page, "Disability").click();
+  await button(page, /^Disability./).click();
+  await field(page, "Name").fill("Handicap");
+  await button(page, "Save").click();
+  await expect.poll(labels).toEqual(["Handicap"]);
+  await expect(button(page, "Disability")).toBeHidden();
+
+  await button(page, /^Handicap/).click();
+  await button(page, "Delete").click();
+  await button(page.getByRole("dialog").last(), "Delete").click();
+  await button(page, "Disability").click();
+  await expect.poll(labels).toEqual(["Disability"]);
+  await page.reload();
+  await expect(button(page, /^Disability./)).toBeVisible();
 });
 
 test("a merge keeps the full date of birth over the year alone, unless told otherwise", async ({ page, admin }) => {

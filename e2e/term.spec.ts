@@ -104,6 +104,25 @@ test("a 12-week timetable, a closed week and a move mid-term give the right shee
   await expect.poll(async () => (await sessionOn(day(-12))).status).toBe("scheduled");
 });
 
+test.describe("in the middle of a week", () => {
+  // A week begins on Sunday in the United States, and on Monday in Britain.
+  const sinceSunday = new Date().getUTCDay();
+  const daysPassed = sinceSunday || 6;
+  test.use({ locale: sinceSunday ? "en-US" : "en-GB" });
+
+  test("a phone's timetable begins at today, with the days before a tap away", async ({ page, admin, hasTouch }) => {
+    const { addSession } = await addClass(admin, ["Aya"]);
+    for (const days of [1, 2, 3, 4, 5, 6]) await addSession(addDays(admin.today, -days));
+    await signIn(page, admin);
+    await button(page, "Timetable").last().click();
+    const sessions = button(page, /Reading · Falcons/).filter({ visible: true });
+    await expect(sessions).toHaveCount(hasTouch ? 1 : 1 + daysPassed);
+    if (hasTouch) await button(page, "Earlier this week").click();
+    await expect(sessions).toHaveCount(1 + daysPassed);
+    await expect(button(page, "Earlier this week")).toBeHidden();
+  });
+});
+
 test("offline, a Coordinator is warned of a clash, and changes and cancels the rest of a series", async ({
   page,
   context,

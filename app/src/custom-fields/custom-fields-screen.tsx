@@ -83,7 +83,7 @@ export function CustomFieldsScreen(): ReactNode {
   const definitions = useQuery(customFieldsIn);
   const [open, setOpen] = useState<{ definition?: FieldDefinition }>();
   const offered = readyMadeFields().filter(
-    ({ label }) => !definitions.some((definition) => definition.label === label),
+    ({ idStart, values }) => !definitions.some(({ id, label }) => id.startsWith(idStart) || label === values.label),
   );
   return (
     <Page
@@ -110,12 +110,12 @@ export function CustomFieldsScreen(): ReactNode {
       {offered.length > 0 && (
         <Section title={t("customFields.readyMade")}>
           <Row wrap gap={2}>
-            {offered.map((values) => (
+            {offered.map(({ idStart, values }) => (
               <Button
-                key={values.label}
+                key={idStart}
                 icon="add"
                 label={String(values.label)}
-                onPress={() => attempt(store.save("customFields", newId(), values))}
+                onPress={() => attempt(store.save("customFields", idStart + newId().slice(idStart.length), values))}
               />
             ))}
           </Row>

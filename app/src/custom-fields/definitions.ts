@@ -26,15 +26,20 @@ export function customFacts(store: DataStore, values: Record<string, unknown>): 
   });
 }
 
-/** What donors most often ask to have figures broken down by. */
-export function readyMadeFields(): RecordInput<"customFields">[] {
+/**
+ * What donors most often ask to have figures broken down by. The start of its id tells one in any language.
+ * The rest is random, so that an Admin who adds it offline cannot overwrite the one that a colleague has added.
+ */
+export function readyMadeFields(): { idStart: string; values: RecordInput<"customFields"> }[] {
+  const choices = t("customFields.displacementChoices").split("\n");
   return [
-    { label: t("customFields.disability"), type: "yesNo", isPrivate: true },
     {
-      label: t("customFields.displacement"),
-      type: "choice",
-      isPrivate: true,
-      choices: t("customFields.displacementChoices").split("\n"),
+      idStart: "5a7d0c0c",
+      values: { label: t("customFields.disability"), type: "yesNo", isPrivate: true },
+    },
+    {
+      idStart: "5a5e6c5d",
+      values: { label: t("customFields.displacement"), type: "choice", isPrivate: true, choices },
     },
   ];
 }

@@ -9,8 +9,8 @@ import { MissingRecord } from "../records/missing-record";
 import { FormPage } from "./form-page";
 import type { RecordForm } from "./use-record-form";
 
-/** Whoever makes one of these from its list goes on to fill it, so its page opens. */
-const CONTAINERS: Screened[] = ["projects", "centers", "groups", "programs"];
+/** When one of these is made from its list, its page opens: to be filled, or because a person is lost in a long list. */
+const OPENED_WHEN_MADE: Screened[] = ["projects", "centers", "groups", "programs", "beneficiaries"];
 
 interface Props<C extends Screened, Values> {
   form: RecordForm<C, Values>;
@@ -38,7 +38,7 @@ export function RecordFormPage<C extends Screened, Values>({
     const savedId = await form.save();
     if (!savedId) return;
     const fromItsList = navigator.getState().routes.at(-2)?.name === collection;
-    if (fromItsList && CONTAINERS.includes(collection))
+    if (fromItsList && OPENED_WHEN_MADE.includes(collection))
       navigator.dispatch(StackActions.replace(`${collection}.show`, { id: savedId }));
     else navigator.goBack();
   };

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import type { Answer } from "../data/use-online";
-import { Cell, Row } from "../kit/stack";
+import { Cell, Column, Row } from "../kit/stack";
+import { Text } from "../kit/text";
 import { TextField } from "../kit/text-field";
 import { WIDTH } from "../kit/tokens";
 import { t } from "../messages/i18n";
@@ -13,18 +14,23 @@ export const MINIMUMS = ["minRate", "minSessions"] as const;
 export function MinimumFields({ params, answer }: { params: ReportParams; answer: Answer<unknown> }): ReactNode {
   const setParams = useSetParams();
   return (
-    <Row wrap gap={3} style={{ maxWidth: WIDTH.dialog }}>
-      {MINIMUMS.map((name) => (
-        <Cell key={name} minWidth={150}>
-          <TextField
-            kind="number"
-            label={t(`reports.${name}`)}
-            value={params[name]}
-            error={errorAt(name, answer)}
-            onChange={(typed) => setParams({ [name]: typed || undefined })}
-          />
-        </Cell>
-      ))}
-    </Row>
+    <Column gap={1} style={{ maxWidth: WIDTH.dialog }}>
+      <Row wrap gap={3}>
+        {MINIMUMS.map((name) => (
+          <Cell key={name} minWidth={150}>
+            <TextField
+              kind="number"
+              label={t(`reports.${name}`)}
+              value={params[name]}
+              error={errorAt(name, answer)}
+              onChange={(typed) => setParams({ [name]: typed || undefined })}
+            />
+          </Cell>
+        ))}
+      </Row>
+      <Text variant="small" ink="muted">
+        {t("reports.minimumHint")}
+      </Text>
+    </Column>
   );
 }

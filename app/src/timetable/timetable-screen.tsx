@@ -88,6 +88,9 @@ export function TimetableScreen(): ReactNode {
     uniq(centerIds)
       .map((centerId) => closureOn(store.list("closures"), { centerId, date: day }))
       .find(Boolean)?.reason;
+  // On a phone, the days that have passed would push today out of sight.
+  const startsToday = !wide && !params.date && sessions.some((session) => session.date < today);
+  const shownDays = startsToday ? days.filter((day) => day >= today) : days;
   const choose = (choice: string | undefined): void => {
     const [kind = "", chosenId] = choice?.split(" ") ?? [];
     navigator.setParams({ centerId: undefined, groupId: undefined, staffId: undefined, [kind]: chosenId });
@@ -130,12 +133,17 @@ export function TimetableScreen(): ReactNode {
             />
           </Column>
           {!days.includes(today) && (
-            <Button kind="quiet" label={t("home.today")} onPress={() => navigator.setParams({ date: today })} />
+            <Button kind="quiet" label={t("home.today")} onPress={() => navigator.setParams({ date: undefined })} />
           )}
         </Row>
       </Row>
       {older === "unavailable" && <Banner tone="info" icon="offline" label={t("sessions.needsConnection")} />}
-      {older === "loading" ? <Loading /> : <Week days={days} sessions={sessions} closedFor={closedFor} />}
+      <Column gap={1}>
+        {startsToday && (
+          <Button kind="quiet" label={t("timetable.earlierDays")} onPress={() => navigator.setParams({ date: from })} />
+        )}
+        {older === "loading" ? <Loading /> : <Week days={shownDays} sessions={sessions} closedFor={closedFor} />}
+      </Column>
       <ClosuresSection from={earlierOf(from, today)} action={wide ? closeDates : undefined} />
     </Page>
   );

@@ -124,6 +124,7 @@ export const reports = {
     ownBandsHint: "للتقارير. اكتب أول عمر في كل فئة: 0، 6، 13، 18 تعطي 0 إلى 5، و6 إلى 12، و13 إلى 17، و18 فأكثر.",
     minRate: "أدنى نسبة (%)",
     minSessions: "أدنى عدد جلسات",
+    minimumHint: "يُحتسب فقط من بلغ حضوره هذا الحد.",
     withMinRate: "حضروا {{rate}} في المئة على الأقل",
     withMinSessions_zero: "حضروا {{count, number}} جلسة على الأقل",
     withMinSessions_one: "حضروا جلسة واحدة على الأقل",

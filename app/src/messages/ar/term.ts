@@ -47,6 +47,7 @@ export const term = {
     },
     free: "لا جلسات",
     goTo: "الانتقال إلى {{date}}",
+    earlierDays: "الأيام السابقة من هذا الأسبوع",
     previousWeek: "الأسبوع السابق",
     nextWeek: "الأسبوع التالي",
     earlierWeeks: "الأسابيع السابقة",

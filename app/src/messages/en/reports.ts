@@ -87,6 +87,7 @@ export const reports = {
     ownBandsHint: "For reports. The first age of each band: 0, 6, 13, 18 gives 0–5, 6–12, 13–17 and 18+.",
     minRate: "Minimum rate (%)",
     minSessions: "Minimum sessions",
+    minimumHint: "Counts only people who attended this much.",
     withMinRate: "Attended at least {{rate}}%",
     withMinSessions_one: "Attended at least {{count}} session",
     withMinSessions_other: "Attended at least {{count}} sessions",

@@ -29,6 +29,7 @@ export const term = {
     kinds: { centers: "Center", groups: "Group", staff: "Teacher" },
     free: "No sessions",
     goTo: "Go to {{date}}",
+    earlierDays: "Earlier this week",
     previousWeek: "Previous week",
     nextWeek: "Next week",
     earlierWeeks: "Earlier weeks",

@@ -121,6 +121,7 @@ export const reports = {
     ownBandsHint: "Para los informes. La primera edad de cada rango: 0, 6, 13, 18 da 0–5, 6–12, 13–17 y 18+.",
     minRate: "Tasa mínima (%)",
     minSessions: "Mínimo de sesiones",
+    minimumHint: "Solo cuenta a quienes asistieron ese mínimo.",
     withMinRate: "Al menos un {{rate}} % de asistencia",
     withMinSessions_one: "Asistieron al menos a {{count, number}} sesión",
     withMinSessions_many: "Asistieron al menos a {{count, number}} sesiones",

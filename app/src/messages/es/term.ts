@@ -39,6 +39,7 @@ export const term = {
     },
     free: "Sin sesiones",
     goTo: "Ir al {{date}}",
+    earlierDays: "Días anteriores de la semana",
     previousWeek: "Semana anterior",
     nextWeek: "Semana siguiente",
     earlierWeeks: "Semanas anteriores",

@@ -121,6 +121,7 @@ export const reports = {
     ownBandsHint: "Pour les rapports. Le premier âge de chaque tranche : 0, 6, 13, 18 donne 0–5, 6–12, 13–17 et 18+.",
     minRate: "Taux minimum (%)",
     minSessions: "Minimum de séances",
+    minimumHint: "Ne compte que les personnes qui atteignent ce minimum.",
     withMinRate: "Au moins {{rate}} % de présence",
     withMinSessions_one: "Au moins {{count, number}} séance suivie",
     withMinSessions_many: "Au moins {{count, number}} séances suivies",

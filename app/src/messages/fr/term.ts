@@ -39,6 +39,7 @@ export const term = {
     },
     free: "Aucune séance",
     goTo: "Aller au {{date}}",
+    earlierDays: "Plus tôt cette semaine",
     previousWeek: "Semaine précédente",
     nextWeek: "Semaine suivante",
     earlierWeeks: "Semaines précédentes",
