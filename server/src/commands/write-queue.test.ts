@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { expect, test } from "vitest";
 import { newAdmin } from "../testing/client";
 import { testServer } from "../testing/test-server";
@@ -48,4 +49,23 @@ test("writes that wait together fail alone, and leave nothing behind", async () 
   expect(outcomes.map(({ status }) => status)).toEqual(["fulfilled", "rejected", "rejected", "fulfilled"]);
   expect(outcomes[1].reason.message).toBe("Refused");
   expect(await stored()).toEqual([..."adefg"]);
+});
+
+test("long work gives way to a write, but not for ever", async () => {
+  const { orgId } = await newAdmin(server.url);
+  const queue = new WriteQueue(server.database);
+  const threeTurns = () => nextTurn().then(nextTurn).then(nextTurn);
+  const first = (giving) => Promise.race([giving.then(() => "work"), threeTurns().then(() => "others")]);
+  expect(await first(queue.giveWay())).toBe("work");
+
+  let finish;
+  const held = new Promise((resolve) => {
+    finish = resolve;
+  });
+  const writing = queue.add(orgId, () => held);
+  const giving = queue.giveWay();
+  expect(await first(giving)).toBe("others");
+  await giving;
+  finish();
+  await writing;
 });

@@ -1,10 +1,12 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
+import { setImmediate as nextTurn, setTimeout as pause } from "node:timers/promises";
 import { Problem } from "@rollbook/core/problems/problem";
 import { takeWhile } from "es-toolkit";
 import type { Database, OrganizationRow, Sql } from "../database/database";
 
 /** Keeps the wait for a shared commit short. */
 const MOST_PER_COMMIT = 32;
+/** So that an export still gets on while writes never stop. */
+const MOST_PAUSES = 20;
 
 /** The organization's `version` is that of this write. */
 type Work<Result> = (sql: Sql, organization: OrganizationRow) => Promise<Result>;
@@ -54,6 +56,12 @@ export class WriteQueue {
       if (line) line.push(waiting);
       else void this.serve(orgId, [waiting]);
     });
+  }
+
+  /** For long work on this thread, between its steps. On PostgreSQL, each statement of a write would wait for a step. */
+  async giveWay(): Promise<void> {
+    await nextTurn();
+    for (let pauses = 0; pauses < MOST_PAUSES && this.lines.size > 0; pauses++) await pause(1);
   }
 
   private async serve(orgId: string, line: Waiting[]): Promise<void> {

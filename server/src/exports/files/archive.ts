@@ -8,8 +8,18 @@ export interface ArchiveEntry {
   content: Series<string> | string | Buffer;
 }
 
+async function* paced(
+  content: ArchiveEntry["content"],
+  betweenParts?: () => Promise<void>,
+): AsyncGenerator<string | Buffer> {
+  for await (const part of typeof content === "string" || Buffer.isBuffer(content) ? [content] : content) {
+    yield part;
+    await betweenParts?.();
+  }
+}
+
 /** A zip that is made as it is read, and turns to Zip64 past 4 GB or 65,535 files. A fault cuts it off, so it never looks whole. */
-export async function archiveOf(entries: Series<ArchiveEntry>): Promise<Readable> {
+export async function archiveOf(entries: Series<ArchiveEntry>, betweenParts?: () => Promise<void>): Promise<Readable> {
   const { ZipFile } = (await import("yazl")).default;
   const zip = new ZipFile();
   const archive = zip.outputStream as Readable;
@@ -19,7 +29,7 @@ export async function archiveOf(entries: Series<ArchiveEntry>): Promise<Readable
     let source: Readable;
     const open = (take: (error: null, stream: Readable) => void): void => take(null, source);
     for await (const { name, content } of entries) {
-      source = Readable.from(content, { objectMode: false });
+      source = Readable.from(paced(content, betweenParts), { objectMode: false });
       // Photos are compressed already.
       zip.addReadStreamLazy(name, { compressionLevel: Buffer.isBuffer(content) ? 0 : 3 }, open);
       await finished(source);
