@@ -59,10 +59,10 @@ export class WriteQueue {
   }
 
   /** For long work on this thread, between its steps. On PostgreSQL, each statement of a write would wait for a step. */
-  async giveWay(): Promise<void> {
+  readonly giveWay = async (): Promise<void> => {
     await nextTurn();
     for (let pauses = 0; pauses < MOST_PAUSES && this.lines.size > 0; pauses++) await pause(1);
-  }
+  };
 
   private async serve(orgId: string, line: Waiting[]): Promise<void> {
     this.lines.set(orgId, line);

@@ -1,4 +1,4 @@
-import { Readable } from "node:stream";
+import type { Readable } from "node:stream";
 import type { Actor } from "@rollbook/core/access/actor";
 import { requirePermission } from "@rollbook/core/access/permissions";
 import { AUDIT_FILTERS, type AuditFilters } from "@rollbook/core/audit/topics";
@@ -11,12 +11,12 @@ import { readAs } from "../access/caller";
 import { requireOrderedDays } from "../audit/entries";
 import { exportEntry } from "../audit/export-entry";
 import { writeAs } from "../commands/write";
-import type { Connection } from "../database/database";
 import { BINARY, documented, formSchema, jsonSchema } from "../http/openapi";
 import { callerOf } from "../http/route";
 import type { Services } from "../services";
 import { everythingOf } from "./everything";
 import { archiveOf } from "./files/archive";
+import { streamOf } from "./files/stream";
 import { asCsv } from "./formats";
 import { auditTable } from "./tables";
 import { issueTicket, spendTicket } from "./tickets";
@@ -26,7 +26,7 @@ interface Export {
   form: Kinds;
   extension: string;
   mediaType: string;
-  open(connection: Connection, organization: Organization, filters: AuditFilters): Readable | Promise<Readable>;
+  open(services: Services, organization: Organization, filters: AuditFilters): Readable | Promise<Readable>;
 }
 
 const EXPORTS: Record<"everything" | "audit", Export> = {
@@ -35,14 +35,15 @@ const EXPORTS: Record<"everything" | "audit", Export> = {
     form: {},
     extension: "zip",
     mediaType: "application/zip",
-    open: (connection, organization) => archiveOf(everythingOf(connection, organization)),
+    open: ({ database, writeQueue }, organization) =>
+      archiveOf(everythingOf(database, organization), writeQueue.giveWay),
   },
   audit: {
     summary: "Prepare a CSV file of the audit log",
     form: AUDIT_FILTERS,
     extension: "csv",
     mediaType: "text/csv; charset=utf-8",
-    open: (...asked) => Readable.from(asCsv(auditTable(...asked)), { objectMode: false }),
+    open: ({ database, writeQueue }, ...asked) => streamOf(asCsv(auditTable(database, ...asked)), writeQueue.giveWay),
   },
 };
 
@@ -81,6 +82,6 @@ export function downloadRoutes(app: FastifyInstance, services: Services): void {
     requireExporter(actor);
     const { mediaType, open } = EXPORTS[request.kind];
     reply.header("content-disposition", `attachment; filename="${request.name}"`).type(mediaType);
-    return reply.send(await open(services.database, actor.organization, request.filters));
+    return reply.send(await open(services, actor.organization, request.filters));
   });
 }

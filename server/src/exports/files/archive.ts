@@ -1,25 +1,14 @@
-import { Readable } from "node:stream";
+import type { Readable } from "node:stream";
 import { finished } from "node:stream/promises";
-
-type Series<Item> = Iterable<Item> | AsyncIterable<Item>;
+import { type Content, type GiveWay, type Series, streamOf } from "./stream";
 
 export interface ArchiveEntry {
   name: string;
-  content: Series<string> | string | Buffer;
-}
-
-async function* paced(
-  content: ArchiveEntry["content"],
-  betweenParts?: () => Promise<void>,
-): AsyncGenerator<string | Buffer> {
-  for await (const part of typeof content === "string" || Buffer.isBuffer(content) ? [content] : content) {
-    yield part;
-    await betweenParts?.();
-  }
+  content: Content;
 }
 
 /** A zip that is made as it is read, and turns to Zip64 past 4 GB or 65,535 files. A fault cuts it off, so it never looks whole. */
-export async function archiveOf(entries: Series<ArchiveEntry>, betweenParts?: () => Promise<void>): Promise<Readable> {
+export async function archiveOf(entries: Series<ArchiveEntry>, giveWay?: GiveWay): Promise<Readable> {
   const { ZipFile } = (await import("yazl")).default;
   const zip = new ZipFile();
   const archive = zip.outputStream as Readable;
@@ -29,7 +18,7 @@ export async function archiveOf(entries: Series<ArchiveEntry>, betweenParts?: ()
     let source: Readable;
     const open = (take: (error: null, stream: Readable) => void): void => take(null, source);
     for await (const { name, content } of entries) {
-      source = Readable.from(paced(content, betweenParts), { objectMode: false });
+      source = streamOf(content, giveWay);
       // Photos are compressed already.
       zip.addReadStreamLazy(name, { compressionLevel: Buffer.isBuffer(content) ? 0 : 3 }, open);
       await finished(source);

@@ -50,8 +50,9 @@ export function exportRoutes(app: FastifyInstance, services: Services): void {
     await auditExport(caller, query, range);
     const worded = tables.map((table) => (query.format === "zip" ? asCsvFile : asSheet)(table, t));
     const archive = await progress.follow(caller, query.ticket, worded, async (followed) =>
-      archiveOf(query.format === "zip" ? await csvFiles(followed) : workbookFiles(followed, language), () =>
-        services.writeQueue.giveWay(),
+      archiveOf(
+        query.format === "zip" ? await csvFiles(followed) : workbookFiles(followed, language),
+        services.writeQueue.giveWay,
       ),
     );
     reply.header("content-disposition", `attachment; filename="${exportName(range, query.format)}"`);
